@@ -1,0 +1,79 @@
+import type { ByteSource } from "./bytes/ByteSource";
+import type { Hasher } from "./bytes/Hasher";
+import type { CredentialsReport } from "./c2pa/types";
+import type { Evidence } from "./Evidence";
+import type { FileDescription, MediaType } from "./MediaMetadata";
+import type { PixelCoverage, PixelPlatform, Spectrum } from "./pixels/types";
+
+export type Verdict = "no_traces" | "suspicious" | "likely_ai" | "ai_generated";
+
+export type ReasonKey =
+  | "no_traces"
+  | "credentials_made"
+  | "credentials_edited"
+  | "credentials_contains"
+  | "label_declares"
+  | "label_suggests"
+  | "metadata_made"
+  | "metadata_edited"
+  | "metadata_contains"
+  | "metadata_suggests"
+  | "generation_parameters"
+  | "document_contains"
+  | "document_suggests"
+  | "visible_watermark"
+  | "invisible_watermark"
+  | "pixel_statistics"
+  | "generator_size"
+  | "missing_camera";
+
+export interface ReasonParams {
+  mediaType: MediaType;
+  /** Set with the `document_` keys. */
+  pageNumber?: number;
+  /** Set with the `credentials_` keys if the signature or the binding failed. */
+  isUnconfirmed?: boolean;
+}
+
+/** What was examined and what was not. */
+export interface Coverage {
+  /** Null if Make and Model are missing or hold a generator's data. */
+  cameraName: string | null;
+  /** The first program that the metadata names, whether or not it is a generator. */
+  softwareName: string | null;
+  isScreenshot: boolean;
+  /** The clipboard re-encoded the image, so its metadata was lost. */
+  isReencoded: boolean;
+  /** The file points to a manifest on a server, which is never fetched. */
+  hasRemoteCredentials: boolean;
+  malformedBlocks: string[];
+  pages: { totalCount: number; checkedCount: number; imageCount: number } | null;
+  pixels: PixelCoverage;
+}
+
+export type AnalysisStage = "metadata" | "credentials" | "pixels";
+
+export interface AnalysisRequest {
+  source: ByteSource;
+  hasher: Hasher;
+  /** Enables Deep Detection. */
+  pixelPlatform?: PixelPlatform;
+  isReencoded?: boolean;
+  signal?: AbortSignal;
+  onStageStart?: (stage: AnalysisStage) => void;
+  onFileDescribed?: (description: FileDescription) => void;
+}
+
+export interface Analysis {
+  description: FileDescription;
+  verdict: Verdict;
+  reasonKey: ReasonKey;
+  reasonParams: ReasonParams;
+  /** Ranked, the most significant first. */
+  evidence: Evidence[];
+  credentials: CredentialsReport | null;
+  coverage: Coverage;
+  spectrum: Spectrum | null;
+  /** By the parsers; excludes hashing and pixel decoding. */
+  bytesRead: number;
+}

@@ -1,0 +1,65 @@
+export type EvidenceSource =
+  | "c2pa"
+  | "aigc_label"
+  | "exif"
+  | "xmp"
+  | "dimensions"
+  | "media_tag"
+  | "frequency"
+  | "invisible_watermark"
+  | "visible_watermark"
+  | "missing_camera";
+
+export type EvidenceKind = "proof" | "indication";
+export type EvidenceStrength = "strong" | "moderate" | "weak";
+
+/** What an evidence item states. The screens choose their wording by it. */
+export type Finding =
+  /** A digital source type or another explicit statement of AI origin. */
+  | "ai_declaration"
+  | "aigc_label"
+  /** A generator's name or signature in a field that a program writes. */
+  | "generator_tag"
+  | "generation_parameters"
+  /** An artist or composer that is exactly the name of a generator. */
+  | "generator_credit"
+  | "generator_size"
+  | "missing_camera"
+  /** A correlation with a generator's fixed pattern. */
+  | "watermark_pattern"
+  /** A decoded watermark payload. */
+  | "watermark_payload"
+  | "visible_mark"
+  | "spectrum_peaks"
+  | "texture_statistics";
+
+/** The part that AI had in the file. */
+export type AiInvolvement = "made" | "edited" | "contains";
+
+/** Fractions of the displayed image's width and height. */
+export interface RelativeRect {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export interface Evidence {
+  source: EvidenceSource;
+  kind: EvidenceKind;
+  strength: EvidenceStrength;
+  /** The raw location, such as `EXIF › Software`. */
+  field: string;
+  value: string;
+  /** The generator's product name, such as `Midjourney`. Null if the item identifies none. */
+  detectorName: string | null;
+  finding: Finding;
+  /** Absent where the item does not state it. */
+  involvement?: AiInvolvement;
+  /** The PDF page of the embedded image that the item is about. */
+  pageNumber?: number;
+  /** The sampled video frames that show the item. */
+  frameTimesSec?: number[];
+  /** The location of a visible mark; for a video, in the first of `frameTimesSec`. */
+  region?: RelativeRect;
+}

@@ -1,0 +1,94 @@
+import type { ByteRange } from "./bytes/ByteSource";
+import type { RgbaImage } from "./pixels/types";
+
+export type MediaType = "image" | "video" | "audio" | "pdf";
+
+export type ImageFormat =
+  "jpeg" | "png" | "webp" | "heic" | "avif" | "gif" | "tiff" | "dng" | "bmp";
+export type VideoFormat = "mp4" | "mov" | "3gp" | "webm" | "mkv" | "avi";
+export type AudioFormat = "mp3" | "wav" | "m4a" | "ogg" | "flac";
+export type FileFormat = ImageFormat | VideoFormat | AudioFormat | "pdf";
+
+export interface FileDescription {
+  format: FileFormat;
+  /** Follows the content: a WebM or 3GP file without a video track is audio. */
+  mediaType: MediaType;
+  mimeType: string;
+  /** As displayed, after rotation. */
+  width?: number;
+  height?: number;
+  durationSec?: number;
+}
+
+/** What a field means, whatever its container calls it. Rules match on the role or the key. */
+export type FieldRole =
+  /** The writing program: Software, CreatorTool, TSSE, ISFT, ©too, Producer, softwareAgent. */
+  | "software"
+  | "cameraMake"
+  | "cameraModel"
+  /** Artist, author or composer. */
+  | "creator"
+  /** Credit line, source, publisher or copyright. */
+  | "credit"
+  /** Title, album, keywords or lyrics. */
+  | "title"
+  /** The caption of an image or the subject of a document. */
+  | "caption"
+  | "comment"
+  | "url"
+  /** An IPTC or C2PA digital source type. */
+  | "sourceType"
+  | "other";
+
+export interface MetadataField {
+  /** PNG text, IPTC, JPEG comments, the Samsung trailer and PDF Info use `exif`. */
+  source: "exif" | "xmp" | "media_tag" | "c2pa";
+  /** The structure that holds the field, as the report shows it: `EXIF`, `PNG tEXt`, `ID3v2.4`. */
+  block: string;
+  /** The field's own name: `Software`, `parameters`, `COMM`, or the description of a `TXXX`. */
+  key: string;
+  role: FieldRole;
+  value: string;
+}
+
+/** A chunk or segment under the name that a `c2pa.hash.boxes` assertion gives it. */
+export interface NamedBox extends ByteRange {
+  name: string;
+}
+
+export interface EmbeddedManifestStore {
+  /** The JUMBF superbox, reassembled from its container. */
+  bytes: Uint8Array;
+  /** Lists the container's boxes in file order. Absent if the format has no box hash. */
+  listBoxes?: () => Promise<NamedBox[]>;
+}
+
+export type EmbeddedImageData =
+  { encoding: "jpeg"; bytes: Uint8Array } | { encoding: "rgba"; image: RgbaImage };
+
+export interface EmbeddedImage {
+  /** The first page that shows the image, from 1. */
+  pageNumber: number;
+  width: number;
+  height: number;
+  fields: MetadataField[];
+  manifestStore?: EmbeddedManifestStore;
+  /** Absent if the image's filter or colour space is unsupported. */
+  readImageData?: () => Promise<EmbeddedImageData>;
+}
+
+export interface DocumentContents {
+  pageCount: number;
+  checkedPageCount: number;
+  images: EmbeddedImage[];
+}
+
+/** What a container parser returns. It names no generator. */
+export interface MediaMetadata {
+  description: FileDescription;
+  fields: MetadataField[];
+  /** Names of the metadata blocks that were skipped as malformed. */
+  malformedBlocks: string[];
+  manifestStore?: EmbeddedManifestStore;
+  document?: DocumentContents;
+}

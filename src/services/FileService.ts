@@ -1,0 +1,21 @@
+import type { ByteSource } from "../analysis/bytes/ByteSource";
+import type { Hasher } from "../analysis/bytes/Hasher";
+
+export interface OpenedFile {
+  source: ByteSource;
+  hasher: Hasher;
+  /** Returns the SHA-256 of the whole file in lowercase hex. `fraction` runs from 0 to 1. */
+  computeSha256(onProgress: (fraction: number) => void): Promise<string>;
+  close(): void;
+}
+
+export interface FileService {
+  /** Hashing rejects with CancelledError when `signal` aborts. */
+  openFile(uri: string, signal: AbortSignal): Promise<OpenedFile>;
+  /** Deletes an input copy, a preview or a share card. A missing file is not an error. */
+  deleteTemporaryFile(uri: string): Promise<void>;
+  /** Deletes the temporary files that an earlier process left, except `retainedUris`. */
+  deleteLeftoverFiles(retainedUris: string[]): Promise<void>;
+  /** Keeps the database, the settings and the thumbnails out of cloud backups. */
+  excludeStorageFromBackups(): Promise<void>;
+}
