@@ -1,0 +1,5 @@
+/** Resolves a blob: or data: URI. */
+export async function readBlob(uri: string): Promise<Blob> {
+  const response = await fetch(uri);
+  return response.blob();
+}
