@@ -1,0 +1,60 @@
+import type { MipmapMode, SkImage } from "@shopify/react-native-skia";
+
+import type { PixelRect, PixelSize } from "../analysis/pixels/types";
+import type { SkiaModule } from "./SkiaModule";
+
+/**
+ * Resamples `region` by 2 × 2 box averages down to the last mipmap level that is at least as large
+ * as `outputSize`, then bilinearly. Skia caches the levels, so the cost follows `outputSize`.
+ * The caller disposes the result.
+ */
+export function resampleImage(
+  skia: SkiaModule,
+  image: SkImage,
+  region: PixelRect,
+  outputSize: PixelSize,
+): SkImage {
+  const horizontalLevel = getMipmapLevel(region.width / outputSize.width);
+  const verticalLevel = getMipmapLevel(region.height / outputSize.height);
+  if (horizontalLevel === verticalLevel) {
+    return drawScaled(skia, image, region, outputSize, skia.MipmapMode.Nearest);
+  }
+
+  // Skia selects one level by the more reduced axis, which would blur the other axis.
+  const doubledSize =
+    horizontalLevel > verticalLevel
+      ? { width: outputSize.width * 2, height: outputSize.height }
+      : { width: outputSize.width, height: outputSize.height * 2 };
+  const doubledImage = resampleImage(skia, image, region, doubledSize);
+  try {
+    const doubledRegion = { x: 0, y: 0, ...doubledSize };
+    return drawScaled(skia, doubledImage, doubledRegion, outputSize, skia.MipmapMode.None);
+  } finally {
+    doubledImage.dispose();
+  }
+}
+
+function getMipmapLevel(reductionRatio: number): number {
+  return Math.max(0, Math.floor(Math.log2(reductionRatio)));
+}
+
+function drawScaled(
+  skia: SkiaModule,
+  image: SkImage,
+  region: PixelRect,
+  { width, height }: PixelSize,
+  mipmapMode: MipmapMode,
+): SkImage {
+  // Surface.Make rasterizes on the CPU, so the result does not depend on a GPU driver.
+  const surface = skia.Skia.Surface.Make(width, height);
+  if (!surface) throw new Error(`Skia could not allocate a surface of ${width} × ${height}`);
+  try {
+    const canvas = surface.getCanvas();
+    canvas.scale(width / region.width, height / region.height);
+    // The drawImageRect methods use the strict source constraint, which disables mipmaps.
+    canvas.drawImageOptions(image, -region.x, -region.y, skia.FilterMode.Linear, mipmapMode);
+    return surface.makeImageSnapshot();
+  } finally {
+    surface.dispose();
+  }
+}
