@@ -2,7 +2,9 @@ import type { CheckCancellation } from "../cancellation";
 import { FormatError } from "../errors";
 import type { ByteSource } from "./ByteSource";
 
-const READ_AHEAD_BYTES = 16 * 1024;
+const SEQUENTIAL_READ_AHEAD_BYTES = 32 * 1024;
+/** A parser that seeks often needs only a header before it seeks again. */
+const SEEK_READ_AHEAD_BYTES = 4 * 1024;
 const MAX_BUFFER_BYTES = 256 * 1024;
 /** Parsers alternate between a table and the data that it points to, so one buffer is too few. */
 const MAX_BUFFER_COUNT = 8;
@@ -23,6 +25,7 @@ export function createBufferedSource(
   checkCancellation: CheckCancellation,
 ): BufferedSource {
   const buffers: ReadBuffer[] = [];
+  let lastEndOffset = 0;
   const bufferedSource = { size: source.size, bytesRead: 0, readRange };
 
   async function readRange(offset: number, requestedLength: number): Promise<Uint8Array> {
@@ -38,8 +41,10 @@ export function createBufferedSource(
     }
 
     await checkCancellation();
-    const bufferLength = Math.min(length + READ_AHEAD_BYTES, source.size - offset);
-    const bytes = await source.readRange(offset, bufferLength);
+    const isSequential = offset <= lastEndOffset && offset + length > lastEndOffset;
+    const readAheadLength = isSequential ? SEQUENTIAL_READ_AHEAD_BYTES : SEEK_READ_AHEAD_BYTES;
+    lastEndOffset = Math.min(offset + length + readAheadLength, source.size);
+    const bytes = await source.readRange(offset, lastEndOffset - offset);
     bufferedSource.bytesRead += bytes.length;
     if (bytes.length <= MAX_BUFFER_BYTES) buffers.unshift({ offset, bytes });
     if (buffers.length > MAX_BUFFER_COUNT) buffers.pop();

@@ -1,0 +1,52 @@
+import { createMemorySource } from "../../bytes/ByteSource";
+import { hasSignature } from "../../bytes/hasSignature";
+import { FormatError } from "../../errors";
+import { MAX_METADATA_BLOCK_BYTES } from "../../limits";
+import type { MetadataField } from "../../MediaMetadata";
+import { createTextFields } from "../createTextFields";
+import { findTextTag } from "./findTextTag";
+import { listOrientationFields } from "./orientation";
+import { type Ifd, TiffReader } from "./TiffReader";
+
+export const EXIF_SIGNATURE = "Exif\0";
+/** The signature and one padding byte. */
+const EXIF_HEADER_SIZE = 6;
+const EXIF_IFD_TAG = 0x8769;
+
+/** `bytes` may start with JPEG's EXIF header, which writers copy into other containers. */
+export async function readExifFields(bytes: Uint8Array): Promise<MetadataField[]> {
+  const tiffBytes = hasSignature(bytes, EXIF_SIGNATURE) ? bytes.subarray(EXIF_HEADER_SIZE) : bytes;
+  const reader = await TiffReader.open(createMemorySource(tiffBytes));
+  if (reader.firstIfdOffset > tiffBytes.length) {
+    throw new FormatError(
+      `IFD offset ${reader.firstIfdOffset} exceeds block length ${tiffBytes.length}`,
+    );
+  }
+  return await readPrimaryIfdFields(reader, await reader.readIfd(reader.firstIfdOffset));
+}
+
+/** Reads IFD0 and its EXIF IFD. No other pointer is followed, so a cycle has no effect. */
+export async function readPrimaryIfdFields(reader: TiffReader, ifd: Ifd): Promise<MetadataField[]> {
+  const fields = (await readTextFields(reader, ifd)).concat(listOrientationFields(ifd));
+  const exifIfdOffset = ifd.entries.get(EXIF_IFD_TAG)?.integerValue;
+  if (!exifIfdOffset || exifIfdOffset === reader.firstIfdOffset) return fields;
+  return fields.concat(await readTextFields(reader, await reader.readIfd(exifIfdOffset)));
+}
+
+async function readTextFields(reader: TiffReader, ifd: Ifd): Promise<MetadataField[]> {
+  const fields: MetadataField[] = [];
+  let totalLength = 0;
+  for (const [tag, entry] of ifd.entries) {
+    const textTag = findTextTag(tag, entry.type);
+    if (!textTag) continue;
+    // Entries can overlap, so the source size does not bound their sum.
+    totalLength += entry.length;
+    if (totalLength > MAX_METADATA_BLOCK_BYTES) {
+      throw new FormatError(`IFD text length ${totalLength} exceeds ${MAX_METADATA_BLOCK_BYTES}`);
+    }
+    const { key, role, decodeValue } = textTag;
+    const text = decodeValue(await reader.source.readRange(entry.offset, entry.length));
+    fields.push(...createTextFields({ source: "exif", block: "EXIF", key, role }, text));
+  }
+  return fields;
+}

@@ -1,0 +1,49 @@
+import { decodeUtf8 } from "../../bytes/text";
+import type { FieldRole, MetadataField } from "../../MediaMetadata";
+import { parseXmpProperties } from "./parseXmpProperties";
+
+/** Keyed by the whole path, so that a property of an ingredient does not describe the file. */
+const ROLES = new Map<string, FieldRole>([
+  ["xmp:CreatorTool", "software"],
+  ["pdf:Producer", "software"],
+  ["tiff:Software", "software"],
+  ["xmpMM:History/stEvt:softwareAgent", "software"],
+  ["tiff:Make", "cameraMake"],
+  ["tiff:Model", "cameraModel"],
+  ["dc:creator", "creator"],
+  ["tiff:Artist", "creator"],
+  ["xmpDM:artist", "creator"],
+  ["dc:publisher", "credit"],
+  ["dc:rights", "credit"],
+  ["dc:source", "credit"],
+  ["photoshop:Credit", "credit"],
+  ["photoshop:Source", "credit"],
+  ["dc:subject", "title"],
+  ["dc:title", "title"],
+  ["pdf:Keywords", "title"],
+  ["photoshop:Headline", "title"],
+  ["dc:description", "caption"],
+  ["tiff:ImageDescription", "caption"],
+  ["exif:UserComment", "comment"],
+  ["xmpDM:logComment", "comment"],
+  ["Iptc4xmpExt:DigitalSourceType", "sourceType"],
+  ["Iptc4xmpExt:DigitalSourceFileType", "sourceType"],
+]);
+
+/** Writers that build XMP from a string template leave ampersands unescaped. */
+const BARE_AMPERSAND_PATTERN = /&(?!#?\w{1,8};)/g;
+/** Phone cameras store megabytes of depth map as a Base64 attribute. */
+const BASE64_ATTRIBUTE_PATTERN = /="[A-Za-z0-9+/]{1024}[^"]*"/g;
+
+export function readXmpFields(bytes: Uint8Array): MetadataField[] {
+  const xml = decodeUtf8(bytes)
+    .replace(BASE64_ATTRIBUTE_PATTERN, '=""')
+    .replace(BARE_AMPERSAND_PATTERN, "&amp;");
+  return parseXmpProperties(xml).map(({ path, value }) => ({
+    source: "xmp",
+    block: "XMP",
+    key: path,
+    role: ROLES.get(path) ?? "other",
+    value,
+  }));
+}
