@@ -19,6 +19,8 @@ export interface IfdEntry extends ByteRange {
 /** An image file directory. */
 export interface Ifd {
   entries: Map<number, IfdEntry>;
+  /** As declared, which includes the omitted entries. */
+  entryCount: number;
   /** 0 at the end of the chain. */
   nextOffset: number;
 }
@@ -65,7 +67,11 @@ export class TiffReader {
         entries.set(this.decodeUint(table, index, 2), entry);
       }
     }
-    return { entries, nextOffset: this.decodeUint(table, tableLength, this.offsetSize) };
+    return {
+      entries,
+      entryCount,
+      nextOffset: this.decodeUint(table, tableLength, this.offsetSize),
+    };
   }
 
   async readIntegers(entry: IfdEntry, maxCount: number): Promise<number[]> {

@@ -1,6 +1,9 @@
+import { hasSignature } from "../../bytes/hasSignature";
 import { decodeUtf8 } from "../../bytes/text";
 import type { FieldRole, MetadataField } from "../../MediaMetadata";
 import { parseXmpProperties } from "./parseXmpProperties";
+
+export const XMP_SIGNATURE = "http://ns.adobe.com/xap/1.0/\0";
 
 /** Keyed by the whole path, so that a property of an ingredient does not describe the file. */
 const ROLES = new Map<string, FieldRole>([
@@ -35,8 +38,10 @@ const BARE_AMPERSAND_PATTERN = /&(?!#?\w{1,8};)/g;
 /** Phone cameras store megabytes of depth map as a Base64 attribute. */
 const BASE64_ATTRIBUTE_PATTERN = /="[A-Za-z0-9+/]{1024}[^"]*"/g;
 
+/** `bytes` may start with JPEG's XMP signature, which writers copy into other containers. */
 export function readXmpFields(bytes: Uint8Array): MetadataField[] {
-  const xml = decodeUtf8(bytes)
+  const packet = hasSignature(bytes, XMP_SIGNATURE) ? bytes.subarray(XMP_SIGNATURE.length) : bytes;
+  const xml = decodeUtf8(packet)
     .replace(BASE64_ATTRIBUTE_PATTERN, '=""')
     .replace(BARE_AMPERSAND_PATTERN, "&amp;");
   return parseXmpProperties(xml).map(({ path, value }) => ({

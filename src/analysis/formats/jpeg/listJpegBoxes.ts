@@ -1,0 +1,38 @@
+import type { ByteSource } from "../../bytes/ByteSource";
+import { FormatError } from "../../errors";
+import { MAX_ENTRY_COUNT } from "../../limits";
+import type { NamedBox } from "../../MediaMetadata";
+import { findNextSegment, type JpegSegment } from "./segments";
+
+const SCAN_MARKER_PATTERN = /^(SOS|RST)/;
+
+/** Lists the segments up to EOI. Entropy-coded data has no length, so this searches all of it. */
+export async function listJpegBoxes(
+  source: ByteSource,
+  manifestSegments: JpegSegment[],
+): Promise<NamedBox[]> {
+  const manifestOffsets = new Set(manifestSegments.map(({ offset }) => offset));
+  const boxes: NamedBox[] = [];
+  let segment = await findNextSegment(source, 0, source.size);
+
+  while (segment) {
+    if (boxes.length >= MAX_ENTRY_COUNT) {
+      throw new FormatError(`JPEG segment count exceeds limit ${MAX_ENTRY_COUNT}`);
+    }
+    const name = manifestOffsets.has(segment.offset) ? "C2PA" : segment.name;
+    const nextSegment: JpegSegment | undefined =
+      name === "EOI" ? undefined : await findNextSegment(source, segment.endOffset, source.size);
+    const endOffset = SCAN_MARKER_PATTERN.test(name)
+      ? (nextSegment?.offset ?? source.size)
+      : Math.min(segment.endOffset, source.size);
+
+    const previousBox = boxes[boxes.length - 1];
+    if (name === "C2PA" && previousBox?.name === "C2PA") {
+      previousBox.length = endOffset - previousBox.offset;
+    } else {
+      boxes.push({ name, offset: segment.offset, length: endOffset - segment.offset });
+    }
+    segment = nextSegment;
+  }
+  return boxes;
+}

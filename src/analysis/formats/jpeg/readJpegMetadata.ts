@@ -1,0 +1,64 @@
+import { ByteReader } from "../../bytes/ByteReader";
+import type { ByteSource } from "../../bytes/ByteSource";
+import { FormatError } from "../../errors";
+import { MAX_ENTRY_COUNT } from "../../limits";
+import type { MediaMetadata } from "../../MediaMetadata";
+import { applyOrientation } from "../../metadata/exif/orientation";
+import { MetadataCollector } from "../../metadata/MetadataCollector";
+import { readSamsungFields, SAMSUNG_BLOCK_NAME } from "../../metadata/samsung/readSamsungFields";
+import type { PixelSize } from "../../pixels/types";
+import { collectJpegFields } from "./collectJpegFields";
+import { listJpegBoxes } from "./listJpegBoxes";
+import { findManifestSegments, readManifestBytes } from "./manifestSegments";
+import { findNextSegment, type JpegSegment } from "./segments";
+
+/** The most that a wrong segment length can leave unaccounted for. */
+const MAX_STRAY_BYTES = 64 * 1024;
+
+export async function readJpegMetadata(source: ByteSource): Promise<MediaMetadata> {
+  const segments = await listHeaderSegments(source);
+  const storedSize = getFrameSize(segments);
+  const collector = new MetadataCollector();
+  await collectJpegFields(source, segments, collector);
+
+  const manifestSegments = findManifestSegments(segments);
+  if (manifestSegments.length > 0) {
+    collector.manifestStore = await collector.tryReadBlock("C2PA", async () => ({
+      bytes: await readManifestBytes(source, manifestSegments),
+      listBoxes: () => listJpegBoxes(source, manifestSegments),
+    }));
+  }
+  await collector.addFields(SAMSUNG_BLOCK_NAME, () => readSamsungFields(source));
+
+  const { width, height } = applyOrientation(storedSize, collector.fields);
+  return collector.toMetadata({
+    format: "jpeg",
+    mediaType: "image",
+    mimeType: "image/jpeg",
+    width,
+    height,
+  });
+}
+
+/** Lists the segments before the first scan, or before the end of a truncated file. */
+async function listHeaderSegments(source: ByteSource): Promise<JpegSegment[]> {
+  const segments: JpegSegment[] = [];
+  let segment = await findNextSegment(source, 0, MAX_STRAY_BYTES);
+  while (segment && segment.name !== "SOS") {
+    if (segments.length >= MAX_ENTRY_COUNT) {
+      throw new FormatError(`JPEG segment count exceeds limit ${MAX_ENTRY_COUNT}`);
+    }
+    segments.push(segment);
+    segment = await findNextSegment(source, segment.endOffset, MAX_STRAY_BYTES);
+  }
+  return segments;
+}
+
+function getFrameSize(segments: JpegSegment[]): PixelSize {
+  const frameHeader = segments.find(({ name }) => name.startsWith("SOF"));
+  if (!frameHeader) throw new FormatError(`None of ${segments.length} segments is a frame header`);
+  const reader = new ByteReader(frameHeader.prefix);
+  reader.skipBytes(1); // Sample precision
+  const height = reader.readUint16BE();
+  return { width: reader.readUint16BE(), height };
+}

@@ -1,0 +1,79 @@
+import type { ByteSource } from "../../bytes/ByteSource";
+import { readMetadataBlock } from "../../bytes/readMetadataBlock";
+import { MAX_ENTRY_COUNT } from "../../limits";
+import type { MediaMetadata } from "../../MediaMetadata";
+import { applyOrientation } from "../../metadata/exif/orientation";
+import { readPrimaryIfdFields } from "../../metadata/exif/readExifFields";
+import { type Ifd, type IfdEntry, TiffReader } from "../../metadata/exif/TiffReader";
+import { readIptcFields } from "../../metadata/iptc/readIptcFields";
+import { MetadataCollector } from "../../metadata/MetadataCollector";
+import { readXmpFields } from "../../metadata/xmp/readXmpFields";
+import type { PixelSize } from "../../pixels/types";
+
+const WIDTH_TAG = 0x0100;
+const HEIGHT_TAG = 0x0101;
+const SUB_IFDS_TAG = 0x014a;
+const DNG_VERSION_TAG = 0xc612;
+const C2PA_TAG = 0xcd41;
+const MAX_SUB_IFD_COUNT = 8;
+const EMBEDDED_BLOCKS = [
+  { tag: 0x02bc, name: "XMP", readFields: readXmpFields },
+  { tag: 0x83bb, name: "IPTC", readFields: readIptcFields },
+];
+
+export async function readTiffMetadata(source: ByteSource): Promise<MediaMetadata> {
+  const reader = await TiffReader.open(source);
+  const firstIfd = await reader.readIfd(reader.firstIfdOffset);
+  const collector = new MetadataCollector();
+
+  await collector.addFields("EXIF", () => readPrimaryIfdFields(reader, firstIfd));
+  for (const { tag, name, readFields } of EMBEDDED_BLOCKS) {
+    const entry = firstIfd.entries.get(tag);
+    if (!entry) continue;
+    await collector.addFields(name, async () => readFields(await readMetadataBlock(source, entry)));
+  }
+  collector.manifestStore = await collector.tryReadBlock("C2PA", async () => {
+    const entry = await findManifestEntry(reader, firstIfd);
+    return entry && { bytes: await readMetadataBlock(source, entry) };
+  });
+
+  const isDng = firstIfd.entries.has(DNG_VERSION_TAG);
+  return collector.toMetadata({
+    format: isDng ? "dng" : "tiff",
+    mediaType: "image",
+    mimeType: isDng ? "image/x-adobe-dng" : "image/tiff",
+    ...applyOrientation(await readLargestImageSize(reader, firstIfd), collector.fields),
+  });
+}
+
+/** The manifest store is in the last directory of the chain, which has one for each page. */
+async function findManifestEntry(reader: TiffReader, firstIfd: Ifd): Promise<IfdEntry | undefined> {
+  const visitedOffsets = new Set([reader.firstIfdOffset]);
+  let ifd = firstIfd;
+  let entryCount = 0;
+  while (ifd.nextOffset !== 0 && !ifd.entries.has(C2PA_TAG)) {
+    if (visitedOffsets.has(ifd.nextOffset) || entryCount > MAX_ENTRY_COUNT) return undefined;
+    visitedOffsets.add(ifd.nextOffset);
+    ifd = await reader.readIfd(ifd.nextOffset);
+    entryCount += Math.max(1, ifd.entryCount);
+  }
+  return ifd.entries.get(C2PA_TAG);
+}
+
+/** In a raw file, the first directory describes a preview and a SubIFD describes the photo. */
+async function readLargestImageSize(reader: TiffReader, firstIfd: Ifd): Promise<PixelSize> {
+  let largestSize = getImageSize(firstIfd);
+  const entry = firstIfd.entries.get(SUB_IFDS_TAG);
+  for (const offset of entry ? await reader.readIntegers(entry, MAX_SUB_IFD_COUNT) : []) {
+    const size = getImageSize(await reader.readIfd(offset));
+    if (size.width * size.height > largestSize.width * largestSize.height) largestSize = size;
+  }
+  return largestSize;
+}
+
+function getImageSize({ entries }: Ifd): PixelSize {
+  return {
+    width: entries.get(WIDTH_TAG)?.integerValue ?? 0,
+    height: entries.get(HEIGHT_TAG)?.integerValue ?? 0,
+  };
+}
