@@ -1,0 +1,52 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+
+import { matchSignatureRules } from "../matchSignatureRules";
+import { SIGNATURE_RULES } from "../SignatureRule";
+import { createField } from "./createField";
+
+const EXAMPLE_DIRECTORY = join(__dirname, "examples");
+
+const examples = readdirSync(EXAMPLE_DIRECTORY)
+  .flatMap((name) =>
+    Object.entries(JSON.parse(readFileSync(join(EXAMPLE_DIRECTORY, name), "utf8"))),
+  )
+  .map(([ruleId, example]) => ({ ruleId, ...example }));
+
+function listCases(listName) {
+  return examples.flatMap((example) => example[listName].map((value) => ({ ...example, value })));
+}
+
+function listMatchingRuleIds({ field, otherField = {}, value }) {
+  const fields = [createField({ ...field, value }), createField(otherField)];
+  return matchSignatureRules(fields).map(({ rule }) => rule.id);
+}
+
+test("each rule has a matching and an innocent example", () => {
+  const coveredRuleIds = examples
+    .filter(({ matching, innocent }) => matching.length > 0 && innocent.length > 0)
+    .map(({ ruleId }) => ruleId);
+
+  expect(coveredRuleIds.sort()).toEqual(SIGNATURE_RULES.map(({ id }) => id).sort());
+});
+
+test("each rule uses the values that its type allows", () => {
+  const expectedRule = expect.objectContaining({
+    source: expect.stringMatching(/^(any|c2pa|exif|xmp|media_tag)$/),
+    kind: expect.stringMatching(/^(proof|indication)$/),
+    strength: expect.stringMatching(/^(strong|moderate|weak)$/),
+    finding: expect.stringMatching(
+      /^(ai_declaration|aigc_label|generator_tag|generation_parameters|generator_credit)$/,
+    ),
+  });
+
+  expect(SIGNATURE_RULES).toEqual(SIGNATURE_RULES.map(() => expectedRule));
+});
+
+test.each(listCases("matching"))("$ruleId matches $value", (example) => {
+  expect(listMatchingRuleIds(example)).toEqual([example.ruleId]);
+});
+
+test.each(listCases("innocent"))("$ruleId ignores $value", (example) => {
+  expect(listMatchingRuleIds(example)).toEqual([]);
+});

@@ -1,0 +1,46 @@
+import type { ManifestField } from "../c2pa/types";
+import type { Evidence } from "../Evidence";
+import { createEvidence } from "./createEvidence";
+import { findProductName, formatAgentName } from "./generatorNames";
+import { matchSignatureRules, type RuleMatch } from "./matchSignatureRules";
+
+const IDENTITY_KEYS = ["claim_generator", "signer O"];
+
+/** Applies the signature rules to the fields of a C2PA manifest store. */
+export function findManifestEvidence(fields: ManifestField[]): Evidence[] {
+  const matches = matchSignatureRules(fields);
+  // The agent, claim generator and signer beside a declaration only repeat it.
+  const declarations = matches.filter(
+    ({ rule, field }) => field.role === "sourceType" && rule.kind === "proof",
+  );
+  return (declarations.length > 0 ? declarations : matches).map((match) =>
+    createManifestEvidence(match, fields),
+  );
+}
+
+function createManifestEvidence(
+  match: RuleMatch<ManifestField>,
+  fields: ManifestField[],
+): Evidence {
+  const evidence = createEvidence(match);
+  const { field, rule } = match;
+  return {
+    ...evidence,
+    detectorName: evidence.detectorName ?? identifyGenerator(field, fields),
+    // A source type that means "edited" stays so in a `c2pa.created` action.
+    involvement: field.involvement === "made" ? (rule.involvement ?? "made") : field.involvement,
+  };
+}
+
+/** Prefers the action's agent to the claim generator, which can be a reseller or a library. */
+function identifyGenerator(field: ManifestField, fields: ManifestField[]): string | null {
+  const agentName = field.agentName ?? "";
+  const manifestNames = fields
+    .filter(({ block, key }) => block === field.block && IDENTITY_KEYS.includes(key))
+    .map(({ value }) => value);
+  for (const name of [agentName, ...manifestNames]) {
+    const productName = findProductName(name);
+    if (productName) return productName;
+  }
+  return formatAgentName(agentName);
+}

@@ -1,0 +1,47 @@
+import type { AiInvolvement, Evidence, EvidenceKind, EvidenceStrength, Finding } from "../Evidence";
+
+const KIND_RANKS: Record<EvidenceKind, number> = { proof: 0, indication: 1 };
+const STRENGTH_RANKS: Record<EvidenceStrength, number> = { strong: 0, moderate: 1, weak: 2 };
+const INVOLVEMENT_RANKS: Record<AiInvolvement, number> = { made: 0, edited: 1, contains: 2 };
+const FINDING_RANKS: Record<Finding, number> = {
+  ai_declaration: 0,
+  aigc_label: 1,
+  generator_tag: 2,
+  generation_parameters: 3,
+  watermark_payload: 4,
+  visible_mark: 5,
+  watermark_pattern: 6,
+  generator_credit: 7,
+  spectrum_peaks: 8,
+  texture_statistics: 9,
+  generator_size: 10,
+  missing_camera: 11,
+};
+
+/** Sorts `evidence` by significance and keeps the most significant item of each fact. */
+export function rankEvidence(evidence: Evidence[]): Evidence[] {
+  const itemsByFact = new Map<string, Evidence>();
+  for (const item of [...evidence].sort(compareSignificance)) {
+    const factKey = getFactKey(item);
+    if (!itemsByFact.has(factKey)) itemsByFact.set(factKey, item);
+  }
+  return [...itemsByFact.values()];
+}
+
+function compareSignificance(first: Evidence, second: Evidence): number {
+  return (
+    KIND_RANKS[first.kind] - KIND_RANKS[second.kind] ||
+    STRENGTH_RANKS[first.strength] - STRENGTH_RANKS[second.strength] ||
+    (first.pageNumber ?? 0) - (second.pageNumber ?? 0) ||
+    Number(second.source === "c2pa") - Number(first.source === "c2pa") ||
+    FINDING_RANKS[first.finding] - FINDING_RANKS[second.finding] ||
+    INVOLVEMENT_RANKS[first.involvement ?? "made"] - INVOLVEMENT_RANKS[second.involvement ?? "made"]
+  );
+}
+
+function getFactKey({ source, finding, strength, detectorName }: Evidence): string {
+  // One run of a generator writes its parameters in the formats of several programs, and
+  // moderate items of one finding must not add up to Likely AI.
+  const isPerGenerator = strength === "strong" && finding !== "generation_parameters";
+  return [source === "c2pa", finding, isPerGenerator ? detectorName : null].join();
+}
