@@ -1,8 +1,10 @@
+import { assertEntryCount } from "../../assertEntryCount";
 import { ByteReader } from "../../bytes/ByteReader";
-import type { ByteSource } from "../../bytes/ByteSource";
+import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
 import { FormatError } from "../../errors";
-import { MAX_ENTRY_COUNT } from "../../limits";
 
+/** A full box starts its data with a version byte and 24 bits of flags. */
+export const VERSION_AND_FLAGS_SIZE = 4;
 const HEADER_SIZE = 8;
 const LARGE_HEADER_SIZE = 16;
 const SIZE_TO_PARENT_END = 0;
@@ -71,7 +73,7 @@ export async function listBoxHeaders(
   let header = await readBoxHeader(source, startOffset, endOffset);
   while (header) {
     headers.push(header);
-    assertBoxCount(headers.length);
+    assertEntryCount(headers.length, "Box");
     header = await readBoxHeader(source, header.endOffset, endOffset);
   }
   return headers;
@@ -87,7 +89,7 @@ export function parseBoxes(bytes: Uint8Array): Box[] {
   while (reader.remainingLength >= HEADER_SIZE) {
     const { type, headerSize, size } = readBoxSize(reader, reader.remainingLength);
     boxes.push({ type, data: reader.readBytes(size - headerSize) });
-    assertBoxCount(boxes.length);
+    assertEntryCount(boxes.length, "Box");
   }
   return boxes;
 }
@@ -96,8 +98,21 @@ export function findBox<T extends { type: string }>(boxes: T[], type: string): T
   return boxes.find((box) => box.type === type);
 }
 
-function assertBoxCount(boxCount: number): void {
-  if (boxCount > MAX_ENTRY_COUNT) {
-    throw new FormatError(`Box count exceeds MAX_ENTRY_COUNT ${MAX_ENTRY_COUNT}`);
-  }
+export function requireBox<T extends { type: string }>(boxes: T[], type: string): T {
+  const box = findBox(boxes, type);
+  if (!box) throw new FormatError(`Required box ${type} is missing`);
+  return box;
+}
+
+export function listChildren(source: ByteSource, parent: BoxHeader): Promise<BoxHeader[]> {
+  return listBoxHeaders(source, parent.dataOffset, parent.endOffset);
+}
+
+export function getDataRange(box: BoxHeader): ByteRange {
+  return { offset: box.dataOffset, length: box.endOffset - box.dataOffset };
+}
+
+export function readVersionAndFlags(reader: ByteReader): { version: number; flags: number } {
+  const bits = reader.readUint32BE();
+  return { version: bits >>> 24, flags: bits & 0xffffff };
 }

@@ -1,0 +1,36 @@
+import { assertEntryCount } from "../../assertEntryCount";
+import type { ByteSource } from "../../bytes/ByteSource";
+import { findInTail } from "../../bytes/findInTail";
+import { type BoxHeader, readBoxHeader } from "./boxes";
+
+const LEADING_FRAGMENT_COUNT = 16;
+const TAIL_LENGTH = 1024 * 1024;
+const BOX_SIZE_LENGTH = 4;
+/** The type of a movie fragment and the header of its first child. */
+const FRAGMENT_SIGNATURE = "moof\0\0\0\x10mfhd";
+
+/**
+ * Lists the top-level boxes. A fragmented movie can have thousands of them, and keeps its metadata
+ * before the first fragment or after the last, so the fragments in its middle are omitted.
+ */
+export async function listTopLevelBoxes(source: ByteSource): Promise<BoxHeader[]> {
+  const boxes: BoxHeader[] = [];
+  let fragmentCount = 0;
+  let box = await readBoxHeader(source, 0, source.size);
+  while (box) {
+    boxes.push(box);
+    assertEntryCount(boxes.length, "Box");
+    let nextOffset = box.endOffset;
+    if (box.type === "moof" && ++fragmentCount === LEADING_FRAGMENT_COUNT) {
+      nextOffset = Math.max(nextOffset, await findLastFragment(source));
+    }
+    box = await readBoxHeader(source, nextOffset, source.size);
+  }
+  return boxes;
+}
+
+/** Returns 0 if the last fragment exceeds the tail; fragments that large are few enough to walk. */
+async function findLastFragment(source: ByteSource): Promise<number> {
+  const typeOffset = await findInTail(source, TAIL_LENGTH, FRAGMENT_SIGNATURE, () => true);
+  return typeOffset === null ? 0 : typeOffset - BOX_SIZE_LENGTH;
+}

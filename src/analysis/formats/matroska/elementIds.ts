@@ -1,0 +1,41 @@
+export const ELEMENT_IDS = {
+  docType: 0x4282,
+  segment: 0x18538067,
+
+  seekHead: 0x114d9b74,
+  seek: 0x4dbb,
+  seekId: 0x53ab,
+  seekPosition: 0x53ac,
+
+  info: 0x1549a966,
+  timestampScale: 0x2ad7b1,
+  duration: 0x4489,
+  title: 0x7ba9,
+  muxingApp: 0x4d80,
+  writingApp: 0x5741,
+
+  tracks: 0x1654ae6b,
+  trackEntry: 0xae,
+  trackNumber: 0xd7,
+  trackType: 0x83,
+  codecId: 0x86,
+  codecPrivate: 0x63a2,
+  video: 0xe0,
+  pixelWidth: 0xb0,
+  pixelHeight: 0xba,
+  projection: 0x7670,
+  projectionPoseRoll: 0x7675,
+
+  cluster: 0x1f43b675,
+  timestamp: 0xe7,
+  crc32: 0xbf,
+  simpleBlock: 0xa3,
+  blockGroup: 0xa0,
+  block: 0xa1,
+
+  tags: 0x1254c367,
+  tag: 0x7373,
+  simpleTag: 0x67c8,
+  tagName: 0x45a3,
+  tagString: 0x4487,
+};

@@ -1,0 +1,85 @@
+import { ByteReader } from "../../bytes/ByteReader";
+import type { ByteSource } from "../../bytes/ByteSource";
+import { hasSignature } from "../../bytes/hasSignature";
+import { readMetadataBlock } from "../../bytes/readMetadataBlock";
+import { decodeUtf16, decodeUtf8 } from "../../bytes/text";
+import type { MetadataField } from "../../MediaMetadata";
+import { createTagFields } from "../../metadata/mediaTags/createTagFields";
+import { isText } from "../../metadata/mediaTags/readUntypedFields";
+import type { MetadataCollector } from "../../metadata/MetadataCollector";
+import {
+  type Box,
+  type BoxHeader,
+  findBox,
+  getDataRange,
+  listBoxHeaders,
+  listChildren,
+  parseBoxes,
+  VERSION_AND_FLAGS_SIZE,
+} from "../isobmff/boxes";
+
+export const MP4_BLOCK = "MP4";
+const KEYS_HEADER_SIZE = 8;
+const UTF8_DATA_TYPE = 1;
+const UTF16_DATA_TYPE = 2;
+const IMPLICIT_DATA_TYPE = 0;
+const ARTWORK_KEYS = ["covr", "com.apple.quicktime.artwork"];
+
+/** Collects the `ilst` of a `meta` box. An item is named by its type, a `keys` entry or a `name`. */
+export async function collectItemList(
+  source: ByteSource,
+  metaBox: BoxHeader,
+  collector: MetadataCollector,
+): Promise<void> {
+  // `meta` is a full box in MP4, but starts directly with its first child in QuickTime.
+  const prefix = await source.readRange(metaBox.dataOffset, VERSION_AND_FLAGS_SIZE);
+  const childrenOffset =
+    metaBox.dataOffset + (hasSignature(prefix, "\0\0\0\0") ? prefix.length : 0);
+  const boxes = await listBoxHeaders(source, childrenOffset, metaBox.endOffset);
+  const keysBox = findBox(boxes, "keys");
+  const listBox = findBox(boxes, "ilst");
+  if (!listBox) return;
+
+  const keyNames = keysBox ? await readKeyNames(source, keysBox) : [];
+  for (const item of await listChildren(source, listBox)) {
+    const key = resolveKey(item.type, keyNames);
+    if (ARTWORK_KEYS.includes(key)) continue;
+    await collector.addFields(MP4_BLOCK, async () =>
+      parseItem(key, parseBoxes(await readMetadataBlock(source, getDataRange(item)))),
+    );
+  }
+}
+
+/** Each entry has the syntax of a box whose type is the namespace. */
+async function readKeyNames(source: ByteSource, keysBox: BoxHeader): Promise<string[]> {
+  const data = await readMetadataBlock(source, getDataRange(keysBox));
+  return parseBoxes(data.subarray(KEYS_HEADER_SIZE)).map((entry) =>
+    decodeUtf8(new ByteReader(entry.data).readNullTerminatedBytes()),
+  );
+}
+
+/** An item type that starts with NULs is a one-based index into `keyNames`. */
+function resolveKey(itemType: string, keyNames: string[]): string {
+  if (!itemType.startsWith("\0\0")) return itemType;
+  const keyIndex = (itemType.charCodeAt(2) << 8) | itemType.charCodeAt(3);
+  return keyNames[keyIndex - 1] ?? `#${keyIndex}`;
+}
+
+export function parseItem(itemKey: string, boxes: Box[]): MetadataField[] {
+  const nameBox = itemKey === "----" ? findBox(boxes, "name") : undefined;
+  const key = nameBox ? decodeUtf8(nameBox.data.subarray(VERSION_AND_FLAGS_SIZE)) : itemKey;
+  return boxes.flatMap((box) =>
+    box.type === "data" ? createTagFields(MP4_BLOCK, key, decodeValue(box.data)) : [],
+  );
+}
+
+/** Returns an empty string for a number or an image. */
+function decodeValue(data: Uint8Array): string {
+  const reader = new ByteReader(data);
+  const dataType = reader.readUint32BE();
+  reader.skipBytes(4); // locale
+  const value = reader.readRemainingBytes();
+  if (dataType === UTF16_DATA_TYPE) return decodeUtf16(value, false);
+  const isUtf8 = dataType === UTF8_DATA_TYPE || (dataType === IMPLICIT_DATA_TYPE && isText(value));
+  return isUtf8 ? decodeUtf8(value) : "";
+}

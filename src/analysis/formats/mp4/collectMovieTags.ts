@@ -1,0 +1,79 @@
+import { ByteReader } from "../../bytes/ByteReader";
+import type { ByteSource } from "../../bytes/ByteSource";
+import { hasSignature } from "../../bytes/hasSignature";
+import { readMetadataBlock } from "../../bytes/readMetadataBlock";
+import { decodeUtf16, decodeUtf8 } from "../../bytes/text";
+import type { MetadataField } from "../../MediaMetadata";
+import { createTagFields } from "../../metadata/mediaTags/createTagFields";
+import { readUntypedFields } from "../../metadata/mediaTags/readUntypedFields";
+import type { MetadataCollector } from "../../metadata/MetadataCollector";
+import { readXmpFields } from "../../metadata/xmp/readXmpFields";
+import { type BoxHeader, getDataRange, listChildren, parseBoxes } from "../isobmff/boxes";
+import { collectItemList, MP4_BLOCK, parseItem } from "./collectItemList";
+
+const ASSET_BOX_TYPES = ["titl", "dscp", "auth", "perf", "cprt", "albm"];
+/** Version, flags and language. */
+const ASSET_HEADER_SIZE = 6;
+
+/** Collects the `meta` and `udta` boxes among the `children` of a movie or a track. */
+export async function collectMovieTags(
+  source: ByteSource,
+  children: BoxHeader[],
+  collector: MetadataCollector,
+): Promise<void> {
+  for (const box of children) {
+    if (box.type === "meta") {
+      await collector.tryReadBlock(MP4_BLOCK, () => collectItemList(source, box, collector));
+    } else if (box.type === "udta") {
+      await collector.tryReadBlock(MP4_BLOCK, () => collectUserData(source, box, collector));
+    }
+  }
+}
+
+async function collectUserData(
+  source: ByteSource,
+  userDataBox: BoxHeader,
+  collector: MetadataCollector,
+): Promise<void> {
+  for (const box of await listChildren(source, userDataBox)) {
+    if (box.type === "meta") {
+      await collector.tryReadBlock(MP4_BLOCK, () => collectItemList(source, box, collector));
+    } else if (box.type === "XMP_") {
+      await collector.addFields("XMP", async () =>
+        readXmpFields(await readMetadataBlock(source, getDataRange(box))),
+      );
+    } else {
+      await collector.addFields(MP4_BLOCK, () => readUserDataFields(source, box));
+    }
+  }
+}
+
+async function readUserDataFields(source: ByteSource, box: BoxHeader): Promise<MetadataField[]> {
+  const range = getDataRange(box);
+  if (box.type.startsWith("©")) {
+    return parseQuickTimeText(box.type, await readMetadataBlock(source, range));
+  }
+  if (ASSET_BOX_TYPES.includes(box.type)) {
+    return parse3gppAsset(box.type, await readMetadataBlock(source, range));
+  }
+  return await readUntypedFields(source, range, MP4_BLOCK, box.type);
+}
+
+function parseQuickTimeText(key: string, data: Uint8Array): MetadataField[] {
+  // Some writers put an `ilst` item directly into `udta`.
+  if (hasSignature(data, "data\0", 4)) return parseItem(key, parseBoxes(data));
+  const reader = new ByteReader(data);
+  const length = reader.readUint16BE();
+  reader.skipBytes(2); // language
+  return createTagFields(
+    MP4_BLOCK,
+    key,
+    decodeUtf8(reader.readRemainingBytes().subarray(0, length)),
+  );
+}
+
+function parse3gppAsset(key: string, data: Uint8Array): MetadataField[] {
+  const bytes = data.subarray(ASSET_HEADER_SIZE);
+  const text = hasSignature(bytes, "\xfe\xff") ? decodeUtf16(bytes, false) : decodeUtf8(bytes);
+  return createTagFields(MP4_BLOCK, key, text);
+}

@@ -1,0 +1,52 @@
+import type { ByteSource } from "../../bytes/ByteSource";
+import { decodeUtf8 } from "../../bytes/text";
+import type { MetadataCollector } from "../../metadata/MetadataCollector";
+import { type BoxHeader, listChildren, requireBox } from "../isobmff/boxes";
+import { readFullBox } from "./headerBoxes";
+
+export const TRACK_BLOCK = "MP4 track";
+const MAX_TRACK_COUNT = 128;
+
+export interface Track {
+  /** `vide`, `soun`, or another type for subtitles and timed metadata. */
+  handlerType: string;
+  handlerName: string;
+  trackBoxes: BoxHeader[];
+  mediaBoxes: BoxHeader[];
+}
+
+export interface Movie {
+  /** The children of `moov`. */
+  boxes: BoxHeader[];
+  tracks: Track[];
+  /** The first and the last `moof` boxes. */
+  fragmentBoxes: BoxHeader[];
+}
+
+/** Reads the structure of a movie. `collector` records a malformed track, which is omitted. */
+export async function readMovie(
+  source: ByteSource,
+  topLevelBoxes: BoxHeader[],
+  collector: MetadataCollector,
+): Promise<Movie> {
+  const boxes = await listChildren(source, requireBox(topLevelBoxes, "moov"));
+  const tracks: Track[] = [];
+  for (const box of boxes.filter(({ type }) => type === "trak").slice(0, MAX_TRACK_COUNT)) {
+    const track = await collector.tryReadBlock(TRACK_BLOCK, () => readTrack(source, box));
+    if (track) tracks.push(track);
+  }
+  return { boxes, tracks, fragmentBoxes: topLevelBoxes.filter(({ type }) => type === "moof") };
+}
+
+async function readTrack(source: ByteSource, trackBox: BoxHeader): Promise<Track> {
+  const trackBoxes = await listChildren(source, trackBox);
+  const mediaBoxes = await listChildren(source, requireBox(trackBoxes, "mdia"));
+
+  const { reader } = await readFullBox(source, requireBox(mediaBoxes, "hdlr"));
+  reader.skipBytes(4); // component type
+  const handlerType = reader.readAscii(4);
+  const name = reader.readRemainingBytes().subarray(12); // after the reserved fields
+  // QuickTime prefixes the name with its length; MP4 terminates it.
+  const handlerName = decodeUtf8(name[0] === name.length - 1 ? name.subarray(1) : name);
+  return { handlerType, handlerName, trackBoxes, mediaBoxes };
+}

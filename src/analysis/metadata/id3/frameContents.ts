@@ -1,0 +1,79 @@
+import { ByteReader } from "../../bytes/ByteReader";
+import { decodeLatin1, decodeUtf8 } from "../../bytes/text";
+import type { MetadataField } from "../../MediaMetadata";
+import { createTagFields } from "../mediaTags/createTagFields";
+import { isText } from "../mediaTags/readUntypedFields";
+import { readXmpFields } from "../xmp/readXmpFields";
+import { decodeId3Text, readTerminatedText } from "./id3Text";
+
+const LANGUAGE_CODE_LENGTH = 3;
+const MANIFEST_MIME_TYPES = ["application/c2pa", "application/x-c2pa-manifest-store"];
+
+type FrameParser = (reader: ByteReader, block: string, frameId: string) => MetadataField[];
+
+/** Returns null for a frame without text, such as cover art. Three-letter ids are ID3v2.2. */
+export function getFrameParser(frameId: string): FrameParser | null {
+  switch (frameId) {
+    case "TXXX":
+    case "TXX":
+      return parseUserTextFrame;
+    case "WXXX":
+    case "WXX":
+      return parseUserUrlFrame;
+    case "COMM":
+    case "COM":
+    case "USLT":
+    case "ULT":
+      return parseCommentFrame;
+    case "PRIV":
+      return parsePrivateFrame;
+    default:
+      if (frameId.startsWith("T")) return parseTextFrame;
+      return frameId.startsWith("W") ? parseUrlFrame : null;
+  }
+}
+
+/** Returns the object of a `GEOB` frame if it is a C2PA manifest store. */
+export function extractManifestStore(reader: ByteReader): Uint8Array | null {
+  const encoding = reader.readUint8();
+  if (!MANIFEST_MIME_TYPES.includes(decodeLatin1(reader.readNullTerminatedBytes()))) return null;
+  readTerminatedText(reader, encoding); // file name
+  readTerminatedText(reader, encoding); // description
+  return reader.readRemainingBytes();
+}
+
+function parseTextFrame(reader: ByteReader, block: string, frameId: string): MetadataField[] {
+  const encoding = reader.readUint8();
+  return createTagFields(block, frameId, decodeId3Text(reader.readRemainingBytes(), encoding));
+}
+
+function parseUserTextFrame(reader: ByteReader, block: string, frameId: string): MetadataField[] {
+  const encoding = reader.readUint8();
+  const key = readTerminatedText(reader, encoding) || frameId;
+  return createTagFields(block, key, decodeId3Text(reader.readRemainingBytes(), encoding));
+}
+
+function parseUrlFrame(reader: ByteReader, block: string, frameId: string): MetadataField[] {
+  return createTagFields(block, frameId, decodeLatin1(reader.readRemainingBytes()), "url");
+}
+
+function parseUserUrlFrame(reader: ByteReader, block: string, frameId: string): MetadataField[] {
+  const description = readTerminatedText(reader, reader.readUint8());
+  return parseUrlFrame(reader, block, description || frameId);
+}
+
+function parseCommentFrame(reader: ByteReader, block: string, frameId: string): MetadataField[] {
+  const encoding = reader.readUint8();
+  reader.skipBytes(LANGUAGE_CODE_LENGTH);
+  const description = readTerminatedText(reader, encoding);
+  // Some writers omit the description, which leaves the text in its position.
+  const text = decodeId3Text(reader.readRemainingBytes(), encoding) || description;
+  return createTagFields(block, frameId, text);
+}
+
+function parsePrivateFrame(reader: ByteReader, block: string): MetadataField[] {
+  const owner = decodeLatin1(reader.readNullTerminatedBytes());
+  const data = reader.readRemainingBytes();
+  if (owner === "XMP") return readXmpFields(data);
+  return isText(data) ? createTagFields(block, owner, decodeUtf8(data), "other") : [];
+}
