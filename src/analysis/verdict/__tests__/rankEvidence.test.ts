@@ -3,7 +3,7 @@ import { buildEvidence } from "./buildEvidence";
 
 test.each([
   ["proof before an indication", { kind: "proof" }, { source: "c2pa" }],
-  ["a strong item before a weak one", {}, { strength: "weak" }],
+  ["a strong item before a weak one", {}, { strength: "weak", finding: "ai_declaration" }],
   ["credentials before other metadata", { source: "c2pa" }, { finding: "ai_declaration" }],
   ["the document before its pages", {}, { source: "c2pa", pageNumber: 1 }],
   [
