@@ -1,0 +1,35 @@
+import { buildInfoList, buildRiffChunk } from "./buildRiffChunk";
+import { uint32LE } from "./joinBytes";
+import { padBytes } from "./padBytes";
+
+export interface AviOptions {
+  streamType?: "vids" | "auds";
+  info?: Record<string, string>;
+  manifestStore?: Uint8Array;
+}
+
+/** The headers of a two-second file of 640 × 360 pixels. */
+export function buildAvi({
+  streamType = "vids",
+  info,
+  manifestStore,
+}: AviOptions = {}): Uint8Array {
+  const [scale, rate, frameCount] = [1, 25, 50].map(uint32LE);
+  const mainHeader = buildRiffChunk("avih", new Uint8Array(32), uint32LE(640), uint32LE(360));
+  const streamHeader = buildRiffChunk(
+    "strh",
+    padBytes(streamType, 20),
+    scale,
+    rate,
+    uint32LE(0),
+    frameCount,
+  );
+  return buildRiffChunk(
+    "RIFF",
+    "AVI ",
+    buildRiffChunk("LIST", "hdrl", mainHeader, buildRiffChunk("LIST", "strl", streamHeader)),
+    buildRiffChunk("LIST", "movi", buildRiffChunk("00dc", "frame data")),
+    info ? buildInfoList(info) : [],
+    manifestStore ? buildRiffChunk("C2PA", manifestStore) : [],
+  );
+}

@@ -1,0 +1,34 @@
+import { buildExif } from "./buildExif";
+import { buildRiffChunk } from "./buildRiffChunk";
+import { buildXmp } from "./buildXmp";
+import { type BytesLike, uint32LE } from "./joinBytes";
+
+export interface WebpOptions {
+  width?: number;
+  height?: number;
+  exif?: Parameters<typeof buildExif>[0];
+  xmp?: Record<string, string>;
+  manifestStore?: Uint8Array;
+  chunks?: BytesLike[];
+}
+
+/** An extended WebP file without image data. */
+export function buildWebp({
+  width = 640,
+  height = 480,
+  exif,
+  xmp,
+  manifestStore,
+  chunks = [],
+}: WebpOptions = {}): Uint8Array {
+  const canvasSize = [width, height].flatMap((length) => uint32LE(length - 1).slice(0, 3));
+  return buildRiffChunk(
+    "RIFF",
+    "WEBP",
+    buildRiffChunk("VP8X", uint32LE(0), canvasSize),
+    ...chunks,
+    exif ? buildRiffChunk("EXIF", buildExif(exif)) : [],
+    xmp ? buildRiffChunk("XMP ", buildXmp(xmp)) : [],
+    manifestStore ? buildRiffChunk("C2PA", manifestStore) : [],
+  );
+}
