@@ -2,6 +2,7 @@ import { decodeLatin1 } from "../bytes/text";
 
 /** PDF readers accept up to this many bytes before the header. */
 export const DETECTION_HEADER_SIZE = 1024;
+export const PDF_HEADER_PATTERN = /%PDF-\d/;
 
 /** Matched in order against the start of the file as Latin-1 text. */
 const MAGIC_PATTERNS = [
@@ -18,6 +19,7 @@ const MAGIC_PATTERNS = [
   ["flac", /^fLaC/],
   ["mp3", /^ID3/],
   ["bmp", /^BM/],
+  ["pdf", PDF_HEADER_PATTERN],
 ] as const;
 
 /** A family of formats that share a parser, which tells them apart by content. */

@@ -1,4 +1,5 @@
 import type { ByteSource } from "../bytes/ByteSource";
+import type { CheckCancellation } from "../cancellation";
 import { FileRejectedError, FormatError } from "../errors";
 import type { FileDescription, MediaMetadata } from "../MediaMetadata";
 import { readAviMetadata } from "./avi/readAviMetadata";
@@ -11,12 +12,18 @@ import { readJpegMetadata } from "./jpeg/readJpegMetadata";
 import { readMatroskaMetadata } from "./matroska/readMatroskaMetadata";
 import { readMp3Metadata } from "./mp3/readMp3Metadata";
 import { readOggMetadata } from "./ogg/readOggMetadata";
+import { readPdfMetadata } from "./pdf/readPdfMetadata";
 import { readPngMetadata } from "./png/readPngMetadata";
 import { readTiffMetadata } from "./tiff/readTiffMetadata";
 import { readWavMetadata } from "./wav/readWavMetadata";
 import { readWebpMetadata } from "./webp/readWebpMetadata";
 
-const PARSERS: Record<ContainerFormat, (source: ByteSource) => Promise<MediaMetadata>> = {
+type ReadMetadata = (
+  source: ByteSource,
+  checkCancellation: CheckCancellation,
+) => Promise<MediaMetadata>;
+
+const PARSERS: Record<ContainerFormat, ReadMetadata> = {
   avi: readAviMetadata,
   bmp: readBmpMetadata,
   flac: readFlacMetadata,
@@ -26,6 +33,7 @@ const PARSERS: Record<ContainerFormat, (source: ByteSource) => Promise<MediaMeta
   matroska: readMatroskaMetadata,
   mp3: readMp3Metadata,
   ogg: readOggMetadata,
+  pdf: readPdfMetadata,
   png: readPngMetadata,
   tiff: readTiffMetadata,
   wav: readWavMetadata,
@@ -33,10 +41,13 @@ const PARSERS: Record<ContainerFormat, (source: ByteSource) => Promise<MediaMeta
 };
 
 /** Rejects with FileRejectedError if `source` is not a readable file of a supported format. */
-export async function readMediaMetadata(source: ByteSource): Promise<MediaMetadata> {
+export async function readMediaMetadata(
+  source: ByteSource,
+  checkCancellation: CheckCancellation,
+): Promise<MediaMetadata> {
   const format = detectFormat(await source.readRange(0, DETECTION_HEADER_SIZE));
   try {
-    const metadata = await PARSERS[format](source);
+    const metadata = await PARSERS[format](source, checkCancellation);
     assertImageHasSize(metadata.description);
     return metadata;
   } catch (error) {

@@ -11,8 +11,15 @@ import type {
 export class MetadataCollector {
   readonly fields: MetadataField[] = [];
   manifestStore?: EmbeddedManifestStore;
-  private readonly malformedBlocks = new Set<string>();
+  private malformedBlocks = new Set<string>();
   private totalValueLength = 0;
+
+  /** Returns a collector for an embedded file, whose malformed blocks count as this file's. */
+  createChild(): MetadataCollector {
+    const child = new MetadataCollector();
+    child.malformedBlocks = this.malformedBlocks;
+    return child;
+  }
 
   /** Returns the result of `read`. On FormatError, records `blockName` and returns undefined. */
   async tryReadBlock<Result>(

@@ -1,6 +1,5 @@
+import { assertEntryCount } from "../../assertEntryCount";
 import type { ByteSource } from "../../bytes/ByteSource";
-import { FormatError } from "../../errors";
-import { MAX_ENTRY_COUNT } from "../../limits";
 import type { NamedBox } from "../../MediaMetadata";
 import { findNextSegment, type JpegSegment } from "./segments";
 
@@ -16,9 +15,7 @@ export async function listJpegBoxes(
   let segment = await findNextSegment(source, 0, source.size);
 
   while (segment) {
-    if (boxes.length >= MAX_ENTRY_COUNT) {
-      throw new FormatError(`JPEG segment count exceeds limit ${MAX_ENTRY_COUNT}`);
-    }
+    assertEntryCount(boxes.length, "JPEG segment");
     const name = manifestOffsets.has(segment.offset) ? "C2PA" : segment.name;
     const nextSegment: JpegSegment | undefined =
       name === "EOI" ? undefined : await findNextSegment(source, segment.endOffset, source.size);

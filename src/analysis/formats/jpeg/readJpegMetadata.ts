@@ -1,7 +1,7 @@
+import { assertEntryCount } from "../../assertEntryCount";
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
 import { FormatError } from "../../errors";
-import { MAX_ENTRY_COUNT } from "../../limits";
 import type { MediaMetadata } from "../../MediaMetadata";
 import { applyOrientation } from "../../metadata/exif/orientation";
 import { MetadataCollector } from "../../metadata/MetadataCollector";
@@ -45,9 +45,7 @@ async function listHeaderSegments(source: ByteSource): Promise<JpegSegment[]> {
   const segments: JpegSegment[] = [];
   let segment = await findNextSegment(source, 0, MAX_STRAY_BYTES);
   while (segment && segment.name !== "SOS") {
-    if (segments.length >= MAX_ENTRY_COUNT) {
-      throw new FormatError(`JPEG segment count exceeds limit ${MAX_ENTRY_COUNT}`);
-    }
+    assertEntryCount(segments.length, "JPEG segment");
     segments.push(segment);
     segment = await findNextSegment(source, segment.endOffset, MAX_STRAY_BYTES);
   }

@@ -1,6 +1,5 @@
+import { assertEntryCount } from "../../assertEntryCount";
 import type { ByteSource } from "../../bytes/ByteSource";
-import { FormatError } from "../../errors";
-import { MAX_ENTRY_COUNT } from "../../limits";
 import type { NamedBox } from "../../MediaMetadata";
 import { PNG_SIGNATURE, readPngChunk } from "./chunks";
 
@@ -9,9 +8,7 @@ export async function listPngBoxes(source: ByteSource): Promise<NamedBox[]> {
   const boxes: NamedBox[] = [{ name: "PNGh", offset: 0, length: PNG_SIGNATURE.length }];
   let chunk = await readPngChunk(source, PNG_SIGNATURE.length);
   while (chunk && chunk.endOffset <= source.size) {
-    if (boxes.length >= MAX_ENTRY_COUNT) {
-      throw new FormatError(`PNG chunk count exceeds limit ${MAX_ENTRY_COUNT}`);
-    }
+    assertEntryCount(boxes.length, "PNG chunk");
     const name = chunk.type === "caBX" ? "C2PA" : chunk.type;
     boxes.push({ name, offset: chunk.offset, length: chunk.endOffset - chunk.offset });
     if (chunk.type === "IEND") break;

@@ -1,4 +1,5 @@
 import { ByteReader } from "../../bytes/ByteReader";
+import { decodeUintBE } from "../../bytes/decodeUintBE";
 import { hasSignature } from "../../bytes/hasSignature";
 import { decodeLatin1, decodeUtf8 } from "../../bytes/text";
 import { MAX_ENTRY_COUNT } from "../../limits";
@@ -49,6 +50,5 @@ function readDataLength(reader: ByteReader): number {
   const length = reader.readUint16BE();
   if (length < EXTENDED_LENGTH_FLAG) return length;
   // The low 15 bits give the size of the field that holds the length.
-  const lengthBytes = reader.readBytes(length - EXTENDED_LENGTH_FLAG);
-  return lengthBytes.reduce((value, byte) => value * 256 + byte, 0);
+  return decodeUintBE(reader.readBytes(length - EXTENDED_LENGTH_FLAG));
 }

@@ -1,0 +1,104 @@
+import { assertEntryCount } from "../../assertEntryCount";
+import type { ByteSource } from "../../bytes/ByteSource";
+import type { CheckCancellation } from "../../cancellation";
+import { FormatError } from "../../errors";
+import { MAX_METADATA_BLOCK_BYTES, MAX_NESTING_DEPTH } from "../../limits";
+import { decryptStrings } from "./encryption/decryptStrings";
+import type { Decryptor, PdfFile } from "./PdfFile";
+import { type ObjectStream, readObjectStream } from "./streams/readObjectStream";
+import { type PdfObject, PdfReference } from "./syntax/objects";
+import { PdfParser } from "./syntax/PdfParser";
+import { readIndirectObject } from "./syntax/readIndirectObject";
+import type { CrossReference } from "./xref/CrossReference";
+import { rebuildCrossReference } from "./xref/rebuildCrossReference";
+
+/** Loads each indirect object once, on demand. Calls to `resolve` must not overlap. */
+export class ObjectStore implements PdfFile {
+  readonly source: ByteSource;
+  readonly checkCancellation: CheckCancellation;
+  decryptor?: Decryptor;
+  private readonly crossReference: CrossReference;
+  private rebuiltCrossReference?: Promise<CrossReference>;
+  private readonly objects = new Map<number, Promise<PdfObject>>();
+  private readonly objectStreams = new Map<number, ObjectStream>();
+  private readonly loadingNumbers = new Set<number>();
+  private objectStreamLength = 0;
+
+  constructor(
+    source: ByteSource,
+    crossReference: CrossReference,
+    checkCancellation: CheckCancellation,
+  ) {
+    this.source = source;
+    this.crossReference = crossReference;
+    this.checkCancellation = checkCancellation;
+  }
+
+  async resolve(object: PdfObject): Promise<PdfObject> {
+    if (!(object instanceof PdfReference)) return object;
+    const { objectNumber } = object;
+    if (this.loadingNumbers.has(objectNumber) || this.loadingNumbers.size >= MAX_NESTING_DEPTH) {
+      throw new FormatError(`Reference to object ${objectNumber} is cyclic or nested too deeply`);
+    }
+    if (!this.objects.has(objectNumber)) {
+      assertEntryCount(this.objects.size, "PDF object");
+      this.objects.set(objectNumber, this.loadObject(objectNumber));
+    }
+    return await this.objects.get(objectNumber);
+  }
+
+  private async loadObject(objectNumber: number): Promise<PdfObject> {
+    this.loadingNumbers.add(objectNumber);
+    try {
+      return await this.resolve(await this.readObject(objectNumber, this.crossReference));
+    } finally {
+      this.loadingNumbers.delete(objectNumber);
+    }
+  }
+
+  private async readObject(
+    objectNumber: number,
+    crossReference: CrossReference,
+  ): Promise<PdfObject> {
+    const location = await crossReference.locateObject(objectNumber);
+    if (!location) return undefined;
+    if ("streamNumbers" in location) {
+      return await this.readCompressedObject(objectNumber, location.streamNumbers);
+    }
+
+    const object = await readIndirectObject(this.source, location.offset);
+    if (object?.reference.objectNumber === objectNumber) {
+      return this.decryptor ? decryptStrings(object, this.decryptor) : object.value;
+    }
+    if (crossReference !== this.crossReference) {
+      throw new FormatError(`Object ${objectNumber} is not at offset ${location.offset}`);
+    }
+    this.rebuiltCrossReference ??= rebuildCrossReference(this.source);
+    return await this.readObject(objectNumber, await this.rebuiltCrossReference);
+  }
+
+  private async readCompressedObject(
+    objectNumber: number,
+    streamNumbers: number[],
+  ): Promise<PdfObject> {
+    for (const streamNumber of streamNumbers) {
+      const { text, offsets } =
+        this.objectStreams.get(streamNumber) ?? (await this.loadObjectStream(streamNumber));
+      const offset = offsets.get(objectNumber);
+      if (offset !== undefined) return new PdfParser(text, offset).readObject();
+    }
+    return undefined;
+  }
+
+  private async loadObjectStream(streamNumber: number): Promise<ObjectStream> {
+    if (this.objectStreamLength > MAX_METADATA_BLOCK_BYTES) {
+      throw new FormatError(`Object streams exceed ${MAX_METADATA_BLOCK_BYTES} bytes in total`);
+    }
+    // If the stream is malformed, this entry keeps it from being decoded again for each object.
+    this.objectStreams.set(streamNumber, { text: "", offsets: new Map() });
+    const objectStream = await readObjectStream(this, streamNumber);
+    this.objectStreams.set(streamNumber, objectStream);
+    this.objectStreamLength += objectStream.text.length;
+    return objectStream;
+  }
+}

@@ -1,0 +1,111 @@
+import { decodeLatin1 } from "../../../bytes/text";
+import { FormatError } from "../../../errors";
+import { MAX_METADATA_BLOCK_BYTES, MAX_NESTING_DEPTH } from "../../../limits";
+import type { MetadataCollector } from "../../../metadata/MetadataCollector";
+import type { PdfFile } from "../PdfFile";
+import { type Drawing, PAGES_BLOCK_NAME } from "../readPageTree";
+import { locateStreamData } from "../streams/locateStreamData";
+import { readStream } from "../streams/readStream";
+import { unescapeName } from "../syntax/escapes";
+import { type PdfObject, PdfReference, PdfStream, toArray, toDictionary } from "../syntax/objects";
+import { REGULAR_CHARACTER } from "../syntax/PdfParser";
+
+/** `Do` draws an image or a form. `scn` fills with a pattern, as picture backgrounds do. */
+const DRAW_OPERATOR_PATTERN = new RegExp(`/(${REGULAR_CHARACTER}+)\\s+(?:Do|scn)`, "g");
+const RESOURCE_CATEGORIES = ["XObject", "Pattern"];
+/** The stored size of all content streams that are searched in one document. */
+const MAX_CONTENT_BYTES = 2 * 1024 * 1024;
+
+/**
+ * Finds the images that pages draw, each once. Pages often share one Resources dictionary, so only
+ * the content streams tell which page draws an image.
+ */
+export class ImageFinder {
+  private readonly file: PdfFile;
+  private readonly collector: MetadataCollector;
+  private readonly visitedNumbers = new Set<number>();
+  private storedContentLength = 0;
+  private decodedContentLength = 0;
+
+  constructor(file: PdfFile, collector: MetadataCollector) {
+    this.file = file;
+    this.collector = collector;
+  }
+
+  /** Returns the images of `page` that no earlier call returned. */
+  async findNewImages(page: Drawing): Promise<PdfStream[]> {
+    const images: PdfStream[] = [];
+    await this.collector.tryReadBlock(PAGES_BLOCK_NAME, () => this.visitDrawing(page, images, 0));
+    return images;
+  }
+
+  private async visitDrawing(drawing: Drawing, images: PdfStream[], depth: number): Promise<void> {
+    if (depth > MAX_NESTING_DEPTH) {
+      throw new FormatError(`Form depth ${depth} exceeds limit ${MAX_NESTING_DEPTH}`);
+    }
+    const candidates = await this.listUnvisitedResources(drawing.resources);
+    if (candidates.length === 0) return;
+    const drawnNames = await this.listDrawnNames(drawing.contents);
+
+    for (const [name, reference] of candidates) {
+      if (drawnNames?.has(name) === false || this.visitedNumbers.has(reference.objectNumber))
+        continue;
+      this.visitedNumbers.add(reference.objectNumber);
+      await this.collector.tryReadBlock(PAGES_BLOCK_NAME, async () => {
+        const stream = await this.file.resolve(reference);
+        if (!(stream instanceof PdfStream)) return;
+        if (stream.dictionary.get("Subtype") === "Image") {
+          images.push(stream);
+        } else {
+          const resources = stream.dictionary.get("Resources") ?? drawing.resources;
+          await this.visitDrawing({ contents: stream, resources }, images, depth + 1);
+        }
+      });
+    }
+  }
+
+  private async listUnvisitedResources(resources: PdfObject): Promise<[string, PdfReference][]> {
+    const categories = toDictionary(await this.file.resolve(resources));
+    const entries: [string, PdfReference][] = [];
+    for (const category of RESOURCE_CATEGORIES) {
+      for (const [name, value] of toDictionary(await this.file.resolve(categories.get(category)))) {
+        if (value instanceof PdfReference && !this.visitedNumbers.has(value.objectNumber)) {
+          entries.push([name, value]);
+        }
+      }
+    }
+    return entries;
+  }
+
+  /** Returns undefined if the content is too large or undecodable. Every resource then counts. */
+  private async listDrawnNames(contents: PdfObject): Promise<Set<string> | undefined> {
+    try {
+      const matches = (await this.readContents(contents)).matchAll(DRAW_OPERATOR_PATTERN);
+      return new Set(Array.from(matches, ([, name = ""]) => unescapeName(name)));
+    } catch (error) {
+      if (!(error instanceof FormatError)) throw error;
+      return undefined;
+    }
+  }
+
+  private async readContents(contents: PdfObject): Promise<string> {
+    const parts: string[] = [];
+    for (const item of toArray(await this.file.resolve(contents))) {
+      const stream = await this.file.resolve(item);
+      if (!(stream instanceof PdfStream)) continue;
+      const storedLength =
+        this.storedContentLength + (await locateStreamData(this.file, stream)).length;
+      if (
+        storedLength > MAX_CONTENT_BYTES ||
+        this.decodedContentLength > MAX_METADATA_BLOCK_BYTES
+      ) {
+        throw new FormatError(`Content streams of ${storedLength} stored bytes exceed the limit`);
+      }
+      this.storedContentLength = storedLength;
+      const bytes = await readStream(this.file, stream);
+      this.decodedContentLength += bytes.length;
+      parts.push(decodeLatin1(bytes));
+    }
+    return parts.join("\n");
+  }
+}

@@ -1,0 +1,70 @@
+import { FormatError } from "../../../errors";
+import { MAX_METADATA_BLOCK_BYTES } from "../../../limits";
+import type { EmbeddedImage } from "../../../MediaMetadata";
+import type { MetadataCollector } from "../../../metadata/MetadataCollector";
+import { collectAttachedMetadata } from "../collectAttachedMetadata";
+import type { PdfFile } from "../PdfFile";
+import type { Drawing } from "../readPageTree";
+import { JPEG_FILTER, listFilterNames } from "../streams/readStream";
+import { type PdfStream, toUnsignedInteger } from "../syntax/objects";
+import { createImageDataReader } from "./createImageDataReader";
+import { ImageFinder } from "./ImageFinder";
+import { readJpegStreamMetadata } from "./readJpegStreamMetadata";
+
+const IMAGE_BLOCK_NAME = "PDF image";
+
+export async function readEmbeddedImages(
+  file: PdfFile,
+  pages: Drawing[],
+  collector: MetadataCollector,
+): Promise<EmbeddedImage[]> {
+  const finder = new ImageFinder(file, collector);
+  const images: EmbeddedImage[] = [];
+  let metadataLength = 0;
+  for (const [pageIndex, page] of pages.entries()) {
+    for (const stream of await finder.findNewImages(page)) {
+      await collector.tryReadBlock(IMAGE_BLOCK_NAME, async () => {
+        if (metadataLength > MAX_METADATA_BLOCK_BYTES) {
+          throw new FormatError(
+            `Image metadata exceeds ${MAX_METADATA_BLOCK_BYTES} bytes in total`,
+          );
+        }
+        const image = await readImage(file, stream, pageIndex + 1, collector.createChild());
+        metadataLength += getMetadataLength(image);
+        images.push(image);
+      });
+    }
+  }
+  return images;
+}
+
+async function readImage(
+  file: PdfFile,
+  stream: PdfStream,
+  pageNumber: number,
+  collector: MetadataCollector,
+): Promise<EmbeddedImage> {
+  const width = toUnsignedInteger(await file.resolve(stream.dictionary.get("Width"))) ?? 0;
+  const height = toUnsignedInteger(await file.resolve(stream.dictionary.get("Height"))) ?? 0;
+  await collectAttachedMetadata(file, stream.dictionary, collector);
+  const jpeg = (await listFilterNames(file, stream)).includes(JPEG_FILTER)
+    ? await collector.tryReadBlock(IMAGE_BLOCK_NAME, () => readJpegStreamMetadata(file, stream))
+    : undefined;
+
+  return {
+    pageNumber,
+    width,
+    height,
+    fields: collector.fields.concat(jpeg?.fields ?? []),
+    manifestStore: collector.manifestStore ?? jpeg?.manifestStore,
+    readImageData: await createImageDataReader(file, stream, { width, height }),
+  };
+}
+
+function getMetadataLength({ fields, manifestStore }: EmbeddedImage): number {
+  const textLength = fields.reduce(
+    (length, { key, value }) => length + key.length + value.length,
+    0,
+  );
+  return textLength + (manifestStore?.bytes.length ?? 0);
+}

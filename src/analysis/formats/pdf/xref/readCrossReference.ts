@@ -1,0 +1,63 @@
+import type { ByteSource } from "../../../bytes/ByteSource";
+import { decodeLatin1 } from "../../../bytes/text";
+import type { CheckCancellation } from "../../../cancellation";
+import { FormatError } from "../../../errors";
+import { toUnsignedInteger } from "../syntax/objects";
+import type { CrossReference } from "./CrossReference";
+import { readXrefStream } from "./readXrefStream";
+import { readXrefTable } from "./readXrefTable";
+
+const TAIL_BYTES = 2048;
+const START_KEYWORD = "startxref";
+const START_OFFSET_PATTERN = /^startxref\s+(\d+)/;
+/** A hybrid file lists its compressed objects in a stream that its table points to. */
+const OLDER_SECTION_KEYS = ["XRefStm", "Prev"];
+const MAX_SECTION_COUNT = 1024;
+
+/**
+ * Reads the chain of sections that incremental updates and linearisation produce. The newest
+ * section that lists an object locates it. Throws FormatError if the chain is damaged.
+ */
+export async function readCrossReference(
+  source: ByteSource,
+  checkCancellation: CheckCancellation,
+): Promise<CrossReference> {
+  const sections: CrossReference[] = [];
+  // Iteration visits offsets that are added meanwhile, each once, so a cyclic chain ends.
+  const offsets = new Set([await readStartOffset(source)]);
+  for (const offset of offsets) {
+    if (sections.length >= MAX_SECTION_COUNT) {
+      throw new FormatError(`Cross-reference section count exceeds limit ${MAX_SECTION_COUNT}`);
+    }
+    const section =
+      (await readXrefTable(source, offset)) ??
+      (await readXrefStream(source, offset, checkCancellation));
+    sections.push(section);
+    for (const key of OLDER_SECTION_KEYS) {
+      const olderOffset = toUnsignedInteger(section.trailer.get(key));
+      if (olderOffset) offsets.add(olderOffset);
+    }
+  }
+
+  const trailer = sections.find((section) => section.trailer.has("Root"))?.trailer;
+  if (!trailer) throw new FormatError(`None of ${sections.length} trailers has a Root entry`);
+  return {
+    trailer,
+    async locateObject(objectNumber) {
+      for (const section of sections) {
+        const location = await section.locateObject(objectNumber);
+        if (location) return location;
+      }
+      return undefined;
+    },
+  };
+}
+
+async function readStartOffset(source: ByteSource): Promise<number> {
+  const tail = decodeLatin1(
+    await source.readRange(Math.max(0, source.size - TAIL_BYTES), TAIL_BYTES),
+  );
+  const match = START_OFFSET_PATTERN.exec(tail.slice(tail.lastIndexOf(START_KEYWORD)));
+  if (!match) throw new FormatError(`No ${START_KEYWORD} in the last ${TAIL_BYTES} bytes`);
+  return Number(match[1]);
+}

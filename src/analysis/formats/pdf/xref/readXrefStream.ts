@@ -1,0 +1,57 @@
+import { ByteReader } from "../../../bytes/ByteReader";
+import type { ByteSource } from "../../../bytes/ByteSource";
+import { decodeUintBE } from "../../../bytes/decodeUintBE";
+import type { CheckCancellation } from "../../../cancellation";
+import { FormatError } from "../../../errors";
+import type { PdfFile } from "../PdfFile";
+import { readStream } from "../streams/readStream";
+import { type PdfDictionary, PdfStream, toArray, toUnsignedInteger } from "../syntax/objects";
+import { readIndirectObject } from "../syntax/readIndirectObject";
+import { type CrossReference, findEntryOffset, type Subsection } from "./CrossReference";
+
+const UNCOMPRESSED_ENTRY_TYPE = 1;
+const COMPRESSED_ENTRY_TYPE = 2;
+
+export async function readXrefStream(
+  source: ByteSource,
+  offset: number,
+  checkCancellation: CheckCancellation,
+): Promise<CrossReference> {
+  const stream = (await readIndirectObject(source, offset))?.value;
+  if (!(stream instanceof PdfStream) || stream.dictionary.get("Type") !== "XRef") {
+    throw new FormatError(`No cross-reference section at offset ${offset}`);
+  }
+  // A cross-reference stream is never encrypted, and the entries that describe it are direct.
+  const file: PdfFile = { source, checkCancellation, resolve: async (object) => object };
+  const entries = await readStream(file, stream);
+  const fieldSizes = toArray(stream.dictionary.get("W")).map(toUnsignedInteger);
+  const [typeSize = 0, valueSize = 0, indexSize = 0] = fieldSizes;
+  const subsections = listSubsections(stream.dictionary, typeSize + valueSize + indexSize);
+
+  return {
+    trailer: stream.dictionary,
+    async locateObject(objectNumber) {
+      const entryOffset = findEntryOffset(subsections, objectNumber);
+      if (entryOffset === undefined) return undefined;
+      const reader = new ByteReader(entries, entryOffset);
+      const type =
+        typeSize === 0 ? UNCOMPRESSED_ENTRY_TYPE : decodeUintBE(reader.readBytes(typeSize));
+      const value = decodeUintBE(reader.readBytes(valueSize));
+      if (type === UNCOMPRESSED_ENTRY_TYPE) return { offset: value };
+      return type === COMPRESSED_ENTRY_TYPE ? { streamNumbers: [value] } : undefined;
+    },
+  };
+}
+
+function listSubsections(dictionary: PdfDictionary, entrySize: number): Subsection[] {
+  const pairs = toArray(dictionary.get("Index") ?? [0, dictionary.get("Size")]);
+  const subsections: Subsection[] = [];
+  let offset = 0;
+  for (let index = 0; index < pairs.length; index += 2) {
+    const firstNumber = toUnsignedInteger(pairs[index]) ?? 0;
+    const entryCount = toUnsignedInteger(pairs[index + 1]) ?? 0;
+    subsections.push({ firstNumber, entryCount, entrySize, offset });
+    offset += entryCount * entrySize;
+  }
+  return subsections;
+}
