@@ -1,0 +1,50 @@
+import { equalBytes } from "@noble/curves/utils.js";
+
+import { createRangeSource, type ByteRange, type ByteSource } from "../../bytes/ByteSource";
+import type { HashSegment } from "../../bytes/Hasher";
+import type { NamedBox } from "../../MediaMetadata";
+import { requireBytes, type UnknownRecord } from "../encoding/values";
+import { requireHashAlgorithm } from "../signature/algorithms";
+import type { ValidationContext } from "../ValidationContext";
+import { getEndOffset } from "./ranges";
+
+/** The content that a hard binding covers: a file, or one part of it. */
+export interface Asset extends ValidationContext {
+  source: ByteSource;
+  listBoxes?: () => Promise<NamedBox[]>;
+  /** The store has grown since the hard binding was signed. */
+  hasUpdateManifest: boolean;
+}
+
+/** Tests the digest of `segments` against the `alg` and `hash` fields of `expected`. */
+export async function matchSegments(
+  asset: Asset,
+  segments: HashSegment[],
+  expected: UnknownRecord,
+): Promise<boolean> {
+  const algorithm = requireHashAlgorithm(expected.alg);
+  const expectedHash = requireBytes(expected.hash, "hash");
+  await asset.checkCancellation();
+  return equalBytes(await asset.hasher.hashSegments(algorithm, segments), expectedHash);
+}
+
+/** Presents `part` of `asset` as an asset whose offsets start at 0. */
+export function createPartAsset(asset: Asset, part: ByteRange): Asset {
+  const { source, hasher, listBoxes } = asset;
+  const toAbsolute = (segment: HashSegment): HashSegment =>
+    segment instanceof Uint8Array ? segment : { ...segment, offset: segment.offset + part.offset };
+  const selectPartBoxes = (boxes: NamedBox[]): NamedBox[] =>
+    boxes
+      .filter((box) => box.offset >= part.offset && getEndOffset(box) <= getEndOffset(part))
+      .map((box) => ({ ...box, offset: box.offset - part.offset }));
+  return {
+    ...asset,
+    source: createRangeSource(source, part),
+    hasher: {
+      hashBytes: (algorithm, bytes) => hasher.hashBytes(algorithm, bytes),
+      hashSegments: (algorithm, segments) =>
+        hasher.hashSegments(algorithm, segments.map(toAbsolute)),
+    },
+    listBoxes: listBoxes && (() => listBoxes().then(selectPartBoxes)),
+  };
+}

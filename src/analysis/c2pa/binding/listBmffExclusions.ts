@@ -1,0 +1,107 @@
+import { equalBytes } from "@noble/curves/utils.js";
+
+import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
+import { FormatError } from "../../errors";
+import { listBoxHeaders, type BoxHeader } from "../../formats/isobmff/boxes";
+import { MAX_NESTING_DEPTH } from "../../limits";
+import {
+  requireBytes,
+  requireUint,
+  toRecords,
+  toText,
+  type UnknownRecord,
+} from "../encoding/values";
+import type { Asset } from "./Asset";
+import { createRange } from "./ranges";
+
+const MAX_EXCLUSION_COUNT = 100;
+/** A box type with an optional position, from 1, among its siblings of that type: `trak[2]`. */
+const XPATH_STEP_PATTERN = /^(.{4})(?:\[(\d+)\])?$/;
+const VERSION_AND_FLAGS_LENGTH = 4;
+
+/** Resolves the `exclusions` of a BMFF hash to the excluded ranges of each top-level box. */
+export async function listBmffExclusions(
+  binding: UnknownRecord,
+  rootBoxes: BoxHeader[],
+  { source, checkCancellation }: Asset,
+): Promise<Map<BoxHeader, ByteRange[]>> {
+  const exclusions = toRecords(binding.exclusions);
+  if (exclusions.length > MAX_EXCLUSION_COUNT) {
+    throw new FormatError(`Exclusion count ${exclusions.length} exceeds ${MAX_EXCLUSION_COUNT}`);
+  }
+  const rangesByRoot = new Map<BoxHeader, ByteRange[]>();
+  for (const exclusion of exclusions) {
+    const [, rootStep = "", ...steps] =
+      toText(exclusion.xpath)?.split("/", MAX_NESTING_DEPTH) ?? [];
+    for (const root of selectBoxes(rootBoxes, rootStep)) {
+      await checkCancellation();
+      const ranges = rangesByRoot.get(root) ?? [];
+      for (const box of await listDescendants(source, root, steps)) {
+        if (await matchConditions(source, box, exclusion)) {
+          ranges.push(...listExcludedRanges(box, exclusion));
+        }
+      }
+      rangesByRoot.set(root, ranges);
+    }
+  }
+  return rangesByRoot;
+}
+
+function selectBoxes(siblings: BoxHeader[], step: string): BoxHeader[] {
+  const [, type, position] = XPATH_STEP_PATTERN.exec(step) ?? [];
+  const boxes = siblings.filter((box) => box.type === type);
+  return position ? boxes.slice(Number(position) - 1, Number(position)) : boxes;
+}
+
+async function listDescendants(
+  source: ByteSource,
+  box: BoxHeader,
+  [step, ...nextSteps]: string[],
+): Promise<BoxHeader[]> {
+  if (step === undefined) return [box];
+  const children = await listBoxHeaders(source, box.dataOffset, box.endOffset);
+  const descendants: BoxHeader[][] = [];
+  for (const child of selectBoxes(children, step)) {
+    descendants.push(await listDescendants(source, child, nextSteps));
+  }
+  return descendants.flat();
+}
+
+/** Writers omit an unused condition or set it to null. */
+async function matchConditions(
+  source: ByteSource,
+  box: BoxHeader,
+  { length, version, flags, exact, data }: UnknownRecord,
+): Promise<boolean> {
+  if (typeof length === "number" && length !== box.endOffset - box.offset) return false;
+  for (const { offset, value } of toRecords(data)) {
+    const expectedBytes = requireBytes(value, "value");
+    const startOffset = box.offset + requireUint(offset, "offset");
+    if (startOffset + expectedBytes.length > box.endOffset) return false;
+    const bytes = await source.readRange(startOffset, expectedBytes.length);
+    if (!equalBytes(bytes, expectedBytes)) return false;
+  }
+  if (typeof version !== "number" && !flags) return true;
+
+  const header = await source.readRange(box.dataOffset, VERSION_AND_FLAGS_LENGTH);
+  if (typeof version === "number" && version !== header[0]) return false;
+  return !flags || matchFlags(header.subarray(1), requireBytes(flags, "flags"), exact !== false);
+}
+
+function matchFlags(flags: Uint8Array, expectedFlags: Uint8Array, isExact: boolean): boolean {
+  if (isExact) return equalBytes(flags, expectedFlags);
+  return expectedFlags.every((bits, index) => ((flags[index] ?? 0) & bits) === bits);
+}
+
+function listExcludedRanges(box: BoxHeader, { subset }: UnknownRecord): ByteRange[] {
+  if (!subset) return [createRange(box.offset, box.endOffset)];
+  return toRecords(subset).map((range) => {
+    const startOffset = box.offset + requireUint(range.offset, "offset");
+    // A length of 0 extends to the end of the box.
+    const length = requireUint(range.length, "length") || Infinity;
+    return createRange(
+      Math.min(startOffset, box.endOffset),
+      Math.min(startOffset + length, box.endOffset),
+    );
+  });
+}

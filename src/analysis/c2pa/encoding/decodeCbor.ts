@@ -1,0 +1,59 @@
+import { Tokenizer, Type, type Token } from "cborg";
+
+import { FormatError } from "../../errors";
+import { MAX_ENTRY_COUNT, MAX_NESTING_DEPTH } from "../../limits";
+import type { UnknownRecord } from "./values";
+
+/**
+ * Decodes the first CBOR value of `bytes`. Tags are dropped and integer map keys become strings.
+ * It builds on cborg's tokenizer because cborg's `decode` has no limits and rejects unknown tags.
+ */
+export function decodeCbor(bytes: Uint8Array): unknown {
+  const tokenizer = new Tokenizer(bytes, { allowBigInt: true });
+  let tokenCount = 0;
+
+  function readToken(): Token {
+    tokenCount += 1;
+    if (tokenCount > MAX_ENTRY_COUNT) {
+      throw new FormatError(`CBOR token count exceeds MAX_ENTRY_COUNT ${MAX_ENTRY_COUNT}`);
+    }
+    try {
+      return tokenizer.next();
+    } catch (cause) {
+      throw new FormatError(`Malformed CBOR token at offset ${tokenizer.pos()}`, { cause });
+    }
+  }
+
+  /** `itemCount` is Infinity for an indefinite length, which a break token ends. */
+  function readItems(itemCount: number, depth: number): unknown[] {
+    const items: unknown[] = [];
+    while (items.length < itemCount) {
+      const token = readToken();
+      if (token.type === Type.break) break;
+      items.push(readValue(token, depth));
+    }
+    return items;
+  }
+
+  function readValue(token: Token, depth: number): unknown {
+    if (depth > MAX_NESTING_DEPTH) {
+      throw new FormatError(`CBOR depth exceeds MAX_NESTING_DEPTH ${MAX_NESTING_DEPTH}`);
+    }
+    if (token.type === Type.array) return readItems(token.value, depth + 1);
+    if (token.type === Type.map) return buildRecord(readItems(2 * token.value, depth + 1));
+    if (token.type === Type.tag) return readValue(readToken(), depth + 1);
+    return token.value;
+  }
+
+  return readValue(readToken(), 0);
+}
+
+function buildRecord(keysAndValues: unknown[]): UnknownRecord {
+  // Without a prototype, `__proto__` is an ordinary key.
+  const record: UnknownRecord = Object.create(null);
+  for (let index = 0; index < keysAndValues.length; index += 2) {
+    const key = keysAndValues[index];
+    if (typeof key === "string" || typeof key === "number") record[key] = keysAndValues[index + 1];
+  }
+  return record;
+}

@@ -1,0 +1,57 @@
+import { encode as encodeCbor } from "cborg";
+
+import { decodeCbor } from "../encoding/decodeCbor";
+import { requireBytes, toArray, toRecord, type UnknownRecord } from "../encoding/values";
+import type { Manifest } from "../ManifestStore";
+import { readCertificate, type Certificate } from "../trust/readCertificate";
+import { tryParse } from "../tryParse";
+import { findCoseAlgorithm, type SignatureAlgorithm } from "./algorithms";
+
+const ALGORITHM_LABEL = 1;
+const CERTIFICATE_CHAIN_LABEL = 33;
+
+/** A COSE_Sign1 structure (RFC 9052) with its detached payload. */
+export interface ClaimSignature {
+  /** Undefined if the algorithm is not supported. */
+  algorithm: SignatureAlgorithm | undefined;
+  protectedHeaderBytes: Uint8Array;
+  /** The protected and the unprotected parameters. */
+  headers: UnknownRecord;
+  claimBytes: Uint8Array;
+  signature: Uint8Array;
+  signer: Certificate;
+  /** The other certificates of the chain, in DER. */
+  issuerCertificates: Uint8Array[];
+}
+
+/** Returns null if the signature or the signer's certificate is missing or malformed. */
+export function readClaimSignature(manifest: Manifest): ClaimSignature | null {
+  return tryParse(() => parseCoseSign1(manifest));
+}
+
+/** Encodes the Sig_structure, which is what a signature or a timestamp covers. */
+export function encodeToBeSigned(
+  context: "Signature1" | "CounterSignature",
+  { protectedHeaderBytes }: ClaimSignature,
+  payload: Uint8Array,
+): Uint8Array {
+  return encodeCbor([context, protectedHeaderBytes, new Uint8Array(), payload]);
+}
+
+function parseCoseSign1({ signatureBytes, claimBytes }: Manifest): ClaimSignature {
+  const [protectedField, unprotectedField, , signatureField] = toArray(decodeCbor(signatureBytes));
+  const protectedHeaderBytes = requireBytes(protectedField, "protected");
+  const protectedHeaders = toRecord(decodeCbor(protectedHeaderBytes));
+  const headers = { ...toRecord(unprotectedField), ...protectedHeaders };
+  // Early writers use the text label.
+  const [leaf, ...issuers] = toArray(headers[CERTIFICATE_CHAIN_LABEL] ?? headers.x5chain);
+  return {
+    algorithm: findCoseAlgorithm(protectedHeaders[ALGORITHM_LABEL]),
+    protectedHeaderBytes,
+    headers,
+    claimBytes,
+    signature: requireBytes(signatureField, "signature"),
+    signer: readCertificate(requireBytes(leaf, "x5chain")),
+    issuerCertificates: issuers.map((issuer) => requireBytes(issuer, "x5chain")),
+  };
+}

@@ -1,0 +1,43 @@
+import type { ClaimSignature } from "../signature/readClaimSignature";
+import { ignoreFormatError } from "../tryParse";
+import type { CredentialsReport } from "../types";
+import type { ValidationContext } from "../ValidationContext";
+import { isChainValidAt } from "./certificateConstraints";
+import { findTrustedChain } from "./findTrustedChain";
+import { readCertificates } from "./readCertificate";
+import { verifyTimestamp, type Timestamp } from "./verifyTimestamp";
+
+type SignerReport = Pick<CredentialsReport, "signerStatus" | "signedAt">;
+
+/** Validates the certificate chain and the timestamp of a claim signature that has verified. */
+export async function validateSigner(
+  claimSignature: ClaimSignature,
+  context: ValidationContext,
+): Promise<SignerReport> {
+  const { signer, issuerCertificates } = claimSignature;
+  const issuers = readCertificates(issuerCertificates);
+  const trustedChain = await findTrustedChain(signer, issuers, "claimSigning", context);
+
+  let timestamp = await verifyTimestamp(claimSignature, context).catch(ignoreFormatError);
+  // Anyone can replace a timestamp, so a listed signer needs one from a listed authority. All that
+  // an unlisted signer states is reported as unverified, whichever authority attests the time.
+  if (trustedChain && timestamp && !(await isTimestampTrusted(timestamp, context))) {
+    timestamp = null;
+  }
+  const signedAt = timestamp && new Date(timestamp.time).toISOString();
+  const validationTime = timestamp?.time ?? Date.now();
+
+  if (trustedChain && isChainValidAt(trustedChain, validationTime)) {
+    return { signerStatus: "trusted", signedAt };
+  }
+  const isExpired = (trustedChain ?? [signer]).some(({ notAfter }) => notAfter < validationTime);
+  return { signerStatus: isExpired ? "expired" : "unknown", signedAt };
+}
+
+async function isTimestampTrusted(
+  { time, authority, certificates }: Timestamp,
+  context: ValidationContext,
+): Promise<boolean> {
+  const chain = await findTrustedChain(authority, certificates, "timestamping", context);
+  return chain !== null && isChainValidAt(chain, time);
+}
