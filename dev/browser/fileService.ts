@@ -1,8 +1,13 @@
+import { sha256, sha384, sha512 } from "@noble/hashes/sha2.js";
 import type { ByteSource } from "../../src/analysis/bytes/ByteSource";
+import type { HashAlgorithm } from "../../src/analysis/bytes/Hasher";
 import { createOpenedFile } from "../../src/native/files/createOpenedFile";
+import type { FileHash } from "../../src/native/files/hashSegments";
 import type { FileService } from "../../src/services/FileService";
-import { hashSource } from "./hashSource";
 import { readBlob } from "./readBlob";
+
+// Web Crypto has no incremental digest.
+const HASH_FUNCTIONS = { "SHA-256": sha256, "SHA-384": sha384, "SHA-512": sha512 };
 
 function createBlobSource(blob: Blob): ByteSource {
   return {
@@ -12,13 +17,24 @@ function createBlobSource(blob: Blob): ByteSource {
   };
 }
 
+function createSourceHash(source: ByteSource, algorithm: HashAlgorithm): FileHash {
+  const hash = HASH_FUNCTIONS[algorithm].create();
+  return {
+    update: (bytes) => hash.update(bytes),
+    async updateFromRange({ offset, length }) {
+      hash.update(await source.readRange(offset, length));
+    },
+    digest: () => hash.digest(),
+  };
+}
+
 /** Temporary files are blob: URIs. They end with the page, and a browser makes no backup. */
 export function createBrowserFileService(): FileService {
   return {
     async openFile(uri, signal) {
       const source = createBlobSource(await readBlob(uri));
       return createOpenedFile(
-        { source, streamHash: (request) => hashSource(source, request), close() {} },
+        { source, createHash: (algorithm) => createSourceHash(source, algorithm), close() {} },
         signal,
       );
     },

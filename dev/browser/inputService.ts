@@ -1,5 +1,4 @@
 import { MAX_FILE_BYTES } from "../../src/analysis/limits";
-import { hasErrorCode } from "../../src/native/hasErrorCode";
 import type { DeliveredFile } from "../../src/native/inputs/ImportFile";
 import { pickDocument } from "../../src/native/inputs/pickDocument";
 import { pickPhoto } from "../../src/native/inputs/pickPhoto";
@@ -20,7 +19,7 @@ async function readClipboard(): Promise<InputResult> {
     return await readClipboardBitmap(importBlob);
   } catch (error) {
     // In a browser, expo-clipboard rejects after a refused paste prompt.
-    if (hasErrorCode(error, "ERR_NO_PERMISSION")) return { status: "cancelled" };
+    if ((error as { code?: string }).code === "ERR_NO_PERMISSION") return { status: "cancelled" };
     throw error;
   }
 }

@@ -8,6 +8,9 @@ async function encodePreview(bitmap: ImageBitmap): Promise<string> {
   const height = Math.max(1, Math.round(bitmap.height * scale));
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext("2d")!;
+  // JPEG has no alpha channel.
+  context.fillStyle = "white";
+  context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = "high";
   context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();

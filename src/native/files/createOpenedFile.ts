@@ -1,9 +1,10 @@
 import { bytesToHex } from "@noble/hashes/utils.js";
 import { CryptoDigestAlgorithm, digest } from "expo-crypto";
 import type { ByteSource } from "../../analysis/bytes/ByteSource";
-import type { HashAlgorithm, HashSegment } from "../../analysis/bytes/Hasher";
+import type { HashAlgorithm } from "../../analysis/bytes/Hasher";
 import { createCancellationCheck } from "../../analysis/cancellation";
 import type { OpenedFile } from "../../services/FileService";
+import { type FileHash, hashSegments } from "./hashSegments";
 
 /** expo-crypto has one-shot digests only, so it needs the whole input in memory. */
 const MAX_ONE_SHOT_BYTES = 32 * 1024 * 1024;
@@ -14,18 +15,10 @@ const DIGEST_ALGORITHMS: Record<HashAlgorithm, CryptoDigestAlgorithm> = {
   "SHA-512": CryptoDigestAlgorithm.SHA512,
 };
 
-export interface HashRequest {
-  algorithm: HashAlgorithm;
-  segments: HashSegment[];
-  signal: AbortSignal;
-  onProgress?: (hashedByteCount: number) => void;
-}
-
 /** The operations that a platform provides for one file. */
-export interface PlatformFile {
+interface PlatformFile {
   source: ByteSource;
-  /** Hashes in bounded memory. Rejects with CancelledError when `request.signal` aborts. */
-  streamHash(request: HashRequest): Promise<Uint8Array>;
+  createHash(algorithm: HashAlgorithm): FileHash;
   close(): void;
 }
 
@@ -35,33 +28,30 @@ async function hashBytes(algorithm: HashAlgorithm, bytes: Uint8Array): Promise<U
 }
 
 export function createOpenedFile(file: PlatformFile, signal: AbortSignal): OpenedFile {
-  const { source, streamHash, close } = file;
+  const { source, createHash, close } = file;
+  const fileSize = source.size;
   const checkCancellation = createCancellationCheck(signal);
 
   async function hashWholeFile(onProgress: (fraction: number) => void): Promise<Uint8Array> {
-    if (source.size <= MAX_ONE_SHOT_BYTES) {
-      return hashBytes("SHA-256", await source.readRange(0, source.size));
+    if (fileSize <= MAX_ONE_SHOT_BYTES) {
+      await checkCancellation();
+      const sha256 = await hashBytes("SHA-256", await source.readRange(0, fileSize));
+      onProgress(1);
+      return sha256;
     }
-    return streamHash({
-      algorithm: "SHA-256",
-      segments: [{ offset: 0, length: source.size }],
-      signal,
-      onProgress: (hashedByteCount) => onProgress(hashedByteCount / source.size),
-    });
+    const hash = createHash("SHA-256");
+    const segments = [{ offset: 0, length: fileSize }];
+    return hashSegments({ hash, segments, fileSize, checkCancellation, onProgress });
   }
 
   return {
     source,
     hasher: {
       hashBytes,
-      hashSegments: (algorithm, segments) => streamHash({ algorithm, segments, signal }),
+      hashSegments: (algorithm, segments) =>
+        hashSegments({ hash: createHash(algorithm), segments, fileSize, checkCancellation }),
     },
-    async computeSha256(onProgress) {
-      const hash = await hashWholeFile(onProgress);
-      await checkCancellation();
-      onProgress(1);
-      return bytesToHex(hash);
-    },
+    computeSha256: async (onProgress) => bytesToHex(await hashWholeFile(onProgress)),
     close,
   };
 }

@@ -40,6 +40,8 @@ export async function pickPhoto(importFile: ImportFile): Promise<InputResult> {
   if (!(await requestPhotoAccess())) return { status: "photo_access_denied" };
   const result = await launchImageLibraryAsync({
     mediaTypes: ["images", "videos"],
+    // Lets Photos restore a video that it offloaded to iCloud; otherwise the pick fails.
+    shouldDownloadFromNetwork: true,
     ...ORIGINAL_BYTES_OPTIONS,
   });
   return importPickedPhoto(result, importFile);
