@@ -1,4 +1,0 @@
-/** An Expo module rejects with an Error whose `code` identifies the native exception. */
-export function hasErrorCode(error: unknown, code: string): boolean {
-  return error instanceof Error && "code" in error && error.code === code;
-}
