@@ -26,7 +26,7 @@ type ReadMetadata = (
 const PARSERS: Record<ContainerFormat, ReadMetadata> = {
   avi: readAviMetadata,
   bmp: readBmpMetadata,
-  flac: readFlacMetadata,
+  flac: (source) => readFlacMetadata(source),
   gif: readGifMetadata,
   isobmff: readIsobmffMetadata,
   jpeg: readJpegMetadata,

@@ -5,7 +5,7 @@ import { findNextSegment, type JpegSegment } from "./segments";
 
 const SCAN_MARKER_PATTERN = /^(SOS|RST)/;
 
-/** Lists the segments up to EOI. Entropy-coded data has no length, so this searches all of it. */
+/** Lists every segment. Entropy-coded data has no length, so this searches all of it. */
 export async function listJpegBoxes(
   source: ByteSource,
   manifestSegments: JpegSegment[],
@@ -17,8 +17,7 @@ export async function listJpegBoxes(
   while (segment) {
     assertEntryCount(boxes.length, "JPEG segment");
     const name = manifestOffsets.has(segment.offset) ? "C2PA" : segment.name;
-    const nextSegment: JpegSegment | undefined =
-      name === "EOI" ? undefined : await findNextSegment(source, segment.endOffset, source.size);
+    const nextSegment = await findFollowingSegment(source, segment);
     const endOffset = SCAN_MARKER_PATTERN.test(name)
       ? (nextSegment?.offset ?? source.size)
       : Math.min(segment.endOffset, source.size);
@@ -32,4 +31,16 @@ export async function listJpegBoxes(
     segment = nextSegment;
   }
   return boxes;
+}
+
+/** Only another image, such as a gain map, continues the list after EOI. */
+async function findFollowingSegment(
+  source: ByteSource,
+  segment: JpegSegment,
+): Promise<JpegSegment | undefined> {
+  if (segment.name !== "EOI") return await findNextSegment(source, segment.endOffset, source.size);
+  const nextSegment = await findNextSegment(source, segment.endOffset, 1);
+  return nextSegment?.name === "SOI" && nextSegment.offset === segment.endOffset
+    ? nextSegment
+    : undefined;
 }

@@ -13,7 +13,7 @@ const STANDALONE_MARKER_PATTERN = /^(RST|SOI|EOI)/;
 const MARKER_SIZE = 2;
 const LENGTH_SIZE = 2;
 const SEARCH_STEP_BYTES = 1024;
-const PREFIX_SIZE = 64;
+const PREFIX_SIZE = 128;
 
 export interface JpegSegment {
   name: string;

@@ -2,12 +2,11 @@ import type { ByteSource } from "../../bytes/ByteSource";
 import { readMetadataBlock } from "../../bytes/readMetadataBlock";
 import { MAX_ENTRY_COUNT } from "../../limits";
 import type { MediaMetadata } from "../../MediaMetadata";
+import { collectEmbeddedBlocks } from "../../metadata/exif/collectEmbeddedBlocks";
 import { applyOrientation } from "../../metadata/exif/orientation";
 import { readPrimaryIfdFields } from "../../metadata/exif/readExifFields";
 import { type Ifd, type IfdEntry, TiffReader } from "../../metadata/exif/TiffReader";
-import { readIptcFields } from "../../metadata/iptc/readIptcFields";
 import { MetadataCollector } from "../../metadata/MetadataCollector";
-import { readXmpFields } from "../../metadata/xmp/readXmpFields";
 import type { PixelSize } from "../../pixels/types";
 
 const WIDTH_TAG = 0x0100;
@@ -16,10 +15,6 @@ const SUB_IFDS_TAG = 0x014a;
 const DNG_VERSION_TAG = 0xc612;
 const C2PA_TAG = 0xcd41;
 const MAX_SUB_IFD_COUNT = 8;
-const EMBEDDED_BLOCKS = [
-  { tag: 0x02bc, name: "XMP", readFields: readXmpFields },
-  { tag: 0x83bb, name: "IPTC", readFields: readIptcFields },
-];
 
 export async function readTiffMetadata(source: ByteSource): Promise<MediaMetadata> {
   const reader = await TiffReader.open(source);
@@ -27,11 +22,7 @@ export async function readTiffMetadata(source: ByteSource): Promise<MediaMetadat
   const collector = new MetadataCollector();
 
   await collector.addFields("EXIF", () => readPrimaryIfdFields(reader, firstIfd));
-  for (const { tag, name, readFields } of EMBEDDED_BLOCKS) {
-    const entry = firstIfd.entries.get(tag);
-    if (!entry) continue;
-    await collector.addFields(name, async () => readFields(await readMetadataBlock(source, entry)));
-  }
+  await collectEmbeddedBlocks(source, firstIfd, collector);
   collector.manifestStore = await collector.tryReadBlock("C2PA", async () => {
     const entry = await findManifestEntry(reader, firstIfd);
     return entry && { bytes: await readMetadataBlock(source, entry) };

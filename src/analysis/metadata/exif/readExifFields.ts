@@ -4,6 +4,8 @@ import { FormatError } from "../../errors";
 import { MAX_METADATA_BLOCK_BYTES } from "../../limits";
 import type { MetadataField } from "../../MediaMetadata";
 import { createTextFields } from "../createTextFields";
+import { MetadataCollector } from "../MetadataCollector";
+import { collectEmbeddedBlocks } from "./collectEmbeddedBlocks";
 import { findTextTag } from "./findTextTag";
 import { listOrientationFields } from "./orientation";
 import { type Ifd, TiffReader } from "./TiffReader";
@@ -22,7 +24,10 @@ export async function readExifFields(bytes: Uint8Array): Promise<MetadataField[]
       `IFD offset ${reader.firstIfdOffset} exceeds block length ${tiffBytes.length}`,
     );
   }
-  return await readPrimaryIfdFields(reader, await reader.readIfd(reader.firstIfdOffset));
+  const ifd = await reader.readIfd(reader.firstIfdOffset);
+  const embeddedBlocks = new MetadataCollector();
+  await collectEmbeddedBlocks(reader.source, ifd, embeddedBlocks);
+  return (await readPrimaryIfdFields(reader, ifd)).concat(embeddedBlocks.fields);
 }
 
 /** Reads IFD0 and its EXIF IFD. No other pointer is followed, so a cycle has no effect. */

@@ -39,8 +39,8 @@ export async function readCrossReference(
     }
   }
 
-  const trailer = sections.find((section) => section.trailer.has("Root"))?.trailer;
-  if (!trailer) throw new FormatError(`None of ${sections.length} trailers has a Root entry`);
+  // An update should repeat the trailer's entries, but signers omit Info.
+  const trailer = new Map([...sections].reverse().flatMap((section) => [...section.trailer]));
   return {
     trailer,
     async locateObject(objectNumber) {
