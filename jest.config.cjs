@@ -1,6 +1,6 @@
 const expoPreset = require("jest-expo/jest-preset");
 
-const ESM_ONLY_PACKAGES = "@noble|@exodus|cborg|asn1js|@peculiar|brotli";
+const ESM_ONLY_PACKAGES = "@noble|@exodus|cborg";
 const UNCOMPILED_PACKAGES = `${ESM_ONLY_PACKAGES}|@shopify|@gorhom|nativewind|sonner-native`;
 const ENGINE_DIRECTORIES = ["src/analysis", "dev/node", "scripts"];
 

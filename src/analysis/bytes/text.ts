@@ -13,5 +13,6 @@ export function decodeUtf8(bytes: Uint8Array): string {
 }
 
 export function decodeUtf16(bytes: Uint8Array, isLittleEndian: boolean): string {
-  return utf16toStringLoose(bytes, isLittleEndian ? "uint8-le" : "uint8-be");
+  const wholeCodeUnits = bytes.subarray(0, bytes.length - (bytes.length % 2));
+  return utf16toStringLoose(wholeCodeUnits, isLittleEndian ? "uint8-le" : "uint8-be");
 }
