@@ -55,7 +55,7 @@ export function buildCreditedImage(): Promise<Uint8Array> {
   return encodeJpeg(drawLandscape(NIGHT, 1232, 928).withExif({ IFD0: { Artist: "Midjourney" } }));
 }
 
-export function buildDocumentCover(width: number, height: number): Promise<Uint8Array> {
+export function buildDocumentImage(width: number, height: number): Promise<Uint8Array> {
   const IFD0 = { Software: "Adobe Firefly" };
   return encodeJpeg(drawLandscape({ ...SUNSET, seed: 4.4 }, width, height).withExif({ IFD0 }));
 }

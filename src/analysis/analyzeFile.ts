@@ -26,7 +26,7 @@ export async function analyzeFile(request: AnalysisRequest): Promise<Analysis> {
   const source = createBufferedSource(request.source, checkCancellation);
 
   request.onStageStart?.("metadata");
-  const metadata = await readMediaMetadata(source);
+  const metadata = await readMediaMetadata(source, checkCancellation);
   const { description } = metadata;
   const { bytesRead } = source;
   request.onFileDescribed?.(description);
