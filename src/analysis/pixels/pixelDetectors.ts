@@ -1,4 +1,10 @@
+import { detectByteDancePayload } from "./payloads/detectByteDancePayload";
+import { detectDwtDctPayload } from "./payloads/detectDwtDctPayload";
 import { detectStealthPayload } from "./payloads/detectStealthPayload";
 import type { PixelDetector } from "./types";
 
-export const PIXEL_DETECTORS: PixelDetector[] = [detectStealthPayload];
+export const PIXEL_DETECTORS: PixelDetector[] = [
+  detectStealthPayload,
+  detectDwtDctPayload,
+  detectByteDancePayload,
+];

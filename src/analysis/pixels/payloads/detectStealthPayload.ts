@@ -59,9 +59,10 @@ function readLowestBits(image: DecodedImage, channels: number[], byteCount: numb
   const bitsPerColumn = height * channels.length;
   const columnCount = Math.min(image.width, Math.ceil((byteCount * 8) / bitsPerColumn));
   const { data } = image.readRegion({ x: 0, y: 0, width: columnCount, height });
-  const bytes = new Uint8Array(Math.min(byteCount, Math.floor((columnCount * bitsPerColumn) / 8)));
+  const bitCount = Math.min(byteCount * 8, columnCount * bitsPerColumn);
 
-  for (let bitIndex = 0; bitIndex < bytes.length * 8; bitIndex++) {
+  const bytes = new Uint8Array(byteCount);
+  for (let bitIndex = 0; bitIndex < bitCount; bitIndex++) {
     const x = Math.floor(bitIndex / bitsPerColumn);
     const y = Math.floor((bitIndex % bitsPerColumn) / channels.length);
     const sample = data[(y * columnCount + x) * 4 + channels[bitIndex % channels.length]!]!;
