@@ -1,6 +1,7 @@
 import type { RgbaImage } from "../src/analysis/pixels/types";
 import { createDecodedImageFromPixels } from "../src/imaging/createDecodedImage";
 import type { SkiaDecoder } from "../src/imaging/createPixelPlatform";
+import { assertDecodableSize } from "../src/imaging/decodedSize";
 import type { SkiaModule } from "../src/imaging/SkiaModule";
 
 /** `loadSkia` resolves after `LoadSkiaWeb` has set the global `CanvasKit`. */
@@ -21,6 +22,7 @@ function decodeRgba(bytes: Uint8Array): RgbaImage {
   const colorSpace = image.getColorSpace();
   try {
     const size = { width: image.width(), height: image.height() };
+    assertDecodableSize(size);
     const data = image.readPixels(0, 0, {
       ...size,
       colorSpace,

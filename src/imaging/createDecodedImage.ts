@@ -1,5 +1,6 @@
 import type { ImageInfo, SkData, SkImage } from "@shopify/react-native-skia";
 
+import { PixelError } from "../analysis/pixels/PixelError";
 import type { DecodedImage, PixelRect, PixelSize, RgbaImage } from "../analysis/pixels/types";
 import { resampleImage } from "./resampleImage";
 import type { SkiaModule } from "./SkiaModule";
@@ -29,7 +30,7 @@ export function createDecodedImageFromPixels(skia: SkiaModule, pixels: RgbaImage
   const imageInfo = createRgbaInfo(skia, pixels);
   const image = skia.Skia.Image.MakeImage(imageInfo, data, pixels.width * BYTES_PER_PIXEL);
   data.dispose();
-  if (!image) throw new Error(`Skia rejected an image of ${pixels.width} × ${pixels.height}`);
+  if (!image) throw new PixelError(`Skia rejected an image of ${pixels.width} × ${pixels.height}`);
   return createDecodedImage(skia, image);
 }
 
@@ -42,7 +43,8 @@ export function createSkiaData(skia: SkiaModule, bytes: Uint8Array): SkData {
 function readPixels(skia: SkiaModule, image: SkImage, region: PixelRect): RgbaImage {
   const { x, y, width, height } = region;
   const data = image.readPixels(x, y, createRgbaInfo(skia, region));
-  if (!data) throw new Error(`Skia could not read ${width} × ${height} pixels at (${x}, ${y})`);
+  if (!data)
+    throw new PixelError(`Skia could not read ${width} × ${height} pixels at (${x}, ${y})`);
   // Only floating-point colour types give a Float32Array.
   return { width, height, data: data as Uint8Array };
 }

@@ -15,7 +15,10 @@ export function createModelRunner(
   return async function runModel(modelName, inputs) {
     const runtime = await loadRuntime();
     sessions[modelName] ??= await runtime.InferenceSession.create(await getModelPath(modelName));
-    const feeds = mapValues(inputs, ({ data, dimensions }) => new runtime.Tensor(data, dimensions));
+    const feeds = mapValues(inputs, ({ data, dimensions }) => {
+      // The native binding reads from the start of the backing buffer and ignores byteOffset.
+      return new runtime.Tensor(data.byteOffset === 0 ? data : data.slice(), dimensions);
+    });
     const outputs = await sessions[modelName].run(feeds);
     return mapValues(outputs, ({ data, dims }) => ({
       data: data as Tensor["data"],

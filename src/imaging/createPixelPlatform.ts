@@ -6,14 +6,9 @@ import type {
   RgbaImage,
   RunModel,
 } from "../analysis/pixels/types";
+import { getReducedSize } from "./decodedSize";
 
 const SKIA_FORMATS: FileFormat[] = ["jpeg", "png", "webp", "gif", "bmp"];
-
-/**
- * Bounds a decoded image to 72 MB. The largest generator outputs have 17 megapixels, so a larger
- * image has no watermark payload or upsampling artefact that depends on its exact pixel grid.
- */
-const MAX_DECODED_PIXEL_COUNT = 18_000_000;
 
 export interface SkiaDecoder {
   /** Applies the EXIF orientation and ignores the colour profile. */
@@ -24,7 +19,7 @@ export interface SkiaDecoder {
 /** One file, as the platform's own decoders read it. */
 export interface MediaFile {
   readBytes(): Promise<Uint8Array>;
-  /** Decodes to `reducedSize` without a full-size bitmap; if it is null, at full size. */
+  /** Decodes to `reducedSize`, or at full size if it is null. */
   decodeImage(reducedSize: PixelSize | null): Promise<DecodedImage>;
   decodeVideoFrame(timeSec: number): Promise<DecodedImage>;
 }
@@ -48,12 +43,4 @@ export function createPixelPlatform(
         : skiaDecoder.importPixels(imageData.image),
     runModel,
   };
-}
-
-/** Divides by a power of two, the factors at which JPEG and HEVC decoders subsample. */
-function getReducedSize({ width, height }: PixelSize): PixelSize | null {
-  let divisor = 1;
-  while ((width / divisor) * (height / divisor) > MAX_DECODED_PIXEL_COUNT) divisor *= 2;
-  if (divisor === 1) return null;
-  return { width: Math.ceil(width / divisor), height: Math.ceil(height / divisor) };
 }

@@ -1,5 +1,6 @@
 import type { MipmapMode, SkImage } from "@shopify/react-native-skia";
 
+import { PixelError } from "../analysis/pixels/PixelError";
 import type { PixelRect, PixelSize } from "../analysis/pixels/types";
 import type { SkiaModule } from "./SkiaModule";
 
@@ -47,7 +48,7 @@ function drawScaled(
 ): SkImage {
   // Surface.Make rasterizes on the CPU, so the result does not depend on a GPU driver.
   const surface = skia.Skia.Surface.Make(width, height);
-  if (!surface) throw new Error(`Skia could not allocate a surface of ${width} × ${height}`);
+  if (!surface) throw new PixelError(`Skia could not allocate a surface of ${width} × ${height}`);
   try {
     const canvas = surface.getCanvas();
     canvas.scale(width / region.width, height / region.height);
