@@ -1,0 +1,183 @@
+import { nodeSkiaDecoder } from "../../../../dev/node/nodeSkiaDecoder";
+import { createPixels } from "../../../../test/pixels/createPixels";
+import { createCancellationCheck } from "../../cancellation";
+import { CancelledError, FormatError } from "../../errors";
+import { analyzePixels } from "../analyzePixels";
+import { PIXEL_DETECTORS } from "../pixelDetectors";
+
+jest.mock("../pixelDetectors", () => ({ PIXEL_DETECTORS: [jest.fn(), jest.fn()] }));
+
+const [detectWithModel, detectMark] = PIXEL_DETECTORS;
+const MARK = { finding: "visible_mark", detectorName: "Sora", strength: "strong" };
+const IMAGE = { description: { mediaType: "image", width: 128, height: 128 } };
+const VIDEO = { description: { mediaType: "video", durationSec: 8 } };
+
+function createImage({ side = 128, red = 0 } = {}) {
+  return nodeSkiaDecoder.importPixels(createPixels({ width: side, height: side }, () => [red]));
+}
+
+function createEmbeddedImage(pageNumber, side, overrides = {}) {
+  return { pageNumber, width: side, height: side, readImageData: jest.fn(), ...overrides };
+}
+
+function createDocument(images) {
+  return { description: { mediaType: "pdf" }, document: { images } };
+}
+
+function runAnalysis(metadata, platformOverrides = {}, signal = undefined) {
+  const platform = {
+    decodeImage: () => createImage(),
+    decodeVideoFrame: (timeSec) => createImage({ red: timeSec * 2 }),
+    decodeEmbeddedImage: () => createImage(),
+    runModel: async () => ({}),
+    ...platformOverrides,
+  };
+  return analyzePixels(metadata, platform, createCancellationCheck(signal));
+}
+
+function rejectCall() {
+  return Promise.reject(new Error("Out of memory"));
+}
+
+beforeEach(() => {
+  jest.spyOn(console, "warn").mockImplementation(() => {});
+  detectMark.mockReset().mockResolvedValue([MARK]);
+  detectWithModel.mockReset().mockImplementation((_, { runModel }) => runModel().then(() => []));
+});
+
+describe("an image", () => {
+  test("gives the detectors' findings", async () => {
+    const { evidence, coverage } = await runAnalysis(IMAGE);
+
+    expect(evidence).toMatchObject([MARK]);
+    expect(coverage).toMatchObject({ status: "completed", analyzedImageCount: 1 });
+  });
+
+  test("is too small below 128 pixels", async () => {
+    const analysis = await runAnalysis(IMAGE, { decodeImage: () => createImage({ side: 127 }) });
+
+    expect(analysis).toMatchObject({ evidence: [], coverage: { status: "too_small" } });
+  });
+
+  test("is not decoded above MAX_PIXEL_COUNT", async () => {
+    const decodeImage = jest.fn();
+    const description = { mediaType: "image", width: 20_000, height: 20_000 };
+
+    const { coverage } = await runAnalysis({ description }, { decodeImage });
+
+    expect(coverage.status).toBe("failed");
+    expect(decodeImage).not.toHaveBeenCalled();
+  });
+});
+
+describe("a failure", () => {
+  test("of the decoder is reported", async () => {
+    const { coverage } = await runAnalysis(IMAGE, { decodeImage: rejectCall });
+
+    expect(coverage).toMatchObject({ status: "failed", skippedImageCount: 1 });
+  });
+
+  test("of a model keeps the other detectors' findings", async () => {
+    const analysis = await runAnalysis(IMAGE, { runModel: rejectCall });
+
+    expect(analysis).toMatchObject({ evidence: [MARK], coverage: { status: "failed" } });
+  });
+
+  test("is not hidden if it is a programming error", async () => {
+    detectMark.mockRejectedValue(new TypeError("layout is undefined"));
+
+    await expect(runAnalysis(IMAGE)).rejects.toThrow(TypeError);
+  });
+});
+
+test("a cancellation stops before the next detector and disposes the image", async () => {
+  const controller = new AbortController();
+  detectWithModel.mockImplementation(async () => {
+    controller.abort();
+    return [];
+  });
+  const image = await createImage();
+  const dispose = jest.spyOn(image, "dispose");
+
+  const analysis = runAnalysis(IMAGE, { decodeImage: async () => image }, controller.signal);
+
+  await expect(analysis).rejects.toThrow(CancelledError);
+  expect(detectMark).not.toHaveBeenCalled();
+  expect(dispose).toHaveBeenCalledTimes(1);
+});
+
+describe("a video", () => {
+  test("is sampled at eight evenly spaced times", async () => {
+    const { coverage } = await runAnalysis(VIDEO);
+
+    expect(coverage.frameTimesSec).toEqual([0.5, 1.5, 2.5, 3.5, 4.5, 5.5, 6.5, 7.5]);
+  });
+
+  test("is sampled at its start if its duration is unknown", async () => {
+    const { coverage } = await runAnalysis({ description: { mediaType: "video" } });
+
+    expect(coverage.frameTimesSec).toEqual([0]);
+  });
+
+  test("tells the detectors its frame count", async () => {
+    await runAnalysis(VIDEO);
+
+    const [, context] = detectMark.mock.lastCall;
+    expect(context).toMatchObject({ imageOrigin: "video_frame", imageCount: 8 });
+  });
+
+  test("has a repeated keyframe analysed once", async () => {
+    const decodeVideoFrame = (timeSec) => createImage({ red: timeSec < 4 ? 0 : 1 });
+
+    const { coverage } = await runAnalysis(VIDEO, { decodeVideoFrame });
+
+    expect(coverage).toMatchObject({ frameTimesSec: [0.5, 4.5], skippedImageCount: 0 });
+  });
+
+  test("completes without a frame that cannot be decoded", async () => {
+    const decodeVideoFrame = (timeSec) => (timeSec > 7 ? rejectCall() : createImage());
+
+    const { coverage } = await runAnalysis(VIDEO, { decodeVideoFrame });
+
+    expect(coverage).toMatchObject({ status: "completed", skippedImageCount: 1 });
+  });
+});
+
+describe("a PDF", () => {
+  test("has its eight largest images analysed, the largest first", async () => {
+    const images = Array.from({ length: 10 }, (_, index) =>
+      createEmbeddedImage(index + 1, 200 + index),
+    );
+
+    const { evidence, coverage } = await runAnalysis(createDocument(images));
+
+    expect(evidence).toMatchObject([{ pageNumber: 10 }]);
+    expect(coverage).toMatchObject({ analyzedImageCount: 8, skippedImageCount: 2 });
+  });
+
+  test.each([
+    ["unsupported", undefined],
+    ["malformed", () => Promise.reject(new FormatError("Invalid deflate data"))],
+  ])("fails if its only image is %s", async (_, readImageData) => {
+    const document = createDocument([createEmbeddedImage(1, 200, { readImageData })]);
+
+    const { coverage } = await runAnalysis(document);
+
+    expect(coverage).toMatchObject({ status: "failed", skippedImageCount: 1 });
+  });
+
+  test("is too small if it has only icons", async () => {
+    const { coverage } = await runAnalysis(createDocument([createEmbeddedImage(1, 32)]));
+
+    expect(coverage.status).toBe("too_small");
+  });
+});
+
+test.each([
+  ["audio", { description: { mediaType: "audio" } }],
+  ["a PDF of text", createDocument([])],
+])("%s has no images", async (_, metadata) => {
+  const { coverage } = await runAnalysis(metadata);
+
+  expect(coverage.status).toBe("no_images");
+});
