@@ -10,11 +10,13 @@ const XING_FRAME_COUNT_FLAG = 0x1;
 const XING_BYTE_COUNT_FLAG = 0x2;
 const XING_SEEK_TABLE_FLAG = 0x4;
 const XING_SEEK_TABLE_LENGTH = 100;
+const LENGTH_TOLERANCE = 0.05;
 const VBRI_OFFSET = 36;
 const VBRI_FRAME_COUNT_OFFSET = 50;
 
 export interface MpegStream {
   frames: ByteRange;
+  isLayer3: boolean;
   durationSec: number | undefined;
   /** For each percent of the duration, the offset into `frames` in 256ths of its length. */
   seekTable?: Uint8Array;
@@ -38,17 +40,21 @@ export async function findMpegStream(
 
     const offset = startOffset + frame.offset;
     const frames = { offset, length: Math.max(0, endOffset - offset) };
-    const { frameCount, seekTable } = parseSummary(bytes.subarray(frame.offset), frame);
+    const { frameCount, seekTable } = parseSummary(
+      bytes.subarray(frame.offset),
+      frame,
+      frames.length,
+    );
     const durationSec =
       computeDuration(frameCount * frame.sampleCount, frame.sampleRate) ??
       computeDuration(frames.length, frame.bytesPerSecond);
-    return { frames, durationSec, seekTable };
+    return { frames, isLayer3: frame.isLayer3, durationSec, seekTable };
   }
   return null;
 }
 
 /** Encoders describe a stream in a silent first frame: `Xing` or `VBRI` if VBR, `Info` if CBR. */
-function parseSummary(bytes: Uint8Array, frame: MpegFrame): StreamSummary {
+function parseSummary(bytes: Uint8Array, frame: MpegFrame, streamLength: number): StreamSummary {
   if (hasSignature(bytes, "VBRI", VBRI_OFFSET)) {
     return { frameCount: new ByteReader(bytes, VBRI_FRAME_COUNT_OFFSET).readUint32BE() };
   }
@@ -58,7 +64,10 @@ function parseSummary(bytes: Uint8Array, frame: MpegFrame): StreamSummary {
 
   const flags = reader.readUint32BE();
   const frameCount = flags & XING_FRAME_COUNT_FLAG ? reader.readUint32BE() : 0;
+  const byteCount = flags & XING_BYTE_COUNT_FLAG ? reader.readUint32BE() : streamLength;
+  // A file that was cut or concatenated after encoding keeps the summary of its first part.
+  const lengthRatio = streamLength / byteCount;
+  if (Math.abs(lengthRatio - 1) > LENGTH_TOLERANCE) return { frameCount: frameCount * lengthRatio };
   if (signature === "Info" || !(flags & XING_SEEK_TABLE_FLAG)) return { frameCount };
-  if (flags & XING_BYTE_COUNT_FLAG) reader.skipBytes(4);
   return { frameCount, seekTable: reader.readBytes(XING_SEEK_TABLE_LENGTH) };
 }
