@@ -128,19 +128,21 @@ const config: ExpoConfig = {
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/images/adaptive-icon.png",
-      monochromeImage: "./assets/images/adaptive-icon-monochrome.png",
+      monochromeImage: "./assets/images/adaptive-icon.png",
       backgroundColor: "#FFC93C",
     },
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   plugins: [
-    "expo-router",
     "expo-status-bar",
+    ["expo-router", { sitemap: false }],
     ["expo-dev-client", { addGeneratedScheme: isDevelopment }],
     ["expo-font", { fonts: FONT_PATHS }],
     ["expo-localization", { supportedLocales: Object.keys(permissionTexts) }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-sharing", SHARE_TARGET_OPTIONS],
+    "./plugins/withShareExtensionName.ts",
+    "./plugins/withoutShareReplay.ts",
     [
       "expo-audio",
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
@@ -156,7 +158,7 @@ const config: ExpoConfig = {
     [
       "expo-splash-screen",
       {
-        image: "./assets/images/splash-icon.png",
+        image: "./assets/images/logo.png",
         imageWidth: 120,
         backgroundColor: "#F6F5F2",
         dark: { backgroundColor: "#121116" },

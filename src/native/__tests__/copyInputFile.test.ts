@@ -70,6 +70,7 @@ test("keeps the file's name out of the path", async () => {
 
 test.each([
   ["\0\0\0\x10ftypisom", ".mp4"],
+  ["\0\0\0\x10ftypmif1", ".heif"],
   ["RIFF\0\0\0\0WAVE", ".wav"],
 ])("gives content %j the extension %s whatever its name", async (content, expected) => {
   const { file } = await copyFile(writeFile(PICKER_COPY_URI, content).uri, "photo.jpeg");

@@ -1,20 +1,19 @@
-import {
-  type ContainerFormat,
-  DETECTION_HEADER_SIZE,
-  detectFormat,
-} from "../../analysis/formats/detectFormat";
+import { decodeLatin1 } from "../../analysis/bytes/text";
+import { DETECTION_HEADER_SIZE, detectFormat } from "../../analysis/formats/detectFormat";
 import { openFileSource } from "../files/openFileSource";
 
-/** Any other container's name is also its extension. */
-const EXTENSIONS: Partial<Record<ContainerFormat, string>> = { isobmff: "mp4", matroska: "webm" };
+/** HEIC and AVIF images both list the HEIF brand in their file type box. */
+const HEIF_BRAND_PATTERN = /^.{4}ftyp(.{4}){0,12}mif1/s;
 
-/** iOS selects the audio and video parser by extension. Image decoders ignore the extension. */
+function selectExtension(header: Uint8Array): string {
+  const container = detectFormat(header);
+  if (container === "matroska") return "webm";
+  if (container !== "isobmff") return container;
+  return HEIF_BRAND_PATTERN.test(decodeLatin1(header)) ? "heif" : "mp4";
+}
+
+/** iOS selects the audio and video parser by a file's extension. */
 export async function detectExtension(uri: string): Promise<string> {
   const { source, close } = openFileSource(uri);
-  try {
-    const format = detectFormat(await source.readRange(0, DETECTION_HEADER_SIZE));
-    return EXTENSIONS[format] ?? format;
-  } finally {
-    close();
-  }
+  return selectExtension(await source.readRange(0, DETECTION_HEADER_SIZE).finally(close));
 }
