@@ -1,17 +1,17 @@
 import type { PixelSize, RgbaImage } from "../../src/analysis/pixels/types";
-import { createModelRunner, type OnnxRuntime } from "../../src/imaging/createModelRunner";
 import { createPixelPlatform, type MediaFile } from "../../src/imaging/createPixelPlatform";
-import { getModelUri } from "../../src/imaging/getModelUri";
 import type { PixelService } from "../../src/services/Services";
 import { createCanvasKitDecoder } from "../createCanvasKitDecoder";
 import { captureVideoFrame } from "./captureVideoFrame";
+import { createBrowserModelRunner } from "./createBrowserModelRunner";
 import { readBlob } from "./readBlob";
 
 // Skia's main module needs the global CanvasKit at import, which the entry point loads later.
-const skiaDecoder = createCanvasKitDecoder(() => import("@shopify/react-native-skia"));
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const skiaDecoder = createCanvasKitDecoder(async () => require("@shopify/react-native-skia"));
 
 export function createBrowserPixelService(): PixelService {
-  const runModel = createModelRunner(loadOnnxRuntime, getModelUri);
+  const runModel = createBrowserModelRunner();
   return {
     createPixelPlatform: (uri) => createPixelPlatform(createMediaFile(uri), skiaDecoder, runModel),
   };
@@ -25,14 +25,6 @@ function createMediaFile(uri: string): MediaFile {
     decodeVideoFrame: async (timeSec) =>
       skiaDecoder.importPixels(takePixels(await captureVideoFrame(uri, timeSec))),
   };
-}
-
-async function loadOnnxRuntime(): Promise<OnnxRuntime> {
-  const runtime = await import("onnxruntime-web/wasm");
-  runtime.env.wasm.numThreads = 1;
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro resolves it to a URL.
-  runtime.env.wasm.wasmPaths = { wasm: require("onnxruntime-web/ort-wasm-simd-threaded.wasm") };
-  return runtime;
 }
 
 async function decodeBitmap(uri: string, reducedSize: PixelSize | null): Promise<ImageBitmap> {
