@@ -4,6 +4,7 @@ import { decodeLatin1 } from "../bytes/text";
 export const DETECTION_HEADER_SIZE = 1024;
 export const PDF_HEADER_PATTERN = /%PDF-\d/;
 
+const MAGIC_SIZE = 12;
 /** Matched in order against the start of the file as Latin-1 text. */
 const MAGIC_PATTERNS = [
   ["jpeg", /^\xff\xd8\xff/],
@@ -19,17 +20,19 @@ const MAGIC_PATTERNS = [
   ["flac", /^fLaC/],
   ["mp3", /^ID3/],
   ["bmp", /^BM/],
-  ["pdf", PDF_HEADER_PATTERN],
 ] as const;
 
 /** A family of formats that share a parser, which tells them apart by content. */
-export type ContainerFormat = (typeof MAGIC_PATTERNS)[number][0];
+export type ContainerFormat = (typeof MAGIC_PATTERNS)[number][0] | "pdf";
 
 /**
  * An untagged MP3 has no magic bytes and may start in the middle of a frame, so an unrecognised
  * file goes to the MP3 parser, which requires consecutive frames.
  */
 export function detectFormat(header: Uint8Array): ContainerFormat {
-  const text = decodeLatin1(header);
-  return MAGIC_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? "mp3";
+  const magic = decodeLatin1(header.subarray(0, MAGIC_SIZE));
+  for (const [format, pattern] of MAGIC_PATTERNS) {
+    if (pattern.test(magic)) return format;
+  }
+  return PDF_HEADER_PATTERN.test(decodeLatin1(header)) ? "pdf" : "mp3";
 }

@@ -16,6 +16,7 @@ const EXTENDED_XMP_SIGNATURE = "http://ns.adobe.com/xmp/extension/\0";
 /** The signature is followed by a 32-character digest, the full length and the part's offset. */
 const PART_OFFSET_INDEX = EXTENDED_XMP_SIGNATURE.length + 32 + 4;
 const EXTENDED_XMP_HEADER_SIZE = PART_OFFSET_INDEX + 4;
+const OPENING_BRACE = 0x7b;
 const AIGC_LABEL_PATTERN = /AIGC[\0\s":=]*\{/;
 
 interface SegmentParser {
@@ -56,7 +57,9 @@ function findSegmentParser({ name, prefix }: JpegSegment): SegmentParser | undef
   if (!name.startsWith("APP")) return undefined;
   if (hasSignature(prefix, EXIF_SIGNATURE)) return { blockName: "EXIF", parse: readExifFields };
   if (hasSignature(prefix, XMP_SIGNATURE)) return { blockName: "XMP", parse: readXmpFields };
-  if (!AIGC_LABEL_PATTERN.test(decodeLatin1(prefix))) return undefined;
+  if (!prefix.includes(OPENING_BRACE) || !AIGC_LABEL_PATTERN.test(decodeLatin1(prefix))) {
+    return undefined;
+  }
   const blockName = `JPEG ${name}`;
   return { blockName, parse: (payload) => parseAigcLabel(blockName, payload) };
 }

@@ -1,25 +1,26 @@
-import { assertEntryCount } from "../../assertEntryCount";
 import type { ByteSource } from "../../bytes/ByteSource";
+import { hasSignature } from "../../bytes/hasSignature";
 import type { NamedBox } from "../../MediaMetadata";
-import { findNextSegment, type JpegSegment } from "./segments";
+import { type JpegSegment, listSegments } from "./segments";
 
+const START_OF_IMAGE = "\xff\xd8";
+/** These boxes include the entropy-coded data that follows them. */
 const SCAN_MARKER_PATTERN = /^(SOS|RST)/;
+const MAX_IMAGE_COUNT = 16;
 
-/** Lists every segment. Entropy-coded data has no length, so this searches all of it. */
+/** Lists every segment. Entropy-coded data states no length, so this searches all of it. */
 export async function listJpegBoxes(
   source: ByteSource,
   manifestSegments: JpegSegment[],
 ): Promise<NamedBox[]> {
   const manifestOffsets = new Set(manifestSegments.map(({ offset }) => offset));
+  const segments = await listSegmentsOfAllImages(source);
   const boxes: NamedBox[] = [];
-  let segment = await findNextSegment(source, 0, source.size);
 
-  while (segment) {
-    assertEntryCount(boxes.length, "JPEG segment");
+  for (const [index, segment] of segments.entries()) {
     const name = manifestOffsets.has(segment.offset) ? "C2PA" : segment.name;
-    const nextSegment = await findFollowingSegment(source, segment);
     const endOffset = SCAN_MARKER_PATTERN.test(name)
-      ? (nextSegment?.offset ?? source.size)
+      ? (segments[index + 1]?.offset ?? source.size)
       : Math.min(segment.endOffset, source.size);
 
     const previousBox = boxes[boxes.length - 1];
@@ -28,19 +29,17 @@ export async function listJpegBoxes(
     } else {
       boxes.push({ name, offset: segment.offset, length: endOffset - segment.offset });
     }
-    segment = nextSegment;
   }
   return boxes;
 }
 
-/** Only another image, such as a gain map, continues the list after EOI. */
-async function findFollowingSegment(
-  source: ByteSource,
-  segment: JpegSegment,
-): Promise<JpegSegment | undefined> {
-  if (segment.name !== "EOI") return await findNextSegment(source, segment.endOffset, source.size);
-  const nextSegment = await findNextSegment(source, segment.endOffset, 1);
-  return nextSegment?.name === "SOI" && nextSegment.offset === segment.endOffset
-    ? nextSegment
-    : undefined;
+/** Another image, such as a gain map, can directly follow EOI. */
+async function listSegmentsOfAllImages(source: ByteSource): Promise<JpegSegment[]> {
+  let segments: JpegSegment[] = [];
+  for (let imageIndex = 0; imageIndex < MAX_IMAGE_COUNT; imageIndex++) {
+    const offset = segments[segments.length - 1]?.endOffset ?? 0;
+    if (!hasSignature(await source.readRange(offset, START_OF_IMAGE.length), START_OF_IMAGE)) break;
+    segments = segments.concat(await listSegments(source, offset, "EOI", source.size));
+  }
+  return segments;
 }

@@ -1,4 +1,3 @@
-import { assertEntryCount } from "../../assertEntryCount";
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
 import { FormatError } from "../../errors";
@@ -10,13 +9,13 @@ import type { PixelSize } from "../../pixels/types";
 import { collectJpegFields } from "./collectJpegFields";
 import { listJpegBoxes } from "./listJpegBoxes";
 import { findManifestSegments, readManifestBytes } from "./manifestSegments";
-import { findNextSegment, type JpegSegment } from "./segments";
+import { type JpegSegment, listSegments } from "./segments";
 
 /** The most that a wrong segment length can leave unaccounted for. */
 const MAX_STRAY_BYTES = 64 * 1024;
 
 export async function readJpegMetadata(source: ByteSource): Promise<MediaMetadata> {
-  const segments = await listHeaderSegments(source);
+  const segments = await listSegments(source, 0, "SOS", MAX_STRAY_BYTES);
   const storedSize = getFrameSize(segments);
   const collector = new MetadataCollector();
   await collectJpegFields(source, segments, collector);
@@ -38,18 +37,6 @@ export async function readJpegMetadata(source: ByteSource): Promise<MediaMetadat
     width,
     height,
   });
-}
-
-/** Lists the segments before the first scan, or before the end of a truncated file. */
-async function listHeaderSegments(source: ByteSource): Promise<JpegSegment[]> {
-  const segments: JpegSegment[] = [];
-  let segment = await findNextSegment(source, 0, MAX_STRAY_BYTES);
-  while (segment && segment.name !== "SOS") {
-    assertEntryCount(segments.length, "JPEG segment");
-    segments.push(segment);
-    segment = await findNextSegment(source, segment.endOffset, MAX_STRAY_BYTES);
-  }
-  return segments;
 }
 
 function getFrameSize(segments: JpegSegment[]): PixelSize {

@@ -1,3 +1,4 @@
+import { assertEntryCount } from "../../assertEntryCount";
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
 
 const MARKER_PREFIX = 0xff;
@@ -9,11 +10,15 @@ const MARKER_NAMES = [
   "APP0 APP1 APP2 APP3 APP4 APP5 APP6 APP7 APP8 APP9 APP10 APP11 APP12 APP13 APP14 APP15",
   "JPG0 JPG1 JPG2 JPG3 JPG4 JPG5 JPG6 JPG7 JPG8 JPG9 JPG10 JPG11 JPG12 JPG13 COM",
 ].flatMap((row) => row.split(" "));
-const STANDALONE_MARKER_PATTERN = /^(RST|SOI|EOI)/;
+/** RST0 to EOI have no length and no payload. */
+const FIRST_STANDALONE_MARKER = 0xd0;
+const LAST_STANDALONE_MARKER = 0xd9;
 const MARKER_SIZE = 2;
 const LENGTH_SIZE = 2;
-const SEARCH_STEP_BYTES = 1024;
+const SEARCH_STEP_BYTES = 4096;
 const PREFIX_SIZE = 128;
+const WINDOW_SIZE = SEARCH_STEP_BYTES + MARKER_SIZE + LENGTH_SIZE + PREFIX_SIZE;
+const EMPTY_PREFIX = new Uint8Array(0);
 
 export interface JpegSegment {
   name: string;
@@ -25,37 +30,62 @@ export interface JpegSegment {
 }
 
 /**
- * Finds the first segment within `maxDistance` bytes of `startOffset`. Like a decoder, it skips
- * fill bytes, stray bytes and entropy-coded data.
+ * Lists the segments from `startOffset` through the first one named `lastName`. Like a decoder, it
+ * skips fill bytes, stray bytes and entropy-coded data, but stops at a gap over `maxGapLength`.
  */
-export async function findNextSegment(
+export async function listSegments(
   source: ByteSource,
   startOffset: number,
-  maxDistance: number,
-): Promise<JpegSegment | undefined> {
-  const endOffset = Math.min(startOffset + maxDistance, source.size);
-  for (let offset = startOffset; offset < endOffset; offset += SEARCH_STEP_BYTES) {
-    const length = SEARCH_STEP_BYTES + MARKER_SIZE + LENGTH_SIZE + PREFIX_SIZE;
-    const bytes = await source.readRange(offset, length);
+  lastName: "SOS" | "EOI",
+  maxGapLength: number,
+): Promise<JpegSegment[]> {
+  const segments: JpegSegment[] = [];
+  let windowOffset = startOffset;
+  let lastEndOffset = startOffset;
+
+  while (windowOffset < Math.min(source.size, lastEndOffset + maxGapLength)) {
+    const bytes = await source.readRange(windowOffset, WINDOW_SIZE);
     let index = bytes.indexOf(MARKER_PREFIX);
     while (index !== -1 && index < SEARCH_STEP_BYTES) {
-      const marker = bytes[index + 1] ?? 0;
-      const name = marker >= FIRST_MARKER ? MARKER_NAMES[marker - FIRST_MARKER] : undefined;
-      if (name) return parseSegment(name, offset + index, bytes.subarray(index + MARKER_SIZE));
-      index = bytes.indexOf(MARKER_PREFIX, index + 1);
+      const segment = parseSegment(bytes, index, windowOffset);
+      if (segment) {
+        segments.push(segment);
+        if (segment.name === lastName) return segments;
+        lastEndOffset = segment.endOffset;
+      }
+      index = bytes.indexOf(MARKER_PREFIX, Math.max(index + 1, lastEndOffset - windowOffset));
     }
+    assertEntryCount(segments.length, "JPEG segment");
+    windowOffset = Math.max(windowOffset + SEARCH_STEP_BYTES, lastEndOffset);
   }
-  return undefined;
+  return segments;
 }
 
-/** `bytes` start after the marker. */
-function parseSegment(name: string, offset: number, bytes: Uint8Array): JpegSegment {
-  const hasLength = !STANDALONE_MARKER_PATTERN.test(name);
-  const declaredLength = (bytes[0] ?? 0) * 256 + (bytes[1] ?? 0);
-  const payload = {
-    offset: offset + MARKER_SIZE + (hasLength ? LENGTH_SIZE : 0),
-    length: hasLength ? Math.max(0, declaredLength - LENGTH_SIZE) : 0,
+/** Returns undefined if the marker prefix at `index` is a fill byte or stuffed data. */
+function parseSegment(
+  bytes: Uint8Array,
+  index: number,
+  windowOffset: number,
+): JpegSegment | undefined {
+  const marker = bytes[index + 1] ?? 0;
+  const name = marker >= FIRST_MARKER ? MARKER_NAMES[marker - FIRST_MARKER] : undefined;
+  if (!name) return undefined;
+
+  let payloadIndex = index + MARKER_SIZE;
+  let length = 0;
+  let prefix: Uint8Array = EMPTY_PREFIX;
+  if (marker < FIRST_STANDALONE_MARKER || marker > LAST_STANDALONE_MARKER) {
+    const declaredLength = (bytes[payloadIndex] ?? 0) * 256 + (bytes[payloadIndex + 1] ?? 0);
+    payloadIndex += LENGTH_SIZE;
+    length = Math.max(0, declaredLength - LENGTH_SIZE);
+    prefix = bytes.subarray(payloadIndex, payloadIndex + Math.min(length, PREFIX_SIZE));
+  }
+  const payload = { offset: windowOffset + payloadIndex, length };
+  return {
+    name,
+    offset: windowOffset + index,
+    endOffset: payload.offset + length,
+    payload,
+    prefix,
   };
-  const prefix = bytes.subarray(LENGTH_SIZE, LENGTH_SIZE + Math.min(payload.length, PREFIX_SIZE));
-  return { name, offset, endOffset: payload.offset + payload.length, payload, prefix };
 }

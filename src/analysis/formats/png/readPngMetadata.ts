@@ -19,6 +19,8 @@ import {
 import { listPngBoxes } from "./listPngBoxes";
 import { readTextChunkFields, TEXT_CHUNK_TYPES } from "./readTextChunkFields";
 
+const METADATA_CHUNK_TYPES = [...TEXT_CHUNK_TYPES, "eXIf", "caBX"];
+
 export async function readPngMetadata(source: ByteSource): Promise<MediaMetadata> {
   const collector = new MetadataCollector();
   let storedSize: PixelSize | undefined;
@@ -30,7 +32,8 @@ export async function readPngMetadata(source: ByteSource): Promise<MediaMetadata
     const chunk = await readPngChunk(source, offset);
     if (!chunk) break;
     if (chunk.type === "IHDR") storedSize ??= await readImageSize(source, chunk);
-    else await collectChunk(source, chunk, collector);
+    else if (METADATA_CHUNK_TYPES.includes(chunk.type))
+      await collectChunk(source, chunk, collector);
 
     const isInImageRun = previousChunk && isSameImageChunkSize(previousChunk, chunk);
     offset = isInImageRun ? await skipImageData(source, chunk) : chunk.endOffset;

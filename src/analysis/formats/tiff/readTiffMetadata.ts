@@ -5,7 +5,7 @@ import type { MediaMetadata } from "../../MediaMetadata";
 import { collectEmbeddedBlocks } from "../../metadata/exif/collectEmbeddedBlocks";
 import { applyOrientation } from "../../metadata/exif/orientation";
 import { readPrimaryIfdFields } from "../../metadata/exif/readExifFields";
-import { type Ifd, type IfdEntry, TiffReader } from "../../metadata/exif/TiffReader";
+import { findEntry, type Ifd, type IfdEntry, TiffReader } from "../../metadata/exif/TiffReader";
 import { MetadataCollector } from "../../metadata/MetadataCollector";
 import type { PixelSize } from "../../pixels/types";
 
@@ -28,7 +28,7 @@ export async function readTiffMetadata(source: ByteSource): Promise<MediaMetadat
     return entry && { bytes: await readMetadataBlock(source, entry) };
   });
 
-  const isDng = firstIfd.entries.has(DNG_VERSION_TAG);
+  const isDng = findEntry(firstIfd, DNG_VERSION_TAG) !== undefined;
   return collector.toMetadata({
     format: isDng ? "dng" : "tiff",
     mediaType: "image",
@@ -42,19 +42,19 @@ async function findManifestEntry(reader: TiffReader, firstIfd: Ifd): Promise<Ifd
   const visitedOffsets = new Set([reader.firstIfdOffset]);
   let ifd = firstIfd;
   let entryCount = 0;
-  while (ifd.nextOffset !== 0 && !ifd.entries.has(C2PA_TAG)) {
+  while (ifd.nextOffset !== 0 && !findEntry(ifd, C2PA_TAG)) {
     if (visitedOffsets.has(ifd.nextOffset) || entryCount > MAX_ENTRY_COUNT) return undefined;
     visitedOffsets.add(ifd.nextOffset);
     ifd = await reader.readIfd(ifd.nextOffset);
     entryCount += Math.max(1, ifd.entryCount);
   }
-  return ifd.entries.get(C2PA_TAG);
+  return findEntry(ifd, C2PA_TAG);
 }
 
 /** In a raw file, the first directory describes a preview and a SubIFD describes the photo. */
 async function readLargestImageSize(reader: TiffReader, firstIfd: Ifd): Promise<PixelSize> {
   let largestSize = getImageSize(firstIfd);
-  const entry = firstIfd.entries.get(SUB_IFDS_TAG);
+  const entry = findEntry(firstIfd, SUB_IFDS_TAG);
   for (const offset of entry ? await reader.readIntegers(entry, MAX_SUB_IFD_COUNT) : []) {
     const size = getImageSize(await reader.readIfd(offset));
     if (size.width * size.height > largestSize.width * largestSize.height) largestSize = size;
@@ -62,9 +62,9 @@ async function readLargestImageSize(reader: TiffReader, firstIfd: Ifd): Promise<
   return largestSize;
 }
 
-function getImageSize({ entries }: Ifd): PixelSize {
+function getImageSize(ifd: Ifd): PixelSize {
   return {
-    width: entries.get(WIDTH_TAG)?.integerValue ?? 0,
-    height: entries.get(HEIGHT_TAG)?.integerValue ?? 0,
+    width: findEntry(ifd, WIDTH_TAG)?.integerValue ?? 0,
+    height: findEntry(ifd, HEIGHT_TAG)?.integerValue ?? 0,
   };
 }

@@ -11,6 +11,7 @@ const TYPE_SIZES = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8, 4, 0, 0, 8, 8, 8];
 
 /** The range locates the value, whether or not it is stored inside the entry. */
 export interface IfdEntry extends ByteRange {
+  tag: number;
   type: number;
   /** Meaningful only if the value is a single unsigned integer. */
   integerValue: number;
@@ -18,11 +19,15 @@ export interface IfdEntry extends ByteRange {
 
 /** An image file directory. */
 export interface Ifd {
-  entries: Map<number, IfdEntry>;
+  entries: IfdEntry[];
   /** As declared, which includes the omitted entries. */
   entryCount: number;
   /** 0 at the end of the chain. */
   nextOffset: number;
+}
+
+export function findEntry(ifd: Ifd, tag: number): IfdEntry | undefined {
+  return ifd.entries.find((entry) => entry.tag === tag);
 }
 
 /** Reads the directory structure that TIFF files and EXIF blocks share. */
@@ -60,12 +65,10 @@ export class TiffReader {
     const tableOffset = ifdOffset + countSize;
     const tableLength = entryCount * entrySize;
     const table = await this.source.readRange(tableOffset, tableLength + this.offsetSize);
-    const entries = new Map<number, IfdEntry>();
+    const entries: IfdEntry[] = [];
     for (let index = 0; index + entrySize <= table.length; index += entrySize) {
       const entry = this.decodeEntry(table, index, tableOffset);
-      if (entry.offset + entry.length <= this.source.size) {
-        entries.set(this.decodeUint(table, index, 2), entry);
-      }
+      if (entry.offset + entry.length <= this.source.size) entries.push(entry);
     }
     return {
       entries,
@@ -91,7 +94,7 @@ export class TiffReader {
     const isInline = length <= this.offsetSize;
     const integerValue = this.decodeUint(table, valueIndex, isInline ? typeSize : this.offsetSize);
     const offset = isInline ? tableOffset + valueIndex : integerValue;
-    return { type, offset, length, integerValue };
+    return { tag: this.decodeUint(table, index, 2), type, offset, length, integerValue };
   }
 
   /** Bytes past the end count as zero, so a truncated directory ends its chain. */

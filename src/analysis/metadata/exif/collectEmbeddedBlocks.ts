@@ -3,7 +3,7 @@ import { readMetadataBlock } from "../../bytes/readMetadataBlock";
 import { readIptcFields } from "../iptc/readIptcFields";
 import type { MetadataCollector } from "../MetadataCollector";
 import { readXmpFields } from "../xmp/readXmpFields";
-import type { Ifd } from "./TiffReader";
+import { findEntry, type Ifd } from "./TiffReader";
 
 const EMBEDDED_BLOCKS = [
   { tag: 0x02bc, name: "XMP", readFields: readXmpFields },
@@ -17,7 +17,7 @@ export async function collectEmbeddedBlocks(
   collector: MetadataCollector,
 ): Promise<void> {
   for (const { tag, name, readFields } of EMBEDDED_BLOCKS) {
-    const entry = ifd.entries.get(tag);
+    const entry = findEntry(ifd, tag);
     if (!entry) continue;
     await collector.addFields(name, async () => readFields(await readMetadataBlock(source, entry)));
   }

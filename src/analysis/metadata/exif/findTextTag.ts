@@ -1,9 +1,12 @@
 import { decodeUtf16, decodeUtf8 } from "../../bytes/text";
 import type { FieldRole } from "../../MediaMetadata";
 import { decodeUserComment } from "./decodeUserComment";
+import type { IfdEntry } from "./TiffReader";
 
 const ASCII_TYPE = 2;
 const UTF8_TYPE = 129;
+/** Shorter values are dates, serial numbers and lens names. */
+const MIN_UNNAMED_TEXT_LENGTH = 64;
 
 export interface TextTag {
   key: string;
@@ -31,9 +34,12 @@ const TEXT_TAGS = new Map<number, TextTag>([
 ]);
 
 /** Returns undefined for a tag that holds no text. An unnamed text tag is keyed by its number. */
-export function findTextTag(tag: number, type: number): TextTag | undefined {
+export function findTextTag({ tag, type, length }: IfdEntry): TextTag | undefined {
   const textTag = TEXT_TAGS.get(tag);
-  if (textTag || (type !== ASCII_TYPE && type !== UTF8_TYPE)) return textTag;
+  if (textTag) return textTag;
+  if ((type !== ASCII_TYPE && type !== UTF8_TYPE) || length < MIN_UNNAMED_TEXT_LENGTH) {
+    return undefined;
+  }
   const key = `0x${tag.toString(16).padStart(4, "0")}`;
   return { key, role: "other", decodeValue: decodeString };
 }

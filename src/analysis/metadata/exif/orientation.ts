@@ -1,13 +1,13 @@
 import type { MetadataField } from "../../MediaMetadata";
 import type { PixelSize } from "../../pixels/types";
-import type { Ifd } from "./TiffReader";
+import { findEntry, type Ifd } from "./TiffReader";
 
 const ORIENTATION_TAG = 0x0112;
 const ORIENTATION_KEY = "Orientation";
 const TRANSPOSING_ORIENTATIONS = ["5", "6", "7", "8"];
 
 export function listOrientationFields(ifd: Ifd): MetadataField[] {
-  const entry = ifd.entries.get(ORIENTATION_TAG);
+  const entry = findEntry(ifd, ORIENTATION_TAG);
   if (!entry) return [];
   const value = String(entry.integerValue);
   return [{ source: "exif", block: "EXIF", key: ORIENTATION_KEY, role: "other", value }];

@@ -8,7 +8,7 @@ import { MetadataCollector } from "../MetadataCollector";
 import { collectEmbeddedBlocks } from "./collectEmbeddedBlocks";
 import { findTextTag } from "./findTextTag";
 import { listOrientationFields } from "./orientation";
-import { type Ifd, TiffReader } from "./TiffReader";
+import { findEntry, type Ifd, TiffReader } from "./TiffReader";
 
 export const EXIF_SIGNATURE = "Exif\0";
 /** The signature and one padding byte. */
@@ -33,7 +33,7 @@ export async function readExifFields(bytes: Uint8Array): Promise<MetadataField[]
 /** Reads IFD0 and its EXIF IFD. No other pointer is followed, so a cycle has no effect. */
 export async function readPrimaryIfdFields(reader: TiffReader, ifd: Ifd): Promise<MetadataField[]> {
   const fields = (await readTextFields(reader, ifd)).concat(listOrientationFields(ifd));
-  const exifIfdOffset = ifd.entries.get(EXIF_IFD_TAG)?.integerValue;
+  const exifIfdOffset = findEntry(ifd, EXIF_IFD_TAG)?.integerValue;
   if (!exifIfdOffset || exifIfdOffset === reader.firstIfdOffset) return fields;
   return fields.concat(await readTextFields(reader, await reader.readIfd(exifIfdOffset)));
 }
@@ -41,8 +41,8 @@ export async function readPrimaryIfdFields(reader: TiffReader, ifd: Ifd): Promis
 async function readTextFields(reader: TiffReader, ifd: Ifd): Promise<MetadataField[]> {
   const fields: MetadataField[] = [];
   let totalLength = 0;
-  for (const [tag, entry] of ifd.entries) {
-    const textTag = findTextTag(tag, entry.type);
+  for (const entry of ifd.entries) {
+    const textTag = findTextTag(entry);
     if (!textTag) continue;
     // Entries can overlap, so the source size does not bound their sum.
     totalLength += entry.length;

@@ -1,12 +1,14 @@
-import { SaxesParser, type SaxesTagNS } from "saxes";
+import { SaxesParser, type SaxesTagPlain } from "saxes";
 
+import { assertEntryCount } from "../../assertEntryCount";
 import { FormatError } from "../../errors";
-import { MAX_ENTRY_COUNT, MAX_NESTING_DEPTH } from "../../limits";
-import { getCanonicalName } from "./getCanonicalName";
+import { MAX_NESTING_DEPTH } from "../../limits";
+import { NamespaceResolver } from "./NamespaceResolver";
 
 /** Names that belong to the packet wrapper or to the XML and RDF syntax, not to a property. */
 const SYNTAX_NAME_PATTERN = /^(rdf:|x:|xml:|xmlns\b)|:x[am]pmeta$/;
 const VALUE_ATTRIBUTES = ["rdf:resource", "rdf:value"];
+const MAX_ERROR_COUNT = 1000;
 
 export interface XmpProperty {
   /** Canonical names from the top-level property to the struct member, joined by `/`. */
@@ -17,34 +19,35 @@ export interface XmpProperty {
 /** Flattens RDF/XML. The items of an array share one path. Entities of a DTD are not expanded. */
 export function parseXmpProperties(xml: string): XmpProperty[] {
   const properties: XmpProperty[] = [];
+  const namespaces = new NamespaceResolver();
   const parentPaths: string[] = [];
   let path = "";
   let text = "";
-  let firstError: Error | undefined;
+  let errorCount = 0;
 
   function addProperty(propertyPath: string, rawValue: string): void {
     const value = rawValue.trim();
     if (!propertyPath || !value) return;
-    if (properties.length >= MAX_ENTRY_COUNT) {
-      throw new FormatError(`XMP property count exceeds limit ${MAX_ENTRY_COUNT}`);
-    }
+    assertEntryCount(properties.length, "XMP property");
     properties.push({ path: propertyPath, value });
   }
 
-  function openElement(tag: SaxesTagNS): void {
+  function openElement(tag: SaxesTagPlain): void {
     if (parentPaths.length >= MAX_NESTING_DEPTH) {
       throw new FormatError(`XML element depth exceeds limit ${MAX_NESTING_DEPTH}`);
     }
     parentPaths.push(path);
-    const name = getCanonicalName(tag);
+    namespaces.addDeclarations(tag.attributes);
+    const name = namespaces.getCanonicalName(tag.name);
     if (!SYNTAX_NAME_PATTERN.test(name)) path = joinPath(path, name);
     text = "";
-    for (const attribute of Object.values(tag.attributes)) {
-      const attributeName = getCanonicalName(attribute);
+    for (const rawName in tag.attributes) {
+      const attributeName = namespaces.getCanonicalName(rawName);
+      const value = tag.attributes[rawName] ?? "";
       if (VALUE_ATTRIBUTES.includes(attributeName)) {
-        addProperty(path, attribute.value);
+        addProperty(path, value);
       } else if (!SYNTAX_NAME_PATTERN.test(attributeName)) {
-        addProperty(joinPath(path, attributeName), attribute.value);
+        addProperty(joinPath(path, attributeName), value);
       }
     }
   }
@@ -55,17 +58,20 @@ export function parseXmpProperties(xml: string): XmpProperty[] {
     path = parentPaths.pop() ?? "";
   }
 
-  const parser = new SaxesParser({ xmlns: true, position: false });
+  const parser = new SaxesParser({ position: false });
   parser.on("opentag", openElement);
   parser.on("closetag", closeElement);
   parser.on("text", (part) => (text += part));
   parser.on("cdata", (part) => (text += part));
-  // Real packets have control characters and undeclared prefixes. The parser resumes after both.
-  parser.on("error", (error) => (firstError ??= error));
+  // Real packets have faults such as control characters, after which the parser resumes.
+  parser.on("error", (error) => {
+    errorCount++;
+    if (errorCount > MAX_ERROR_COUNT) throw new FormatError(`XMP is not XML: ${error.message}`);
+  });
   parser.write(xml).close();
 
-  if (firstError && properties.length === 0) {
-    throw new FormatError(`XMP is not well-formed: ${firstError.message}`);
+  if (errorCount > 0 && properties.length === 0) {
+    throw new FormatError(`XMP has ${errorCount} XML errors and no readable property`);
   }
   return properties;
 }

@@ -33,6 +33,7 @@ const ROLES = new Map<string, FieldRole>([
   ["Iptc4xmpExt:DigitalSourceFileType", "sourceType"],
 ]);
 
+const ROOT_END_TAG = "</x:xmpmeta>";
 /** Writers that build XMP from a string template leave ampersands unescaped. */
 const BARE_AMPERSAND_PATTERN = /&(?!#?\w{1,8};)/g;
 /** Phone cameras store megabytes of depth map as a Base64 attribute. */
@@ -41,7 +42,7 @@ const BASE64_ATTRIBUTE_PATTERN = /="[A-Za-z0-9+/]{1024}[^"]*"/g;
 /** `bytes` may start with JPEG's XMP signature, which writers copy into other containers. */
 export function readXmpFields(bytes: Uint8Array): MetadataField[] {
   const packet = hasSignature(bytes, XMP_SIGNATURE) ? bytes.subarray(XMP_SIGNATURE.length) : bytes;
-  const xml = decodeUtf8(packet)
+  const xml = removePadding(decodeUtf8(packet))
     .replace(BASE64_ATTRIBUTE_PATTERN, '=""')
     .replace(BARE_AMPERSAND_PATTERN, "&amp;");
   return parseXmpProperties(xml).map(({ path, value }) => ({
@@ -51,4 +52,10 @@ export function readXmpFields(bytes: Uint8Array): MetadataField[] {
     role: ROLES.get(path) ?? "other",
     value,
   }));
+}
+
+/** Kilobytes of white space or NULs follow the root element, as room for edits. */
+function removePadding(packet: string): string {
+  const endTagIndex = packet.indexOf(ROOT_END_TAG);
+  return endTagIndex === -1 ? packet : packet.slice(0, endTagIndex + ROOT_END_TAG.length);
 }
