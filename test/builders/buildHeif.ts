@@ -1,7 +1,7 @@
 import { buildBox, buildC2paBox, buildFullBox } from "./buildBox";
-import { buildExif } from "./buildExif";
+import { buildExif, type ExifTags } from "./buildExif";
 import { buildHandlerBox } from "./buildMp4Tags";
-import { buildXmp } from "./buildXmp";
+import { buildXmp, type XmpProperties } from "./buildXmp";
 import { joinBytes, uint16BE, uint32BE } from "./joinBytes";
 
 const TILE_ITEM_ID = 1;
@@ -20,8 +20,8 @@ export interface HeifOptions {
   height?: number;
   /** Further properties of the primary item. */
   properties?: Uint8Array[];
-  exif?: Parameters<typeof buildExif>[0];
-  xmp?: Record<string, string>;
+  exif?: ExifTags;
+  xmp?: XmpProperties;
   items?: HeifItem[];
   itemContainer?: "mdat" | "idat";
   manifestStore?: Uint8Array;

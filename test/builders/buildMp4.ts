@@ -6,7 +6,7 @@ import {
   VIDEO_CODECS,
   type VideoCodecName,
 } from "./buildVideoSample";
-import { buildXmp } from "./buildXmp";
+import { buildXmp, type XmpProperties } from "./buildXmp";
 import { type BytesLike, joinBytes, uint16BE, uint32BE } from "./joinBytes";
 import { padBytes } from "./padBytes";
 
@@ -30,7 +30,7 @@ export interface Mp4Options {
   /** Items with free-form names, such as `AIGC`. */
   keys?: Record<string, string>;
   sei?: SeiUserData;
-  xmp?: Record<string, string>;
+  xmp?: XmpProperties;
   manifestStore?: Uint8Array;
   /** Further children of `moov`. */
   movieBoxes?: BytesLike[];

@@ -1,13 +1,13 @@
-import { buildExif } from "./buildExif";
+import { buildExif, type ExifTags } from "./buildExif";
 import { buildRiffChunk } from "./buildRiffChunk";
-import { buildXmp } from "./buildXmp";
+import { buildXmp, type XmpProperties } from "./buildXmp";
 import { type BytesLike, uint32LE } from "./joinBytes";
 
 export interface WebpOptions {
   width?: number;
   height?: number;
-  exif?: Parameters<typeof buildExif>[0];
-  xmp?: Record<string, string>;
+  exif?: ExifTags;
+  xmp?: XmpProperties;
   manifestStore?: Uint8Array;
   chunks?: BytesLike[];
 }

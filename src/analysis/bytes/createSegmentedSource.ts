@@ -4,19 +4,34 @@ import { concatBytes } from "./concatBytes";
 /** Presents the concatenation of `segments` of `source` as a file of its own. */
 export function createSegmentedSource(source: ByteSource, segments: ByteRange[]): ByteSource {
   const size = segments.reduce((sum, segment) => sum + segment.length, 0);
+  // Successive reads are close together, so each search starts at the segment where the last one ended.
+  let segmentIndex = 0;
+  let segmentStart = 0;
+
+  /** Returns the range of `source` from `offset` to the end of its segment. */
+  function locateOffset(offset: number): ByteRange | null {
+    while (offset < segmentStart && segmentIndex > 0) {
+      segmentIndex--;
+      segmentStart -= segments[segmentIndex]?.length ?? 0;
+    }
+    for (let segment = segments[segmentIndex]; segment; segment = segments[++segmentIndex]) {
+      const skippedLength = offset - segmentStart;
+      if (skippedLength < segment.length) {
+        return { offset: segment.offset + skippedLength, length: segment.length - skippedLength };
+      }
+      segmentStart += segment.length;
+    }
+    return null;
+  }
 
   async function readRange(offset: number, length: number): Promise<Uint8Array> {
     const parts: Uint8Array[] = [];
-    let relativeOffset = offset;
-    let remainingLength = length;
-    for (const segment of segments) {
-      if (remainingLength === 0) break;
-      const partLength = Math.min(segment.length - relativeOffset, remainingLength);
-      if (partLength > 0) {
-        parts.push(await source.readRange(segment.offset + relativeOffset, partLength));
-        remainingLength -= partLength;
-      }
-      relativeOffset = Math.max(0, relativeOffset - segment.length);
+    for (let readLength = 0; readLength < length;) {
+      const range = locateOffset(offset + readLength);
+      if (!range) break;
+      const partLength = Math.min(range.length, length - readLength);
+      parts.push(await source.readRange(range.offset, partLength));
+      readLength += partLength;
     }
     return concatBytes(parts);
   }

@@ -4,8 +4,6 @@ import { findFirstFrame, parseNextFrame } from "../formats/mp3/mpegFrames";
 import { parseSideInfo, type SideInfo } from "../formats/mp3/parseSideInfo";
 
 const UNITY_GLOBAL_GAIN = 210;
-/** The lowest bands hold most of the energy of speech and music. */
-const LOW_BAND_COUNT = 6;
 /** The largest spectral value that each Huffman table can code. */
 const TABLE_MAXIMA = [
   1, 1, 2, 2, 1, 3, 3, 5, 5, 5, 7, 7, 7, 15, 1, 15, 16, 18, 22, 30, 78, 270, 1038, 8206, 30, 46, 78,
@@ -42,7 +40,7 @@ export function estimateFrameAmplitudes(bytes: Uint8Array, range: ByteRange): nu
 function estimateAmplitude(sideInfo: SideInfo, scaleFactors: BitReader): number {
   if (sideInfo.isSilent) return 0;
   let scaleFactor = Infinity;
-  for (let bandIndex = 0; bandIndex < LOW_BAND_COUNT; bandIndex++) {
+  for (let bandIndex = 0; bandIndex < sideInfo.lowBandCount; bandIndex++) {
     scaleFactor = Math.min(scaleFactor, scaleFactors.readBits(sideInfo.scaleFactorBitCount));
   }
   const stepExponent =

@@ -64,5 +64,9 @@ async function readStream(source: ByteSource, streamList: Chunk): Promise<AviStr
   const scale = reader.readUint32LE();
   const rate = reader.readUint32LE();
   reader.skipBytes(4); // start time
-  return { isVideo, durationSec: computeDuration(reader.readUint32LE() * scale, rate) };
+  const sampleCount = reader.readUint32LE();
+  // A writer that cannot seek leaves a placeholder count that no file of this size could hold.
+  const durationSec =
+    sampleCount < source.size ? computeDuration(sampleCount * scale, rate) : undefined;
+  return { isVideo, durationSec };
 }

@@ -104,8 +104,14 @@ export function requireBox<T extends { type: string }>(boxes: T[], type: string)
   return box;
 }
 
-export function listChildren(source: ByteSource, parent: BoxHeader): Promise<BoxHeader[]> {
-  return listBoxHeaders(source, parent.dataOffset, parent.endOffset);
+export async function listChildren(source: ByteSource, parent: BoxHeader): Promise<BoxHeader[]> {
+  let startOffset = parent.dataOffset;
+  // `meta` is a full box in MP4, but starts directly with its first child in QuickTime.
+  if (parent.type === "meta") {
+    const prefix = await source.readRange(startOffset, VERSION_AND_FLAGS_SIZE);
+    if (prefix.every((byte) => byte === 0)) startOffset += VERSION_AND_FLAGS_SIZE;
+  }
+  return await listBoxHeaders(source, startOffset, parent.endOffset);
 }
 
 export function getDataRange(box: BoxHeader): ByteRange {

@@ -1,6 +1,7 @@
 import { assertEntryCount } from "../../assertEntryCount";
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
+import { decodeUintBE } from "../../bytes/decodeUintBE";
 import { readMetadataBlock } from "../../bytes/readMetadataBlock";
 import { decodeUtf8 } from "../../bytes/text";
 import { type ElementHeader, getEndOffset, parseElementHeader } from "./elementHeaders";
@@ -49,8 +50,7 @@ export class MasterElement {
   }
 
   getUnsigned(id: number): number {
-    const bytes = this.getBytes(id).subarray(0, MAX_INTEGER_LENGTH);
-    return bytes.reduce((value, byte) => value * 256 + byte, 0);
+    return decodeUintBE(this.getBytes(id).subarray(0, MAX_INTEGER_LENGTH));
   }
 
   getFloat(id: number): number {

@@ -9,7 +9,7 @@ import {
 import { ELEMENT_IDS } from "./elementIds";
 import { MasterElement } from "./MasterElement";
 
-const MAX_ELEMENT_COUNT = 256;
+const MAX_ELEMENT_COUNT = 64;
 const TAGS_TAIL_LENGTH = 256 * 1024;
 const SEEK_TARGET_IDS = [
   ELEMENT_IDS.seekHead,

@@ -1,9 +1,10 @@
+import { assertEntryCount } from "../../assertEntryCount";
 import { FormatError } from "../../errors";
 import { MAX_NESTING_DEPTH } from "../../limits";
 import type { MetadataField } from "../../MediaMetadata";
 import { createTagFields } from "../../metadata/mediaTags/createTagFields";
 import { ELEMENT_IDS } from "./elementIds";
-import type { MasterElement } from "./MasterElement";
+import { MasterElement } from "./MasterElement";
 
 export const MATROSKA_BLOCK = "Matroska";
 
@@ -16,16 +17,23 @@ export function listInfoFields(info: MasterElement): MetadataField[] {
 }
 
 export function listTagFields(tags: MasterElement): MetadataField[] {
-  return tags.listMasters(ELEMENT_IDS.tag).flatMap((tag) => listSimpleTagFields(tag, 0));
-}
+  const fields: MetadataField[] = [];
+  let simpleTagCount = 0;
 
-function listSimpleTagFields(parent: MasterElement, depth: number): MetadataField[] {
-  if (depth > MAX_NESTING_DEPTH) {
-    throw new FormatError(`SimpleTag depth ${depth} exceeds limit ${MAX_NESTING_DEPTH}`);
+  function addSimpleTags(parent: MasterElement, depth: number): void {
+    if (depth > MAX_NESTING_DEPTH) {
+      throw new FormatError(`SimpleTag depth ${depth} exceeds limit ${MAX_NESTING_DEPTH}`);
+    }
+    for (const bytes of parent.listBytes(ELEMENT_IDS.simpleTag)) {
+      assertEntryCount(++simpleTagCount, "SimpleTag");
+      const simpleTag = new MasterElement(bytes);
+      const name = simpleTag.getText(ELEMENT_IDS.tagName);
+      const text = simpleTag.getText(ELEMENT_IDS.tagString);
+      fields.push(...createTagFields(MATROSKA_BLOCK, name, text));
+      addSimpleTags(simpleTag, depth + 1);
+    }
   }
-  return parent.listMasters(ELEMENT_IDS.simpleTag).flatMap((simpleTag) => {
-    const name = simpleTag.getText(ELEMENT_IDS.tagName);
-    const fields = createTagFields(MATROSKA_BLOCK, name, simpleTag.getText(ELEMENT_IDS.tagString));
-    return fields.concat(listSimpleTagFields(simpleTag, depth + 1));
-  });
+
+  for (const bytes of tags.listBytes(ELEMENT_IDS.tag)) addSimpleTags(new MasterElement(bytes), 0);
+  return fields;
 }

@@ -2,6 +2,8 @@ import { BitReader } from "../../bytes/BitReader";
 import { FRAME_HEADER_SIZE, getSideInfoSize, type MpegFrame } from "./mpegFrames";
 
 const CRC_SIZE = 2;
+const MPEG1_LOW_BAND_COUNT = 11;
+const MPEG2_LOW_BAND_COUNT = 6;
 /** `slen1` by `scalefac_compress`. */
 const MPEG1_SCALE_FACTOR_BIT_COUNTS = [0, 0, 0, 0, 3, 1, 1, 1, 2, 2, 2, 3, 3, 3, 4, 4];
 
@@ -17,7 +19,8 @@ export interface SideInfo {
   subblockGain: number;
   /** Empty if no spectral value exceeds 1. */
   huffmanTables: number[];
-  /** Applies to the lowest frequency bands. */
+  /** The granule starts with this many scale factors of equal size, for the lowest bands. */
+  lowBandCount: number;
   scaleFactorBitCount: number;
   hasCoarseScaleFactors: boolean;
 }
@@ -54,6 +57,7 @@ export function parseSideInfo(bytes: Uint8Array, frame: MpegFrame): SideInfo {
     globalGain,
     subblockGain,
     huffmanTables: hasBigValues ? huffmanTables : [],
+    lowBandCount: isMpeg1 ? MPEG1_LOW_BAND_COUNT : MPEG2_LOW_BAND_COUNT,
     scaleFactorBitCount: isMpeg1
       ? (MPEG1_SCALE_FACTOR_BIT_COUNTS[scaleFactorCompression] ?? 0)
       : getMpeg2ScaleFactorBitCount(scaleFactorCompression),

@@ -1,6 +1,5 @@
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
-import { hasSignature } from "../../bytes/hasSignature";
 import { readMetadataBlock } from "../../bytes/readMetadataBlock";
 import { decodeUtf16, decodeUtf8 } from "../../bytes/text";
 import type { MetadataField } from "../../MediaMetadata";
@@ -12,7 +11,6 @@ import {
   type BoxHeader,
   findBox,
   getDataRange,
-  listBoxHeaders,
   listChildren,
   parseBoxes,
   VERSION_AND_FLAGS_SIZE,
@@ -20,6 +18,7 @@ import {
 
 export const MP4_BLOCK = "MP4";
 const KEYS_HEADER_SIZE = 8;
+const MAX_ITEM_VALUE_COUNT = 64;
 const UTF8_DATA_TYPE = 1;
 const UTF16_DATA_TYPE = 2;
 const IMPLICIT_DATA_TYPE = 0;
@@ -31,11 +30,7 @@ export async function collectItemList(
   metaBox: BoxHeader,
   collector: MetadataCollector,
 ): Promise<void> {
-  // `meta` is a full box in MP4, but starts directly with its first child in QuickTime.
-  const prefix = await source.readRange(metaBox.dataOffset, VERSION_AND_FLAGS_SIZE);
-  const childrenOffset =
-    metaBox.dataOffset + (hasSignature(prefix, "\0\0\0\0") ? prefix.length : 0);
-  const boxes = await listBoxHeaders(source, childrenOffset, metaBox.endOffset);
+  const boxes = await listChildren(source, metaBox);
   const keysBox = findBox(boxes, "keys");
   const listBox = findBox(boxes, "ilst");
   if (!listBox) return;
@@ -68,9 +63,10 @@ function resolveKey(itemType: string, keyNames: string[]): string {
 export function parseItem(itemKey: string, boxes: Box[]): MetadataField[] {
   const nameBox = itemKey === "----" ? findBox(boxes, "name") : undefined;
   const key = nameBox ? decodeUtf8(nameBox.data.subarray(VERSION_AND_FLAGS_SIZE)) : itemKey;
-  return boxes.flatMap((box) =>
-    box.type === "data" ? createTagFields(MP4_BLOCK, key, decodeValue(box.data)) : [],
-  );
+  return boxes
+    .filter((box) => box.type === "data")
+    .slice(0, MAX_ITEM_VALUE_COUNT)
+    .flatMap((box) => createTagFields(MP4_BLOCK, key, decodeValue(box.data)));
 }
 
 /** Returns an empty string for a number or an image. */

@@ -12,11 +12,13 @@ import { listLogicalStreams } from "./listLogicalStreams";
 import { readLastGranulePosition } from "./pages";
 
 const MANIFEST_SIGNATURE = "\0c2pa";
+const THEORA_SIGNATURE = "\x80theora";
 const IDENTIFICATION_LENGTH = 64;
 
 export async function readOggMetadata(source: ByteSource): Promise<MediaMetadata> {
   const collector = new MetadataCollector();
   let hasAudio = false;
+  let hasVideo = false;
   let durationSec: number | undefined;
 
   for (const { serialNumber, packets } of await listLogicalStreams(source)) {
@@ -33,6 +35,7 @@ export async function readOggMetadata(source: ByteSource): Promise<MediaMetadata
       collector.manifestStore = bytes && { bytes };
     }
 
+    hasVideo ||= hasSignature(identification, THEORA_SIGNATURE);
     const codec = identifyCodec(identification);
     if (!codec || !secondPacket) continue;
     const comments = getRangeAfter(secondPacket, codec.commentOffset);
@@ -44,10 +47,11 @@ export async function readOggMetadata(source: ByteSource): Promise<MediaMetadata
   }
 
   if (!hasAudio) throw new FormatError("Ogg file has no Opus, Vorbis, FLAC or Speex stream");
+  const mediaType = hasVideo ? "video" : "audio";
   return collector.toMetadata({
     format: "ogg",
-    mediaType: "audio",
-    mimeType: "audio/ogg",
+    mediaType,
+    mimeType: `${mediaType}/ogg`,
     durationSec,
   });
 }

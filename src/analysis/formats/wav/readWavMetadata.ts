@@ -1,6 +1,7 @@
 import type { ByteSource } from "../../bytes/ByteSource";
 import { readMetadataBlock } from "../../bytes/readMetadataBlock";
 import type { MediaMetadata } from "../../MediaMetadata";
+import { collectId3v2Tags } from "../../metadata/id3/collectId3v2Tags";
 import { readFixedWidthFields } from "../../metadata/mediaTags/readFixedWidthFields";
 import { MetadataCollector } from "../../metadata/MetadataCollector";
 import { computeDuration } from "../computeDuration";
@@ -22,7 +23,9 @@ export async function readWavMetadata(source: ByteSource): Promise<MediaMetadata
   const stream = await readWavStream(source, chunks);
 
   const collector = new MetadataCollector();
+  let endOffset = 0;
   for (const chunk of chunks) {
+    endOffset = chunk.data.offset + chunk.data.length;
     if (chunk.name === "bext") {
       await collector.addFields("bext", async () => {
         const bytes = await readMetadataBlock(source, chunk.data);
@@ -33,6 +36,8 @@ export async function readWavMetadata(source: ByteSource): Promise<MediaMetadata
     }
   }
   await collectManifestChunk(source, "WAVE", chunks, collector);
+  // Some taggers append an ID3v2 tag without wrapping it in a chunk.
+  await collectId3v2Tags(source, endOffset, collector);
 
   return collector.toMetadata({
     format: "wav",

@@ -4,12 +4,15 @@ import { inflateZlib } from "../../bytes/inflate";
 import { readMetadataBlock } from "../../bytes/readMetadataBlock";
 import { decodeLatin1 } from "../../bytes/text";
 import { FormatError } from "../../errors";
+import { MAX_METADATA_BLOCK_BYTES } from "../../limits";
 import { decodeSyncsafe, type Id3v2Header, removeUnsynchronisation } from "./id3v2Header";
 
 const V22_FRAME_HEADER_SIZE = 6;
 const FRAME_HEADER_SIZE = 10;
 const FRAME_ID_LENGTH = 4;
 const DATA_LENGTH_SIZE = 4;
+/** Bounds the total that the many frames of one tag can inflate to. */
+const MAX_COMPRESSION_RATIO = 100;
 const NON_SYNCSAFE_BITS = 0x80808080;
 /** Converters pad the three-character ids of ID3v2.2 with a space or NUL. */
 const FRAME_ID_PATTERN = /^[A-Z0-9]{3}[A-Z0-9 \0]?$/;
@@ -66,10 +69,8 @@ async function resolveV24FrameSize(
 ): Promise<number> {
   const syncsafeSize = decodeSyncsafe(rawSize);
   if (rawSize === syncsafeSize || rawSize & NON_SYNCSAFE_BITS) return rawSize;
-  return (await isFrameBoundary(body, dataOffset + syncsafeSize)) ||
-    !(await isFrameBoundary(body, dataOffset + rawSize))
-    ? syncsafeSize
-    : rawSize;
+  if (await isFrameBoundary(body, dataOffset + syncsafeSize)) return syncsafeSize;
+  return (await isFrameBoundary(body, dataOffset + rawSize)) ? rawSize : syncsafeSize;
 }
 
 /** Tests whether a frame, the padding or the end of `body` is at `offset`. */
@@ -95,5 +96,9 @@ export async function readFrameContent(
   }
   if (frame.flags & masks.grouped) bytes = bytes.subarray(1);
   if (frame.flags & masks.hasDataLength) bytes = bytes.subarray(DATA_LENGTH_SIZE);
-  return frame.flags & masks.compressed ? inflateZlib(bytes) : bytes;
+  if (!(frame.flags & masks.compressed)) return bytes;
+  return inflateZlib(
+    bytes,
+    Math.min(bytes.length * MAX_COMPRESSION_RATIO, MAX_METADATA_BLOCK_BYTES),
+  );
 }

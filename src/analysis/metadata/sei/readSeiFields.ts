@@ -1,5 +1,6 @@
 import { ByteReader } from "../../bytes/ByteReader";
 import { type ByteRange, type ByteSource, createRangeSource } from "../../bytes/ByteSource";
+import { decodeUintBE } from "../../bytes/decodeUintBE";
 import type { MetadataField } from "../../MediaMetadata";
 import { parseUserDataFields } from "./parseUserDataFields";
 
@@ -40,7 +41,7 @@ export async function readSeiFields(
     const prefix = await sample.readRange(offset, lengthSize + 1);
     const headerByte = prefix[lengthSize];
     if (headerByte === undefined) break;
-    const unitLength = prefix.subarray(0, lengthSize).reduce((sum, byte) => sum * 256 + byte, 0);
+    const unitLength = decodeUintBE(prefix.subarray(0, lengthSize));
     const unitType = (headerByte >> codec.typeShift) & codec.typeMask;
     if (codec.seiTypes.includes(unitType) && unitLength <= MAX_SEI_UNIT_BYTES) {
       const unit = await sample.readRange(offset + lengthSize, unitLength);
