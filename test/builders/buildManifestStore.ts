@@ -2,10 +2,11 @@ import { brotliCompressSync } from "node:zlib";
 
 import { encode as encodeCbor } from "cborg";
 
+import { buildBox } from "./buildBox";
 import { buildCertificate, type TestCertificate } from "./buildCertificate";
 import { buildTimestampToken, hashSha256 } from "./buildTimestampToken";
 import { encodeSequence, encodeSmallInteger } from "./der";
-import { encodeUtf8, joinBytes, uint32BE, type BytesLike } from "./joinBytes";
+import { encodeUtf8, joinBytes, type BytesLike } from "./joinBytes";
 
 const UUID_SUFFIX = [0x00, 0x11, 0x00, 0x10, 0x80, 0x00, 0x00, 0xaa, 0x00, 0x38, 0x9b, 0x71];
 const REQUESTABLE_WITH_LABEL = 0x03;
@@ -20,8 +21,9 @@ const COSE_ALGORITHM_IDS = {
   PS512: -39,
   RS256: -257,
 };
+const DEFAULT_SIGNER = buildCertificate();
 
-export interface IngredientOptions extends ManifestOptions {
+interface IngredientOptions extends ManifestOptions {
   relationship: "parentOf" | "componentOf" | "inputTo";
 }
 
@@ -46,22 +48,17 @@ export function buildSourceTypeUri(term: string): string {
   return `http://cv.iptc.org/newscodes/digitalsourcetype/${term}`;
 }
 
-export function buildJumbfBox(type: string, ...parts: BytesLike[]): Uint8Array {
-  const data = joinBytes(...parts);
-  return joinBytes(uint32BE(8 + data.length), type, data);
-}
-
 export function buildSuperbox(type: string, label: string, ...children: BytesLike[]): Uint8Array {
   const description = joinBytes(type, UUID_SUFFIX, [REQUESTABLE_WITH_LABEL], `${label}\0`);
-  return buildJumbfBox("jumb", buildJumbfBox("jumd", description), ...children);
+  return buildBox("jumb", buildBox("jumd", description), ...children);
 }
 
 export function buildJsonBox(value: object): Uint8Array {
-  return buildJumbfBox("json", encodeUtf8(JSON.stringify(value)));
+  return buildBox("json", encodeUtf8(JSON.stringify(value)));
 }
 
 function buildSignature(claim: Uint8Array, options: ManifestOptions): Uint8Array {
-  const { signer = buildCertificate(), timestamp, claimVersion = 2 } = options;
+  const { signer = DEFAULT_SIGNER, timestamp, claimVersion = 2 } = options;
   const protectedHeader = encodeCbor(
     new Map<number, unknown>([
       [1, COSE_ALGORITHM_IDS[signer.algorithm]],
@@ -102,7 +99,7 @@ function listAssertions(label: string, options: ManifestOptions): [string, objec
 function buildManifest(label: string, options: ManifestOptions): Uint8Array {
   const { claimGenerator = "Example Editor", claimVersion = 2 } = options;
   const assertions = listAssertions(label, options).map(([assertionLabel, value]) => {
-    const content = value instanceof Uint8Array ? value : buildJumbfBox("cbor", encodeCbor(value));
+    const content = value instanceof Uint8Array ? value : buildBox("cbor", encodeCbor(value));
     const box = buildSuperbox("cbor", assertionLabel, content);
     const url = `self#jumbf=c2pa.assertions/${assertionLabel}`;
     return { box, reference: { url, hash: hashSha256(box.subarray(8)) } };
@@ -121,11 +118,11 @@ function buildManifest(label: string, options: ManifestOptions): Uint8Array {
     options.isUpdate ? "c2um" : "c2ma",
     label,
     buildSuperbox("c2as", "c2pa.assertions", ...assertions.map(({ box }) => box)),
-    buildSuperbox("c2cl", claimLabel, buildJumbfBox("cbor", claim)),
-    buildSuperbox("c2cs", "c2pa.signature", buildJumbfBox("cbor", buildSignature(claim, options))),
+    buildSuperbox("c2cl", claimLabel, buildBox("cbor", claim)),
+    buildSuperbox("c2cs", "c2pa.signature", buildBox("cbor", buildSignature(claim, options))),
   );
   if (!options.isCompressed) return manifest;
-  return buildSuperbox("c2cm", label, buildJumbfBox("brob", brotliCompressSync(manifest)));
+  return buildSuperbox("c2cm", label, buildBox("brob", brotliCompressSync(manifest)));
 }
 
 /** The ingredient at index `i` of the manifest `label` has the label `label-i`. */

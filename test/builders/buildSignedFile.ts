@@ -1,4 +1,3 @@
-import { buildCertificate } from "./buildCertificate";
 import { buildManifestStore, type ManifestOptions } from "./buildManifestStore";
 import { hashSha256 } from "./buildTimestampToken";
 import { joinBytes } from "./joinBytes";
@@ -12,14 +11,13 @@ const CHECKSUM_LENGTH = 4;
  */
 export function buildSignedFile(
   embedStore: (store: Uint8Array) => Uint8Array,
-  { signer = buildCertificate(), assertions, ...options }: ManifestOptions = {},
+  { assertions, ...options }: ManifestOptions = {},
 ): Uint8Array {
   // The exclusion is inside the store and changes its length, so iterate until it is stable.
   let binding = {};
   for (;;) {
     const store = buildManifestStore({
       ...options,
-      signer,
       assertions: { ...assertions, "c2pa.hash.data": binding },
     });
     const file = embedStore(store);

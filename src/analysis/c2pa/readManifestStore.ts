@@ -1,24 +1,35 @@
 import { FormatError } from "../errors";
-import { findBox, parseBoxes } from "../formats/isobmff/boxes";
+import { parseBoxes, requireBox } from "../formats/isobmff/boxes";
 import { MAX_METADATA_BLOCK_BYTES } from "../limits";
 import { decompressBox } from "./encoding/decompressBox";
+import { EntryCounter } from "./encoding/EntryCounter";
 import { parseSuperboxes, type Superbox } from "./encoding/parseSuperboxes";
 import { readManifest } from "./manifest/readManifest";
 import type { Manifest, ManifestStore } from "./ManifestStore";
-import { ignoreFormatError } from "./tryParse";
 
 const MAX_MANIFEST_COUNT = 1000;
+/** Boxes and values of the whole store. */
+const MAX_STORE_ENTRY_COUNT = 250_000;
 const COMPRESSED_MANIFEST_TYPE = "c2cm";
 const MANIFEST_TYPES = ["c2ma", "c2md", "c2um", "c2tm", COMPRESSED_MANIFEST_TYPE];
 
-/** Parses a C2PA manifest store without validating it. Rejects with FormatError if it is empty. */
+/**
+ * Parses a C2PA manifest store without validating it.
+ * Rejects with FormatError if it has no manifest or exceeds a limit.
+ */
 export async function readManifestStore(bytes: Uint8Array): Promise<ManifestStore> {
+  const counter = new EntryCounter(MAX_STORE_ENTRY_COUNT);
   const manifests: Manifest[] = [];
   let remainingLength = MAX_METADATA_BLOCK_BYTES;
-  for (const storedBox of listManifestBoxes(bytes)) {
-    const box = await decompressManifest(storedBox, remainingLength);
+  for (const storedBox of listManifestBoxes(bytes, counter)) {
+    const isCompressed = storedBox.type === COMPRESSED_MANIFEST_TYPE;
+    const box = isCompressed
+      ? await decompressManifest(storedBox, remainingLength, counter)
+      : storedBox;
     remainingLength -= box.data.length;
-    manifests.push(readManifest(box, storedBox.data));
+    manifests.push(readManifest(box, storedBox.data, counter));
+    // `readManifest` treats an excess as one malformed assertion; this call rejects the store.
+    counter.addEntries(1);
   }
 
   const activeManifest = manifests[manifests.length - 1];
@@ -27,22 +38,23 @@ export async function readManifestStore(bytes: Uint8Array): Promise<ManifestStor
   return { activeManifest, manifestsByLabel };
 }
 
-function listManifestBoxes(bytes: Uint8Array): Superbox[] {
+function listManifestBoxes(bytes: Uint8Array, counter: EntryCounter): Superbox[] {
   // An ISOBMFF file keeps its update manifests in a second store.
-  const stores = parseSuperboxes(parseBoxes(bytes)).filter((box) => box.type === "c2pa");
-  const boxes = stores.flatMap((store) => parseSuperboxes(store.children));
+  const stores = parseSuperboxes(parseBoxes(bytes), counter).filter((box) => box.type === "c2pa");
+  const boxes = stores.flatMap((store) => parseSuperboxes(store.children, counter));
   if (boxes.length > MAX_MANIFEST_COUNT) {
     throw new FormatError(`Manifest count ${boxes.length} exceeds ${MAX_MANIFEST_COUNT}`);
   }
   return boxes.filter((box) => MANIFEST_TYPES.includes(box.type));
 }
 
-/** Returns `box` itself if it is not compressed or cannot be decompressed. */
-async function decompressManifest(box: Superbox, maxLength: number): Promise<Superbox> {
-  const stream = findBox(box.children, "brob");
-  if (box.type !== COMPRESSED_MANIFEST_TYPE || !stream) return box;
-  const boxes = await decompressBox(stream.data, maxLength)
-    .then(parseBoxes)
-    .catch(ignoreFormatError);
-  return parseSuperboxes(boxes ?? [])[0] ?? box;
+async function decompressManifest(
+  box: Superbox,
+  maxLength: number,
+  counter: EntryCounter,
+): Promise<Superbox> {
+  const bytes = await decompressBox(requireBox(box.children, "brob").data, maxLength);
+  const [manifestBox] = parseSuperboxes(parseBoxes(bytes), counter);
+  if (!manifestBox) throw new FormatError(`Compressed manifest ${box.label} holds no superbox`);
+  return manifestBox;
 }

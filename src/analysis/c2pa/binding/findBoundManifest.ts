@@ -1,6 +1,7 @@
 import { MAX_NESTING_DEPTH } from "../../limits";
 import type { UnknownRecord } from "../encoding/values";
 import { listIngredients, type Ingredient } from "../manifest/listIngredients";
+import { isHashAssertion } from "../manifest/readManifest";
 import type { Manifest, ManifestStore } from "../ManifestStore";
 import { readClaimSignature } from "../signature/readClaimSignature";
 import { verifyClaimSignature } from "../signature/verifyClaimSignature";
@@ -43,6 +44,6 @@ async function isParentIntact(
     (await isReferenced(parent.claimBytes, manifestReference)) ||
     ((await isReferenced(parent.hashedSignatureBytes, signatureReference)) &&
       (await verifyClaimSignature(readClaimSignature(parent), context)) === "valid");
-  const bindings = parent.assertions.filter(({ label }) => label.startsWith("c2pa.hash."));
+  const bindings = parent.assertions.filter(isHashAssertion);
   return isClaimIntact && (await verifyHashedUris(bindings, parent.claim, context)) === "valid";
 }

@@ -2,7 +2,7 @@ import { equalBytes } from "@noble/curves/utils.js";
 
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
 import { FormatError } from "../../errors";
-import { listBoxHeaders, type BoxHeader } from "../../formats/isobmff/boxes";
+import { listChildren, VERSION_AND_FLAGS_SIZE, type BoxHeader } from "../../formats/isobmff/boxes";
 import { MAX_NESTING_DEPTH } from "../../limits";
 import {
   requireBytes,
@@ -17,7 +17,6 @@ import { createRange } from "./ranges";
 const MAX_EXCLUSION_COUNT = 100;
 /** A box type with an optional position, from 1, among its siblings of that type: `trak[2]`. */
 const XPATH_STEP_PATTERN = /^(.{4})(?:\[(\d+)\])?$/;
-const VERSION_AND_FLAGS_LENGTH = 4;
 
 /** Resolves the `exclusions` of a BMFF hash to the excluded ranges of each top-level box. */
 export async function listBmffExclusions(
@@ -59,7 +58,7 @@ async function listDescendants(
   [step, ...nextSteps]: string[],
 ): Promise<BoxHeader[]> {
   if (step === undefined) return [box];
-  const children = await listBoxHeaders(source, box.dataOffset, box.endOffset);
+  const children = await listChildren(source, box);
   const descendants: BoxHeader[][] = [];
   for (const child of selectBoxes(children, step)) {
     descendants.push(await listDescendants(source, child, nextSteps));
@@ -83,7 +82,7 @@ async function matchConditions(
   }
   if (typeof version !== "number" && !flags) return true;
 
-  const header = await source.readRange(box.dataOffset, VERSION_AND_FLAGS_LENGTH);
+  const header = await source.readRange(box.dataOffset, VERSION_AND_FLAGS_SIZE);
   if (typeof version === "number" && version !== header[0]) return false;
   return !flags || matchFlags(header.subarray(1), requireBytes(flags, "flags"), exact !== false);
 }

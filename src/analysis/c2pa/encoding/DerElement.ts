@@ -17,6 +17,7 @@ export const DerTag = {
 
 /** Certificates and timestamp tokens have less than 16 KiB. */
 const MAX_ENCODED_LENGTH = 64 * 1024;
+const MAX_CHILD_COUNT = 32;
 const MAX_INTEGER_LENGTH = 2048;
 const HIGH_BIT = 0x80;
 const LOW_BITS = 0x7f;
@@ -48,7 +49,12 @@ export class DerElement {
     if (this.children) return this.children;
     const reader = new ByteReader(this.content);
     const children: DerElement[] = [];
-    while (reader.remainingLength > 0) children.push(new DerElement(reader));
+    while (reader.remainingLength > 0) {
+      if (children.length === MAX_CHILD_COUNT) {
+        throw new FormatError(`DER child count exceeds MAX_CHILD_COUNT ${MAX_CHILD_COUNT}`);
+      }
+      children.push(new DerElement(reader));
+    }
     this.children = children;
     return children;
   }

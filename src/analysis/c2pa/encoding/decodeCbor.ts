@@ -1,22 +1,19 @@
 import { Tokenizer, Type, type Token } from "cborg";
 
 import { FormatError } from "../../errors";
-import { MAX_ENTRY_COUNT, MAX_NESTING_DEPTH } from "../../limits";
+import { MAX_NESTING_DEPTH } from "../../limits";
+import type { EntryCounter } from "./EntryCounter";
 import type { UnknownRecord } from "./values";
 
 /**
  * Decodes the first CBOR value of `bytes`. Tags are dropped and integer map keys become strings.
  * It builds on cborg's tokenizer because cborg's `decode` has no limits and rejects unknown tags.
  */
-export function decodeCbor(bytes: Uint8Array): unknown {
+export function decodeCbor(bytes: Uint8Array, counter: EntryCounter): unknown {
   const tokenizer = new Tokenizer(bytes, { allowBigInt: true });
-  let tokenCount = 0;
 
   function readToken(): Token {
-    tokenCount += 1;
-    if (tokenCount > MAX_ENTRY_COUNT) {
-      throw new FormatError(`CBOR token count exceeds MAX_ENTRY_COUNT ${MAX_ENTRY_COUNT}`);
-    }
+    counter.addEntries(1);
     try {
       return tokenizer.next();
     } catch (cause) {

@@ -3,6 +3,7 @@ import { decodeUtf8 } from "../../bytes/text";
 import { FormatError } from "../../errors";
 import { parseBoxes, type Box } from "../../formats/isobmff/boxes";
 import { tryParse } from "../tryParse";
+import type { EntryCounter } from "./EntryCounter";
 
 const TYPE_LENGTH = 4;
 const UUID_LENGTH = 16;
@@ -20,10 +21,12 @@ export interface Superbox {
 }
 
 /** Parses the superboxes among `boxes` and skips the malformed ones. */
-export function parseSuperboxes(boxes: Box[]): Superbox[] {
-  return boxes
-    .filter((box) => box.type === "jumb")
-    .flatMap((box) => tryParse(() => parseSuperbox(box.data)) ?? []);
+export function parseSuperboxes(boxes: Box[], counter: EntryCounter): Superbox[] {
+  return boxes.flatMap(({ type, data }) => {
+    const superbox = type === "jumb" ? tryParse(() => parseSuperbox(data)) : null;
+    counter.addEntries(1 + (superbox?.children.length ?? 0));
+    return superbox ?? [];
+  });
 }
 
 function parseSuperbox(data: Uint8Array): Superbox {

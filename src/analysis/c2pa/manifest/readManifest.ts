@@ -1,7 +1,7 @@
-import { decodeUtf8 } from "../../bytes/text";
-import { FormatError } from "../../errors";
 import { findBox } from "../../formats/isobmff/boxes";
 import { decodeCbor } from "../encoding/decodeCbor";
+import { decodeJson } from "../encoding/decodeJson";
+import type { EntryCounter } from "../encoding/EntryCounter";
 import { parseSuperboxes, type Superbox } from "../encoding/parseSuperboxes";
 import { toRecord, toRecords, type UnknownRecord } from "../encoding/values";
 import type { Assertion, Manifest } from "../ManifestStore";
@@ -13,25 +13,39 @@ const UPDATE_MANIFEST_TYPES = ["c2um", "c2tm"];
 const LABEL_SUFFIX_PATTERN = /(\.v\d{1,4})?(__\d{1,6})?$/;
 
 /** Reads a manifest superbox. A missing or malformed part is left empty. */
-export function readManifest(box: Superbox, hashedBytes: Uint8Array): Manifest {
-  const parts = parseSuperboxes(box.children);
+export function readManifest(
+  box: Superbox,
+  hashedBytes: Uint8Array,
+  counter: EntryCounter,
+): Manifest {
+  const parts = parseSuperboxes(box.children, counter);
   const claimBox = findBox(parts, "c2cl");
   const signatureBox = findBox(parts, "c2cs");
-  const claim = decodeContent(claimBox);
-  const assertionBoxes = parseSuperboxes(findBox(parts, "c2as")?.children ?? []);
+  const claim = decodeContent(claimBox, counter);
+  const assertionBoxes = parseSuperboxes(findBox(parts, "c2as")?.children ?? [], counter);
+  const assertions = readAssertions(claim, assertionBoxes, counter);
   return {
     label: box.label,
-    isUpdate: UPDATE_MANIFEST_TYPES.includes(box.type),
+    // The box type is not signed, so it cannot override a hard binding that the claim lists.
+    isUpdate: UPDATE_MANIFEST_TYPES.includes(box.type) && !assertions.some(isHashAssertion),
     hashedBytes,
     hashedSignatureBytes: signatureBox?.data ?? new Uint8Array(),
     claim,
     claimBytes: getCborBytes(claimBox),
     signatureBytes: getCborBytes(signatureBox),
-    assertions: readAssertions(claim, assertionBoxes),
+    assertions,
   };
 }
 
-function readAssertions(claim: UnknownRecord, boxes: Superbox[]): Assertion[] {
+export function isHashAssertion({ label }: Assertion): boolean {
+  return label.startsWith("c2pa.hash.");
+}
+
+function readAssertions(
+  claim: UnknownRecord,
+  boxes: Superbox[],
+  counter: EntryCounter,
+): Assertion[] {
   // A version 1 claim has the first list; a version 2 claim has the other two.
   const references = [claim.assertions, claim.created_assertions, claim.gathered_assertions];
   const referencesByLabel = new Map(
@@ -45,7 +59,7 @@ function readAssertions(claim: UnknownRecord, boxes: Superbox[]): Assertion[] {
     baseLabel: label.replace(LABEL_SUFFIX_PATTERN, ""),
     reference: referencesByLabel.get(label) ?? {},
     hashedBytes: boxesByLabel.get(label)?.data ?? null,
-    content: decodeContent(boxesByLabel.get(label)),
+    content: decodeContent(boxesByLabel.get(label), counter),
   }));
 }
 
@@ -53,18 +67,9 @@ function getCborBytes(box: Superbox | undefined): Uint8Array {
   return findBox(box?.children ?? [], "cbor")?.data ?? new Uint8Array();
 }
 
-function decodeContent(box: Superbox | undefined): UnknownRecord {
+function decodeContent(box: Superbox | undefined, counter: EntryCounter): UnknownRecord {
   const content = box?.children.find(({ type }) => type === "cbor" || type === "json");
   if (!content) return {};
   const decode = content.type === "cbor" ? decodeCbor : decodeJson;
-  return toRecord(tryParse(() => decode(content.data)));
-}
-
-function decodeJson(bytes: Uint8Array): unknown {
-  const text = decodeUtf8(bytes);
-  try {
-    return JSON.parse(text);
-  } catch (cause) {
-    throw new FormatError(`Malformed JSON of ${bytes.length} bytes`, { cause });
-  }
+  return toRecord(tryParse(() => decode(content.data, counter)));
 }

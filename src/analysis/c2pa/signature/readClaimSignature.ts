@@ -1,6 +1,7 @@
 import { encode as encodeCbor } from "cborg";
 
 import { decodeCbor } from "../encoding/decodeCbor";
+import { EntryCounter } from "../encoding/EntryCounter";
 import { requireBytes, toArray, toRecord, type UnknownRecord } from "../encoding/values";
 import type { Manifest } from "../ManifestStore";
 import { readCertificate, type Certificate } from "../trust/readCertificate";
@@ -9,6 +10,7 @@ import { findCoseAlgorithm, type SignatureAlgorithm } from "./algorithms";
 
 const ALGORITHM_LABEL = 1;
 const CERTIFICATE_CHAIN_LABEL = 33;
+const MAX_SIGNATURE_ENTRY_COUNT = 1000;
 
 /** A COSE_Sign1 structure (RFC 9052) with its detached payload. */
 export interface ClaimSignature {
@@ -39,9 +41,11 @@ export function encodeToBeSigned(
 }
 
 function parseCoseSign1({ signatureBytes, claimBytes }: Manifest): ClaimSignature {
-  const [protectedField, unprotectedField, , signatureField] = toArray(decodeCbor(signatureBytes));
+  const counter = new EntryCounter(MAX_SIGNATURE_ENTRY_COUNT);
+  const fields = toArray(decodeCbor(signatureBytes, counter));
+  const [protectedField, unprotectedField, , signatureField] = fields;
   const protectedHeaderBytes = requireBytes(protectedField, "protected");
-  const protectedHeaders = toRecord(decodeCbor(protectedHeaderBytes));
+  const protectedHeaders = toRecord(decodeCbor(protectedHeaderBytes, counter));
   const headers = { ...toRecord(unprotectedField), ...protectedHeaders };
   // Early writers use the text label.
   const [leaf, ...issuers] = toArray(headers[CERTIFICATE_CHAIN_LABEL] ?? headers.x5chain);

@@ -1,0 +1,27 @@
+import { createNodeHasher } from "../../../../dev/node/createNodeHasher";
+import { joinBytes, type BytesLike } from "../../../../test/builders/joinBytes";
+import { createMemorySource } from "../../bytes/ByteSource";
+import type { NamedBox } from "../../MediaMetadata";
+import { readManifestStore } from "../readManifestStore";
+import { validateCredentials } from "../validateCredentials";
+
+interface ValidationOptions {
+  /** The content for the hard binding. It need not contain the store. */
+  file?: BytesLike;
+  boxes?: NamedBox[];
+  checkCancellation?: () => Promise<void>;
+}
+
+export async function validateStore(
+  storeBytes: Uint8Array,
+  { file = "", boxes, checkCancellation = async () => {} }: ValidationOptions = {},
+) {
+  const source = createMemorySource(joinBytes(file));
+  return validateCredentials({
+    store: await readManifestStore(storeBytes),
+    source,
+    listBoxes: boxes && (async () => boxes),
+    hasher: createNodeHasher(source),
+    checkCancellation,
+  });
+}

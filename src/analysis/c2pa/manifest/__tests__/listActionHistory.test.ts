@@ -1,0 +1,90 @@
+import {
+  buildManifestStore,
+  buildSourceTypeUri,
+  type ManifestOptions,
+} from "../../../../../test/builders/buildManifestStore";
+import { readManifestStore } from "../../readManifestStore";
+import { listActionHistory, MAX_ACTION_COUNT } from "../listActionHistory";
+
+async function readHistory(options: ManifestOptions) {
+  return listActionHistory(await readManifestStore(buildManifestStore(options)));
+}
+
+test("lists an ingredient's actions before those of the active manifest", async () => {
+  const history = await readHistory({
+    actions: [{ action: "c2pa.cropped" }],
+    ingredients: [{ relationship: "parentOf", actions: [{ action: "c2pa.created" }] }],
+  });
+
+  expect(history).toMatchObject([{ action: "c2pa.created" }, { action: "c2pa.cropped" }]);
+});
+
+test("resolves softwareAgentIndex", async () => {
+  const content = {
+    actions: [{ action: "c2pa.edited", softwareAgentIndex: 1 }],
+    softwareAgents: [{ name: "First" }, { name: "Second" }],
+  };
+
+  const history = await readHistory({ assertions: { "c2pa.actions.v2": content } });
+
+  expect(history).toMatchObject([{ agentName: "Second" }]);
+});
+
+test("names the claim generator for an action without an agent", async () => {
+  const history = await readHistory({ claimGenerator: "Editor", actions: [{ action: "crop" }] });
+
+  expect(history).toMatchObject([{ agentName: "Editor" }]);
+});
+
+test("prefers an action's value to its template's, and that to the wildcard's", async () => {
+  const content = {
+    actions: [{ action: "crop", softwareAgent: "Own" }, { action: "crop" }, { action: "blur" }],
+    templates: [
+      { action: "crop", softwareAgent: "Named" },
+      { action: "*", softwareAgent: "Wildcard" },
+    ],
+  };
+
+  const history = await readHistory({ assertions: { "c2pa.actions.v2": content } });
+
+  expect(history.map((action) => action.agentName)).toEqual(["Own", "Named", "Wildcard"]);
+});
+
+test("ignores the source type of a template that no action uses", async () => {
+  const digitalSourceType = buildSourceTypeUri("trainedAlgorithmicMedia");
+  const content = {
+    actions: [{ action: "crop" }],
+    templates: [{ action: "fill", digitalSourceType }],
+  };
+
+  const history = await readHistory({ assertions: { "c2pa.actions.v2": content } });
+
+  expect(history).toMatchObject([{ sourceType: null }]);
+});
+
+test("shortens a source type to its last path segment", async () => {
+  const digitalSourceType = buildSourceTypeUri("digitalCapture");
+
+  const history = await readHistory({ actions: [{ action: "c2pa.created", digitalSourceType }] });
+
+  expect(history).toMatchObject([{ sourceType: "digitalCapture" }]);
+});
+
+test.each([
+  ["2025-06-01T14:00:00+02:00", "2025-06-01T12:00:00.000Z"],
+  ["unknown", null],
+])("reports the time %s as %s", async (when, time) => {
+  expect(await readHistory({ actions: [{ action: "crop", when }] })).toMatchObject([{ time }]);
+});
+
+test("keeps the start and the end of a long history", async () => {
+  const actions = Array.from({ length: 200 }, (_, index) => ({ action: `step ${index}` }));
+
+  const history = await readHistory({ actions });
+
+  expect(history).toHaveLength(MAX_ACTION_COUNT);
+  expect([history[0], history.at(-1)]).toMatchObject([
+    { action: "step 0" },
+    { action: "step 199" },
+  ]);
+});
