@@ -1,0 +1,76 @@
+import type { CheckCancellation } from "../../cancellation";
+import type { DecodedImage, PixelRect, PixelSize } from "../types";
+import { computeDirections } from "./gradients";
+import { ImageWindow } from "./ImageWindow";
+import type { MarkLayout, Range } from "./MarkLayout";
+import { getAspectRatio, getOutline } from "./outline";
+import { scanPositions, type ScoredBox } from "./scanPositions";
+
+/** The largest ratio between two mark heights that are searched at one resolution. */
+const MAX_BAND_RATIO = 1.6;
+/** The difference between consecutive mark widths, in pixels of the search resolution. */
+const WIDTH_STEP = 2;
+
+/** Returns the most similar box for each band of the sizes that `layout` allows. */
+export async function findCandidates(
+  image: DecodedImage,
+  layout: MarkLayout,
+  checkCancellation: CheckCancellation,
+): Promise<ScoredBox[]> {
+  const aspectRatio = getAspectRatio(layout.template);
+  const candidates: ScoredBox[] = [];
+  for (const [minHeight, maxHeight] of listHeightBands(image, layout)) {
+    const scale = layout.searchHeight / minHeight;
+    const bandArea = getSearchArea(image, layout, [minHeight, maxHeight]);
+    const imageWindow = new ImageWindow(image, bandArea, 2 / scale, scale);
+    const directions = computeDirections(imageWindow.pixels);
+    const outline = getOutline(layout.template, ((minHeight + maxHeight) / 2) * scale);
+
+    let best: ScoredBox | undefined;
+    const heightStep = WIDTH_STEP / scale / Math.max(aspectRatio, 2);
+    for (let height = minHeight; height <= maxHeight; height += heightStep) {
+      await checkCancellation();
+      const match = scanPositions(directions, {
+        outline,
+        size: { width: height * scale * aspectRatio, height: height * scale },
+        area: imageWindow.mapFromImage(getSearchArea(image, layout, [height, height])),
+        minScore: best?.score ?? layout.minScore,
+      });
+      best = match ?? best;
+    }
+    if (best) candidates.push({ score: best.score, box: imageWindow.mapToImage(best.box) });
+  }
+  return candidates;
+}
+
+/** Splits the allowed heights, in pixels, into bands of equal ratio. */
+function listHeightBands(image: PixelSize, layout: MarkLayout): Range[] {
+  const shortSide = Math.min(image.width, image.height);
+  const minHeight = Math.max(layout.height[0] * shortSide, layout.searchHeight);
+  const heightRatio = (layout.height[1] * shortSide) / minHeight;
+  const bandCount = Math.max(0, Math.ceil(Math.log(heightRatio) / Math.log(MAX_BAND_RATIO)));
+  return Array.from({ length: bandCount }, (_, index) => [
+    minHeight * heightRatio ** (index / bandCount),
+    minHeight * heightRatio ** ((index + 1) / bandCount),
+  ]);
+}
+
+/** Returns the area that contains every allowed box whose height is in the range. */
+function getSearchArea(
+  image: PixelSize,
+  layout: MarkLayout,
+  [minHeight, maxHeight]: Range,
+): PixelRect {
+  if (!layout.position) return { x: 0, y: 0, width: image.width, height: image.height };
+  const { corner, marginX, marginY } = layout.position;
+  const offsetX = marginX[0] * minHeight;
+  const offsetY = marginY[0] * minHeight;
+  const width = (marginX[1] + getAspectRatio(layout.template)) * maxHeight - offsetX;
+  const height = (marginY[1] + 1) * maxHeight - offsetY;
+  return {
+    x: corner.endsWith("Left") ? offsetX : image.width - offsetX - width,
+    y: corner.startsWith("top") ? offsetY : image.height - offsetY - height,
+    width,
+    height,
+  };
+}

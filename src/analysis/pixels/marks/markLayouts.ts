@@ -1,0 +1,238 @@
+import type { MarkLayout } from "./MarkLayout";
+
+const SPARKLE = {
+  productName: "Gemini",
+  videoProductName: "Veo",
+  template: "sparkle",
+  fill: { opacity: [0.2, 0.7] },
+  searchHeight: 12,
+} as const;
+
+const SPARKLE_LAYOUTS: MarkLayout[] = [
+  {
+    ...SPARKLE,
+    height: [0.02, 0.13],
+    position: { corner: "bottomRight", marginX: [0.62, 0.72], marginY: [0.62, 0.72] },
+    minScore: 0.72,
+  },
+  // The layout since May 2026.
+  {
+    ...SPARKLE,
+    height: [0.02, 0.13],
+    position: { corner: "bottomRight", marginX: [1.84, 2.08], marginY: [1.84, 2.08] },
+    minScore: 0.72,
+  },
+  // Veo's other margins, and cropped images.
+  {
+    ...SPARKLE,
+    height: [0.04, 0.1],
+    position: { corner: "bottomRight", marginX: [0.1, 2.2], marginY: [0.1, 2.2] },
+    minScore: 0.85,
+  },
+];
+
+/** Labels that China's standard GB 45438-2025 requires. They scale with the short side. */
+const CHINESE_LABEL_LAYOUTS: MarkLayout[] = [
+  {
+    productName: "Doubao",
+    template: "doubao",
+    height: [0.026, 0.055],
+    position: { corner: "bottomRight", marginX: [0.3, 1], marginY: [0.3, 1] },
+    searchHeight: 13,
+    minScore: 0.42,
+  },
+  {
+    productName: "Jimeng",
+    template: "jimeng",
+    height: [0.036, 0.06],
+    position: { corner: "bottomRight", marginX: [0.4, 1], marginY: [0.4, 1] },
+    searchHeight: 12,
+    minScore: 0.42,
+  },
+  {
+    productName: "Qwen",
+    template: "qwen",
+    height: [0.03, 0.047],
+    position: { corner: "bottomRight", marginX: [0.5, 1.2], marginY: [0.5, 1.2] },
+    searchHeight: 13,
+    minScore: 0.42,
+  },
+  {
+    productName: "Yuanbao",
+    template: "yuanbao",
+    height: [0.025, 0.039],
+    position: { corner: "bottomRight", marginX: [0.4, 1], marginY: [0.4, 1] },
+    searchHeight: 13,
+    minScore: 0.42,
+  },
+  {
+    productName: "Yuanbao",
+    template: "yuanbao-stacked",
+    height: [0.037, 0.058],
+    position: { corner: "bottomRight", marginX: [0.4, 1], marginY: [0.4, 1] },
+    searchHeight: 20,
+    minScore: 0.42,
+  },
+  {
+    productName: "Baidu",
+    template: "baidu",
+    height: [0.028, 0.044],
+    position: { corner: "bottomRight", marginX: [0.15, 0.7], marginY: [0.15, 0.7] },
+    searchHeight: 14,
+    minScore: 0.35,
+  },
+  {
+    productName: null,
+    template: "ai-label-badge",
+    height: [0.046, 0.072],
+    position: { corner: "topLeft", marginX: [0.3, 0.8], marginY: [0.3, 0.8] },
+    searchHeight: 22,
+    minScore: 0.5,
+  },
+  {
+    productName: null,
+    template: "ai-label",
+    height: [0.022, 0.056],
+    position: { corner: "bottomRight", marginX: [0.2, 1.5], marginY: [0.2, 1.5] },
+    searchHeight: 12,
+    minScore: 0.5,
+  },
+  {
+    productName: null,
+    template: "ai-label",
+    height: [0.022, 0.056],
+    position: { corner: "topLeft", marginX: [0.4, 2], marginY: [0.4, 2] },
+    searchHeight: 12,
+    minScore: 0.5,
+  },
+];
+
+const LOGO_LAYOUTS: MarkLayout[] = [
+  {
+    productName: "Grok",
+    template: "grok",
+    height: [0.014, 0.04],
+    position: { corner: "bottomRight", marginX: [0.4, 0.95], marginY: [0.4, 0.95] },
+    searchHeight: 10,
+    minScore: 0.5,
+  },
+  {
+    productName: "Kling",
+    template: "kling",
+    height: [0.018, 0.045],
+    position: { corner: "bottomRight", marginX: [0.5, 6.3], marginY: [0.5, 1.4] },
+    searchHeight: 11,
+    minScore: 0.48,
+  },
+  {
+    productName: "Kling",
+    template: "kling-chinese",
+    height: [0.018, 0.045],
+    position: { corner: "bottomRight", marginX: [0.5, 6.3], marginY: [0.5, 1.6] },
+    searchHeight: 12,
+    minScore: 0.48,
+  },
+  {
+    productName: "Meta AI",
+    template: "meta-ai",
+    height: [0.012, 0.033],
+    position: { corner: "bottomRight", marginX: [1.2, 2.8], marginY: [1.2, 2.6] },
+    searchHeight: 9,
+    minScore: 0.52,
+  },
+  {
+    productName: "Hailuo",
+    template: "hailuo",
+    height: [0.024, 0.06],
+    position: { corner: "bottomRight", marginX: [0.4, 1.5], marginY: [0.4, 1.7] },
+    searchHeight: 11,
+    minScore: 0.5,
+  },
+  {
+    productName: "Vidu",
+    template: "vidu",
+    height: [0.04, 0.064],
+    position: { corner: "bottomRight", marginX: [0.3, 0.9], marginY: [0.3, 0.9] },
+    searchHeight: 12,
+    minScore: 0.5,
+  },
+  {
+    productName: "Veo",
+    template: "veo",
+    height: [0.011, 0.015],
+    position: { corner: "bottomRight", marginX: [1.6, 2.1], marginY: [1.5, 2] },
+    searchHeight: 8,
+    minScore: 0.55,
+  },
+  {
+    productName: "Bing Image Creator",
+    template: "bing",
+    height: [0.028, 0.033],
+    position: { corner: "bottomLeft", marginX: [0.45, 0.62], marginY: [0.25, 0.42] },
+    fill: { opacity: [0.3, 0.8] },
+    searchHeight: 10,
+    minScore: 0.68,
+  },
+  {
+    productName: "Galaxy AI",
+    involvement: "edited",
+    template: "samsung-icon",
+    height: [0.015, 0.036],
+    position: { corner: "bottomLeft", marginX: [0.6, 0.95], marginY: [0.6, 0.95] },
+    fill: { opacity: [0.2, 0.6] },
+    searchHeight: 12,
+    minScore: 0.62,
+  },
+  {
+    productName: "Galaxy AI",
+    involvement: "edited",
+    template: "samsung-label",
+    height: [0.015, 0.036],
+    position: { corner: "bottomLeft", marginX: [0.5, 1.2], marginY: [0.5, 1.2] },
+    searchHeight: 10,
+    minScore: 0.55,
+  },
+  {
+    productName: "Microsoft Copilot",
+    template: "microsoft",
+    height: [0.013, 0.032],
+    position: { corner: "topRight", marginX: [1, 1.9], marginY: [0.9, 1.8] },
+    searchHeight: 9,
+    minScore: 0.55,
+  },
+  {
+    productName: "Dreamina",
+    template: "dreamina-badge",
+    height: [0.03, 0.07],
+    position: { corner: "topLeft", marginX: [0.25, 0.8], marginY: [0.25, 0.8] },
+    fill: { opacity: [0.08, 0.4] },
+    searchHeight: 18,
+    minScore: 0.68,
+  },
+  {
+    productName: "DALL·E 2",
+    template: "dalle-strip",
+    height: [0.0135, 0.022],
+    position: { corner: "bottomRight", marginX: [0, 0], marginY: [0, 0] },
+    fill: {
+      cellColors: [
+        [255, 255, 102],
+        [66, 255, 255],
+        [81, 218, 76],
+        [255, 110, 60],
+        [60, 70, 255],
+      ],
+    },
+    searchHeight: 4,
+    minScore: 0.5,
+  },
+  {
+    productName: "Sora",
+    template: "sora",
+    height: [0.036, 0.09],
+    searchHeight: 8,
+    minScore: 0.55,
+  },
+];
+
+export const MARK_LAYOUTS = [...SPARKLE_LAYOUTS, ...CHINESE_LABEL_LAYOUTS, ...LOGO_LAYOUTS];
