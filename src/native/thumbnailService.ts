@@ -1,8 +1,8 @@
 import { Directory, File, Paths } from "expo-file-system";
-import { getThumbnailAsync } from "expo-video-thumbnails";
 import { FileAccess } from "../../modules/file-access";
 import { THUMBNAIL_MAX_SIDE, type ThumbnailService } from "../services/ThumbnailService";
 import { allocateTemporaryFile, deleteTemporaryFile } from "./files/temporaryFiles";
+import { writeVideoFrame } from "./files/writeVideoFrame";
 
 // expo-image-manipulator decodes at full size, and expo-image's loader caches on disk.
 async function createImagePreview(uri: string): Promise<string> {
@@ -12,11 +12,11 @@ async function createImagePreview(uri: string): Promise<string> {
 }
 
 async function createVideoPreview(uri: string, timeSec: number): Promise<string> {
-  const frame = await getThumbnailAsync(uri, { time: Math.round(timeSec * 1000) });
+  const frameUri = await writeVideoFrame(uri, timeSec);
   try {
-    return await createImagePreview(frame.uri);
+    return await createImagePreview(frameUri);
   } finally {
-    await deleteTemporaryFile(frame.uri);
+    await deleteTemporaryFile(frameUri);
   }
 }
 

@@ -41,7 +41,7 @@ test("deletes the named thumbnails and skips a missing one", async () => {
 test("requests a video frame in whole milliseconds", async () => {
   await thumbnails.createVideoPreview(VIDEO_URI, 1 / 3);
 
-  expect(getThumbnailAsync).toHaveBeenCalledWith(VIDEO_URI, { time: 333 });
+  expect(getThumbnailAsync).toHaveBeenCalledWith(VIDEO_URI, { time: 333, quality: 1 });
 });
 
 test("deletes the video frame after it made the preview", async () => {

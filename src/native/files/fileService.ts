@@ -31,10 +31,8 @@ export function createNativeFileService(): FileService {
 
     deleteTemporaryFile,
 
-    async deleteLeftoverFiles(retainedUris) {
-      for (const uri of await leftoverUris) {
-        if (!retainedUris.includes(uri)) await deleteTemporaryFile(uri);
-      }
+    async deleteLeftoverFiles() {
+      for (const uri of await leftoverUris) await deleteTemporaryFile(uri);
       // Clearing deletes every copy that the share extension made, including a pending share's.
       if (getSharedPayloads().length === 0) clearSharedPayloads();
     },

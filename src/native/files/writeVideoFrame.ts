@@ -1,0 +1,8 @@
+import { getThumbnailAsync } from "expo-video-thumbnails";
+
+/** Writes the frame to a temporary JPEG at full size, and returns its URI. */
+export async function writeVideoFrame(videoUri: string, timeSec: number): Promise<string> {
+  // Both platforms declare `time` as an integer number of milliseconds.
+  const frame = await getThumbnailAsync(videoUri, { time: Math.round(timeSec * 1000), quality: 1 });
+  return frame.uri;
+}
