@@ -2,29 +2,30 @@ import { Gunzip, Unzlib } from "fflate";
 
 import type { CheckCancellation } from "../cancellation";
 import { FormatError } from "../errors";
-import { MAX_METADATA_BLOCK_BYTES } from "../limits";
+import { ByteBudget } from "./ByteBudget";
 import { concatBytes } from "./concatBytes";
 
-/** Deflate expands at most 1032-fold, so one step overshoots the limit by at most 4 MiB. */
+/** Deflate expands at most 1032-fold, so one step overshoots the budget by at most 4 MiB. */
 const INPUT_STEP_BYTES = 4 * 1024;
 
-// Each function throws FormatError if the data is invalid or inflates past the block size limit.
+// Each function throws FormatError if the data is invalid or its output exceeds the budget.
 
-export function inflateZlib(bytes: Uint8Array): Uint8Array {
-  return concatBytes([...inflateInSteps(new Unzlib(), bytes, true)]);
+export function inflateZlib(bytes: Uint8Array, budget = new ByteBudget()): Uint8Array {
+  return concatBytes([...inflateInSteps(new Unzlib(), bytes, budget, true)]);
 }
 
 export function inflateGzip(bytes: Uint8Array): Uint8Array {
-  return concatBytes([...inflateInSteps(new Gunzip(), bytes, true)]);
+  return concatBytes([...inflateInSteps(new Gunzip(), bytes, new ByteBudget(), true)]);
 }
 
 /** Inflates a long zlib stream as far as `bytes` reach, whether or not it ends there. */
 export async function inflateZlibPrefix(
   bytes: Uint8Array,
+  budget: ByteBudget,
   checkCancellation: CheckCancellation,
 ): Promise<Uint8Array> {
   const parts: Uint8Array[] = [];
-  for (const part of inflateInSteps(new Unzlib(), bytes, false)) {
+  for (const part of inflateInSteps(new Unzlib(), bytes, budget, false)) {
     parts.push(part);
     await checkCancellation();
   }
@@ -34,14 +35,12 @@ export async function inflateZlibPrefix(
 function* inflateInSteps(
   stream: Unzlib | Gunzip,
   bytes: Uint8Array,
+  budget: ByteBudget,
   isComplete: boolean,
 ): Generator<Uint8Array> {
+  budget.assertNotExceeded();
   const pendingParts: Uint8Array[] = [];
-  let outputLength = 0;
-  stream.ondata = (part) => {
-    pendingParts.push(part);
-    outputLength += part.length;
-  };
+  stream.ondata = (part) => pendingParts.push(part);
 
   for (let offset = 0; offset < bytes.length; offset += INPUT_STEP_BYTES) {
     const endOffset = offset + INPUT_STEP_BYTES;
@@ -50,9 +49,9 @@ function* inflateInSteps(
     } catch (error) {
       throw new FormatError(`Invalid deflate data after offset ${offset}`, { cause: error });
     }
-    if (outputLength > MAX_METADATA_BLOCK_BYTES) {
-      throw new FormatError(`Inflated length ${outputLength} exceeds ${MAX_METADATA_BLOCK_BYTES}`);
+    for (const part of pendingParts.splice(0)) {
+      budget.consume(part.length);
+      yield part;
     }
-    yield* pendingParts.splice(0);
   }
 }

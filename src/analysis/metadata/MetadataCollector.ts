@@ -1,5 +1,6 @@
+import { assertEntryCount } from "../assertEntryCount";
+import { ByteBudget } from "../bytes/ByteBudget";
 import { FormatError } from "../errors";
-import { MAX_ENTRY_COUNT, MAX_METADATA_BLOCK_BYTES } from "../limits";
 import type {
   EmbeddedManifestStore,
   FileDescription,
@@ -12,7 +13,7 @@ export class MetadataCollector {
   readonly fields: MetadataField[] = [];
   manifestStore?: EmbeddedManifestStore;
   private malformedBlocks = new Set<string>();
-  private totalValueLength = 0;
+  private readonly valueBudget = new ByteBudget();
 
   /** Returns a collector for an embedded file, whose malformed blocks count as this file's. */
   createChild(): MetadataCollector {
@@ -40,14 +41,14 @@ export class MetadataCollector {
     blockName: string,
     readFields: () => MetadataField[] | Promise<MetadataField[]>,
   ): Promise<void> {
-    const fields = await this.tryReadBlock(blockName, () => {
-      this.assertCapacity();
-      return readFields();
+    await this.tryReadBlock(blockName, async () => {
+      this.valueBudget.assertNotExceeded();
+      for (const field of await readFields()) {
+        assertEntryCount(this.fields.length, "Metadata field");
+        this.valueBudget.consume(field.key.length + field.value.length);
+        this.fields.push(field);
+      }
     });
-    for (const field of fields ?? []) {
-      this.fields.push(field);
-      this.totalValueLength += field.value.length;
-    }
   }
 
   toMetadata(description: FileDescription): MediaMetadata {
@@ -57,14 +58,5 @@ export class MetadataCollector {
       malformedBlocks: [...this.malformedBlocks],
       manifestStore: this.manifestStore,
     };
-  }
-
-  /** Bounds the sum of many blocks that are each within the limit. */
-  private assertCapacity(): void {
-    if (this.fields.length > MAX_ENTRY_COUNT || this.totalValueLength > MAX_METADATA_BLOCK_BYTES) {
-      throw new FormatError(
-        `${this.fields.length} fields with ${this.totalValueLength} characters exceed the limit`,
-      );
-    }
   }
 }

@@ -1,8 +1,7 @@
+import { ByteBudget } from "../../bytes/ByteBudget";
 import type { ByteSource } from "../../bytes/ByteSource";
 import { concatBytes } from "../../bytes/concatBytes";
 import { readMetadataBlock } from "../../bytes/readMetadataBlock";
-import { FormatError } from "../../errors";
-import { MAX_METADATA_BLOCK_BYTES } from "../../limits";
 import type { JpegSegment } from "./segments";
 
 /** Reassembles a block that spans `segments`, omitting the header of each payload. */
@@ -11,12 +10,10 @@ export async function readJoinedPayloads(
   segments: JpegSegment[],
   getHeaderSize: (segment: JpegSegment) => number,
 ): Promise<Uint8Array> {
-  const totalLength = segments.reduce((length, { payload }) => length + payload.length, 0);
-  if (totalLength > MAX_METADATA_BLOCK_BYTES) {
-    throw new FormatError(`Joined length ${totalLength} exceeds limit ${MAX_METADATA_BLOCK_BYTES}`);
-  }
+  const budget = new ByteBudget();
   const parts: Uint8Array[] = [];
   for (const segment of segments) {
+    budget.consume(segment.payload.length);
     const payload = await readMetadataBlock(source, segment.payload);
     parts.push(payload.subarray(getHeaderSize(segment)));
   }

@@ -1,8 +1,9 @@
+import { ByteBudget } from "../../bytes/ByteBudget";
 import { assertEntryCount } from "../../assertEntryCount";
 import type { ByteSource } from "../../bytes/ByteSource";
 import type { CheckCancellation } from "../../cancellation";
 import { FormatError } from "../../errors";
-import { MAX_METADATA_BLOCK_BYTES, MAX_NESTING_DEPTH } from "../../limits";
+import { MAX_NESTING_DEPTH } from "../../limits";
 import { decryptStrings } from "./encryption/decryptStrings";
 import type { Decryptor, PdfFile } from "./PdfFile";
 import { type ObjectStream, readObjectStream } from "./streams/readObjectStream";
@@ -16,13 +17,13 @@ import { rebuildCrossReference } from "./xref/rebuildCrossReference";
 export class ObjectStore implements PdfFile {
   readonly source: ByteSource;
   readonly checkCancellation: CheckCancellation;
+  readonly streamBudget = new ByteBudget();
   decryptor?: Decryptor;
   private readonly crossReference: CrossReference;
   private rebuiltCrossReference?: Promise<CrossReference>;
   private readonly objects = new Map<number, Promise<PdfObject>>();
   private readonly objectStreams = new Map<number, ObjectStream>();
   private readonly loadingNumbers = new Set<number>();
-  private objectStreamLength = 0;
 
   constructor(
     source: ByteSource,
@@ -91,14 +92,10 @@ export class ObjectStore implements PdfFile {
   }
 
   private async loadObjectStream(streamNumber: number): Promise<ObjectStream> {
-    if (this.objectStreamLength > MAX_METADATA_BLOCK_BYTES) {
-      throw new FormatError(`Object streams exceed ${MAX_METADATA_BLOCK_BYTES} bytes in total`);
-    }
     // If the stream is malformed, this entry keeps it from being decoded again for each object.
     this.objectStreams.set(streamNumber, { text: "", offsets: new Map() });
     const objectStream = await readObjectStream(this, streamNumber);
     this.objectStreams.set(streamNumber, objectStream);
-    this.objectStreamLength += objectStream.text.length;
     return objectStream;
   }
 }

@@ -1,3 +1,4 @@
+import type { ByteBudget } from "../../bytes/ByteBudget";
 import { ByteReader } from "../../bytes/ByteReader";
 import { inflateZlib } from "../../bytes/inflate";
 import { decodeLatin1, decodeUtf8 } from "../../bytes/text";
@@ -30,10 +31,11 @@ const ROLES = new Map<string, FieldRole>([
 export function readTextChunkFields(
   type: string,
   data: Uint8Array,
+  inflateBudget: ByteBudget,
 ): MetadataField[] | Promise<MetadataField[]> {
   const reader = new ByteReader(data);
   const key = decodeLatin1(reader.readNullTerminatedBytes());
-  const textBytes = readTextBytes(type, reader);
+  const textBytes = readTextBytes(type, reader, inflateBudget);
 
   if (key === XMP_KEYWORD) return readXmpFields(textBytes);
   if (key.startsWith(RAW_PROFILE_PREFIX)) {
@@ -44,17 +46,17 @@ export function readTextChunkFields(
   return createTextFields({ source: "exif", block: `PNG ${type}`, key, role }, text);
 }
 
-function readTextBytes(type: string, reader: ByteReader): Uint8Array {
+function readTextBytes(type: string, reader: ByteReader, inflateBudget: ByteBudget): Uint8Array {
   if (type === "zTXt") {
     reader.skipBytes(1); // Compression method
-    return inflateZlib(reader.readRemainingBytes());
+    return inflateZlib(reader.readRemainingBytes(), inflateBudget);
   }
   if (type === "iTXt") {
     const isCompressed = reader.readUint8() === 1;
     reader.skipBytes(1); // Compression method
     reader.readNullTerminatedBytes(); // Language tag
     reader.readNullTerminatedBytes(); // Translated keyword
-    if (isCompressed) return inflateZlib(reader.readRemainingBytes());
+    if (isCompressed) return inflateZlib(reader.readRemainingBytes(), inflateBudget);
   }
   return reader.readRemainingBytes();
 }

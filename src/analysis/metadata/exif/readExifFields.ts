@@ -1,7 +1,7 @@
+import { ByteBudget } from "../../bytes/ByteBudget";
 import { createMemorySource } from "../../bytes/ByteSource";
 import { hasSignature } from "../../bytes/hasSignature";
 import { FormatError } from "../../errors";
-import { MAX_METADATA_BLOCK_BYTES } from "../../limits";
 import type { MetadataField } from "../../MediaMetadata";
 import { createTextFields } from "../createTextFields";
 import { MetadataCollector } from "../MetadataCollector";
@@ -40,15 +40,12 @@ export async function readPrimaryIfdFields(reader: TiffReader, ifd: Ifd): Promis
 
 async function readTextFields(reader: TiffReader, ifd: Ifd): Promise<MetadataField[]> {
   const fields: MetadataField[] = [];
-  let totalLength = 0;
+  // Entries can overlap, so the source size does not bound their sum.
+  const budget = new ByteBudget();
   for (const entry of ifd.entries) {
     const textTag = findTextTag(entry);
     if (!textTag) continue;
-    // Entries can overlap, so the source size does not bound their sum.
-    totalLength += entry.length;
-    if (totalLength > MAX_METADATA_BLOCK_BYTES) {
-      throw new FormatError(`IFD text length ${totalLength} exceeds ${MAX_METADATA_BLOCK_BYTES}`);
-    }
+    budget.consume(entry.length);
     const { key, role, decodeValue } = textTag;
     const text = decodeValue(await reader.source.readRange(entry.offset, entry.length));
     fields.push(...createTextFields({ source: "exif", block: "EXIF", key, role }, text));

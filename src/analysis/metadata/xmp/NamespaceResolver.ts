@@ -17,6 +17,10 @@ const CANONICAL_PREFIXES = new Map([
 
 const DECLARATION_PREFIX = "xmlns";
 
+export function isDeclaration(attributeName: string): boolean {
+  return attributeName.startsWith(DECLARATION_PREFIX);
+}
+
 /**
  * Maps the prefixes that a writer chose to canonical ones. The latest declaration of a prefix
  * applies, which is faster than the scoped resolution of saxes and gives the same result for XMP.
@@ -26,7 +30,7 @@ export class NamespaceResolver {
 
   addDeclarations(attributes: Record<string, string>): void {
     for (const name in attributes) {
-      if (!name.startsWith(DECLARATION_PREFIX)) continue;
+      if (!isDeclaration(name)) continue;
       const prefix = name.slice(DECLARATION_PREFIX.length + 1);
       this.canonicalPrefixes.set(prefix, CANONICAL_PREFIXES.get(attributes[name] ?? ""));
     }

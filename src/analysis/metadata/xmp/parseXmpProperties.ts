@@ -3,12 +3,13 @@ import { SaxesParser, type SaxesTagPlain } from "saxes";
 import { assertEntryCount } from "../../assertEntryCount";
 import { FormatError } from "../../errors";
 import { MAX_NESTING_DEPTH } from "../../limits";
-import { NamespaceResolver } from "./NamespaceResolver";
+import { isDeclaration, NamespaceResolver } from "./NamespaceResolver";
 
 /** Names that belong to the packet wrapper or to the XML and RDF syntax, not to a property. */
-const SYNTAX_NAME_PATTERN = /^(rdf:|x:|xml:|xmlns\b)|:x[am]pmeta$/;
+const SYNTAX_NAME_PATTERN = /^(rdf|x|xml):|:x[am]pmeta$/;
 const VALUE_ATTRIBUTES = ["rdf:resource", "rdf:value"];
 const MAX_ERROR_COUNT = 1000;
+const MAX_PATH_LENGTH = 512;
 
 export interface XmpProperty {
   /** Canonical names from the top-level property to the struct member, joined by `/`. */
@@ -42,6 +43,7 @@ export function parseXmpProperties(xml: string): XmpProperty[] {
     if (!SYNTAX_NAME_PATTERN.test(name)) path = joinPath(path, name);
     text = "";
     for (const rawName in tag.attributes) {
+      if (isDeclaration(rawName)) continue;
       const attributeName = namespaces.getCanonicalName(rawName);
       const value = tag.attributes[rawName] ?? "";
       if (VALUE_ATTRIBUTES.includes(attributeName)) {
@@ -77,5 +79,9 @@ export function parseXmpProperties(xml: string): XmpProperty[] {
 }
 
 function joinPath(parentPath: string, name: string): string {
-  return parentPath ? `${parentPath}/${name}` : name;
+  const path = parentPath ? `${parentPath}/${name}` : name;
+  if (path.length > MAX_PATH_LENGTH) {
+    throw new FormatError(`XMP path length ${path.length} exceeds limit ${MAX_PATH_LENGTH}`);
+  }
+  return path;
 }

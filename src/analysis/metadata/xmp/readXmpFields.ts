@@ -33,6 +33,7 @@ const ROLES = new Map<string, FieldRole>([
   ["Iptc4xmpExt:DigitalSourceFileType", "sourceType"],
 ]);
 
+const ANCESTORS_NAME = "photoshop:DocumentAncestors";
 const ROOT_END_TAG = "</x:xmpmeta>";
 /** Writers that build XMP from a string template leave ampersands unescaped. */
 const BARE_AMPERSAND_PATTERN = /&(?!#?\w{1,8};)/g;
@@ -42,7 +43,7 @@ const BASE64_ATTRIBUTE_PATTERN = /="[A-Za-z0-9+/]{1024}[^"]*"/g;
 /** `bytes` may start with JPEG's XMP signature, which writers copy into other containers. */
 export function readXmpFields(bytes: Uint8Array): MetadataField[] {
   const packet = hasSignature(bytes, XMP_SIGNATURE) ? bytes.subarray(XMP_SIGNATURE.length) : bytes;
-  const xml = removePadding(decodeUtf8(packet))
+  const xml = removeAncestorList(removePadding(decodeUtf8(packet)))
     .replace(BASE64_ATTRIBUTE_PATTERN, '=""')
     .replace(BARE_AMPERSAND_PATTERN, "&amp;");
   return parseXmpProperties(xml).map(({ path, value }) => ({
@@ -58,4 +59,12 @@ export function readXmpFields(bytes: Uint8Array): MetadataField[] {
 function removePadding(packet: string): string {
   const endTagIndex = packet.indexOf(ROOT_END_TAG);
   return endTagIndex === -1 ? packet : packet.slice(0, endTagIndex + ROOT_END_TAG.length);
+}
+
+/** Photoshop accumulates the identifiers of all pasted documents, which can take megabytes. */
+function removeAncestorList(xml: string): string {
+  const startIndex = xml.indexOf(`<${ANCESTORS_NAME}>`);
+  const endIndex = startIndex === -1 ? -1 : xml.indexOf(`</${ANCESTORS_NAME}>`, startIndex);
+  if (endIndex === -1) return xml;
+  return `${xml.slice(0, startIndex)}<${ANCESTORS_NAME}>${xml.slice(endIndex)}`;
 }

@@ -1,6 +1,7 @@
+import { ByteBudget } from "../../../bytes/ByteBudget";
 import { decodeLatin1 } from "../../../bytes/text";
 import { FormatError } from "../../../errors";
-import { MAX_METADATA_BLOCK_BYTES, MAX_NESTING_DEPTH } from "../../../limits";
+import { MAX_NESTING_DEPTH } from "../../../limits";
 import type { MetadataCollector } from "../../../metadata/MetadataCollector";
 import type { PdfFile } from "../PdfFile";
 import { type Drawing, PAGES_BLOCK_NAME } from "../readPageTree";
@@ -24,8 +25,9 @@ export class ImageFinder {
   private readonly file: PdfFile;
   private readonly collector: MetadataCollector;
   private readonly visitedNumbers = new Set<number>();
-  private storedContentLength = 0;
-  private decodedContentLength = 0;
+  /** Separate from the file's budget, so that page content cannot displace metadata. */
+  private readonly contentBudget = new ByteBudget();
+  private remainingContentLength = MAX_CONTENT_BYTES;
 
   constructor(file: PdfFile, collector: MetadataCollector) {
     this.file = file;
@@ -93,18 +95,12 @@ export class ImageFinder {
     for (const item of toArray(await this.file.resolve(contents))) {
       const stream = await this.file.resolve(item);
       if (!(stream instanceof PdfStream)) continue;
-      const storedLength =
-        this.storedContentLength + (await locateStreamData(this.file, stream)).length;
-      if (
-        storedLength > MAX_CONTENT_BYTES ||
-        this.decodedContentLength > MAX_METADATA_BLOCK_BYTES
-      ) {
-        throw new FormatError(`Content streams of ${storedLength} stored bytes exceed the limit`);
+      const { length } = await locateStreamData(this.file, stream);
+      if (length > this.remainingContentLength) {
+        throw new FormatError(`Content length ${length} exceeds ${this.remainingContentLength}`);
       }
-      this.storedContentLength = storedLength;
-      const bytes = await readStream(this.file, stream);
-      this.decodedContentLength += bytes.length;
-      parts.push(decodeLatin1(bytes));
+      this.remainingContentLength -= length;
+      parts.push(decodeLatin1(await readStream(this.file, stream, { budget: this.contentBudget })));
     }
     return parts.join("\n");
   }

@@ -1,3 +1,4 @@
+import { ByteBudget } from "../../../bytes/ByteBudget";
 import type { CheckCancellation } from "../../../cancellation";
 import { FormatError } from "../../../errors";
 import { MAX_METADATA_BLOCK_BYTES } from "../../../limits";
@@ -27,7 +28,7 @@ export async function createImageDataReader(
   const filterNames = await listFilterNames(file, stream);
   if (!filterNames.every(isSupportedFilter)) return undefined;
   if (filterNames.includes(JPEG_FILTER)) {
-    return async () => ({ encoding: "jpeg", bytes: await readStream(file, stream) });
+    return async () => ({ encoding: "jpeg", bytes: await readPixelStream(file, stream) });
   }
 
   if ((await file.resolve(stream.dictionary.get("BitsPerComponent"))) !== 8) return undefined;
@@ -37,13 +38,18 @@ export async function createImageDataReader(
   if (sampleCount === 0 || sampleCount > MAX_METADATA_BLOCK_BYTES) return undefined;
 
   return async () => {
-    const samples = await readStream(file, stream);
+    const samples = await readPixelStream(file, stream);
     if (samples.length < sampleCount) {
       throw new FormatError(`Image has ${samples.length} samples, expected ${sampleCount}`);
     }
     const image = await convertToRgba(samples, size, componentCount, file.checkCancellation);
     return { encoding: "rgba", image };
   };
+}
+
+/** Each image has a budget of its own, for its stored and its inflated bytes. */
+function readPixelStream(file: PdfFile, stream: PdfStream): Promise<Uint8Array> {
+  return readStream(file, stream, { budget: new ByteBudget(2 * MAX_METADATA_BLOCK_BYTES) });
 }
 
 async function readComponentCount(

@@ -1,5 +1,4 @@
-import { FormatError } from "../../../errors";
-import { MAX_METADATA_BLOCK_BYTES } from "../../../limits";
+import { ByteBudget } from "../../../bytes/ByteBudget";
 import type { EmbeddedImage } from "../../../MediaMetadata";
 import type { MetadataCollector } from "../../../metadata/MetadataCollector";
 import { collectAttachedMetadata } from "../collectAttachedMetadata";
@@ -20,17 +19,13 @@ export async function readEmbeddedImages(
 ): Promise<EmbeddedImage[]> {
   const finder = new ImageFinder(file, collector);
   const images: EmbeddedImage[] = [];
-  let metadataLength = 0;
+  const metadataBudget = new ByteBudget();
   for (const [pageIndex, page] of pages.entries()) {
     for (const stream of await finder.findNewImages(page)) {
       await collector.tryReadBlock(IMAGE_BLOCK_NAME, async () => {
-        if (metadataLength > MAX_METADATA_BLOCK_BYTES) {
-          throw new FormatError(
-            `Image metadata exceeds ${MAX_METADATA_BLOCK_BYTES} bytes in total`,
-          );
-        }
+        metadataBudget.assertNotExceeded();
         const image = await readImage(file, stream, pageIndex + 1, collector.createChild());
-        metadataLength += getMetadataLength(image);
+        metadataBudget.consume(getMetadataLength(image));
         images.push(image);
       });
     }

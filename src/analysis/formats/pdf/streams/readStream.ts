@@ -1,3 +1,4 @@
+import type { ByteBudget } from "../../../bytes/ByteBudget";
 import { decodeHex } from "../../../bytes/decodeHex";
 import { inflateZlibPrefix } from "../../../bytes/inflate";
 import { readMetadataBlock } from "../../../bytes/readMetadataBlock";
@@ -22,6 +23,7 @@ const MAX_FILTER_COUNT = 4;
 type DecodeFilter = (
   bytes: Uint8Array,
   parameters: PdfDictionary,
+  budget: ByteBudget,
   checkCancellation: CheckCancellation,
 ) => Uint8Array | Promise<Uint8Array>;
 
@@ -47,7 +49,7 @@ export function isSupportedFilter(name: PdfObject): boolean {
 export async function readStream(
   file: PdfFile,
   stream: PdfStream,
-  maxStoredLength = Infinity,
+  { maxStoredLength = Infinity, budget = file.streamBudget } = {},
 ): Promise<Uint8Array> {
   const filterNames = await listFilterNames(file, stream);
   if (filterNames.length > MAX_FILTER_COUNT) {
@@ -56,6 +58,7 @@ export async function readStream(
   const filterParameters = toArray(await file.resolve(stream.dictionary.get("DecodeParms")));
   const { offset, length } = await locateStreamData(file, stream);
   const storedRange = { offset, length: Math.min(length, maxStoredLength) };
+  budget.consume(storedRange.length);
 
   let bytes = await readMetadataBlock(file.source, storedRange);
   if (file.decryptor) bytes = file.decryptor.decryptStream(bytes, stream);
@@ -63,7 +66,7 @@ export async function readStream(
     const decode = FILTERS.get(name);
     if (!decode) throw new FormatError(`Unsupported stream filter ${String(name)}`);
     const parameters = toDictionary(await file.resolve(filterParameters[index]));
-    bytes = await decode(bytes, parameters, file.checkCancellation);
+    bytes = await decode(bytes, parameters, budget, file.checkCancellation);
   }
   return bytes;
 }
@@ -71,8 +74,9 @@ export async function readStream(
 async function decodeFlate(
   bytes: Uint8Array,
   parameters: PdfDictionary,
+  budget: ByteBudget,
   checkCancellation: CheckCancellation,
 ): Promise<Uint8Array> {
-  const inflatedBytes = await inflateZlibPrefix(bytes, checkCancellation);
+  const inflatedBytes = await inflateZlibPrefix(bytes, budget, checkCancellation);
   return await reversePredictor(inflatedBytes, parameters, checkCancellation);
 }

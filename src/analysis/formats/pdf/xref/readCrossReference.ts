@@ -1,7 +1,9 @@
+import { ByteBudget } from "../../../bytes/ByteBudget";
 import type { ByteSource } from "../../../bytes/ByteSource";
 import { decodeLatin1 } from "../../../bytes/text";
 import type { CheckCancellation } from "../../../cancellation";
 import { FormatError } from "../../../errors";
+import type { PdfFile } from "../PdfFile";
 import { toUnsignedInteger } from "../syntax/objects";
 import type { CrossReference } from "./CrossReference";
 import { readXrefStream } from "./readXrefStream";
@@ -22,6 +24,13 @@ export async function readCrossReference(
   source: ByteSource,
   checkCancellation: CheckCancellation,
 ): Promise<CrossReference> {
+  // A cross-reference stream is never encrypted, and the entries that describe it are direct.
+  const file: PdfFile = {
+    source,
+    checkCancellation,
+    streamBudget: new ByteBudget(),
+    resolve: async (object) => object,
+  };
   const sections: CrossReference[] = [];
   // Iteration visits offsets that are added meanwhile, each once, so a cyclic chain ends.
   const offsets = new Set([await readStartOffset(source)]);
@@ -29,9 +38,7 @@ export async function readCrossReference(
     if (sections.length >= MAX_SECTION_COUNT) {
       throw new FormatError(`Cross-reference section count exceeds limit ${MAX_SECTION_COUNT}`);
     }
-    const section =
-      (await readXrefTable(source, offset)) ??
-      (await readXrefStream(source, offset, checkCancellation));
+    const section = (await readXrefTable(source, offset)) ?? (await readXrefStream(file, offset));
     sections.push(section);
     for (const key of OLDER_SECTION_KEYS) {
       const olderOffset = toUnsignedInteger(section.trailer.get(key));

@@ -1,7 +1,5 @@
 import { ByteReader } from "../../../bytes/ByteReader";
-import type { ByteSource } from "../../../bytes/ByteSource";
 import { decodeUintBE } from "../../../bytes/decodeUintBE";
-import type { CheckCancellation } from "../../../cancellation";
 import { FormatError } from "../../../errors";
 import type { PdfFile } from "../PdfFile";
 import { readStream } from "../streams/readStream";
@@ -12,17 +10,11 @@ import { type CrossReference, findEntryOffset, type Subsection } from "./CrossRe
 const UNCOMPRESSED_ENTRY_TYPE = 1;
 const COMPRESSED_ENTRY_TYPE = 2;
 
-export async function readXrefStream(
-  source: ByteSource,
-  offset: number,
-  checkCancellation: CheckCancellation,
-): Promise<CrossReference> {
-  const stream = (await readIndirectObject(source, offset))?.value;
+export async function readXrefStream(file: PdfFile, offset: number): Promise<CrossReference> {
+  const stream = (await readIndirectObject(file.source, offset))?.value;
   if (!(stream instanceof PdfStream) || stream.dictionary.get("Type") !== "XRef") {
     throw new FormatError(`No cross-reference section at offset ${offset}`);
   }
-  // A cross-reference stream is never encrypted, and the entries that describe it are direct.
-  const file: PdfFile = { source, checkCancellation, resolve: async (object) => object };
   const entries = await readStream(file, stream);
   const fieldSizes = toArray(stream.dictionary.get("W")).map(toUnsignedInteger);
   const [typeSize = 0, valueSize = 0, indexSize = 0] = fieldSizes;

@@ -1,0 +1,67 @@
+import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { buildTiff, CAMERA_EXIF } from "../../../../../test/builders/buildExif";
+import { buildIptc } from "../../../../../test/builders/buildIptc";
+import { buildXmp } from "../../../../../test/builders/buildXmp";
+import { joinBytes, uint16LE, uint32LE } from "../../../../../test/builders/joinBytes";
+import { parseBytes } from "../../../../../test/parseBytes";
+
+const SIZE = { ImageWidth: 30, ImageLength: 20 };
+const STORE = joinBytes("manifest store");
+
+test("describes the image", async () => {
+  const { description } = await parseBytes(buildTiff(SIZE));
+
+  expect(description).toMatchObject({ format: "tiff", width: 30, height: 20 });
+});
+
+test("takes the size of a DNG from its full-resolution SubIFD", async () => {
+  const dng = buildTiff({
+    ...SIZE,
+    DNGVersion: Uint8Array.of(1, 6, 0, 0),
+    SubIFDs: { ImageWidth: 4032, ImageLength: 3024 },
+  });
+
+  const { description } = await parseBytes(dng);
+
+  expect(description).toMatchObject({ format: "dng", width: 4032, height: 3024 });
+});
+
+test("describes a BigTIFF image", async () => {
+  const uint64LE = (value: number) => joinBytes(uint32LE(value), uint32LE(0));
+  const buildEntry = (tag: number, value: number) =>
+    joinBytes(uint16LE(tag), uint16LE(3), uint64LE(1), uint64LE(value));
+  const ifd = joinBytes(uint64LE(2), buildEntry(0x0100, 30), buildEntry(0x0101, 20), uint64LE(0));
+
+  const { description } = await parseBytes(joinBytes("II+\0\x08\0\0\0", uint64LE(16), ifd));
+
+  expect(description).toMatchObject({ format: "tiff", width: 30, height: 20 });
+});
+
+test.each([
+  ["Software", { Software: "Editor" }],
+  ["xmp:CreatorTool", { XMP: buildXmp({ "xmp:CreatorTool": "Editor" }) }],
+  ["OriginatingProgram", { IPTC: buildIptc({ OriginatingProgram: "Editor" }) }],
+])("reads %s", async (key, tags) => {
+  expect((await parseBytes(buildTiff({ ...SIZE, ...tags }))).values).toEqual({ [key]: "Editor" });
+});
+
+test.each([
+  ["the only directory", { C2PA: STORE }],
+  ["the last directory", { nextIfd: { ...SIZE, nextIfd: { C2PA: STORE } } }],
+])("finds the manifest store in %s", async (_, tags) => {
+  const { manifestStore } = await parseBytes(buildTiff({ ...SIZE, ...tags }));
+
+  expect(manifestStore.bytes).toEqual(STORE);
+});
+
+test("reads a file whose directory chain is cyclic", async () => {
+  const tiff = buildTiff({ ...SIZE, Software: "Editor", nextIfd: { ...SIZE, nextIfd: 8 } });
+
+  expect((await parseBytes(tiff)).values).toEqual({ Software: "Editor" });
+});
+
+test("survives corruption", async () => {
+  const tiff = buildTiff({ ...SIZE, ...CAMERA_EXIF, SubIFDs: SIZE, nextIfd: { C2PA: STORE } });
+
+  await assertSurvivesCorruption(tiff, parseBytes);
+});

@@ -1,0 +1,86 @@
+import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { buildExif, buildTiff, CAMERA_EXIF } from "../../../../../test/builders/buildExif";
+import { buildXmp } from "../../../../../test/builders/buildXmp";
+import { encodeUtf8, joinBytes } from "../../../../../test/builders/joinBytes";
+import { getValuesByKey } from "../../../../../test/parseBytes";
+import { readExifFields } from "../readExifFields";
+
+const COMMENT = "一只猫, Steps: 20";
+const COMMENT_UTF16LE = Buffer.from(COMMENT, "utf16le");
+const COMMENT_UTF16BE = Buffer.from(COMMENT, "utf16le").swap16();
+
+async function readValues(exif: Uint8Array) {
+  return getValuesByKey(await readExifFields(exif));
+}
+
+test.each(["II", "MM"] as const)("reads text tags in byte order %s", async (byteOrder) => {
+  const exif = buildTiff({ Make: "LG", Software: "Editor 2.0" }, byteOrder);
+
+  expect(await readExifFields(exif)).toEqual([
+    { source: "exif", block: "EXIF", key: "Make", role: "cameraMake", value: "LG" },
+    { source: "exif", block: "EXIF", key: "Software", role: "software", value: "Editor 2.0" },
+  ]);
+});
+
+test.each([
+  ["UTF-16BE", joinBytes("UNICODE\0", COMMENT_UTF16BE)],
+  ["UTF-16LE", joinBytes("UNICODE\0", COMMENT_UTF16LE)],
+  ["UTF-16LE with a byte order mark", joinBytes("UNICODE\0\xff\xfe", COMMENT_UTF16LE)],
+  ["UTF-16 with a one-byte terminator", joinBytes("UNICODE\0", COMMENT_UTF16BE, [0])],
+  ["UTF-8 marked as ASCII", joinBytes("ASCII\0\0\0", encodeUtf8(COMMENT))],
+  ["UTF-8 marked as undefined", joinBytes(new Uint8Array(8), encodeUtf8(COMMENT))],
+  ["UTF-8 without a character code", encodeUtf8(COMMENT)],
+])("decodes a UserComment in %s", async (_, UserComment) => {
+  expect(await readValues(buildExif({ UserComment }))).toEqual({ UserComment: COMMENT });
+});
+
+test("reads a UserComment in IFD0", async () => {
+  expect(await readValues(buildTiff({ UserComment: COMMENT }))).toEqual({ UserComment: COMMENT });
+});
+
+test("decodes XP tags as UTF-16LE in a big-endian block", async () => {
+  const exif = buildTiff({ XPComment: joinBytes(COMMENT_UTF16LE, [0, 0]) }, "MM");
+
+  expect(await readValues(exif)).toEqual({ XPComment: COMMENT });
+});
+
+test("omits blank tags", async () => {
+  expect(
+    await readExifFields(buildExif({ Make: "    ", UserComment: new Uint8Array(64) })),
+  ).toEqual([]);
+});
+
+test("ignores bytes after a string's terminator", async () => {
+  expect(await readValues(buildExif({ Make: "Canon\0stale" }))).toEqual({ Make: "Canon" });
+});
+
+test("keys a long text in an unnamed tag by the tag's number", async () => {
+  const text = "x".repeat(100);
+
+  expect(await readValues(buildExif({ DateTime: text }))).toEqual({ "0x0132": text });
+});
+
+test("reads XMP that is stored as a tag", async () => {
+  const exif = buildExif({ XMP: buildXmp({ "xmp:CreatorTool": "Editor" }) });
+
+  expect(await readValues(exif)).toEqual({ "xmp:CreatorTool": "Editor" });
+});
+
+test("keeps the tags whose values precede a truncation", async () => {
+  const exif = buildExif({ Make: "Canon", Software: "Editor 2.0" }).subarray(0, -3);
+
+  expect(await readValues(exif)).toEqual({ Make: "Canon" });
+});
+
+test("reads a directory that points to itself once", async () => {
+  expect(await readExifFields(buildTiff({ Make: "Canon", ExifIFD: 8, nextIfd: 8 }))).toHaveLength(
+    1,
+  );
+});
+
+test("survives corruption", async () => {
+  const UserComment = joinBytes("UNICODE\0", COMMENT_UTF16LE);
+  const exif = buildExif({ ...CAMERA_EXIF, Orientation: 6, UserComment });
+
+  await assertSurvivesCorruption(exif, readExifFields);
+});

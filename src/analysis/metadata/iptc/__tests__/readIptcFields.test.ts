@@ -1,0 +1,45 @@
+import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import {
+  buildIptc,
+  buildIptcDataset,
+  buildIptcResource,
+  buildPhotoshopResource,
+} from "../../../../../test/builders/buildIptc";
+import { joinBytes, uint32BE } from "../../../../../test/builders/joinBytes";
+import { readIptcFields } from "../readIptcFields";
+import { readPhotoshopFields } from "../readPhotoshopFields";
+
+test("reads a dataset in the declared UTF-8", () => {
+  expect(readIptcFields(buildIptc({ Credit: "Agência 写真" }))).toEqual([
+    { source: "exif", block: "IPTC", key: "Credit", role: "credit", value: "Agência 写真" },
+  ]);
+});
+
+test("reads Latin-1 if no character set is declared", () => {
+  const iptc = buildIptcDataset(2, 110, joinBytes("Agência"));
+
+  expect(readIptcFields(iptc)).toMatchObject([{ value: "Agência" }]);
+});
+
+test("skips a dataset with an extended length", () => {
+  const preview = joinBytes([0x1c, 2, 202, 0x80, 4], uint32BE(40_000), new Uint8Array(40_000));
+
+  const fields = readIptcFields(joinBytes(preview, buildIptc({ Credit: "Agency" })));
+
+  expect(fields).toMatchObject([{ value: "Agency" }]);
+});
+
+test("finds the IPTC resource after a resource of odd size", () => {
+  const resources = joinBytes(
+    buildPhotoshopResource(0x03ed, new Uint8Array(3)),
+    buildIptcResource({ Credit: "Agency" }),
+  );
+
+  expect(readPhotoshopFields(resources)).toMatchObject([{ value: "Agency" }]);
+});
+
+test("survives corruption", async () => {
+  const resource = buildIptcResource({ Credit: "Agency", "By-line": "Ana" });
+
+  await assertSurvivesCorruption(resource, readPhotoshopFields);
+});
