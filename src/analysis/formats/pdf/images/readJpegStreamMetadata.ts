@@ -22,7 +22,7 @@ export async function readJpegStreamMetadata(
   // Ciphers and outer filters allow no random access. The frame header follows the metadata, so
   // the shortest prefix that the parser accepts contains all of it.
   for (let length = INITIAL_PREFIX_BYTES; ; length *= PREFIX_GROWTH_FACTOR) {
-    const prefix = await readStream(file, stream, length);
+    const prefix = await readStream(file, stream, { maxStoredLength: length });
     try {
       return await readJpegMetadata(createMemorySource(prefix));
     } catch (error) {
