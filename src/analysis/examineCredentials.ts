@@ -2,10 +2,10 @@ import type { ByteSource } from "./bytes/ByteSource";
 import type { Hasher } from "./bytes/Hasher";
 import { listManifestFields } from "./c2pa/listManifestFields";
 import { readManifestStore } from "./c2pa/readManifestStore";
+import { ignoreFormatError } from "./c2pa/tryParse";
 import type { CredentialsReport, ManifestField } from "./c2pa/types";
 import { validateCredentials } from "./c2pa/validateCredentials";
 import type { CheckCancellation } from "./cancellation";
-import { FormatError } from "./errors";
 import type { EmbeddedImage, MediaMetadata } from "./MediaMetadata";
 import { findManifestEvidence } from "./rules/findManifestEvidence";
 
@@ -53,9 +53,4 @@ export async function examineCredentials(
     }
   }
   return examination;
-}
-
-function ignoreFormatError(error: unknown): null {
-  if (error instanceof FormatError) return null;
-  throw error;
 }

@@ -9,13 +9,12 @@ const IDENTITY_KEYS = ["claim_generator", "signer O"];
 /** Applies the signature rules to the fields of a C2PA manifest store. */
 export function findManifestEvidence(fields: ManifestField[]): Evidence[] {
   const matches = matchSignatureRules(fields);
-  // The agent, claim generator and signer beside a declaration only repeat it.
-  const declarations = matches.filter(
-    ({ rule, field }) => field.role === "sourceType" && rule.kind === "proof",
-  );
-  return (declarations.length > 0 ? declarations : matches).map((match) =>
-    createManifestEvidence(match, fields),
-  );
+  // The agent, claim generator and signer beside a source type only repeat it.
+  const proofs = matches.filter(({ rule }) => rule.kind === "proof");
+  const sourceTypes = proofs.filter(({ field }) => field.role === "sourceType");
+  const distinctMatches =
+    sourceTypes.length > 0 ? sourceTypes : [...proofs, ...matches].slice(0, 1);
+  return distinctMatches.map((match) => createManifestEvidence(match, fields));
 }
 
 function createManifestEvidence(

@@ -18,8 +18,10 @@ function listCases(listName) {
 }
 
 function listMatchingRuleIds({ field, otherField = {}, value }) {
-  const fields = [createField({ ...field, value }), createField(otherField)];
-  return matchSignatureRules(fields).map(({ rule }) => rule.id);
+  const exampleField = createField({ ...field, value });
+  return matchSignatureRules([exampleField, createField(otherField)])
+    .filter((match) => match.field === exampleField)
+    .map(({ rule }) => rule.id);
 }
 
 test("each rule has a matching and an innocent example", () => {
