@@ -1,5 +1,7 @@
 import type { ByteSource } from "../bytes/ByteSource";
+import { collectLeadingTags } from "../formats/mp3/collectLeadingTags";
 import type { FileDescription, FileFormat } from "../MediaMetadata";
+import { MetadataCollector } from "../metadata/MetadataCollector";
 import { measureMp3Levels } from "./measureMp3Levels";
 import { measureWavLevels } from "./measureWavLevels";
 
@@ -20,7 +22,10 @@ export async function computeWaveform(
   description: FileDescription,
   barCount: number,
 ): Promise<number[] | null> {
-  const levels = await LEVEL_METERS[description.format]?.(source, barCount);
+  const measureLevels = LEVEL_METERS[description.format];
+  if (!measureLevels) return null;
+  const audio = await collectLeadingTags(source, new MetadataCollector());
+  const levels = await measureLevels(audio, barCount);
   if (!levels?.every(Number.isFinite)) return null;
   const maxLevel = Math.max(...levels);
   return maxLevel > 0 ? levels.map((level) => level / maxLevel) : levels;

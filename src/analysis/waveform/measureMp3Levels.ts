@@ -1,7 +1,6 @@
 import type { ByteSource } from "../bytes/ByteSource";
 import { collectTrailingTags } from "../formats/mp3/collectTrailingTags";
 import { findMpegStream, type MpegStream } from "../formats/mp3/findMpegStream";
-import { collectId3v2Tags } from "../metadata/id3/collectId3v2Tags";
 import { MetadataCollector } from "../metadata/MetadataCollector";
 import { estimateFrameAmplitudes } from "./estimateFrameAmplitudes";
 
@@ -17,9 +16,8 @@ export async function measureMp3Levels(
   source: ByteSource,
   barCount: number,
 ): Promise<number[] | null> {
-  const tags = new MetadataCollector();
-  const startOffset = await collectId3v2Tags(source, 0, tags);
-  const stream = await findMpegStream(source, startOffset, await collectTrailingTags(source, tags));
+  const endOffset = await collectTrailingTags(source, new MetadataCollector());
+  const stream = await findMpegStream(source, endOffset);
   if (!stream?.isLayer3) return null;
 
   const levels: number[] = [];

@@ -9,7 +9,7 @@ import { collectVorbisComments } from "../../metadata/vorbis/collectVorbisCommen
 import { computeDuration } from "../computeDuration";
 import { parseStreamInfo } from "./parseStreamInfo";
 
-export const FLAC_SIGNATURE = "fLaC";
+const SIGNATURE_SIZE = 4;
 const BLOCK_HEADER_SIZE = 4;
 const LAST_BLOCK_FLAG = 0x80;
 const STREAMINFO = 0;
@@ -20,17 +20,13 @@ interface MetadataBlock {
   data: ByteRange;
 }
 
-/** After an ID3v2 tag, `startOffset` is the end of the tag and `collector` holds its contents. */
-export async function readFlacMetadata(
-  source: ByteSource,
-  startOffset = 0,
-  collector = new MetadataCollector(),
-): Promise<MediaMetadata> {
-  const blocks = await listBlocks(source, startOffset + FLAC_SIGNATURE.length);
+export async function readFlacMetadata(source: ByteSource): Promise<MediaMetadata> {
+  const blocks = await listBlocks(source);
   const streamInfo = blocks.find((block) => block.type === STREAMINFO);
   if (!streamInfo) throw new FormatError("FLAC file lacks a STREAMINFO block");
   const { sampleCount, sampleRate } = parseStreamInfo(await readPrefix(source, streamInfo.data));
 
+  const collector = new MetadataCollector();
   for (const block of blocks) {
     if (block.type !== VORBIS_COMMENT) continue;
     await collectVorbisComments(createRangeSource(source, block.data), collector);
@@ -43,9 +39,9 @@ export async function readFlacMetadata(
   });
 }
 
-async function listBlocks(source: ByteSource, startOffset: number): Promise<MetadataBlock[]> {
+async function listBlocks(source: ByteSource): Promise<MetadataBlock[]> {
   const blocks: MetadataBlock[] = [];
-  let offset = startOffset;
+  let offset = SIGNATURE_SIZE;
   let isLastBlock = false;
   while (!isLastBlock && offset + BLOCK_HEADER_SIZE <= source.size) {
     const reader = new ByteReader(await source.readRange(offset, BLOCK_HEADER_SIZE));

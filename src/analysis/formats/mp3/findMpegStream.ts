@@ -27,24 +27,19 @@ interface StreamSummary {
   seekTable?: Uint8Array;
 }
 
-/** Finds the MPEG audio frames between `startOffset` and `endOffset`. */
+/** Finds the MPEG audio frames near the start of `source`. They end at `endOffset`. */
 export async function findMpegStream(
   source: ByteSource,
-  startOffset: number,
   endOffset: number,
 ): Promise<MpegStream | null> {
   for (const searchLength of SEARCH_LENGTHS) {
-    const bytes = await source.readRange(startOffset, searchLength);
+    const bytes = await source.readRange(0, searchLength);
     const frame = findFirstFrame(bytes);
     if (!frame) continue;
 
-    const offset = startOffset + frame.offset;
+    const { offset } = frame;
     const frames = { offset, length: Math.max(0, endOffset - offset) };
-    const { frameCount, seekTable } = parseSummary(
-      bytes.subarray(frame.offset),
-      frame,
-      frames.length,
-    );
+    const { frameCount, seekTable } = parseSummary(bytes.subarray(offset), frame, frames.length);
     const durationSec =
       computeDuration(frameCount * frame.sampleCount, frame.sampleRate) ??
       computeDuration(frames.length, frame.bytesPerSecond);

@@ -1,28 +1,40 @@
 import type { ByteSource } from "../../bytes/ByteSource";
-import { hasSignature } from "../../bytes/hasSignature";
 import { FormatError } from "../../errors";
 import type { MediaMetadata } from "../../MediaMetadata";
-import { collectId3v2Tags } from "../../metadata/id3/collectId3v2Tags";
 import { MetadataCollector } from "../../metadata/MetadataCollector";
-import { FLAC_SIGNATURE, readFlacMetadata } from "../flac/readFlacMetadata";
+import { type ContainerFormat, detectFormat, DETECTION_HEADER_SIZE } from "../detectFormat";
+import { readFlacMetadata } from "../flac/readFlacMetadata";
+import { readIsobmffMetadata } from "../isobmff/readIsobmffMetadata";
+import { readMatroskaMetadata } from "../matroska/readMatroskaMetadata";
+import { readOggMetadata } from "../ogg/readOggMetadata";
+import { readWavMetadata } from "../wav/readWavMetadata";
+import { collectLeadingTags } from "./collectLeadingTags";
 import { collectTrailingTags } from "./collectTrailingTags";
 import { findMpegStream } from "./findMpegStream";
+
+/**
+ * Formats that can follow an ID3v2 tag: FLAC keeps its C2PA manifest in one, and taggers prepend
+ * one to any download that is named `.mp3`.
+ */
+const TAGGED_FORMAT_PARSERS: Partial<Record<ContainerFormat, typeof readMp3Metadata>> = {
+  flac: readFlacMetadata,
+  isobmff: readIsobmffMetadata,
+  matroska: readMatroskaMetadata,
+  ogg: readOggMetadata,
+  wav: readWavMetadata,
+};
 
 /** MP3 has no file signature. Throws FormatError unless the file has frames or an ID3v2 tag. */
 export async function readMp3Metadata(source: ByteSource): Promise<MediaMetadata> {
   const collector = new MetadataCollector();
-  const startOffset = await collectId3v2Tags(source, 0, collector);
-  if (startOffset >= source.size) {
-    throw new FormatError(`No audio data follows offset ${startOffset}`);
-  }
-  // A FLAC file can also start with an ID3v2 tag, and keeps its C2PA manifest there.
-  if (hasSignature(await source.readRange(startOffset, FLAC_SIGNATURE.length), FLAC_SIGNATURE)) {
-    return await readFlacMetadata(source, startOffset, collector);
-  }
+  const audio = await collectLeadingTags(source, collector);
+  const format = detectFormat(await audio.readRange(0, DETECTION_HEADER_SIZE));
+  const readTaggedFormat = TAGGED_FORMAT_PARSERS[format];
+  if (readTaggedFormat) return prependTags(collector, await readTaggedFormat(audio));
 
-  const endOffset = await collectTrailingTags(source, collector);
-  const stream = await findMpegStream(source, startOffset, endOffset);
-  if (!stream && startOffset === 0) {
+  const stream = await findMpegStream(audio, await collectTrailingTags(audio, collector));
+  const hasLeadingTag = audio.size < source.size;
+  if (!stream && !hasLeadingTag) {
     throw new FormatError("File has no known signature and no MPEG audio frames");
   }
   return collector.toMetadata({
@@ -31,4 +43,14 @@ export async function readMp3Metadata(source: ByteSource): Promise<MediaMetadata
     mimeType: "audio/mpeg",
     durationSec: stream?.durationSec,
   });
+}
+
+function prependTags(tagCollector: MetadataCollector, metadata: MediaMetadata): MediaMetadata {
+  const tags = tagCollector.toMetadata(metadata.description);
+  return {
+    description: metadata.description,
+    fields: tags.fields.concat(metadata.fields),
+    malformedBlocks: tags.malformedBlocks.concat(metadata.malformedBlocks),
+    manifestStore: tags.manifestStore ?? metadata.manifestStore,
+  };
 }

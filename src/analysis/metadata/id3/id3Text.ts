@@ -10,15 +10,13 @@ const UTF8 = 3;
 
 /** Byte order marks stay in the result as U+FEFF, which `String.prototype.trim` removes. */
 export function decodeId3Text(bytes: Uint8Array, encoding: number): string {
-  // Some writers terminate UTF-16 text with a single NUL byte.
-  const evenLength = bytes.length - (bytes.length % 2);
   switch (encoding) {
     case LATIN1:
       return decodeLatin1(bytes);
     case UTF16_WITH_BOM:
-      return decodeUtf16(bytes.subarray(0, evenLength), !hasSignature(bytes, "\xfe\xff"));
+      return decodeUtf16(bytes, !hasSignature(bytes, "\xfe\xff"));
     case UTF16_BIG_ENDIAN:
-      return decodeUtf16(bytes.subarray(0, evenLength), false);
+      return decodeUtf16(bytes, false);
     case UTF8:
       return decodeUtf8(bytes);
     default:

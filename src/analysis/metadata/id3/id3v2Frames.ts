@@ -1,3 +1,4 @@
+import { ByteBudget } from "../../bytes/ByteBudget";
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
 import { inflateZlib } from "../../bytes/inflate";
@@ -97,8 +98,6 @@ export async function readFrameContent(
   if (frame.flags & masks.grouped) bytes = bytes.subarray(1);
   if (frame.flags & masks.hasDataLength) bytes = bytes.subarray(DATA_LENGTH_SIZE);
   if (!(frame.flags & masks.compressed)) return bytes;
-  return inflateZlib(
-    bytes,
-    Math.min(bytes.length * MAX_COMPRESSION_RATIO, MAX_METADATA_BLOCK_BYTES),
-  );
+  const maxLength = Math.min(bytes.length * MAX_COMPRESSION_RATIO, MAX_METADATA_BLOCK_BYTES);
+  return inflateZlib(bytes, new ByteBudget(maxLength));
 }

@@ -1,0 +1,63 @@
+import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { buildFlac } from "../../../../../test/builders/buildFlac";
+import { buildId3v2Tag } from "../../../../../test/builders/buildId3v2Tag";
+import { joinBytes } from "../../../../../test/builders/joinBytes";
+import { parseMedia } from "../../../../../test/parseMedia";
+
+test("describes the file", async () => {
+  const { description } = await parseMedia(buildFlac());
+
+  expect(description).toEqual({
+    format: "flac",
+    mediaType: "audio",
+    mimeType: "audio/flac",
+    durationSec: 2,
+  });
+});
+
+test("reads the vendor and the comments", async () => {
+  const { values } = await parseMedia(
+    buildFlac({ vendor: "Encoder", comments: { DESCRIPTION: "id=é" } }),
+  );
+
+  expect(values).toEqual({ Vendor: "Encoder", DESCRIPTION: "id=é" });
+});
+
+test("reads a file whose manifest store is in a leading ID3v2 tag", async () => {
+  const bytes = joinBytes("store");
+  const flac = joinBytes(
+    buildId3v2Tag({ manifestStore: bytes }),
+    buildFlac({ comments: { ARTIST: "Ada" } }),
+  );
+
+  expect(await parseMedia(flac)).toMatchObject({
+    description: { format: "flac" },
+    values: { ARTIST: "Ada" },
+    manifestStore: { bytes },
+  });
+});
+
+test("keeps the comments before a truncated one", async () => {
+  const flac = buildFlac({ comments: { ARTIST: "Ada", TITLE: "Morning" } }).subarray(0, -2);
+
+  expect(await parseMedia(flac)).toMatchObject({
+    values: { ARTIST: "Ada" },
+    malformedBlocks: ["Vorbis comment"],
+  });
+});
+
+test("skips cover art without reading it", async () => {
+  const media = await parseMedia(
+    buildFlac({ picture: new Uint8Array(2_000_000), comments: { ARTIST: "Ada" } }),
+  );
+
+  expect(media.values).toEqual({ ARTIST: "Ada" });
+  expect(media.bytesRead).toBeLessThan(100_000);
+});
+
+test("survives corruption", async () => {
+  await assertSurvivesCorruption(
+    buildFlac({ comments: { ARTIST: "Ada", TITLE: "Morning" } }),
+    parseMedia,
+  );
+});

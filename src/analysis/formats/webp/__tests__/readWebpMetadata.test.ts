@@ -1,0 +1,80 @@
+import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { buildRiffChunk } from "../../../../../test/builders/buildRiffChunk";
+import { buildWebp } from "../../../../../test/builders/buildWebp";
+import { joinBytes, uint16LE, uint32LE } from "../../../../../test/builders/joinBytes";
+import { parseMedia } from "../../../../../test/parseMedia";
+
+test.each([
+  ["an extended", buildWebp({ width: 300, height: 200 })],
+  [
+    "a lossy",
+    buildRiffChunk(
+      "RIFF",
+      "WEBP",
+      buildRiffChunk("VP8 ", "\0\0\0\x9d\x01\x2a", uint16LE(300), uint16LE(200)),
+    ),
+  ],
+  [
+    "a lossless",
+    buildRiffChunk("RIFF", "WEBP", buildRiffChunk("VP8L", [0x2f], uint32LE(299 | (199 << 14)))),
+  ],
+])("describes %s file", async (_, webp) => {
+  const { description } = await parseMedia(webp);
+
+  expect(description).toEqual({
+    format: "webp",
+    mediaType: "image",
+    mimeType: "image/webp",
+    width: 300,
+    height: 200,
+  });
+});
+
+test("applies the EXIF orientation to the size", async () => {
+  const webp = buildWebp({ width: 300, height: 200, exif: { Orientation: 6 } });
+
+  expect((await parseMedia(webp)).description).toMatchObject({ width: 200, height: 300 });
+});
+
+test("reads EXIF and XMP", async () => {
+  const webp = buildWebp({ exif: { Software: "Editor" }, xmp: { "xmp:CreatorTool": "Painter" } });
+
+  expect((await parseMedia(webp)).values).toEqual({
+    Software: "Editor",
+    "xmp:CreatorTool": "Painter",
+  });
+});
+
+test("reports an unknown binary chunk by its length", async () => {
+  const webp = buildWebp({ chunks: [buildRiffChunk("VNDR", [1, 2, 3])] });
+
+  expect((await parseMedia(webp)).values).toEqual({ VNDR: "3 bytes" });
+});
+
+test("lists the chunks with their padding for a box hash", async () => {
+  const { manifestStore } = await parseMedia(buildWebp({ manifestStore: joinBytes("store") }));
+
+  expect(await manifestStore.listBoxes()).toEqual([
+    { name: "WEBP", offset: 0, length: 12 },
+    { name: "VP8X", offset: 12, length: 18 },
+    { name: "C2PA", offset: 30, length: 14 },
+  ]);
+});
+
+test("loses only a malformed EXIF chunk", async () => {
+  const webp = buildWebp({
+    chunks: [buildRiffChunk("EXIF", "not TIFF")],
+    xmp: { "xmp:CreatorTool": "Painter" },
+  });
+
+  expect(await parseMedia(webp)).toMatchObject({
+    values: { "xmp:CreatorTool": "Painter" },
+    malformedBlocks: ["EXIF"],
+  });
+});
+
+test("survives corruption", async () => {
+  const webp = buildWebp({ exif: { Software: "Editor" }, manifestStore: joinBytes("store") });
+
+  await assertSurvivesCorruption(webp, parseMedia);
+});
