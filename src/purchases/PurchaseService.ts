@@ -36,6 +36,10 @@ export class PurchaseError extends Error {
   }
 }
 
+export function getPurchaseErrorCode(error: unknown): PurchaseErrorCode {
+  return error instanceof PurchaseError ? error.code : "failed";
+}
+
 /** The store's billing. Each method rejects with PurchaseError if the store gives no answer. */
 export interface PurchaseService {
   getPlans(): Promise<Plan[]>;

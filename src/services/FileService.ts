@@ -14,8 +14,8 @@ export interface FileService {
   openFile(uri: string, signal: AbortSignal): Promise<OpenedFile>;
   /** Deletes an input copy, a preview or a share card. A missing file is not an error. */
   deleteTemporaryFile(uri: string): Promise<void>;
-  /** Deletes the temporary files that an earlier process left, except `retainedUris`. */
-  deleteLeftoverFiles(retainedUris: string[]): Promise<void>;
+  /** Deletes the temporary files that an earlier process left. */
+  deleteLeftoverFiles(): Promise<void>;
   /** Keeps the database, the settings and the thumbnails out of cloud backups. */
   excludeStorageFromBackups(): Promise<void>;
 }
