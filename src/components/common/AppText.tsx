@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+import { Text, type TextProps } from "react-native";
+
+import { textVariants, type ColorName, type TextVariant } from "../../styles/tokens";
+import { useTextStyle } from "../../styles/useTextStyle";
+
+/** The largest size that the system's text setting can give, so that long words still fit a line. */
+const MAX_SCALED_FONT_SIZE = 36;
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+export function AppText(props: AppTextProps): ReactNode {
+  const { variant = "body", color = "foreground", style, ...textProps } = props;
+  return (
+    <Text
+      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / textVariants[variant].fontSize}
+      style={[useTextStyle(variant, color), style]}
+      {...textProps}
+    />
+  );
+}

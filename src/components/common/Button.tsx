@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+
+import type { ColorName } from "../../styles/tokens";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { Spinner } from "./Spinner";
+import { Touchable } from "./Touchable";
+
+const VARIANTS = {
+  primary: { background: "bg-primary", color: "onPrimary" },
+  secondary: { background: "bg-surfaceElevated", color: "foreground" },
+  accent: { background: "bg-surfaceElevated", color: "link" },
+  danger: { background: "bg-danger", color: "onDanger" },
+} satisfies Record<string, { background: string; color: ColorName }>;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  isBusy?: boolean;
+  isDisabled?: boolean;
+}
+
+export function Button(props: ButtonProps): ReactNode {
+  const { label, onPress, variant = "primary", icon, isBusy = false, isDisabled = false } = props;
+  const { background, color } = VARIANTS[variant];
+
+  return (
+    <Touchable
+      label={label}
+      aria-busy={isBusy}
+      disabled={isBusy || isDisabled}
+      onPress={() => onPress()}
+      className={`flex-row items-center justify-center gap-2 rounded-button px-5 py-[15px] ${background} ${isDisabled ? "opacity-50" : ""}`}
+    >
+      {isBusy ? <Spinner color={color} /> : icon && <Icon name={icon} color={color} />}
+      <AppText variant="button" color={color} className="shrink text-center">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}

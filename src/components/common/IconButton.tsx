@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
+
+export interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+export function IconButton({ icon, label, onPress }: IconButtonProps): ReactNode {
+  return (
+    <Touchable label={label} onPress={onPress} className="items-center justify-center">
+      <View className="h-10 w-10 items-center justify-center rounded-full bg-surface">
+        <Icon name={icon} />
+      </View>
+    </Touchable>
+  );
+}

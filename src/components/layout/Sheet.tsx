@@ -1,0 +1,78 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
+import { useEffect, useRef, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useBackHandler } from "../../hooks/useBackHandler";
+import { sizes } from "../../styles/tokens";
+import { Column } from "./Column";
+
+interface SheetProps {
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open while it is mounted. */
+export function Sheet({ onClose, children }: SheetProps): ReactNode {
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+
+  useEffect(() => sheetRef.current?.present(), []);
+  useBackHandler(onClose);
+
+  function handleDismiss(): void {
+    // The library also calls this after the exit animation of a sheet that was unmounted.
+    if (sheetRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      maxDynamicContentSize={height - insets.top - sizes.touchTarget}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView>
+        <View
+          role="dialog"
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={{ paddingBottom: insets.bottom + sizes.screenMargin }}
+        >
+          <Column className="gap-4 pt-2">{children}</Column>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      accessibilityLabel={t("common.dismiss")}
+      accessibilityHint=""
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View className="rounded-t-media bg-surface" style={style} />;
+}
+
+function Handle(): ReactNode {
+  return <View className="my-2.5 h-1 w-10 self-center rounded-full bg-surfaceElevated" />;
+}
