@@ -1,0 +1,3 @@
+import { TabsLayout } from "../../src/screens/root/TabsLayout";
+
+export default TabsLayout;

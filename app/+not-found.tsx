@@ -1,0 +1,3 @@
+import { NotFoundScreen } from "../src/screens/root/NotFoundScreen";
+
+export default NotFoundScreen;

@@ -1,0 +1,3 @@
+import { AboutVerdictsScreen } from "../src/screens/info/AboutVerdictsScreen";
+
+export default AboutVerdictsScreen;

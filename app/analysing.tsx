@@ -1,0 +1,3 @@
+import { AnalysingScreen } from "../src/screens/analysing/AnalysingScreen";
+
+export default AnalysingScreen;

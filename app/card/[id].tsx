@@ -1,0 +1,3 @@
+import { ShareCardScreen } from "../../src/screens/shareCard/ShareCardScreen";
+
+export default ShareCardScreen;

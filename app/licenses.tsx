@@ -1,0 +1,3 @@
+import { OpenSourceScreen } from "../src/screens/info/OpenSourceScreen";
+
+export default OpenSourceScreen;

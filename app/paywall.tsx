@@ -1,0 +1,3 @@
+import { PaywallScreen } from "../src/screens/paywall/PaywallScreen";
+
+export default PaywallScreen;

@@ -1,0 +1,3 @@
+import { PictureScreen } from "../../src/screens/picture/PictureScreen";
+
+export default PictureScreen;

@@ -1,0 +1,3 @@
+import { PrivacyScreen } from "../src/screens/info/PrivacyScreen";
+
+export default PrivacyScreen;

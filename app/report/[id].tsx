@@ -1,0 +1,3 @@
+import { ReportScreen } from "../../src/screens/report/ReportScreen";
+
+export default ReportScreen;

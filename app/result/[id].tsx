@@ -1,0 +1,3 @@
+import { ResultScreen } from "../../src/screens/result/ResultScreen";
+
+export default ResultScreen;

@@ -1,0 +1,3 @@
+import { TermsScreen } from "../src/screens/info/TermsScreen";
+
+export default TermsScreen;

@@ -1,0 +1,56 @@
+import { Redirect } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useStore } from "zustand";
+
+import { AppText } from "../../components/common/AppText";
+import { Button } from "../../components/common/Button";
+import { BottomBar } from "../../components/layout/BottomBar";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenContent } from "../../components/layout/ScreenContent";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { useBackHandler } from "../../hooks/useBackHandler";
+import { formatFileName } from "../../i18n/formatting/fileText";
+import { formatFileSize, formatFileSummary } from "../../i18n/formatting/quantities";
+import { useApp } from "../../store/AppContext";
+import { ScanFrame } from "./ScanFrame";
+import { StageList } from "./StageList";
+
+export function AnalysingScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { status, request, progress, cancelCheck } = useStore(useApp().analysis);
+  useBackHandler(cancelCheck);
+  if (!request) return <Redirect href="/" />;
+
+  const fileDetails = [
+    progress.description && formatFileSummary(progress.description),
+    formatFileSize(t, request.file.sizeBytes),
+  ];
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("analysing.title")} exit="none" />
+      <ScreenContent>
+        <ScanFrame fileUri={request.file.uri} progress={progress} />
+        <View>
+          <AppText variant="heading" numberOfLines={1} ellipsizeMode="middle">
+            {formatFileName(t, request.file.name)}
+          </AppText>
+          <AppText variant="caption" color="foregroundMuted">
+            {fileDetails.filter(Boolean).join(" · ")}
+          </AppText>
+        </View>
+        <StageList progress={progress} isDeep={request.isDeep} isComplete={status === "saving"} />
+      </ScreenContent>
+      <BottomBar>
+        <Button
+          variant="secondary"
+          label={t("common.cancel")}
+          isDisabled={status === "saving"}
+          onPress={cancelCheck}
+        />
+      </BottomBar>
+    </Screen>
+  );
+}

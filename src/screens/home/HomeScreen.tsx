@@ -1,0 +1,44 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useStore } from "zustand";
+
+import { Card } from "../../components/common/Card";
+import { Notice } from "../../components/common/Notice";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenContent } from "../../components/layout/ScreenContent";
+import { useApp, useIsPremium } from "../../store/AppContext";
+import { DeepDetectionSwitch } from "./DeepDetectionSwitch";
+import { HomeHeader } from "./HomeHeader";
+import { InputPanel } from "./InputPanel";
+import { RecentChecks } from "./RecentChecks";
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const isPremium = useIsPremium();
+  const { remainingFreeChecks } = useStore(useApp().usage);
+
+  return (
+    <Screen>
+      <HomeHeader />
+      <ScreenContent>
+        <View className="gap-2.5">
+          <InputPanel />
+          {!isPremium && remainingFreeChecks === 0 && (
+            <Card>
+              <Notice
+                icon="diamond"
+                title={t("home.noChecksTitle")}
+                body={t("home.noChecksBody")}
+                action={{ label: t("home.seePremium"), onPress: () => router.navigate("/paywall") }}
+              />
+            </Card>
+          )}
+          <DeepDetectionSwitch />
+        </View>
+        <RecentChecks />
+      </ScreenContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { VERDICTS } from "../../components/check/verdictAppearance";
+import { VerdictChip } from "../../components/check/VerdictChip";
+import { AppText } from "../../components/common/AppText";
+import { Card } from "../../components/common/Card";
+import { Notice } from "../../components/common/Notice";
+import { InfoPage } from "./InfoPage";
+
+export function AboutVerdictsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const sections = t("about.section", { returnObjects: true });
+  return (
+    <InfoPage page="about">
+      <Card>
+        {VERDICTS.map((verdict) => (
+          <View key={verdict} accessible className="items-start gap-2 py-4">
+            <VerdictChip verdict={verdict} />
+            <AppText color="foregroundSecondary">{t(`about.verdict.${verdict}`)}</AppText>
+          </View>
+        ))}
+      </Card>
+      <Card>
+        <Notice icon="aperture-outline" {...sections.deep} />
+        <Notice icon="ribbon-outline" {...sections.kinds} />
+        <Notice icon="bulb-outline" {...sections.original} />
+      </Card>
+    </InfoPage>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { CredentialsAction } from "../../analysis/c2pa/types";
+import { TextBlock } from "../../components/common/TextBlock";
+import { describeAction } from "../../i18n/descriptions/describeCredentials";
+
+export function CredentialsTimeline({ actions }: { actions: CredentialsAction[] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="pb-1 pt-4">
+      {actions.map((action, index) => {
+        const { title, detail, involvesAi } = describeAction(t, action);
+        return (
+          <View key={index} accessible className="flex-row gap-3">
+            <View className="items-center gap-1.5 pt-1.5">
+              <View
+                className={`h-2.5 w-2.5 rounded-full ${involvesAi ? "bg-verdictAiGenerated" : "bg-foregroundMuted"}`}
+              />
+              {index < actions.length - 1 && <View className="w-0.5 flex-1 bg-divider" />}
+            </View>
+            <View className="flex-1 flex-row pb-3">
+              <TextBlock title={title} body={detail} />
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import packageJson from "../../../package.json";
+import { AppText } from "../../components/common/AppText";
+import { DividedList } from "../../components/common/DividedList";
+import { Icon } from "../../components/common/Icon";
+import { showFailure } from "../../components/common/showFailure";
+import { Spinner } from "../../components/common/Spinner";
+import { Screen } from "../../components/layout/Screen";
+import { ScreenContent } from "../../components/layout/ScreenContent";
+import { TabHeader } from "../../components/layout/TabHeader";
+import { useRestorePurchases } from "../../hooks/useRestorePurchases";
+import { LANGUAGES } from "../../i18n/languages";
+import { useApp } from "../../store/AppContext";
+import { LanguageSheet } from "./LanguageSheet";
+import { PremiumCard } from "./PremiumCard";
+import { SettingsRow } from "./SettingsRow";
+import { ThemePicker } from "./ThemePicker";
+import { ThumbnailSwitch } from "./ThumbnailSwitch";
+
+const PAGES = [
+  { titleKey: "about.title", href: "/about-verdicts" },
+  { titleKey: "privacy.title", href: "/privacy" },
+  { titleKey: "terms.title", href: "/terms" },
+  { titleKey: "settings.licenses", href: "/licenses" },
+] as const;
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { services, settings } = useApp();
+  const { locale } = useStore(settings);
+  const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
+  const [isRestoring, restorePurchases] = useRestorePurchases();
+  const chevron = <Icon name="chevron-forward" size={18} color="foregroundMuted" />;
+
+  function openManagement(): void {
+    services.purchases.openManagement().catch(showFailure(t("paywall.error.failed.title")));
+  }
+
+  return (
+    <Screen>
+      <TabHeader title={t("tabs.settings")} />
+      <ScreenContent>
+        <PremiumCard />
+        <DividedList>
+          <ThemePicker />
+          <SettingsRow label={t("settings.language")} onPress={() => setIsChoosingLanguage(true)}>
+            <AppText color="foregroundMuted">
+              {locale ? LANGUAGES[locale].name : t("settings.systemLanguage")}
+            </AppText>
+            {chevron}
+          </SettingsRow>
+          <ThumbnailSwitch />
+          <SettingsRow label={t("settings.restore")} onPress={restorePurchases}>
+            {isRestoring && <Spinner />}
+          </SettingsRow>
+          <SettingsRow role="link" label={t("settings.manage")} onPress={openManagement}>
+            <Icon name="open-outline" size={18} color="foregroundMuted" />
+          </SettingsRow>
+          {PAGES.map(({ titleKey, href }) => (
+            <SettingsRow key={href} label={t(titleKey)} onPress={() => router.navigate(href)}>
+              {chevron}
+            </SettingsRow>
+          ))}
+        </DividedList>
+        <AppText variant="caption" color="foregroundMuted" className="text-center">
+          {t("settings.version", { version: packageJson.version })}
+        </AppText>
+      </ScreenContent>
+      {isChoosingLanguage && <LanguageSheet onClose={() => setIsChoosingLanguage(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { selectionAsync } from "expo-haptics";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import { showFailure } from "../../components/common/showFailure";
+import { SwitchIndicator } from "../../components/common/SwitchIndicator";
+import { useApp } from "../../store/AppContext";
+import { SettingsRow } from "./SettingsRow";
+
+export function ThumbnailSwitch(): ReactNode {
+  const { t } = useTranslation();
+  const { history, settings } = useApp();
+  const { keepThumbnails } = useStore(settings);
+
+  function toggleThumbnails(): void {
+    void selectionAsync();
+    settings.setState({ keepThumbnails: !keepThumbnails });
+    if (keepThumbnails) {
+      const { deleteAllThumbnails } = history.getState();
+      deleteAllThumbnails().catch(showFailure(t("history.deleteFailed")));
+    }
+  }
+
+  return (
+    <SettingsRow
+      role="switch"
+      label={t("settings.keepThumbnails")}
+      hint={t("settings.keepThumbnailsHint")}
+      aria-checked={keepThumbnails}
+      onPress={toggleThumbnails}
+    >
+      <SwitchIndicator isOn={keepThumbnails} />
+    </SettingsRow>
+  );
+}

@@ -1,0 +1,54 @@
+import { addEventListener as addLinkListener } from "expo-linking";
+import { AppState } from "react-native";
+
+import { logFailure } from "../services/logFailure";
+import { applySettings } from "./applySettings";
+import type { App } from "./createApp";
+
+/** Runs the launch tasks and subscribes to the platform's events. Returns the stop function. */
+export function startApp(app: App): () => void {
+  const { network, purchases } = app.services;
+  const { setEntitlement, verifyEntitlement } = app.premium.getState();
+  const launch = runLaunchTasks(app);
+
+  function receivePendingInput(): void {
+    void launch.then(app.input.getState().receivePendingInput);
+  }
+
+  const unsubscribeFromEntitlement = purchases.subscribeToEntitlement(setEntitlement);
+  const unsubscribeFromConnectivity = network.subscribeToConnectivity((isOnline) => {
+    app.premium.setState({ isOnline });
+    void verifyEntitlement();
+  });
+  const linkSubscription = addLinkListener("url", receivePendingInput);
+  const appStateSubscription = AppState.addEventListener("change", (appState) => {
+    if (appState !== "active") return;
+    // Android changes the device language without restarting the app.
+    applySettings(app.settings.getState());
+    void verifyEntitlement();
+    receivePendingInput();
+  });
+
+  return () => {
+    unsubscribeFromEntitlement();
+    unsubscribeFromConnectivity();
+    linkSubscription.remove();
+    appStateSubscription.remove();
+  };
+}
+
+async function runLaunchTasks(app: App): Promise<void> {
+  const { rebuildIndex, deleteAllThumbnails } = app.history.getState();
+  // Repeating the deletion completes one that an earlier process did not finish.
+  const repairHistory = app.settings.getState().keepThumbnails ? rebuildIndex : deleteAllThumbnails;
+
+  await Promise.all([
+    app.usage.getState().reconcileUsage(),
+    repairHistory().catch(logFailure("Opening the history")),
+  ]);
+  await app.input.getState().receivePendingInput();
+  await Promise.all([
+    app.services.files.deleteLeftoverFiles().catch(logFailure("Deleting leftover files")),
+    app.services.files.excludeStorageFromBackups().catch(logFailure("Excluding backups")),
+  ]);
+}
