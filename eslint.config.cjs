@@ -5,7 +5,7 @@ const prettierConfig = require("eslint-config-prettier/flat");
 const SHIPPED_FILES = ["index.ts", "{app,src,modules}/**/*.{ts,tsx}"];
 const TEST_FILES = ["**/__tests__/**", "test/**", "e2e/**"];
 
-const UI_LAYERS = ["./app", "./src/screens", "./src/components"];
+const UI_LAYERS = ["./app", "./src/screens", "./src/components", "./src/hooks"];
 const DOMAIN_LAYERS = ["./src/checks", "./src/purchases"];
 
 /** Imports point one way: screens → store → checks and purchases → analysis and services. */
@@ -53,7 +53,7 @@ module.exports = defineConfig([
   expoConfig,
   prettierConfig,
   {
-    files: ["**/*.cjs"],
+    files: ["**/*.cjs", "dev/*/app.config.js"],
     languageOptions: { sourceType: "commonjs", globals: { __dirname: "readonly" } },
   },
   {

@@ -1,7 +1,7 @@
 const expoPreset = require("jest-expo/jest-preset");
 
 const ESM_ONLY_PACKAGES = "@noble|@exodus|cborg";
-const UNCOMPILED_PACKAGES = `${ESM_ONLY_PACKAGES}|@shopify|@gorhom|nativewind|sonner-native`;
+const UNCOMPILED_PACKAGES = `${ESM_ONLY_PACKAGES}|@shopify|@gorhom|nativewind|onnxruntime-react-native|sonner-native`;
 const ENGINE_DIRECTORIES = ["src/analysis", "dev/node", "scripts"];
 
 // cborg declares only an "import" entry, which Jest's CommonJS resolver does not select.
@@ -40,6 +40,8 @@ module.exports = {
       displayName: "engine",
       testEnvironment: "<rootDir>/test/NodeRealmEnvironment.cjs",
       testMatch: listTestPatterns(ENGINE_DIRECTORIES),
+      // A lookup of a global is slow in the sandbox, and the pixel loops call Math.
+      sandboxInjectedGlobals: ["Math"],
       transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES})/)`],
       moduleNameMapper,
     },

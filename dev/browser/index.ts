@@ -1,0 +1,27 @@
+import "@expo/metro-runtime";
+
+import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
+import { loadAsync as loadFonts } from "expo-font";
+import { createElement } from "react";
+
+import { registerApp } from "../../src/registerApp";
+import { createFakePurchaseService } from "../fakePurchaseService";
+import { BrowserFrame } from "./BrowserFrame";
+import { createBrowserServices } from "./createBrowserServices";
+
+async function startBrowserApp(): Promise<void> {
+  const purchases = createFakePurchaseService();
+  // A phone build embeds Skia and the fonts.
+  const [services] = await Promise.all([
+    createBrowserServices(purchases),
+    LoadSkiaWeb({ locateFile: () => require("canvaskit-wasm/bin/full/canvaskit.wasm") }),
+    loadFonts({
+      "Pretendard-Regular": require("pretendard/dist/public/static/Pretendard-Regular.otf"),
+      "Pretendard-SemiBold": require("pretendard/dist/public/static/Pretendard-SemiBold.otf"),
+      "Pretendard-Bold": require("pretendard/dist/public/static/Pretendard-Bold.otf"),
+    }),
+  ]);
+  registerApp(services, ({ children }) => createElement(BrowserFrame, { purchases }, children));
+}
+
+void startBrowserApp();

@@ -1,0 +1,97 @@
+import { createJSONStorage, persist } from "zustand/middleware";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { NO_ENTITLEMENT, PurchaseError } from "../src/purchases/PurchaseService";
+import type { Entitlement, Plan, PlanId, PurchaseService } from "../src/purchases/PurchaseService";
+import { keyValueStorage } from "../src/store/keyValueStorage";
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const REPLY_DELAY_MS = 3000;
+const PERIOD_DAYS = { weekly: 7, yearly: 365 };
+
+const PLANS: Plan[] = [
+  { id: "weekly", displayPrice: "$2.99", price: 2.99, currencyCode: "USD" },
+  { id: "yearly", displayPrice: "$19.99", price: 19.99, currencyCode: "USD" },
+  { id: "lifetime", displayPrice: "$39.99", price: 39.99, currencyCode: "USD" },
+];
+
+export const FAKE_STORE_MODES = ["success", "cancel", "pending", "failure", "offline"] as const;
+
+export interface FakeStoreState {
+  mode: (typeof FAKE_STORE_MODES)[number];
+  isDelayed: boolean;
+  entitlement: Entitlement;
+}
+
+export interface FakePurchaseService extends PurchaseService {
+  /** The switches and the account's purchase. Both survive a reload, as a store account does. */
+  state: StoreApi<FakeStoreState>;
+  /** Completes a purchase outside the app, as an approval or a promo code does. */
+  grantPlan(plan: PlanId): void;
+  revokeEntitlement(): void;
+}
+
+export function createFakePurchaseService(): FakePurchaseService {
+  const state = createStore<FakeStoreState>()(
+    persist(
+      (): FakeStoreState => ({ mode: "success", isDelayed: false, entitlement: NO_ENTITLEMENT }),
+      { name: "fakeStore", storage: createJSONStorage(() => keyValueStorage) },
+    ),
+  );
+  const listeners = new Set<(entitlement: Entitlement) => void>();
+
+  async function requestState(): Promise<FakeStoreState> {
+    if (state.getState().isDelayed) {
+      await new Promise((resolve) => setTimeout(resolve, REPLY_DELAY_MS));
+    }
+    if (state.getState().mode === "offline") throw new PurchaseError("offline", "mode is offline");
+    return state.getState();
+  }
+
+  async function getEntitlement(): Promise<Entitlement> {
+    return (await requestState()).entitlement;
+  }
+
+  function publishEntitlement(entitlement: Entitlement): void {
+    state.setState({ entitlement });
+    listeners.forEach((listener) => listener(entitlement));
+  }
+
+  return {
+    state,
+    getEntitlement,
+    restore: getEntitlement,
+    grantPlan: (plan) => publishEntitlement(createEntitlement(plan)),
+    revokeEntitlement: () => publishEntitlement(NO_ENTITLEMENT),
+
+    async getPlans() {
+      await requestState();
+      return PLANS;
+    },
+
+    async buy(plan) {
+      const { mode } = await requestState();
+      if (mode === "failure") throw new PurchaseError("failed", "mode is failure");
+      if (mode === "cancel") return { status: "cancelled" };
+      if (mode === "pending") return { status: "pending" };
+      const entitlement = createEntitlement(plan);
+      state.setState({ entitlement });
+      return { status: "purchased", entitlement };
+    },
+
+    async openManagement() {
+      await requestState();
+    },
+
+    subscribeToEntitlement(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+function createEntitlement(plan: PlanId): Entitlement {
+  const expiresAt =
+    plan === "lifetime" ? null : new Date(Date.now() + PERIOD_DAYS[plan] * DAY_MS).toISOString();
+  return { isPremium: true, plan, expiresAt };
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useStore } from "zustand";
+
+import { ChoiceChip } from "../../src/components/common/ChoiceChip";
+import { SectionTitle } from "../../src/components/common/SectionTitle";
+import { TextButton } from "../../src/components/common/TextButton";
+import { useApp } from "../../src/store/AppContext";
+import { FAKE_STORE_MODES, type FakePurchaseService } from "../fakePurchaseService";
+import { resetFreeChecks } from "./resetFreeChecks";
+
+/** Sets the fake store's switches and resets the free-check counter. */
+export function DevPanel({ purchases }: { purchases: FakePurchaseService }): ReactNode {
+  const app = useApp();
+  const { mode: selectedMode, isDelayed } = useStore(purchases.state);
+
+  return (
+    <View className="items-start p-5">
+      <SectionTitle title="Fake store replies" />
+      <View className="w-full flex-row flex-wrap gap-x-2">
+        {FAKE_STORE_MODES.map((mode) => (
+          <ChoiceChip
+            key={mode}
+            label={mode}
+            isSelected={mode === selectedMode}
+            onPress={() => purchases.state.setState({ mode })}
+          />
+        ))}
+      </View>
+      <TextButton
+        label={isDelayed ? "Reply at once" : "Delay replies"}
+        onPress={() => purchases.state.setState({ isDelayed: !isDelayed })}
+      />
+      <TextButton label="Grant Yearly" onPress={() => purchases.grantPlan("yearly")} />
+      <TextButton label="Expire or refund" onPress={purchases.revokeEntitlement} />
+      <TextButton label="Reset free checks" onPress={() => resetFreeChecks(app)} />
+    </View>
+  );
+}

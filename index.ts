@@ -1,0 +1,4 @@
+import { createNativeServices } from "./src/native/createNativeServices";
+import { registerApp } from "./src/registerApp";
+
+registerApp(createNativeServices());
