@@ -7,7 +7,7 @@ import { guardPlatform } from "./guardPlatform";
 import { mergeEvidence, type ImageEvidence } from "./mergeEvidence";
 import { PIXEL_DETECTORS } from "./pixelDetectors";
 import { PixelError } from "./PixelError";
-import { isLargeEnough, selectImages, type SelectedImage } from "./selectImages";
+import { isTooSmall, selectImages, type SelectedImage } from "./selectImages";
 import type { DetectorContext, PixelCoverage, PixelPlatform, Spectrum } from "./types";
 
 export interface PixelAnalysis {
@@ -77,7 +77,7 @@ async function runDetectors(
       continue;
     }
     try {
-      if (!isLargeEnough(image)) continue;
+      if (isTooSmall(image)) continue;
       // Android returns the nearest keyframe, so several frame times can give the same frame.
       if (context.imageOrigin === "video_frame" && (await tryStep(() => isDuplicate(image)))) {
         continue;

@@ -35,6 +35,7 @@ export function selectImages(
   if (getPixelCount(description) > MAX_PIXEL_COUNT) {
     return { imageOrigin, images: [], skippedImageCount: 1 };
   }
+  if (isTooSmall(description)) return { imageOrigin, images: [], skippedImageCount: 0 };
   const images =
     imageOrigin === "video_frame"
       ? selectVideoFrames(description, platform)
@@ -42,8 +43,9 @@ export function selectImages(
   return { imageOrigin, images, skippedImageCount: 0 };
 }
 
-export function isLargeEnough({ width, height }: PixelSize): boolean {
-  return Math.min(width, height) >= MIN_IMAGE_SIDE;
+/** An unknown size is not too small. */
+export function isTooSmall({ width, height }: Partial<PixelSize>): boolean {
+  return !!width && !!height && Math.min(width, height) < MIN_IMAGE_SIDE;
 }
 
 /** Samples the centres of equal intervals, which avoids fades at either end. */
@@ -68,7 +70,7 @@ function selectDocumentImages(
   platform: PixelPlatform,
 ): ImageSelection {
   const candidates = embeddedImages
-    .filter(isLargeEnough)
+    .filter((image) => !isTooSmall(image))
     .sort((first, second) => getPixelCount(second) - getPixelCount(first));
   const images = candidates
     .flatMap(({ pageNumber, readImageData, width, height }): SelectedImage[] => {

@@ -1,11 +1,11 @@
 import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { getThumbnailAsync } from "expo-video-thumbnails";
 
 import { FileAccess } from "../../../modules/file-access";
 import type { DecodedImage, PixelSize } from "../../analysis/pixels/types";
 import type { MediaFile } from "../../imaging/createPixelPlatform";
 import { allocateTemporaryFile, deleteTemporaryFile } from "../files/temporaryFiles";
+import { writeVideoFrame } from "../files/writeVideoFrame";
 import { nativeSkiaDecoder } from "./nativeSkiaDecoder";
 
 /** The system decoders expose no pixels, so each writes a temporary file that Skia can decode. */
@@ -15,7 +15,7 @@ export function createNativeMediaFile(uri: string): MediaFile {
     readBytes: () => new File(uri).bytes(),
     decodeImage: async (reducedSize) =>
       decodeTemporaryFile(await (reducedSize ? writeReducedJpeg(uri, reducedSize) : writePng(uri))),
-    decodeVideoFrame: async (timeSec) => decodeTemporaryFile(await writeFrame(uri, timeSec)),
+    decodeVideoFrame: async (timeSec) => decodeTemporaryFile(await writeVideoFrame(uri, timeSec)),
   };
 }
 
@@ -39,10 +39,4 @@ async function writeReducedJpeg(uri: string, { width, height }: PixelSize): Prom
   const jpeg = allocateTemporaryFile(".jpg");
   await FileAccess.writePreview(uri, jpeg.uri, Math.max(width, height));
   return jpeg.uri;
-}
-
-async function writeFrame(uri: string, timeSec: number): Promise<string> {
-  // Both platforms declare `time` as an integer number of milliseconds.
-  const frame = await getThumbnailAsync(uri, { time: Math.round(timeSec * 1000), quality: 1 });
-  return frame.uri;
 }

@@ -119,6 +119,14 @@ describe("a video", () => {
     expect(coverage.frameTimesSec).toEqual([0]);
   });
 
+  test("is too small, without decoding, if its header says so", async () => {
+    const description = { ...VIDEO.description, width: 64, height: 48 };
+
+    const { coverage } = await runAnalysis({ description }, { decodeVideoFrame: rejectCall });
+
+    expect(coverage.status).toBe("too_small");
+  });
+
   test("tells the detectors its frame count", async () => {
     await runAnalysis(VIDEO);
 
