@@ -1,4 +1,7 @@
-/** @jest-environment @shopify/react-native-skia/jestEnv.js */
+/**
+ * @jest-environment @shopify/react-native-skia/jestEnv.js
+ * @jest-environment-options {"customExportConditions": ["require", "react-native"]}
+ */
 import { File } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import { getThumbnailAsync } from "expo-video-thumbnails";
