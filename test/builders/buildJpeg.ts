@@ -17,7 +17,7 @@ const MARKERS = {
 const BOX_HEADER_SIZE = 8;
 const JUMBF_PART_SIZE = 64_000;
 
-export interface JpegOptions {
+interface JpegOptions {
   width?: number;
   height?: number;
   exif?: ExifTags;

@@ -2,7 +2,7 @@ import { buildPdfFile, type PdfObjects, type PdfStreamSource } from "./buildPdfF
 import { buildXmp, type XmpProperties } from "./buildXmp";
 import type { BytesLike } from "./joinBytes";
 
-export interface PdfPage {
+interface PdfPage {
   text?: string;
   /** JPEG files, or results of `buildPdfImage`. */
   images?: (Uint8Array | PdfStreamSource)[];

@@ -11,9 +11,9 @@ export interface PdfStreamSource {
 /** PDF syntax by object number. Object 1 is the catalog. */
 export type PdfObjects = Record<number, string | PdfStreamSource>;
 
-export interface PdfFileOptions {
+interface PdfFileOptions {
   trailerEntries?: string;
-  /** Writes a cross-reference stream, and puts every object that is no stream into an object stream. */
+  /** Writes a cross-reference stream and an object stream. */
   isCompressed?: boolean;
   /** Appends the objects to this file as an incremental update. */
   previousFile?: Uint8Array;

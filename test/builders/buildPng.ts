@@ -8,7 +8,7 @@ const OPAQUE_GREY = Uint8Array.of(128, 128, 128, 255);
 
 type TextByKeyword = Record<string, string>;
 
-export interface PngOptions {
+interface PngOptions {
   width?: number;
   height?: number;
   /** Row-major RGBA. The default is opaque grey. */

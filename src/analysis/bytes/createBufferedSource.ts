@@ -9,7 +9,7 @@ const MAX_BUFFER_BYTES = 256 * 1024;
 /** Parsers alternate between a table and the data that it points to, so one buffer is too few. */
 const MAX_BUFFER_COUNT = 8;
 
-export interface BufferedSource extends ByteSource {
+interface BufferedSource extends ByteSource {
   /** Bytes read from the underlying source, including read-ahead. */
   readonly bytesRead: number;
 }

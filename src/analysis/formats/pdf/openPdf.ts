@@ -29,7 +29,7 @@ export async function openPdf(
     const file = new ObjectStore(source, crossReference, checkCancellation);
     if (trailer.get("Encrypt")) file.decryptor = await createDecryptor(file, trailer);
     const catalog = await file.resolve(trailer.get("Root"));
-    if (!(catalog instanceof Map)) throw new FormatError("The trailer's Root is no dictionary");
+    if (!(catalog instanceof Map)) throw new FormatError("The trailer's Root is not a dictionary");
     return { file, trailer, catalog };
   }
 

@@ -8,7 +8,7 @@ const UTF8_TYPE = 129;
 /** Shorter values are dates, serial numbers and lens names. */
 const MIN_UNNAMED_TEXT_LENGTH = 64;
 
-export interface TextTag {
+interface TextTag {
   key: string;
   role: FieldRole;
   decodeValue: (bytes: Uint8Array) => string;

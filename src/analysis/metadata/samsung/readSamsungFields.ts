@@ -50,7 +50,9 @@ function parseEntry(bytes: Uint8Array): MetadataField[] {
   const reader = new ByteReader(bytes);
   reader.skipBytes(4); // Padding and entry type
   const key = reader.readAscii(reader.readUint32LE());
-  const text = decodeUtf8(reader.readRemainingBytes());
+  const data = decodeUtf8(reader.readRemainingBytes());
+  // Any binary header before a JSON object is dropped.
+  const text = data.slice(Math.max(0, data.indexOf('{"')));
   if (BINARY_DATA_PATTERN.test(text)) return [];
   return createTextFields({ source: "exif", block: SAMSUNG_BLOCK_NAME, key, role: "other" }, text);
 }

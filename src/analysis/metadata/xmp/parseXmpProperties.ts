@@ -11,7 +11,7 @@ const VALUE_ATTRIBUTES = ["rdf:resource", "rdf:value"];
 const MAX_ERROR_COUNT = 1000;
 const MAX_PATH_LENGTH = 512;
 
-export interface XmpProperty {
+interface XmpProperty {
   /** Canonical names from the top-level property to the struct member, joined by `/`. */
   path: string;
   value: string;
@@ -60,7 +60,7 @@ export function parseXmpProperties(xml: string): XmpProperty[] {
     path = parentPaths.pop() ?? "";
   }
 
-  const parser = new SaxesParser({ position: false });
+  const parser = new SaxesParser({ xmlns: false, position: false });
   parser.on("opentag", openElement);
   parser.on("closetag", closeElement);
   parser.on("text", (part) => (text += part));

@@ -21,7 +21,8 @@ type Decrypt = (bytes: Uint8Array, owner: PdfReference) => Uint8Array;
 /** A document with only an owner password opens with the empty one. Any other is rejected. */
 export async function createDecryptor(file: PdfFile, trailer: PdfDictionary): Promise<Decryptor> {
   const encryption = await file.resolve(trailer.get("Encrypt"));
-  if (!(encryption instanceof Map)) throw new FormatError("The trailer's Encrypt is no dictionary");
+  if (!(encryption instanceof Map))
+    throw new FormatError("The trailer's Encrypt is not a dictionary");
   const fileKey = await deriveFileKey(file, trailer, encryption);
   if (!fileKey) {
     throw new FileRejectedError("password_protected", "The empty user password is not valid");

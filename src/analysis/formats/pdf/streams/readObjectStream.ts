@@ -17,7 +17,8 @@ export interface ObjectStream {
 
 export async function readObjectStream(file: PdfFile, streamNumber: number): Promise<ObjectStream> {
   const stream = await file.resolve(new PdfReference(streamNumber, 0));
-  if (!(stream instanceof PdfStream)) throw new FormatError(`Object ${streamNumber} is no stream`);
+  if (!(stream instanceof PdfStream))
+    throw new FormatError(`Object ${streamNumber} is not a stream`);
   const objectCount = toUnsignedInteger(await file.resolve(stream.dictionary.get("N"))) ?? 0;
   const firstOffset = toUnsignedInteger(await file.resolve(stream.dictionary.get("First"))) ?? 0;
   assertEntryCount(objectCount, "Compressed object");

@@ -1,7 +1,7 @@
 import type { PdfDictionary } from "../syntax/objects";
 
 /** A file offset, or the numbers of the object streams that may hold the object. */
-export type ObjectLocation = { offset: number } | { streamNumbers: number[] };
+type ObjectLocation = { offset: number } | { streamNumbers: number[] };
 
 export interface CrossReference {
   trailer: PdfDictionary;

@@ -20,6 +20,12 @@ test("reads the text entries and omits the binary ones", async () => {
   expect(fields).toMatchObject([{ key: "PhotoEditor_Re_Edit_Data", value: EDIT_DATA }]);
 });
 
+test("reads JSON after a binary header", async () => {
+  const trailer = buildSamsungTrailer({ PEg_Info: joinBytes([1, 0, 0, 0], EDIT_DATA) });
+
+  expect(await readFields(trailer)).toMatchObject([{ value: EDIT_DATA }]);
+});
+
 test("returns no field for a file without a trailer", async () => {
   expect(await readFields(joinBytes("image data"))).toEqual([]);
 });
