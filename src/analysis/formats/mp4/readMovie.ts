@@ -19,7 +19,7 @@ export interface Movie {
   /** The children of `moov`. */
   boxes: BoxHeader[];
   tracks: Track[];
-  /** The first and the last `moof` boxes. */
+  /** The `moof` boxes; a long movie lists only its first few and its last. */
   fragmentBoxes: BoxHeader[];
 }
 

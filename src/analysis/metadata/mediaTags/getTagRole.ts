@@ -1,7 +1,7 @@
 import type { FieldRole } from "../../MediaMetadata";
 
 /**
- * Space-separated tag names in lower case. The lines of a role are: free-form names (Vorbis,
+ * Space-separated tag names in lower case. A role lists, in order: free-form names (Vorbis,
  * Matroska, APE, TXXX, QuickTime keys), ID3v2 frames, RIFF chunks, then MP4 and 3GP boxes.
  */
 const TAG_NAMES_BY_ROLE: [FieldRole, string[]][] = [
@@ -50,8 +50,8 @@ const TAG_NAMES_BY_ROLE: [FieldRole, string[]][] = [
 ];
 
 const ROLE_BY_TAG_NAME = new Map(
-  TAG_NAMES_BY_ROLE.flatMap(([role, lines]) =>
-    lines.flatMap((line) => line.split(" ")).map((name) => [name, role] as const),
+  TAG_NAMES_BY_ROLE.flatMap(([role, nameGroups]) =>
+    nameGroups.flatMap((names) => names.split(" ")).map((name) => [name, role] as const),
   ),
 );
 
