@@ -92,7 +92,7 @@ function hashPassword(password: string, salt: string): Uint8Array {
     const input = joinBytes(...new Array(64).fill(joinBytes(password, hash)));
     const ciphertext = encryptCbc(hash.subarray(0, 16), hash.subarray(16, 32), input);
     const remainder = BigInt(`0x${ciphertext.toString("hex", 0, 16)}`) % 3n;
-    hash = computeHash(["sha256", "sha384", "sha512"][Number(remainder)], ciphertext);
+    hash = computeHash(["sha256", "sha384", "sha512"][Number(remainder)]!, ciphertext);
     if (roundCount >= 64 && ciphertext.at(-1)! <= roundCount - 32) return hash.subarray(0, 32);
   }
 }

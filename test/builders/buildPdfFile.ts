@@ -28,9 +28,10 @@ export function buildPdfFile(objects: PdfObjects, options: PdfFileOptions = {}):
   const previousEntry = previousFile ? `/Prev ${getStartOffset(previousFile)}` : "";
   const trailer = `/Root 1 0 R /Size 1000 ${trailerEntries} ${previousEntry}`;
 
-  const parts = [previousFile ?? joinBytes("%PDF-1.7\n")];
+  const header = previousFile ?? joinBytes("%PDF-1.7\n");
+  const parts = [header];
   const offsets = new Map<string, number>();
-  let offset = parts[0].length;
+  let offset = header.length;
   for (const [number, object] of Object.entries(
     isCompressed ? compressObjects(objects) : objects,
   )) {
