@@ -21,7 +21,7 @@ import {
   encodeTime,
 } from "./der";
 
-export const CLAIM_SIGNING_USAGE = "1.3.6.1.4.1.62558.2.1";
+const CLAIM_SIGNING_USAGE = "1.3.6.1.4.1.62558.2.1";
 export const TIMESTAMPING_USAGE = "1.3.6.1.5.5.7.3.8";
 export const SERVER_AUTHENTICATION_USAGE = "1.3.6.1.5.5.7.3.1";
 export const SHA_256_IDENTIFIER = encodeSequence(encodeOid("2.16.840.1.101.3.4.2.1"));

@@ -19,6 +19,9 @@ const ED25519_SIGNATURE_LENGTH = 64;
 /** Ed25519 hashes its message itself, in JavaScript. Claims have a few KiB. */
 const MAX_ED25519_MESSAGE_LENGTH = 128 * 1024;
 
+// Window size 1 turns off a lookup table that takes longer to build than several verifications.
+ed25519.Point.BASE.precompute(1);
+
 /**
  * Verifies a signature with a DER SubjectPublicKeyInfo.
  * Rejects with FormatError if the algorithm or the key is not supported.

@@ -19,7 +19,7 @@ export interface Digest {
 }
 
 /** An RFC 3161 token. Its `message` is the signed attributes, which hold `contentDigest`. */
-export interface TimestampToken extends SignedMessage {
+interface TimestampToken extends SignedMessage {
   /** The encoded TSTInfo, which holds `time` and `imprint`. */
   content: Uint8Array;
   contentDigest: Digest;
