@@ -1,16 +1,18 @@
-import type english from "./locales/en.json";
+import type { ResourceLanguage } from "i18next";
 
 interface Language {
   /** In the language itself. */
   name: string;
   /** Metro evaluates a catalogue on its first `require`, so start-up loads only the one in use. */
-  loadCatalogue: () => typeof english;
+  loadCatalogue: () => ResourceLanguage;
   /** Pretendard lacks the language's ideographs. */
   usesSystemFont?: boolean;
 }
 
 const languages = {
   en: { name: "English", loadCatalogue: () => require("./locales/en.json") },
+  de: { name: "Deutsch", loadCatalogue: () => require("./locales/de.json") },
+  ja: { name: "日本語", loadCatalogue: () => require("./locales/ja.json"), usesSystemFont: true },
 } satisfies Record<string, Language>;
 
 export type LanguageCode = keyof typeof languages;
