@@ -1,8 +1,8 @@
 import type { Evidence } from "../../Evidence";
 import type { DecodedImage, DetectorContext, PixelSize } from "../types";
 import { findCandidates } from "./findCandidates";
-import { MARK_LAYOUTS } from "./markLayouts";
-import type { MarkLayout } from "./MarkLayout";
+import { MARK_LAYOUTS } from "./layouts/markLayouts";
+import type { MarkLayout } from "./layouts/MarkLayout";
 import type { ScoredBox } from "./scanPositions";
 import { verifyCandidate } from "./verifyCandidate";
 

@@ -2,14 +2,15 @@ import type { CheckCancellation } from "../../cancellation";
 import type { DecodedImage, PixelRect, PixelSize } from "../types";
 import { computeDirections } from "./gradients";
 import { ImageWindow } from "./ImageWindow";
-import type { MarkLayout, Range } from "./MarkLayout";
-import { getAspectRatio, getOutline } from "./outline";
+import type { MarkLayout, Range } from "./layouts/MarkLayout";
+import { type EdgePoint, getAspectRatio, getOutline } from "./outline";
 import { scanPositions, type ScoredBox } from "./scanPositions";
 
 /** The largest ratio between two mark heights that are searched at one resolution. */
 const MAX_BAND_RATIO = 1.6;
 /** The difference between consecutive mark widths, in pixels of the search resolution. */
 const WIDTH_STEP = 2;
+const MAX_POINT_COUNT = 96;
 
 /** Returns the most similar box for each band of the sizes that `layout` allows. */
 export async function findCandidates(
@@ -25,18 +26,19 @@ export async function findCandidates(
     const imageWindow = new ImageWindow(image, bandArea, 2 / scale, scale);
     const directions = computeDirections(imageWindow.pixels);
     const outline = getOutline(layout.template, ((minHeight + maxHeight) / 2) * scale);
+    const points = outline.filter(isInsideBox).slice(0, MAX_POINT_COUNT);
 
     let best: ScoredBox | undefined;
     const heightStep = WIDTH_STEP / scale / Math.max(aspectRatio, 2);
     for (let height = minHeight; height <= maxHeight; height += heightStep) {
       await checkCancellation();
       const match = scanPositions(directions, {
-        outline,
+        points,
         size: { width: height * scale * aspectRatio, height: height * scale },
         area: imageWindow.mapFromImage(getSearchArea(image, layout, [height, height])),
-        minScore: best?.score ?? layout.minScore,
+        minScore: layout.minScore,
       });
-      best = match ?? best;
+      if (match && (!best || match.score > best.score)) best = match;
     }
     if (best) candidates.push({ score: best.score, box: imageWindow.mapToImage(best.box) });
   }
@@ -73,4 +75,9 @@ function getSearchArea(
     width,
     height,
   };
+}
+
+/** A point outside the box could be outside the image. */
+function isInsideBox({ x, y }: EdgePoint): boolean {
+  return x > 0 && x < 1 && y > 0 && y < 1;
 }

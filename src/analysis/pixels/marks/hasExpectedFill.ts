@@ -1,6 +1,6 @@
 import type { PixelRect, RgbaImage } from "../types";
 import { computeLuma } from "./gradients";
-import type { MarkFill, Range, Rgb } from "./MarkLayout";
+import type { MarkFill, Range, Rgb } from "./layouts/MarkLayout";
 import type { EdgePoint } from "./outline";
 
 /** Pixels between an edge and the samples on its two sides, which clears the edge's blur. */

@@ -14,7 +14,7 @@ export interface EdgePoint {
 }
 
 const LUMA_PER_DIGIT = 17;
-const PADDING = 2;
+const BORDER = 1;
 const SAMPLES_PER_AXIS = 4;
 /** The weakest edge that belongs to an outline, as a fraction of the strongest. */
 const MIN_RELATIVE_MAGNITUDE = 0.4;
@@ -24,7 +24,7 @@ const outlineCache = new Map<string, EdgePoint[]>();
 
 export function getAspectRatio(templateName: TemplateName): number {
   const rows = templates[templateName];
-  return (rows[0]!.length - 2) / (rows.length - 2);
+  return (rows[0]!.length - 2 * BORDER) / (rows.length - 2 * BORDER);
 }
 
 /**
@@ -41,13 +41,13 @@ export function getOutline(templateName: TemplateName, height: number): EdgePoin
   return outline;
 }
 
-/** Resamples the template and extends its border to PADDING pixels. */
+/** Resamples the mark and keeps the border at BORDER pixels. */
 function renderTemplate(templateName: TemplateName, markHeight: number): LumaImage {
   const rows = templates[templateName].map((row) => [...row].map((digit) => parseInt(digit, 16)));
   const markWidth = Math.round(markHeight * getAspectRatio(templateName));
   const resampledRows = rows.map((row) => resampleLine(row, markWidth));
-  const width = markWidth + 2 * PADDING;
-  const height = markHeight + 2 * PADDING;
+  const width = markWidth + 2 * BORDER;
+  const height = markHeight + 2 * BORDER;
   const values = new Float32Array(width * height);
   for (let x = 0; x < width; x++) {
     const column = resampledRows.map((row) => row[x]!);
@@ -59,11 +59,11 @@ function renderTemplate(templateName: TemplateName, markHeight: number): LumaIma
 }
 
 function resampleLine(line: number[], markLength: number): number[] {
-  const scale = (line.length - 2) / markLength;
-  return Array.from({ length: markLength + 2 * PADDING }, (_, index) => {
+  const scale = (line.length - 2 * BORDER) / markLength;
+  return Array.from({ length: markLength + 2 * BORDER }, (_, index) => {
     let sum = 0;
     for (let sample = 0.5; sample < SAMPLES_PER_AXIS; sample++) {
-      const sourceIndex = Math.floor(1 + (index - PADDING + sample / SAMPLES_PER_AXIS) * scale);
+      const sourceIndex = Math.floor(BORDER + (index - BORDER + sample / SAMPLES_PER_AXIS) * scale);
       sum += line[Math.min(Math.max(sourceIndex, 0), line.length - 1)]!;
     }
     return sum / SAMPLES_PER_AXIS;
@@ -78,8 +78,8 @@ function listEdgePoints(image: LumaImage): EdgePoint[] {
   magnitudes.forEach((magnitude, index) => {
     if (magnitude < minMagnitude) return;
     points.push({
-      x: ((index % width) + 0.5 - PADDING) / (width - 2 * PADDING),
-      y: (Math.floor(index / width) + 0.5 - PADDING) / (height - 2 * PADDING),
+      x: ((index % width) + 0.5 - BORDER) / (width - 2 * BORDER),
+      y: (Math.floor(index / width) + 0.5 - BORDER) / (height - 2 * BORDER),
       normalX: horizontal[index]! / magnitude,
       normalY: vertical[index]! / magnitude,
     });

@@ -3,7 +3,7 @@ import { alignOutline } from "./alignOutline";
 import { computeDirections } from "./gradients";
 import { hasExpectedFill } from "./hasExpectedFill";
 import { ImageWindow } from "./ImageWindow";
-import type { MarkLayout } from "./MarkLayout";
+import type { MarkLayout } from "./layouts/MarkLayout";
 import { getOutline } from "./outline";
 import type { ScoredBox } from "./scanPositions";
 import { scoreOutline } from "./scoreOutline";

@@ -1,5 +1,5 @@
-import type { AiInvolvement } from "../../Evidence";
-import type { TemplateName } from "./outline";
+import type { AiInvolvement } from "../../../Evidence";
+import type { TemplateName } from "../outline";
 
 export type Range = readonly [min: number, max: number];
 export type Rgb = readonly [red: number, green: number, blue: number];

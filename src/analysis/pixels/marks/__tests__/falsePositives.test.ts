@@ -1,0 +1,54 @@
+import { createPixels } from "../../../../../test/pixels/createPixels";
+import { detectInJpeg, IMAGE_SIZE } from "./detectInJpeg";
+import { drawShape, drawStrip, drawText, SHAPES } from "./overlays";
+
+/** Returns a reproducible value from 0 to 1. */
+function hashCoordinates(x: number, y: number) {
+  return Math.abs(Math.sin(x * 12.9898 + y * 78.233) * 43758.5453) % 1;
+}
+
+test.each<[string, (x: number, y: number) => number]>([
+  ["sand", (x, y) => 110 + 110 * hashCoordinates(x >> 1, y >> 1)],
+  ["denim", (x, y) => 80 + 40 * Math.sin(x + y) + 30 * hashCoordinates(x, y)],
+  ["wood grain", (x, y) => 120 + 50 * Math.sin(y / 3 + 4 * Math.sin(x / 40))],
+  ["chrome highlights", (x, y) => 40 + 160 * (Math.cos(x / 11) * Math.cos(y / 11)) ** 4],
+])("ignores a texture of %s", async (_name, getLuma) => {
+  const background = createPixels(IMAGE_SIZE, (x, y) => Array(3).fill(getLuma(x, y)));
+
+  expect(await detectInJpeg([], { background })).toEqual([]);
+});
+
+test.each(["disc", "diamond", "plus", "star", "heart", "musicNote"] as const)(
+  "ignores a translucent %s at the position of Gemini's mark",
+  async (shapeName) => {
+    expect(await detectInJpeg([drawShape({ path: SHAPES[shapeName] })])).toEqual([]);
+  },
+);
+
+test.each([
+  ["is opaque", { opacity: 1 }],
+  ["has the colour of the emoji", { color: "#FFC83D", opacity: 1 }],
+  ["is in another corner", { left: 32 }],
+  ["has other margins", { left: 860, top: 960 }],
+  ["is too large", { size: 180, left: 724, top: 724 }],
+])("ignores a sparkle that %s", async (_difference, options) => {
+  expect(await detectInJpeg([drawShape(options)])).toEqual([]);
+});
+
+test.each([
+  ["2024/06/01 14:32", 30, 760, 975],
+  ["SHOT ON REDMI NOTE 8\nAI QUAD CAMERA", 24, 20, 950],
+  ["AI CAMERA", 36, 810, 975],
+  ["shutterstock", 30, 840, 980],
+  ["Metal", 28, 890, 968],
+  ["Made with love", 22, 865, 22],
+  ["Sora, wait for me!", 40, 350, 900],
+])("ignores the text %j", async (text, fontSize, left, top) => {
+  expect(await detectInJpeg([drawText(text, fontSize, left, top)])).toEqual([]);
+});
+
+test("ignores television colour bars at the position of the DALL·E 2 strip", async () => {
+  const colorBars = drawStrip(["#FFFF00", "#00FFFF", "#00FF00", "#FF00FF", "#0000FF"]);
+
+  expect(await detectInJpeg(colorBars)).toEqual([]);
+});
