@@ -1,6 +1,8 @@
 import { toArray, toRecord, toRecords, toText, type UnknownRecord } from "../encoding/values";
 import type { Manifest } from "../ManifestStore";
 
+/** Bing Image Creator omitted the prefix in 2023. */
+const ACTIONS_LABELS = ["c2pa.actions", "actions"];
 /** The name of a template that applies to every action. */
 const WILDCARD_NAME = "*";
 
@@ -18,7 +20,7 @@ export interface Action {
 /** Lists the actions of `manifest` in stored order, each completed by its templates. */
 export function listActions(manifest: Manifest): Action[] {
   return manifest.assertions
-    .filter((assertion) => assertion.baseLabel === "c2pa.actions")
+    .filter((assertion) => ACTIONS_LABELS.includes(assertion.baseLabel))
     .flatMap((assertion) => readActions(assertion.content));
 }
 
