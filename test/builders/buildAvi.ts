@@ -14,7 +14,7 @@ export function buildAvi({
   info,
   manifestStore,
 }: AviOptions = {}): Uint8Array {
-  const [scale, rate, frameCount] = [1, 25, 50].map(uint32LE);
+  const [scale, rate, frameCount] = [uint32LE(1), uint32LE(25), uint32LE(50)];
   const mainHeader = buildRiffChunk("avih", new Uint8Array(32), uint32LE(640), uint32LE(360));
   const streamHeader = buildRiffChunk(
     "strh",

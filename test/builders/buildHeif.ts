@@ -34,7 +34,7 @@ export function buildHeif(options: HeifOptions = {}): Uint8Array {
   if (exif) items.push({ type: "Exif", data: joinBytes(uint32BE(6), "Exif\0\0", buildExif(exif)) });
   if (xmp) items.push({ type: "mime", data: buildXmp(xmp) });
 
-  const [majorBrand, ...compatibleBrands] = brands;
+  const [majorBrand = "", ...compatibleBrands] = brands;
   const head = joinBytes(
     buildBox("ftyp", majorBrand, uint32BE(0), ...compatibleBrands),
     manifestStore ? buildC2paBox(manifestStore) : [],

@@ -27,7 +27,7 @@ export function buildId3v2Tag({
   const isUnsynchronised = (flags & ID3_FLAGS.unsynchronised) !== 0;
   const parts = [...rawFrames];
   for (const [name, text] of Object.entries(frames)) {
-    const [frameId, description = ""] = name.split(":");
+    const [frameId = "", description = ""] = name.split(":");
     const content = buildFrameContent(frameId, description, text, encoding);
     const data = isUnsynchronised && version === 4 ? unsynchronise(content) : content;
     parts.push(buildId3v2Frame(frameId, data, version));

@@ -69,6 +69,16 @@ test("takes a generator's agent as proof without a source type", async () => {
   expect(analysis).toMatchObject({ verdict: "ai_generated", reasonKey: "credentials_made" });
 });
 
+test.each([
+  ["actions", { actions: [{ action: "c2pa.created", description: "AI Generated Image" }] }],
+  ["c2pa.digital-source-type", { value: "trainedAlgorithmicMedia" }],
+  ["com.adobe.generative-ai", { description: "Example Diffusion" }],
+])("finds a declaration in the non-standard assertion %s", async (label, content) => {
+  const analysis = await analyzeBytes(buildSignedPng({ assertions: { [label]: content } }));
+
+  expect(analysis).toMatchObject({ verdict: "ai_generated", reasonKey: "credentials_made" });
+});
+
 test("reports a generative edit as edited with AI", async () => {
   const actions = [buildAction("c2pa.edited", "compositeWithTrainedAlgorithmicMedia")];
 

@@ -6,6 +6,7 @@ import declarations from "./signatures/declarations.json";
 import generationParameters from "./signatures/generationParameters.json";
 import imageGenerators from "./signatures/imageGenerators.json";
 import localGenerators from "./signatures/localGenerators.json";
+import toolCredits from "./signatures/toolCredits.json";
 import vendorTags from "./signatures/vendorTags.json";
 import videoGenerators from "./signatures/videoGenerators.json";
 
@@ -41,4 +42,5 @@ export const SIGNATURE_RULES = [
   ...localGenerators,
   ...videoGenerators,
   ...audioGenerators,
+  ...toolCredits,
 ] as SignatureRule[];

@@ -12,9 +12,11 @@ export type FieldIndex<Field> = Map<string, MatchTarget<Field>[]>;
 export const WHOLE_COMMENT_SELECTOR = "wholecomment";
 /** Any field that holds JSON, `name: value` pairs or `name=value` pairs. */
 const STRUCTURED_TEXT_SELECTOR = "structuredtext";
+/** The name in a credit such as "Made with Suno". It is listed under the `software` role too. */
+const CREDITED_TOOL_SELECTOR = "creditedtool";
 
-const MAX_MATCHED_VALUE_LENGTH = 1_000_000;
-const STRUCTURE_DELIMITERS = ['"', ": ", "; "];
+/** A value is cut at this length, and no more structured text is added once its sum exceeds it. */
+const MAX_MATCHED_LENGTH = 1_000_000;
 const NAMESPACE_PREFIX = /(^|\/)[\w-]+:/g;
 const ESCAPED_QUOTE = /\\{1,7}"|&quot;|&#34;/g;
 
@@ -29,11 +31,11 @@ const NAME_TERMINATOR = /[,;!(|\n]|\.(?: |$)| (?:-|and|at|for|on|using) | https?
 
 /**
  * Groups `fields` under the lower-case selectors that a rule's `matchField` can name: a role,
- * `<block>:<key>`, `*:<key>`, `structuredText` and `wholeComment`. Keys lose their XML prefixes.
- * The tool that a comment credits, as in "Made with Suno", is listed under the `software` role.
+ * `<block>:<key>`, `*:<key>`, or one of the three above. Keys lose their XML prefixes.
  */
 export function indexFields<Field extends MetadataField>(fields: Field[]): FieldIndex<Field> {
   const index: FieldIndex<Field> = new Map();
+  let structuredLength = 0;
 
   function addTarget(selector: string, target: MatchTarget<Field>): void {
     const targets = index.get(selector);
@@ -42,7 +44,7 @@ export function indexFields<Field extends MetadataField>(fields: Field[]): Field
   }
 
   for (const field of fields) {
-    const text = unescapeQuotes(field.value.slice(0, MAX_MATCHED_VALUE_LENGTH));
+    const text = unescapeQuotes(field.value.slice(0, MAX_MATCHED_LENGTH));
     const target = { field, text };
     const key = field.key.replace(NAMESPACE_PREFIX, "$1").toLowerCase();
     const [blockName] = field.block.toLowerCase().split(" ", 1);
@@ -50,12 +52,16 @@ export function indexFields<Field extends MetadataField>(fields: Field[]): Field
     addTarget(`${blockName}:${key}`, target);
     addTarget(`*:${key}`, target);
 
-    if (STRUCTURE_DELIMITERS.some((delimiter) => text.includes(delimiter))) {
+    if (structuredLength <= MAX_MATCHED_LENGTH && isStructuredText(text)) {
+      structuredLength += text.length;
       addTarget(STRUCTURED_TEXT_SELECTOR, target);
     }
     if (field.role === "comment" || field.role === "credit" || field.role === "software") {
       const toolName = readCreditedName(text, TOOL_CREDIT);
-      if (toolName) addTarget("software", { field, text: toolName });
+      if (toolName) {
+        addTarget("software", { field, text: toolName });
+        addTarget(CREDITED_TOOL_SELECTOR, { field, text: toolName });
+      }
     }
     if (field.role === "comment" && field.source === "media_tag") {
       const name = readCreditedName(text, AUTHOR_CREDIT) ?? text;
@@ -63,6 +69,10 @@ export function indexFields<Field extends MetadataField>(fields: Field[]): Field
     }
   }
   return index;
+}
+
+function isStructuredText(text: string): boolean {
+  return text.includes('"') || text.includes(": ") || text.includes("; ");
 }
 
 /** Lets one pattern match JSON that is plain, nested in a JSON string, or escaped for XML. */
