@@ -88,10 +88,13 @@ test("reports a generative edit as edited with AI", async () => {
 });
 
 test.each([
-  ["parentOf", "credentials_made"],
-  ["componentOf", "credentials_contains"],
-])("finds AI that only a %s ingredient declares", async (relationship, reasonKey) => {
-  const png = buildSignedPng({ ingredients: [{ relationship, actions: [GENERATION] }] });
+  ["parentOf", "c2pa.opened", "credentials_made"],
+  ["componentOf", "c2pa.placed", "credentials_contains"],
+])("finds AI that only a %s ingredient declares", async (relationship, action, reasonKey) => {
+  const png = buildSignedPng({
+    actions: [{ action }],
+    ingredients: [{ relationship, actions: [GENERATION] }],
+  });
 
   const analysis = await analyzeBytes(png);
 
