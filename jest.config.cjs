@@ -3,6 +3,7 @@ const expoPreset = require("jest-expo/jest-preset");
 const ESM_ONLY_PACKAGES = "@noble|@exodus|cborg";
 const UNCOMPILED_PACKAGES = `${ESM_ONLY_PACKAGES}|@shopify|@gorhom|nativewind|onnxruntime-react-native|sonner-native`;
 const ENGINE_DIRECTORIES = ["src/analysis", "dev/node", "scripts"];
+const APP_DIRECTORIES = ["src/checks", "src/store", "src/screens", "src/components"];
 
 // cborg declares only an "import" entry, which Jest's CommonJS resolver does not select.
 const moduleNameMapper = { "^cborg$": "<rootDir>/node_modules/cborg/cborg.js" };
@@ -11,18 +12,25 @@ function listTestPatterns(directories) {
   return directories.map((directory) => `<rootDir>/${directory}/**/__tests__/**/*.test.{ts,tsx}`);
 }
 
-function createPhoneProject(platform, directories) {
+function createPhoneProject({
+  displayName,
+  platform,
+  directories,
+  ignoredDirectories = [],
+  setupFiles = [],
+}) {
   const [packagePattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
   return {
-    displayName: platform,
+    displayName,
     preset: `jest-expo/${platform}`,
     testMatch: listTestPatterns(directories),
-    testPathIgnorePatterns: ENGINE_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
+    testPathIgnorePatterns: ignoredDirectories.map((directory) => `<rootDir>/${directory}/`),
     resolver: "react-native-worklets/jest/resolver.js",
     setupFiles: [
       "react-native-gesture-handler/jestSetup.js",
       "@shopify/react-native-skia/jestSetup.js",
       "<rootDir>/test/mockNativeLibraries.ts",
+      ...setupFiles,
     ],
     transformIgnorePatterns: [
       packagePattern.replace("(?!(", `(?!(${UNCOMPILED_PACKAGES}|`),
@@ -45,7 +53,22 @@ module.exports = {
       transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES})/)`],
       moduleNameMapper,
     },
-    createPhoneProject("ios", ["src", "dev", "modules"]),
-    createPhoneProject("android", ["src/native", "modules"]),
+    createPhoneProject({
+      displayName: "app",
+      platform: "ios",
+      directories: APP_DIRECTORIES,
+      setupFiles: ["<rootDir>/test/app/mockPhoneLibraries.ts"],
+    }),
+    createPhoneProject({
+      displayName: "ios",
+      platform: "ios",
+      directories: ["src", "dev", "modules"],
+      ignoredDirectories: [...ENGINE_DIRECTORIES, ...APP_DIRECTORIES],
+    }),
+    createPhoneProject({
+      displayName: "android",
+      platform: "android",
+      directories: ["src/native", "modules"],
+    }),
   ],
 };

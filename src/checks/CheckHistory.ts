@@ -2,6 +2,8 @@ import { logFailure } from "../services/logFailure";
 import type { ThumbnailService } from "../services/ThumbnailService";
 import type { Check, CheckSummary } from "./Check";
 import type { CheckRepository } from "./CheckRepository";
+import { createTaskQueue } from "./createTaskQueue";
+import { getThumbnailPaths } from "./getThumbnailPaths";
 import { HISTORY_INDEX_LENGTH, writeHistoryIndex } from "./historyIndex";
 
 interface SaveOptions {
@@ -11,8 +13,9 @@ interface SaveOptions {
 }
 
 /**
- * Keeps SQLite, the thumbnail files and the history index consistent. A thumbnail is written after
- * its row and deleted before it, so a killed process leaves no picture without a check.
+ * Keeps SQLite, the thumbnail files and the history index consistent. Changes run one at a time. A
+ * thumbnail is written after its row and deleted before it, so a killed process leaves no picture
+ * without a check.
  */
 export interface CheckHistory {
   saveCheck(check: Check, options: SaveOptions): Promise<void>;
@@ -27,25 +30,24 @@ export function createCheckHistory(
   thumbnails: ThumbnailService,
   onChange: (recentChecks: CheckSummary[]) => void,
 ): CheckHistory {
+  const enqueueTask = createTaskQueue();
+
   async function rebuildIndex(): Promise<void> {
     const recentChecks = await repository.listChecks({ limit: HISTORY_INDEX_LENGTH });
     writeHistoryIndex(recentChecks);
     onChange(recentChecks);
   }
 
-  async function applyChange(change: () => Promise<void>): Promise<void> {
-    // If the process dies during the change, the next launch finds no entry instead of a stale one.
-    writeHistoryIndex([]);
-    try {
-      await change();
-    } finally {
-      await rebuildIndex().catch(logFailure("Rebuilding the history index"));
-    }
-  }
-
-  async function deleteThumbnailFile(checkId: string): Promise<void> {
-    const storedCheck = await repository.getCheck(checkId);
-    if (storedCheck?.thumbnailPath) await thumbnails.deleteThumbnails([storedCheck.thumbnailPath]);
+  function applyChange(change: () => Promise<void>): Promise<void> {
+    return enqueueTask(async () => {
+      // After a kill during the change, the next launch finds no entry instead of a stale one.
+      writeHistoryIndex([]);
+      try {
+        await change();
+      } finally {
+        await rebuildIndex().catch(logFailure("Rebuilding the history index"));
+      }
+    });
   }
 
   async function deleteAllThumbnailFiles(): Promise<void> {
@@ -53,14 +55,13 @@ export function createCheckHistory(
   }
 
   return {
-    rebuildIndex,
+    rebuildIndex: () => enqueueTask(rebuildIndex),
 
     saveCheck: (check, { previewUri, isFreeCheck, keepThumbnails }) =>
       applyChange(async () => {
         const storedCheck = keepThumbnails
           ? check
           : { ...check, thumbnailPath: null, waveform: null, spectrum: null };
-        await deleteThumbnailFile(check.id);
         await repository.saveCheck(storedCheck, { isFreeCheck });
         if (previewUri && storedCheck.thumbnailPath) {
           // The check is saved. Without its file, a thumbnail shows the media type's icon.
@@ -72,7 +73,7 @@ export function createCheckHistory(
 
     deleteCheck: (checkId) =>
       applyChange(async () => {
-        await deleteThumbnailFile(checkId);
+        await thumbnails.deleteThumbnails(Object.values(getThumbnailPaths(checkId)));
         await repository.deleteCheck(checkId);
       }),
 

@@ -1,3 +1,4 @@
+import { createTaskQueue } from "./createTaskQueue";
 import { MIGRATIONS } from "./migrations";
 
 export const DATABASE_NAME = "traceglass.db";
@@ -20,17 +21,14 @@ export interface Database {
 /** Opens the connection on first use. After a failure the file stays, and the next task retries. */
 export function createDatabase(openConnection: () => Promise<Connection>): Database {
   let connection: Connection | undefined;
-  let lastTask: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   return {
-    runExclusive(task) {
-      const result = Promise.allSettled([lastTask]).then(async () => {
+    runExclusive: (task) =>
+      enqueueTask(async () => {
         connection ??= await prepareConnection(await openConnection());
         return task(connection);
-      });
-      lastTask = result;
-      return result;
-    },
+      }),
   };
 }
 

@@ -26,9 +26,15 @@ export type EvidenceRow = Pick<
   details: string;
 };
 
+/** expo-sqlite ends a text value at its first NUL on iOS. Screens show NUL as U+FFFD too. */
+function replaceNulCharacters(text: string): string {
+  return text.replaceAll("\0", "\ufffd");
+}
+
 export function encodeCheck({ evidence, ...check }: Check): CheckRow {
   return {
     ...check,
+    fileName: replaceNulCharacters(check.fileName),
     width: check.width ?? null,
     height: check.height ?? null,
     durationSec: check.durationSec ?? null,
@@ -51,9 +57,9 @@ export function encodeEvidence(check: Check): EvidenceRow[] {
       source,
       kind,
       strength,
-      field,
-      value,
-      detectorName,
+      field: replaceNulCharacters(field),
+      value: replaceNulCharacters(value),
+      detectorName: detectorName && replaceNulCharacters(detectorName),
       details: JSON.stringify(details),
     };
   });

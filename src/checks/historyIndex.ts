@@ -1,5 +1,6 @@
 import { createMMKV } from "react-native-mmkv";
 
+import { logFailure } from "../services/logFailure";
 import type { CheckSummary } from "./Check";
 
 export const HISTORY_INDEX_LENGTH = 3;
@@ -16,7 +17,12 @@ export function readHistoryIndex(): CheckSummary[] {
   return JSON.parse(storage.getString(INDEX_KEY) ?? "[]");
 }
 
+/** Never throws: the index is a copy, and a full disk must not block a deletion. */
 export function writeHistoryIndex(checks: CheckSummary[]): void {
-  storage.clearAll();
-  storage.set(INDEX_KEY, JSON.stringify(checks).padEnd(PADDED_VALUE_LENGTH));
+  try {
+    storage.clearAll();
+    storage.set(INDEX_KEY, JSON.stringify(checks).padEnd(PADDED_VALUE_LENGTH));
+  } catch (error) {
+    logFailure("Writing the history index")(error);
+  }
 }

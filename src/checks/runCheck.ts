@@ -10,6 +10,7 @@ import type { Services } from "../services/Services";
 import { findVisibleMark, type Check, type CheckSummary } from "./Check";
 import type { CheckRepository } from "./CheckRepository";
 import { createPreview, NO_PREVIEW, type Preview } from "./createPreview";
+import { getThumbnailPaths } from "./getThumbnailPaths";
 
 export interface CheckRequest {
   file: InputFile;
@@ -61,10 +62,11 @@ export async function runCheck(
       if (previousCheck) return { status: "duplicate", previousCheck };
     }
 
-    const findings = await analyzeOpenedFile(openedFile, request, context);
+    const checkId = updatedCheck?.id ?? randomUUID();
+    const findings = await analyzeOpenedFile(openedFile, checkId, request, context);
     const check: Check = {
       ...findings,
-      id: updatedCheck?.id ?? randomUUID(),
+      id: checkId,
       createdAt: updatedCheck?.createdAt ?? new Date().toISOString(),
       fileName: updatedCheck?.fileName ?? file.name,
       source: updatedCheck?.source ?? file.source,
@@ -79,6 +81,7 @@ export async function runCheck(
 
 async function analyzeOpenedFile(
   { source, hasher }: OpenedFile,
+  checkId: string,
   { file, isDeep }: CheckRequest,
   { services, signal, onProgress }: CheckContext,
 ): Promise<Omit<Check, "id" | "createdAt" | "fileName" | "source" | "sizeBytes" | "sha256">> {
@@ -107,13 +110,13 @@ async function analyzeOpenedFile(
   // The report outlines a mark on the thumbnail, so a video's thumbnail is the frame that has it.
   const markTimeSec = findVisibleMark(analysis)?.frameTimesSec?.[0];
   const preview = await (markTimeSec ? showPreview(description, markTimeSec) : pendingPreview);
+  const thumbnailPath = getThumbnailPaths(checkId)[markTimeSec ? "markedFrame" : "preview"];
 
   return {
     ...description,
     ...analysis,
     deepRun: analysis.coverage.pixels.status === "completed",
-    // A new name for each picture, because images are cached by URI.
-    thumbnailPath: preview.imageUri && `${randomUUID()}.jpg`,
+    thumbnailPath: preview.imageUri && thumbnailPath,
     waveform: preview.waveform,
   };
 }

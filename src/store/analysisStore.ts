@@ -9,6 +9,7 @@ import type { CheckOutcome, CheckProgress, CheckRequest } from "../checks/runChe
 import type { InputFile } from "../services/InputService";
 import { logFailure } from "../services/logFailure";
 import type { App } from "./createApp";
+import { isCheckAllowed } from "./isCheckAllowed";
 import { selectIsPremium } from "./premiumStore";
 import type { Prompt } from "./promptStore";
 
@@ -35,11 +36,12 @@ export interface AnalysisState {
   request: CheckRequest | null;
   progress: CheckProgress;
   openResult: OpenResult | null;
+  /** Opens the Paywall instead if the check is not allowed. */
   startCheck(request: CheckRequest): Promise<void>;
   /** Answers the duplicate prompt with "Check again". */
   repeatCheck(): void;
   cancelCheck(): void;
-  /** Saves the result and makes it the open one. A failure is recorded in its `isSaved`. */
+  /** Saves the open result. After a failure, its `isSaved` stays false. */
   saveResult(result: OpenResult): Promise<void>;
   closeResult(checkId: string): void;
 }
@@ -64,8 +66,27 @@ export function createAnalysisStore(app: Dependencies): StoreApi<AnalysisState> 
 
     function endRun(prompt: Prompt | null): void {
       if (isAnalysingScreenOpen) router.back();
-      app.prompts.setState({ prompt });
+      if (prompt) app.prompts.setState({ prompt });
       set({ status: "idle" });
+    }
+
+    async function storeResult(result: OpenResult): Promise<OpenResult> {
+      const { keepThumbnails } = app.settings.getState();
+      try {
+        await app.history.getState().saveCheck(result.check, { ...result, keepThumbnails });
+      } catch (error) {
+        logFailure("Saving the check")(error);
+        return result;
+      }
+      if (result.isFreeCheck) await app.usage.getState().reconcileUsage();
+      return { ...result, isSaved: true };
+    }
+
+    async function closeDeletedResult(): Promise<void> {
+      const { openResult, closeResult } = get();
+      if (!openResult?.isSaved) return;
+      const checkId = openResult.check.id;
+      if (!(await app.repository.getCheck(checkId))) closeResult(checkId);
     }
 
     async function showOutcome(request: CheckRequest, outcome: CheckOutcome): Promise<void> {
@@ -76,18 +97,21 @@ export function createAnalysisStore(app: Dependencies): StoreApi<AnalysisState> 
         return endRun({ type: "different_file", updatedCheck: outcome.updatedCheck });
       }
 
-      set({ status: "saving" });
-      await get().saveResult({
+      const openResult: OpenResult = {
         check: outcome.check,
         file: request.file,
         previewUri: get().progress.preview.imageUri,
         isFreeCheck: !request.updatedCheck && !selectIsPremium(app.premium.getState()),
         isSaved: false,
-      });
+      };
+      set({ status: "saving" });
+      set({ openResult: await storeResult(openResult) });
       if (request.updatedCheck) return endRun(null);
       router.replace(`/result/${outcome.check.id}`);
       set({ status: "idle" });
     }
+
+    app.history.subscribe(() => closeDeletedResult().catch(logFailure("Loading the open check")));
 
     return {
       status: "idle",
@@ -97,6 +121,10 @@ export function createAnalysisStore(app: Dependencies): StoreApi<AnalysisState> 
 
       async startCheck(request) {
         if (get().status !== "idle") return;
+        if (!isCheckAllowed(app, request.updatedCheck)) {
+          app.prompts.setState({ prompt: null });
+          return router.navigate("/paywall");
+        }
         abortController = new AbortController();
         isAnalysingScreenOpen = false;
         const { signal } = abortController;
@@ -133,15 +161,9 @@ export function createAnalysisStore(app: Dependencies): StoreApi<AnalysisState> 
       },
 
       async saveResult(result) {
-        const { keepThumbnails } = app.settings.getState();
-        try {
-          await app.history.getState().saveCheck(result.check, { ...result, keepThumbnails });
-          set({ openResult: { ...result, isSaved: true } });
-        } catch (error) {
-          logFailure("Saving the check")(error);
-          set({ openResult: result });
-        }
-        if (result.isFreeCheck) await app.usage.getState().reconcileUsage();
+        const openResult = await storeResult(result);
+        // The user may have left the Result screen in the meantime.
+        if (get().openResult === result) set({ openResult });
       },
 
       closeResult(checkId) {

@@ -8,6 +8,7 @@ import { i18n } from "../i18n/i18n";
 import type { InputFile, InputResult, InputSource } from "../services/InputService";
 import { logFailure } from "../services/logFailure";
 import type { App } from "./createApp";
+import { isCheckAllowed } from "./isCheckAllowed";
 import { selectIsPremium } from "./premiumStore";
 import type { InputProblem } from "./promptStore";
 
@@ -37,14 +38,7 @@ export function createInputStore(app: Omit<App, "input">): StoreApi<InputState> 
     app.prompts.setState({ prompt: { type: "problem", problem } });
   }
 
-  function hasChecksLeft(): boolean {
-    return (
-      selectIsPremium(app.premium.getState()) || app.usage.getState().remainingFreeChecks !== 0
-    );
-  }
-
   function checkFile(file: InputFile, updatedCheck?: Check): void {
-    if (!hasChecksLeft()) return router.navigate("/paywall");
     if (file.sizeBytes > MAX_FILE_BYTES) return showProblem("too_large");
     const isDeepRequested = !!updatedCheck || app.settings.getState().isDeepDetectionEnabled;
     const isDeep = isDeepRequested && selectIsPremium(app.premium.getState());
@@ -90,7 +84,7 @@ export function createInputStore(app: Omit<App, "input">): StoreApi<InputState> 
       async pickInput(source, updatedCheck) {
         if (isBusy()) return;
         app.prompts.setState({ prompt: null });
-        if (!hasChecksLeft()) return router.navigate("/paywall");
+        if (!isCheckAllowed(app, updatedCheck)) return router.navigate("/paywall");
         set({ isImporting: true, lastSource: source });
         await receiveInput(pickers[source](), (file) => checkFile(file, updatedCheck));
         set({ isImporting: false });

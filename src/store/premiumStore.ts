@@ -42,6 +42,8 @@ export function createPremiumStore(purchases: PurchaseService): StoreApi<Premium
           set({ entitlement, lastVerifiedAt: new Date().toISOString() }),
 
         async verifyEntitlement() {
+          // Notifies subscribers, because selectIsPremium also depends on the current time.
+          set({});
           if (!get().isOnline) return;
           const cachedEntitlement = get().entitlement;
           const entitlement = await purchases

@@ -1,0 +1,90 @@
+import { enterForeground, flushTasks, launchStores } from "../../../test/app/launchStores";
+
+import { PhoneError } from "../../../test/app/operations";
+import { phone } from "../../../test/app/phone";
+import { NO_ENTITLEMENT } from "../../purchases/PurchaseService";
+import { selectIsPremium } from "../premiumStore";
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+function isPremium(app) {
+  return selectIsPremium(app.premium.getState());
+}
+
+/** An expiry or a refund, which the app learns of only by asking the store. */
+function removePurchase(app) {
+  app.services.purchases.state.setState({ entitlement: NO_ENTITLEMENT });
+}
+
+test.each([
+  ["weekly", 9, true],
+  ["weekly", 11, false],
+  ["lifetime", 5000, true],
+])("offline, %s bought %i days ago gives Premium: %s", async (plan, dayCount, isExpected) => {
+  await launchStores({ plan });
+  phone.isOnline = false;
+  jest.setSystemTime(Date.now() + dayCount * DAY_MS);
+
+  expect(isPremium(await launchStores())).toBe(isExpected);
+});
+
+test("a launch removes Premium after a confirmed expiry, without grace", async () => {
+  removePurchase(await launchStores({ plan: "weekly" }));
+  jest.setSystemTime(Date.now() + 8 * DAY_MS);
+
+  expect(isPremium(await launchStores())).toBe(false);
+});
+
+test("a return to the foreground removes a refunded Lifetime", async () => {
+  const app = await launchStores({ plan: "lifetime" });
+  removePurchase(app);
+
+  await enterForeground();
+
+  expect(isPremium(app)).toBe(false);
+});
+
+test("an offline launch asks the store only when the connection returns", async () => {
+  removePurchase(await launchStores({ plan: "yearly" }));
+  phone.isOnline = false;
+  const app = await launchStores();
+  expect(isPremium(app)).toBe(true);
+
+  phone.events.emit("connectivity", true);
+  await flushTasks();
+
+  expect(isPremium(app)).toBe(false);
+});
+
+test("a store error never removes Premium", async () => {
+  const app = await launchStores({ plan: "yearly" });
+  jest.spyOn(app.services.purchases, "getEntitlement").mockRejectedValue(new PhoneError());
+
+  await enterForeground();
+
+  expect(app.services.purchases.getEntitlement).toHaveBeenCalled();
+  expect(isPremium(app)).toBe(true);
+});
+
+test("a failed restore never removes Premium", async () => {
+  const app = await launchStores({ plan: "yearly" });
+  app.services.purchases.state.setState({ mode: "offline" });
+
+  await expect(app.premium.getState().restorePurchases()).rejects.toThrow("offline");
+
+  expect(isPremium(app)).toBe(true);
+});
+
+test("a verification that started before a purchase does not undo it", async () => {
+  const app = await launchStores();
+  let answerVerification;
+  app.services.purchases.getEntitlement = () =>
+    new Promise((resolve) => (answerVerification = resolve));
+  await enterForeground();
+
+  await app.premium.getState().buyPlan("yearly");
+  answerVerification(NO_ENTITLEMENT);
+  await flushTasks();
+
+  expect(isPremium(app)).toBe(true);
+});

@@ -1,0 +1,63 @@
+import { launchStores } from "../../../test/app/launchStores";
+
+import { pauseOperations } from "../../../test/app/operations";
+import { phone } from "../../../test/app/phone";
+
+// These strings are what version 1 wrote to users' phones. Never edit them: add a migration.
+
+test("reads the settings of version 1", async () => {
+  phone.storage.keyValuesById.state = {
+    settings: `{"state":{"theme":"dark","locale":"de","keepThumbnails":false,"isDeepDetectionEnabled":false},"version":1}`,
+  };
+
+  const app = await launchStores();
+
+  expect(app.settings.getState()).toMatchObject({
+    theme: "dark",
+    locale: "de",
+    keepThumbnails: false,
+    isDeepDetectionEnabled: false,
+  });
+});
+
+test("reads the entitlement of version 1", async () => {
+  phone.isOnline = false;
+  phone.storage.keyValuesById.state = {
+    entitlement: `{"state":{"entitlement":{"isPremium":true,"plan":"yearly","expiresAt":"2028-01-09T10:00:00.000Z"},"lastVerifiedAt":"2027-01-09T10:00:00.000Z"},"version":1}`,
+  };
+
+  const app = await launchStores();
+
+  expect(app.premium.getState()).toMatchObject({
+    entitlement: { isPremium: true, plan: "yearly", expiresAt: "2028-01-09T10:00:00.000Z" },
+    lastVerifiedAt: "2027-01-09T10:00:00.000Z",
+  });
+});
+
+test("reads the history index of version 1 before SQLite opens", async () => {
+  pauseOperations(/^PRAGMA/);
+  phone.storage.keyValuesById["history-index"] = {
+    recentChecks: `[{"id":"a1","createdAt":"2027-01-09T10:00:00.000Z","fileName":"cat.jpg","mediaType":"image","verdict":"suspicious","thumbnailPath":"a1.jpg"}]    `,
+  };
+
+  const app = await launchStores();
+
+  expect(app.history.getState().recentChecks).toMatchObject([
+    {
+      id: "a1",
+      createdAt: "2027-01-09T10:00:00.000Z",
+      fileName: "cat.jpg",
+      mediaType: "image",
+      verdict: "suspicious",
+      thumbnailPath: "a1.jpg",
+    },
+  ]);
+});
+
+test("reads the free-check ids of version 1 from the secure store", async () => {
+  phone.storage.secureItems.freeCheckIds = `["0b0e7c1c-58a3-4c0e-9a43-0d6f5f1f8a11"]`;
+
+  const app = await launchStores();
+
+  expect(app.usage.getState().remainingFreeChecks).toBe(1);
+});

@@ -1,0 +1,18 @@
+import { CAMERA_EXIF } from "../builders/buildExif";
+import { buildJpeg } from "../builders/buildJpeg";
+import { buildPng } from "../builders/buildPng";
+
+/** No traces. */
+export const CAMERA_PHOTO = { name: "camera.jpg", bytes: buildJpeg({ exif: CAMERA_EXIF }) };
+
+/** Suspicious. */
+export const STRIPPED_PHOTO = { name: "stripped.jpg", bytes: buildJpeg() };
+
+/** AI-generated. */
+export const GENERATED_IMAGE = {
+  name: "generated.png",
+  bytes: buildPng({ text: { Software: "Midjourney" } }),
+};
+
+/** Has SQL, markup, i18next placeholders, a line break, an emoji and a direction override. */
+export const HOSTILE_TEXT = `'); DROP TABLE checks;--\n<b>"{{count}}" $t(common.back) $& 😀\u202egpj.exe`;

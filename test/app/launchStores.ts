@@ -1,0 +1,82 @@
+import { readHistoryIndex } from "../../src/checks/historyIndex";
+import { startApp } from "../../src/store/startApp";
+import { createPhoneApp } from "./createPhoneApp";
+import { selectStoredRows } from "./fakeSqlite";
+import { phone } from "./phone";
+
+// Runs the app without its screens. Import this module first: it replaces the router.
+
+jest.mock("expo-linking", () => ({ addEventListener() {} }));
+jest.mock("expo-router", () => ({
+  router: {
+    back: jest.fn(),
+    canDismiss: jest.fn(),
+    dismissTo: jest.fn(),
+    navigate: jest.fn(),
+    push: jest.fn(),
+    replace: jest.fn(),
+  },
+}));
+jest.mock("sonner-native", () => ({ toast: {} }));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+});
+
+/** Runs the pending work, up to a paused operation. */
+export async function flushTasks() {
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+/** Starts a new process on the phone's storage. */
+export async function launchStores(options) {
+  phone.events.removeAllListeners();
+  const app = await createPhoneApp(options);
+  startApp(app);
+  await flushTasks();
+  return app;
+}
+
+export async function pickFile(app, input, updatedCheck) {
+  phone.pickerInput = input;
+  void app.input.getState().pickInput("files", updatedCheck);
+  await flushTasks();
+}
+
+export async function closeResult(app) {
+  const { openResult, closeResult } = app.analysis.getState();
+  closeResult(openResult.check.id);
+  await flushTasks();
+}
+
+/** Picks the file, leaves its result, and returns the check. */
+export async function completeCheck(app, input) {
+  await pickFile(app, input);
+  const { check } = app.analysis.getState().openResult;
+  await closeResult(app);
+  return check;
+}
+
+export async function enterForeground() {
+  phone.events.emit("appState", "active");
+  await flushTasks();
+}
+
+export async function receiveShare(input) {
+  phone.pendingInput = input;
+  phone.events.emit("url", { url: "traceglass://expo-sharing" });
+  await enterForeground();
+}
+
+/** The number of checks in SQLite, in the history index, and on the free-check counter. */
+export async function countChecks(app) {
+  return {
+    saved: (await selectStoredRows("SELECT id FROM checks")).length,
+    indexed: readHistoryIndex().length,
+    counted: 2 - app.usage.getState().remainingFreeChecks,
+  };
+}
+
+export const NO_CHECK = { saved: 0, indexed: 0, counted: 0 };
+export const ONE_CHECK = { saved: 1, indexed: 1, counted: 1 };
+export const TWO_CHECKS = { saved: 2, indexed: 2, counted: 2 };

@@ -1,0 +1,18 @@
+// Replaces the native libraries that the stores and screens use without a service interface.
+
+jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+jest.mock("expo-localization", () => ({ getLocales: () => [{ languageTag: "en-GB" }] }));
+jest.mock("expo-sqlite", () => jest.requireActual("./fakeSqlite"));
+jest.mock("react-native-mmkv", () => jest.requireActual("./fakeMmkv"));
+jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/mock"));
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 68 }),
+}));
+jest.mock("expo-audio", () => ({
+  useAudioPlayer: () => ({}),
+  useAudioPlayerStatus: () => ({ playing: false, currentTime: 0, duration: 1 }),
+}));
+jest.mock("react-native-view-shot", () => jest.requireActual("./fakeViewShot"));
