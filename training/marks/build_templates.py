@@ -5,10 +5,9 @@ import json
 from pathlib import Path
 
 import numpy as np
-from PIL import Image, ImageOps
-
 from draw_masks import draw_masks
 from estimate_masks import DARK_TEMPLATES, estimate_masks
+from PIL import Image, ImageOps
 
 OUTPUT_PATH = Path(__file__).parents[2] / "src/analysis/pixels/marks/templates.json"
 # Pixels in a template, so that a wide mark and a square one get the same amount of detail.
@@ -42,8 +41,8 @@ def encode_rows(template: Image.Image) -> list[str]:
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("repositories_directory", type=Path)
-    masks = draw_masks() | estimate_masks(parser.parse_args().repositories_directory)
+    parser.add_argument("clones_directory", type=Path, help="holds a clone at <owner>/<name>")
+    masks = draw_masks() | estimate_masks(parser.parse_args().clones_directory)
 
     templates = {name: build_template(mask) for name, mask in masks.items()}
     templates |= {name: ImageOps.invert(templates[name]) for name in DARK_TEMPLATES}

@@ -20,12 +20,12 @@ ALPHA_RANGE = (0.25, 0.75)
 UPSAMPLING_FACTOR = 4
 
 
-def estimate_masks(repositories_directory: Path) -> dict[str, Image.Image]:
+def estimate_masks(clones_directory: Path) -> dict[str, Image.Image]:
     alpha_maps: dict[str, list[np.ndarray]] = defaultdict(list)
     with SOURCES_PATH.open(encoding="utf-8") as sources_file:
         for source in csv.DictReader(sources_file, delimiter="\t"):
             name = source["template"]
-            luma = read_crop(source, repositories_directory)
+            luma = read_crop(source, clones_directory)
             if name in DARK_TEMPLATES:
                 luma = 255 - luma
             alpha_maps[name].append(estimate_alpha(luma, int(source["kernel_size"])))
@@ -45,11 +45,9 @@ def merge_alpha_maps(alpha_maps: list[np.ndarray]) -> Image.Image:
     return Image.fromarray(coverage.astype(np.uint8))
 
 
-def read_crop(source: dict[str, str], repositories_directory: Path) -> np.ndarray:
-    repository = repositories_directory / source["repo"].replace("/", "+") / "repo"
-    content = subprocess.check_output(
-        ["git", "-C", repository, "cat-file", "blob", f"{source['commit']}:{source['path']}"]
-    )
+def read_crop(source: dict[str, str], clones_directory: Path) -> np.ndarray:
+    command = ["git", "cat-file", "blob", f"{source['commit']}:{source['path']}"]
+    content = subprocess.check_output(command, cwd=clones_directory / source["repo"])
     if source["frame_time_sec"]:
         content = extract_frame(content, source["frame_time_sec"])
     x, y, width, height = (int(source[key]) for key in ("x", "y", "width", "height"))

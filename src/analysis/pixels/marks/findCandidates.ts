@@ -8,11 +8,15 @@ import { scanPositions, type ScoredBox } from "./scanPositions";
 
 /** The largest ratio between two mark heights that are searched at one resolution. */
 const MAX_BAND_RATIO = 1.6;
-/** The difference between consecutive mark widths, in pixels of the search resolution. */
-const WIDTH_STEP = 2;
+/** Differences between consecutive mark sizes, in pixels of the search resolution. */
+const MAX_WIDTH_STEP = 2;
+const MAX_HEIGHT_STEP = 1;
 const MAX_POINT_COUNT = 96;
 
-/** Returns the most similar box for each band of the sizes that `layout` allows. */
+/**
+ * Searches at low resolution, and returns the most similar box in each band of the sizes that
+ * `layout` allows. Its score is more lenient than the final one, so one threshold serves both.
+ */
 export async function findCandidates(
   image: DecodedImage,
   layout: MarkLayout,
@@ -29,7 +33,7 @@ export async function findCandidates(
     const points = outline.filter(isInsideBox).slice(0, MAX_POINT_COUNT);
 
     let best: ScoredBox | undefined;
-    const heightStep = WIDTH_STEP / scale / Math.max(aspectRatio, 2);
+    const heightStep = Math.min(MAX_WIDTH_STEP / aspectRatio, MAX_HEIGHT_STEP) / scale;
     for (let height = minHeight; height <= maxHeight; height += heightStep) {
       await checkCancellation();
       const match = scanPositions(directions, {

@@ -25,7 +25,7 @@ export interface MarkLayout {
   height: Range;
   /** Absent for a mark that can be anywhere. */
   position?: MarkPosition;
-  /** Set where the outline is too simple to identify the mark. */
+  /** Set where other shapes or ordinary uses of the logo have the same outline. */
   fill?: MarkFill;
   /** The height in pixels that resolves the mark's strokes. Smaller marks are not searched for. */
   searchHeight: number;

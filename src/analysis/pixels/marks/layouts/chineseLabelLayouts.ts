@@ -48,7 +48,7 @@ export const CHINESE_LABEL_LAYOUTS: MarkLayout[] = [
     height: [0.028, 0.044],
     position: { corner: "bottomRight", marginX: [0.15, 0.6], marginY: [0.15, 0.6] },
     searchHeight: 14,
-    minScore: 0.35,
+    minScore: 0.38,
   },
   {
     productName: "Kling",
@@ -72,7 +72,7 @@ export const CHINESE_LABEL_LAYOUTS: MarkLayout[] = [
     height: [0.022, 0.056],
     position: { corner: "topLeft", marginX: [0.4, 1.8], marginY: [0.4, 1.6] },
     searchHeight: 12,
-    minScore: 0.48,
+    minScore: 0.55,
   },
   {
     productName: null,
@@ -80,6 +80,6 @@ export const CHINESE_LABEL_LAYOUTS: MarkLayout[] = [
     height: [0.022, 0.056],
     position: { corner: "bottomRight", marginX: [0.2, 1.5], marginY: [0.2, 1.5] },
     searchHeight: 12,
-    minScore: 0.48,
+    minScore: 0.55,
   },
 ];
