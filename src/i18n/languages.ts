@@ -1,5 +1,7 @@
 import type { ResourceLanguage } from "i18next";
 
+const TRADITIONAL_CHINESE_TAG = /^zh-(Hant|TW|HK|MO)\b/;
+
 interface Language {
   /** In the language itself. */
   name: string;
@@ -30,8 +32,9 @@ export type LanguageCode = keyof typeof languages;
 export const LANGUAGES: Record<LanguageCode, Language> = languages;
 export const LANGUAGE_CODES = Object.keys(LANGUAGES) as LanguageCode[];
 
-/** Returns the supported language of a BCP 47 tag, whatever its region or script. */
+/** Returns the supported language of a BCP 47 tag, whatever its region. */
 export function findLanguage(languageTag: string): LanguageCode | undefined {
+  if (TRADITIONAL_CHINESE_TAG.test(languageTag)) return undefined;
   const [primarySubtag] = languageTag.split("-");
   return LANGUAGE_CODES.find((code) => code.split("-")[0] === primarySubtag);
 }

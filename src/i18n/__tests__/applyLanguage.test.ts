@@ -34,6 +34,12 @@ describe("with the System setting", () => {
     expect(i18n.t("verdict.no_traces")).toBe("Aucune trace");
   });
 
+  test("does not take Traditional Chinese for Simplified Chinese", () => {
+    applyLanguage(null, ["zh-Hant-TW", "en-TW"]);
+
+    expect(i18n.t("verdict.no_traces")).toBe("No traces");
+  });
+
   test("falls back to English if no device language is supported", () => {
     applyLanguage(null, ["nl-NL", "ar-EG"]);
 

@@ -23,7 +23,7 @@ describe("listCredentialsFacts", () => {
 
   test.each([
     ["unknown", "Example Inc (unverified)"],
-    ["expired", "Example Inc (certificate expired)"],
+    ["expired", "Example Inc (unverified, certificate expired)"],
   ])("does not present an %s signer as verified", (signerStatus, expectedSigner) => {
     const facts = listCredentialsFacts(t, buildCredentials({ signerStatus }));
 
