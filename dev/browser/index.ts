@@ -20,6 +20,11 @@ async function startBrowserApp(): Promise<void> {
       "Pretendard-SemiBold": require("pretendard/dist/public/static/Pretendard-SemiBold.otf"),
       "Pretendard-Bold": require("pretendard/dist/public/static/Pretendard-Bold.otf"),
     }),
+    // The engine imports these on first use. Fetching them now lets the preview work offline.
+    import("../../src/analysis/examineCredentials"),
+    import("../../src/analysis/c2pa/trust/trustAnchors.json"),
+    import("../../src/analysis/pixels/analyzePixels"),
+    import("brotli-lib/decode"),
   ]);
   registerApp(services, ({ children }) => createElement(BrowserFrame, { purchases }, children));
 }

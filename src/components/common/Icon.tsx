@@ -13,5 +13,6 @@ interface IconProps {
 }
 
 export function Icon({ name, size = 20, color = "foreground" }: IconProps): ReactNode {
-  return <Ionicons aria-hidden name={name} size={size} color={useTheme().colors[color]} />;
+  const style = { color: useTheme().colors[color], lineHeight: size };
+  return <Ionicons aria-hidden name={name} size={size} style={style} />;
 }

@@ -15,7 +15,7 @@ export function Stripes(): ReactNode {
       <Svg width="100%" height="100%">
         <Defs>
           <Pattern id={patternId} width={SPACING} height={SPACING} patternUnits="userSpaceOnUse">
-            <Path d={`M0 ${SPACING}L${SPACING} 0`} stroke={colors.foreground} opacity={0.06} />
+            <Path d={`M0 ${SPACING}L${SPACING} 0`} stroke={colors.foreground} opacity={0.045} />
           </Pattern>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${patternId})`} />

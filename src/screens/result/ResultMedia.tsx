@@ -15,6 +15,7 @@ import { Picture } from "../../components/common/Picture";
 import { Touchable } from "../../components/common/Touchable";
 import { formatFileName } from "../../i18n/formatting/fileText";
 import { useOpenResult, usePictureUri } from "../../store/useCheck";
+import { radii } from "../../styles/tokens";
 
 export function ResultMedia({ check }: { check: Check }): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +23,7 @@ export function ResultMedia({ check }: { check: Check }): ReactNode {
     <View className="overflow-hidden rounded-media bg-surface">
       {check.mediaType === "audio" ? <AudioMedia check={check} /> : <PictureMedia check={check} />}
       <View className="absolute left-3.5 top-3 max-w-[85%] overflow-hidden rounded-full">
-        <BlurView tint="dark" style={StyleSheet.absoluteFill} />
+        <BlurView tint="dark" style={[StyleSheet.absoluteFill, { borderRadius: radii.media }]} />
         <View className="flex-row items-center gap-1.5 bg-overlay px-2.5 py-[5px]">
           <Icon name={MEDIA_ICONS[check.mediaType].outline} size={13} color="onOverlay" />
           <AppText

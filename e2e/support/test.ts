@@ -1,0 +1,29 @@
+import { test as baseTest, expect } from "@playwright/test";
+
+import { AppPage } from "./AppPage";
+
+/** Provides the opened app. Any console error or request beyond the dev server fails the test. */
+export const test = baseTest.extend({
+  allowsConsoleErrors: [false, { option: true }],
+
+  app: async ({ allowsConsoleErrors, baseURL, context, locale, page }, runTest) => {
+    const errors = [];
+    const requestedUrls = [];
+    page.on("pageerror", (error) => errors.push(error.message));
+    page.on("console", (message) => message.type() === "error" && errors.push(message.text()));
+    page.on("websocket", (socket) => requestedUrls.push(socket.url()));
+    context.on("request", (request) => requestedUrls.push(request.url()));
+
+    // Fast Refresh would reload the page if a source file were saved during the test.
+    await page.routeWebSocket("**/hot", () => {});
+
+    const app = new AppPage(page, locale.split("-")[0]);
+    await app.open();
+    await runTest(app);
+
+    // blob: and data: URLs have no host.
+    const allowedHosts = ["", new URL(baseURL).host];
+    expect(requestedUrls.filter((url) => !allowedHosts.includes(new URL(url).host))).toEqual([]);
+    if (!allowsConsoleErrors) expect(errors).toEqual([]);
+  },
+});
