@@ -1,0 +1,49 @@
+import { NYQUIST_FREQUENCY, TILE_SIZE, type FrequencyAnalysis } from "./runFrequencyModel";
+
+type GetLogPower = FrequencyAnalysis["getLogPower"];
+
+/** Image decoders upsample by at most 16. */
+const MIN_FREQUENCY = TILE_SIZE / 16;
+/** In bins: just outside the main lobe of the Hann window. */
+const BACKGROUND_DISTANCE = 3;
+
+/**
+ * Returns the period, in pixels, of the most prominent square grid or checkerboard, or null if no
+ * peak exceeds its background by `minProminence`, a natural logarithm of a power ratio.
+ */
+export function findGridPeriod(getLogPower: GetLogPower, minProminence: number): number | null {
+  let period: number | null = null;
+  let maxProminence = minProminence;
+  for (let frequency = MIN_FREQUENCY; frequency <= NYQUIST_FREQUENCY; frequency++) {
+    const prominence = computeGridProminence(getLogPower, frequency);
+    if (prominence <= maxProminence) continue;
+    maxProminence = prominence;
+    period = TILE_SIZE / frequency;
+  }
+  return period;
+}
+
+/** Upsampling repeats equally along both axes, which stripes and fences do not. */
+function computeGridProminence(getLogPower: GetLogPower, frequency: number): number {
+  const axisProminence = Math.min(
+    computeProminence(getLogPower, frequency, 0),
+    computeProminence(getLogPower, 0, frequency),
+  );
+  const diagonalProminence = Math.min(
+    computeProminence(getLogPower, frequency, frequency),
+    computeProminence(getLogPower, frequency, -frequency),
+  );
+  return Math.max(axisProminence, diagonalProminence);
+}
+
+/**
+ * The steps between JPEG blocks have random signs, so they give ridges along the spectrum's rows
+ * and columns, not points. Against the higher of the two backgrounds, a ridge has no prominence.
+ */
+function computeProminence(getLogPower: GetLogPower, x: number, y: number): number {
+  const rowBackground =
+    (getLogPower(x - BACKGROUND_DISTANCE, y) + getLogPower(x + BACKGROUND_DISTANCE, y)) / 2;
+  const columnBackground =
+    (getLogPower(x, y - BACKGROUND_DISTANCE) + getLogPower(x, y + BACKGROUND_DISTANCE)) / 2;
+  return getLogPower(x, y) - Math.max(rowBackground, columnBackground);
+}
