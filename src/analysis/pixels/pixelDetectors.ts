@@ -1,4 +1,6 @@
+import { detectFrequencyArtifacts } from "./frequency/detectFrequencyArtifacts";
 import { detectVisibleMarks } from "./marks/detectVisibleMarks";
+import { detectWatermarkPatterns } from "./patterns/detectWatermarkPatterns";
 import { detectByteDancePayload } from "./payloads/detectByteDancePayload";
 import { detectDwtDctPayload } from "./payloads/detectDwtDctPayload";
 import { detectStealthPayload } from "./payloads/detectStealthPayload";
@@ -9,4 +11,6 @@ export const PIXEL_DETECTORS: PixelDetector[] = [
   detectStealthPayload,
   detectDwtDctPayload,
   detectByteDancePayload,
+  detectWatermarkPatterns,
+  detectFrequencyArtifacts,
 ];

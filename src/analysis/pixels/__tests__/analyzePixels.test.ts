@@ -5,6 +5,7 @@ import { CancelledError, FormatError } from "../../errors";
 import { analyzePixels } from "../analyzePixels";
 import { PIXEL_DETECTORS } from "../pixelDetectors";
 
+jest.mock("../frequency/computeSpectrum");
 jest.mock("../pixelDetectors", () => ({ PIXEL_DETECTORS: [jest.fn(), jest.fn()] }));
 
 const [detectWithModel, detectMark] = PIXEL_DETECTORS;
