@@ -37,6 +37,7 @@ export default defineConfig({
   projects: [
     { name: "acceptance", testDir: "e2e/acceptance" },
     { name: "screenshots", testDir: "e2e/screenshots", use: { deviceScaleFactor: 2 } },
+    { name: "timing", testDir: "e2e/timing", workers: 1 },
   ],
   webServer: {
     command: "npm run dev",

@@ -35,6 +35,10 @@ function listMetadataFacts(t: TFunction, check: Check): Fact[] {
 
 function listPageFacts(t: TFunction, { coverage: { pages } }: Check): Fact[] {
   if (!pages) return [];
+  // A truncated document can lose its page tree.
+  if (pages.checkedCount === 0) {
+    return buildFacts([[t("coverage.pages"), t("coverage.pixelStatus.failed")]]);
+  }
   return buildFacts([
     [t("coverage.pages"), t("coverage.pagesChecked", pages)],
     [t("coverage.documentImages"), String(pages.imageCount)],

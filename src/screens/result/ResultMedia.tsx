@@ -1,42 +1,22 @@
-import { BlurView } from "expo-blur";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import type { Check } from "../../checks/Check";
 import { AudioPlayer } from "../../components/audio/AudioPlayer";
 import { Waveform } from "../../components/audio/Waveform";
-import { MEDIA_ICONS } from "../../components/check/mediaIcons";
+import { FileNameLabel } from "../../components/check/FileNameLabel";
 import { MediaPlaceholder } from "../../components/check/MediaPlaceholder";
-import { AppText } from "../../components/common/AppText";
-import { Icon } from "../../components/common/Icon";
 import { Picture } from "../../components/common/Picture";
 import { Touchable } from "../../components/common/Touchable";
-import { formatFileName } from "../../i18n/formatting/fileText";
 import { useOpenResult, usePictureUri } from "../../store/useCheck";
-import { radii } from "../../styles/tokens";
 
 export function ResultMedia({ check }: { check: Check }): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className="overflow-hidden rounded-media bg-surface">
       {check.mediaType === "audio" ? <AudioMedia check={check} /> : <PictureMedia check={check} />}
-      <View className="absolute left-3.5 top-3 max-w-[85%] overflow-hidden rounded-full">
-        <BlurView tint="dark" style={[StyleSheet.absoluteFill, { borderRadius: radii.media }]} />
-        <View className="flex-row items-center gap-1.5 bg-overlay px-2.5 py-[5px]">
-          <Icon name={MEDIA_ICONS[check.mediaType].outline} size={13} color="onOverlay" />
-          <AppText
-            variant="badge"
-            color="onOverlay"
-            numberOfLines={1}
-            ellipsizeMode="middle"
-            className="shrink"
-          >
-            {formatFileName(t, check.fileName)}
-          </AppText>
-        </View>
-      </View>
+      <FileNameLabel check={check} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import type { Check } from "../../checks/Check";
 import { EvidenceBadges } from "../../components/check/EvidenceBadges";
+import { FileNameLabel } from "../../components/check/FileNameLabel";
 import { LargeVerdictChip } from "../../components/check/LargeVerdictChip";
 import { MediaPlaceholder } from "../../components/check/MediaPlaceholder";
 import { AppText } from "../../components/common/AppText";
@@ -34,6 +35,7 @@ export function ShareCard({ check, hasWatermark }: ShareCardProps): ReactNode {
         ) : (
           <Picture uri={pictureUri} fallback={<MediaPlaceholder mediaType={check.mediaType} />} />
         )}
+        {!pictureUri && <FileNameLabel check={check} />}
       </View>
       <View className="-mt-[30px] items-start px-4">
         <LargeVerdictChip verdict={check.verdict} outlineColor="surface" />

@@ -80,6 +80,14 @@ describe("for a PDF", () => {
     expect(getFactValue(facts, "Pages")).toBe("20 of 35 checked");
   });
 
+  test("says that a document without a readable page could not be examined", () => {
+    const noPages = { totalCount: 0, checkedCount: 0, imageCount: 0 };
+
+    const facts = listFacts({ mediaType: "pdf", coverage: { pages: noPages } });
+
+    expect(getFactValue(facts, "Pages")).toBe("Could not be examined");
+  });
+
   test("states that the text was not examined", () => {
     const facts = listFacts({ mediaType: "pdf", coverage: { pages } });
 
