@@ -66,6 +66,17 @@ export class CheckRepository {
     return this.runStatement("DELETE FROM checks");
   }
 
+  /**
+   * secure_delete zeroes a deleted row, but not a stale copy that SQLite left when it moved the row
+   * between pages. Only VACUUM removes those, in time proportional to the size of the database.
+   */
+  async vacuumAfterDeletions(): Promise<void> {
+    await this.database.runExclusive(async (connection) => {
+      const rows = await connection.getAllAsync("SELECT id FROM pendingVacuum", []);
+      if (rows.length > 0) await connection.execAsync("VACUUM; DELETE FROM pendingVacuum;");
+    });
+  }
+
   clearThumbnailColumns(): Promise<void> {
     return this.runStatement(
       `UPDATE checks SET thumbnailPath = NULL, waveform = NULL, spectrum = NULL

@@ -47,5 +47,10 @@ export const MIGRATIONS: readonly string[] = [
 
   -- No foreign key: deleting a check does not refund it.
   CREATE TABLE freeChecks (checkId TEXT PRIMARY KEY);
+
+  -- Has a row from a deletion until the next VACUUM.
+  CREATE TABLE pendingVacuum (id INTEGER PRIMARY KEY);
+  CREATE TRIGGER requestVacuum AFTER DELETE ON checks
+    BEGIN INSERT OR IGNORE INTO pendingVacuum VALUES (1); END;
   `,
 ];

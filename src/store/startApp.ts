@@ -22,7 +22,8 @@ export function startApp(app: App): () => void {
   });
   const linkSubscription = addLinkListener("url", receivePendingInput);
   const appStateSubscription = AppState.addEventListener("change", (appState) => {
-    if (appState !== "active") return;
+    // VACUUM blocks other queries, so it runs while the user is away.
+    if (appState !== "active") return void vacuumDatabase(app);
     // Android changes the device language without restarting the app.
     applySettings(app.settings.getState());
     void verifyEntitlement();
@@ -50,5 +51,10 @@ async function runLaunchTasks(app: App): Promise<void> {
   await Promise.all([
     app.services.files.deleteLeftoverFiles().catch(logFailure("Deleting leftover files")),
     app.services.files.excludeStorageFromBackups().catch(logFailure("Excluding backups")),
+    vacuumDatabase(app),
   ]);
+}
+
+async function vacuumDatabase(app: App): Promise<void> {
+  await app.repository.vacuumAfterDeletions().catch(logFailure("Vacuuming the database"));
 }

@@ -1,0 +1,75 @@
+import { flushTasks, launchStores } from "../../../test/app/launchStores";
+
+import { createHash } from "node:crypto";
+import { serialize } from "node:v8";
+
+import { failOperations } from "../../../test/app/operations";
+import { phone } from "../../../test/app/phone";
+import { buildCheck, buildEvidence } from "../../../test/builders/buildCheck";
+
+/** The name, the hash and the evidence each contain the marker. Sizes vary with `index`. */
+function buildMarkedCheck(index) {
+  const marker = `<secret-${index}>`;
+  const digest = createHash("sha256").update(marker).digest();
+  return buildCheck({
+    id: digest.toString("hex", 0, 18),
+    fileName: marker.padEnd(digest[0] / 4, "x"),
+    sha256: digest.toString("hex", 6) + marker,
+    evidence: [buildEvidence({ value: marker.padEnd(digest[1] * 3, "x") })],
+  });
+}
+
+/** Searches the bytes of the database, the history index and every other stored value. */
+function findStoredMarkers() {
+  return new Set(
+    serialize(phone.storage)
+      .toString("latin1")
+      .match(/<secret-\d+>/g),
+  );
+}
+
+async function enterBackground() {
+  phone.events.emit("appState", "background");
+  await flushTasks();
+}
+
+/** Deletes enough checks that SQLite moves rows between pages. Returns the remaining markers. */
+async function createStaleCopies() {
+  const checks = Array.from({ length: 400 }, (_, index) => buildMarkedCheck(index));
+  const app = await launchStores({ checks });
+  checks.sort((first, second) => first.sha256.localeCompare(second.sha256));
+  for (const { id } of checks.splice(0, 280)) await app.history.getState().deleteCheck(id);
+  expect(findStoredMarkers().size).toBeGreaterThan(checks.length);
+  return new Set(checks.map((check) => check.fileName.replace(/x+$/, "")));
+}
+
+test.each([
+  ["deleteCheck", ["<secret-1>"]],
+  ["deleteAllChecks", []],
+])("%s leaves nothing readable of the check", async (actionName, expectedMarkers) => {
+  const checks = [buildMarkedCheck(0), buildMarkedCheck(1)];
+  const app = await launchStores({ checks });
+
+  await app.history.getState()[actionName](checks[0].id);
+
+  expect(findStoredMarkers()).toEqual(new Set(expectedMarkers));
+});
+
+test("stale copies of deleted rows are removed when the app enters the background", async () => {
+  const expectedMarkers = await createStaleCopies();
+
+  await enterBackground();
+
+  expect(findStoredMarkers()).toEqual(expectedMarkers);
+});
+
+test("the next launch removes stale copies that the previous process could not", async () => {
+  const expectedMarkers = await createStaleCopies();
+  const endFailure = failOperations(/^VACUUM/);
+  await enterBackground();
+  endFailure();
+
+  await launchStores();
+
+  expect(findStoredMarkers()).toEqual(expectedMarkers);
+});
