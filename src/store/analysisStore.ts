@@ -64,8 +64,14 @@ export function createAnalysisStore(app: Dependencies): StoreApi<AnalysisState> 
       }
     }
 
+    function leaveAnalysingScreen(navigate: () => void): void {
+      // A link may have opened another screen above it.
+      router.dismissTo("/analysing");
+      navigate();
+    }
+
     function endRun(prompt: Prompt | null): void {
-      if (isAnalysingScreenOpen) router.back();
+      if (isAnalysingScreenOpen) leaveAnalysingScreen(router.back);
       if (prompt) app.prompts.setState({ prompt });
       set({ status: "idle" });
     }
@@ -106,8 +112,9 @@ export function createAnalysisStore(app: Dependencies): StoreApi<AnalysisState> 
       };
       set({ status: "saving" });
       set({ openResult: await storeResult(openResult) });
-      if (request.updatedCheck) return endRun(null);
-      router.replace(`/result/${outcome.check.id}`);
+      // dismissTo returns to the updated check's Result screen, or opens it if the user has left it.
+      const openRoute = request.updatedCheck ? router.dismissTo : router.replace;
+      leaveAnalysingScreen(() => openRoute(`/result/${outcome.check.id}`));
       set({ status: "idle" });
     }
 

@@ -10,7 +10,6 @@ jest.mock("expo-linking", () => ({ addEventListener() {} }));
 jest.mock("expo-router", () => ({
   router: {
     back: jest.fn(),
-    canDismiss: jest.fn(),
     dismissTo: jest.fn(),
     navigate: jest.fn(),
     push: jest.fn(),

@@ -16,3 +16,8 @@ jest.mock("expo-audio", () => ({
   useAudioPlayerStatus: () => ({ playing: false, currentTime: 0, duration: 1 }),
 }));
 jest.mock("react-native-view-shot", () => jest.requireActual("./fakeViewShot"));
+
+// Metro bundles the source. In the build that Jest selects, the gesture callbacks are not worklets.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+  jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+);

@@ -1,0 +1,141 @@
+import { FlashList } from "@shopify/flash-list";
+import { fireEvent, screen } from "expo-router/testing-library";
+
+import { CAMERA_PHOTO, STRIPPED_PHOTO } from "../../../test/app/inputs";
+import { failOperations } from "../../../test/app/operations";
+import { listThumbnails } from "../../../test/app/phone";
+import { checkFiles, performAction, pressControl, renderApp } from "../../../test/app/renderApp";
+import { buildCheck } from "../../../test/builders/buildCheck";
+import { PAGE_SIZE } from "../history/useCheckPages";
+
+/** `day` is in March 2027, in local time. The tests start on the 10th. */
+function buildDatedCheck(fileName, [day, hour, minute], verdict = "ai_generated") {
+  return buildCheck({
+    fileName,
+    verdict,
+    createdAt: new Date(2027, 2, day, hour, minute).toISOString(),
+  });
+}
+
+const CHECKS = [
+  buildDatedCheck("morning.jpg", [10, 9, 0]),
+  buildDatedCheck("midnight.jpg", [10, 0, 0], "suspicious"),
+  buildDatedCheck("evening.jpg", [9, 23, 59]),
+  buildDatedCheck("old.jpg", [2, 12, 0], "suspicious"),
+];
+
+function openHistory(checks = CHECKS) {
+  return renderApp({ checks, url: "/history" });
+}
+
+function listTexts(pattern = /\.jpg$/) {
+  return screen.queryAllByText(pattern).map((element) => element.props.children);
+}
+
+function deleteByAccessibilityAction(fileName) {
+  const row = screen.getByText(fileName);
+  return performAction(() =>
+    fireEvent(row, "accessibilityAction", { nativeEvent: { actionName: "delete" } }),
+  );
+}
+
+test("groups the checks by local day, newest first", async () => {
+  await openHistory();
+
+  expect(listTexts(/\.jpg$|day$|2027$/)).toEqual([
+    "Today",
+    "morning.jpg",
+    "midnight.jpg",
+    "Yesterday",
+    "evening.jpg",
+    "2 Mar 2027",
+    "old.jpg",
+  ]);
+});
+
+test("loads the next page at the end of the list", async () => {
+  const getList = () => screen.UNSAFE_getByType(FlashList);
+  const countLoadedChecks = () =>
+    getList().props.data.filter(({ type }) => type === "check").length;
+  await openHistory(Array.from({ length: PAGE_SIZE + 5 }, () => buildCheck()));
+  expect(countLoadedChecks()).toBe(PAGE_SIZE);
+
+  await performAction(() => fireEvent(getList(), "endReached"));
+
+  expect(countLoadedChecks()).toBe(PAGE_SIZE + 5);
+});
+
+test("filters by verdict", async () => {
+  await openHistory();
+
+  await pressControl("Suspicious", "radio");
+
+  expect(listTexts()).toEqual(["midnight.jpg", "old.jpg"]);
+});
+
+test("a filter without a match offers all checks", async () => {
+  await openHistory();
+  await pressControl("Likely AI", "radio");
+  expect(screen.getByText("No “Likely AI” results yet")).toBeOnTheScreen();
+
+  await pressControl("Show all");
+
+  expect(listTexts()).toHaveLength(CHECKS.length);
+});
+
+test.each([
+  ["Cancel", CHECKS.length],
+  ["Delete everything", 0],
+])("answering Clear all with %s leaves %i checks", async (answer, expectedCount) => {
+  await openHistory();
+
+  await pressControl("Clear all");
+  await pressControl(answer);
+
+  expect(listTexts()).toHaveLength(expectedCount);
+});
+
+test("a screen reader's delete action removes the check from Home too", async () => {
+  await openHistory();
+
+  await deleteByAccessibilityAction("morning.jpg");
+  await pressControl("Home", "tab");
+
+  expect(listTexts()).toEqual(["midnight.jpg", "evening.jpg", "old.jpg"]);
+});
+
+test("a failed deletion is reported and keeps the row", async () => {
+  await openHistory();
+  failOperations(/^DELETE/);
+
+  await deleteByAccessibilityAction("morning.jpg");
+
+  expect(screen.getByText("Couldn’t delete. Try again.")).toBeOnTheScreen();
+  expect(listTexts()).toContain("morning.jpg");
+});
+
+test("Try again after a load failure brings back the checks and their controls", async () => {
+  const endFailure = failOperations(/^SELECT/);
+  await openHistory();
+  expect(screen.getByText("History couldn’t be opened")).toBeOnTheScreen();
+
+  endFailure();
+  await pressControl("Try again");
+
+  expect(listTexts()).toHaveLength(CHECKS.length);
+  expect(screen.getByRole("button", { name: "Clear all" })).toBeOnTheScreen();
+});
+
+test("turning thumbnails off deletes them and stores no new one", async () => {
+  await renderApp();
+  await checkFiles(CAMERA_PHOTO);
+  expect(listThumbnails()).toHaveLength(1);
+
+  await pressControl("Settings", "tab");
+  await pressControl("Keep thumbnails in history", "switch");
+  await pressControl("Home", "tab");
+  await checkFiles(STRIPPED_PHOTO);
+
+  expect(listThumbnails()).toEqual([]);
+  expect(listTexts()).toEqual([STRIPPED_PHOTO.name, CAMERA_PHOTO.name]);
+});
