@@ -1,7 +1,11 @@
 import type * as ReactNativeSkia from "@shopify/react-native-skia";
 
-/** The exports that the phone, browser and headless builds of React Native Skia have in common. */
-export type SkiaModule = Pick<
+type SkiaEnums = Pick<
   typeof ReactNativeSkia,
-  "Skia" | "AlphaType" | "ColorType" | "FilterMode" | "MipmapMode"
+  "AlphaType" | "ColorType" | "FilterMode" | "MipmapMode"
 >;
+
+/** The exports that the phone, browser and headless builds of React Native Skia have in common. */
+export interface SkiaModule extends SkiaEnums {
+  Skia: Pick<typeof ReactNativeSkia.Skia, "Data" | "Image" | "Surface">;
+}
