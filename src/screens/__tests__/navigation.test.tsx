@@ -115,3 +115,16 @@ test("the error boundary catches a render error, and Try again recovers", async 
 
   expect(screen.getByText("picture.jpg")).toBeOnTheScreen();
 });
+
+test.each(["About verdicts", "Privacy", "Terms", "Open-source licences"])(
+  "Settings opens the page %s, which leads back",
+  async (title) => {
+    await renderApp({ url: "/settings" });
+
+    await pressControl(title);
+
+    expect(screen.getByRole("heading", { name: title })).toBeOnTheScreen();
+    await pressControl("Back");
+    expect(getPathname()).toBe("/settings");
+  },
+);

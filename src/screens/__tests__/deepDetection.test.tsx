@@ -1,0 +1,103 @@
+/**
+ * @jest-environment @shopify/react-native-skia/jestEnv.js
+ * @jest-environment-options {"customExportConditions": ["require", "react-native"]}
+ */
+import { act, screen } from "expo-router/testing-library";
+import { runInThisContext } from "node:vm";
+
+import { selectStoredRows } from "../../../test/app/fakeSqlite";
+import { CAMERA_PHOTO } from "../../../test/app/inputs";
+import { listTemporaryFiles, phone } from "../../../test/app/phone";
+import {
+  checkFiles,
+  getPathname,
+  performAction,
+  pickInput,
+  pressControl,
+  renderApp,
+} from "../../../test/app/renderApp";
+import { buildPng } from "../../../test/builders/buildPng";
+import { buildUpsampledJpeg } from "../../../test/builders/buildUpsampledJpeg";
+import { runModel } from "../../../test/pixels/createDetectorContext";
+import { createPixelPlatform } from "../../imaging/createPixelPlatform";
+import { nativeSkiaDecoder } from "../../native/pixels/nativeSkiaDecoder";
+
+// ONNX Runtime rejects a Float32Array from Jest's own realm.
+globalThis.Float32Array = runInThisContext("Float32Array");
+
+const PLAIN_PHOTO = { name: "plain.png", bytes: buildPng({ width: 320, height: 240 }) };
+
+const pixels = {
+  createPixelPlatform: (uri) =>
+    createPixelPlatform(
+      { readBytes: async () => phone.storage.temporaryFiles[uri] },
+      nativeSkiaDecoder,
+      runModel,
+    ),
+};
+
+/** Starts with Premium, offline, and with Deep Detection switched off on Home. */
+async function renderPremiumApp() {
+  phone.isOnline = false;
+  const app = await renderApp({ plan: "yearly", services: { pixels } });
+  await pressControl("Deep Detection", "switch");
+  return app;
+}
+
+/** The decoder and the models load outside Jest's fake timers. */
+async function waitUntilIdle(app) {
+  await act(async () => {
+    while (app.analysis.getState().status !== "idle") await jest.advanceTimersByTimeAsync(0);
+  });
+  await performAction();
+}
+
+test("acceptance 5: frequency artefacts are indications and give at most Likely AI", async () => {
+  const bytes = await buildUpsampledJpeg();
+  const app = await renderPremiumApp();
+  await pickInput({ name: "forwarded.jpg", bytes });
+
+  await pressControl("Run Deep Detection");
+  await waitUntilIdle(app);
+
+  expect(screen.getByRole("heading", { name: /^(Suspicious|Likely AI)$/ })).toBeOnTheScreen();
+  expect(screen.getByRole("listitem", { name: "Repeating grid" })).toHaveTextContent(/Indication$/);
+  expect(screen.queryByText("Proof")).toBeNull();
+});
+
+describe("Deep Detection from History", () => {
+  async function requestDeepDetection() {
+    const app = await renderPremiumApp();
+    await checkFiles(PLAIN_PHOTO);
+    await pressControl("History", "tab");
+    await pressControl(/^plain\.png/);
+    await pressControl("Run Deep Detection");
+    return app;
+  }
+
+  test("updates the same check when it gets the same bytes", async () => {
+    const app = await requestDeepDetection();
+    const [expectedCheck] = await selectStoredRows("SELECT id, createdAt, fileName FROM checks");
+
+    await pickInput({ ...PLAIN_PHOTO, name: "copy.png" }, "Pick from Files");
+    await waitUntilIdle(app);
+
+    expect(screen.getByText("Deep Detection found nothing")).toBeOnTheScreen();
+    expect(await selectStoredRows("SELECT * FROM checks")).toMatchObject([
+      { ...expectedCheck, deepRun: 1 },
+    ]);
+    await pressControl("Back");
+    expect(getPathname()).toBe("/history");
+    expect(listTemporaryFiles()).toEqual([]);
+  });
+
+  test("refuses a different file", async () => {
+    await requestDeepDetection();
+
+    await pickInput({ ...CAMERA_PHOTO, name: PLAIN_PHOTO.name }, "Pick from Photos");
+
+    expect(screen.getByText("That’s a different file")).toBeOnTheScreen();
+    expect(await selectStoredRows("SELECT deepRun FROM checks")).toEqual([{ deepRun: 0 }]);
+    expect(listTemporaryFiles()).toEqual([]);
+  });
+});
