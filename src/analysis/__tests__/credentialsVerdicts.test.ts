@@ -70,7 +70,7 @@ test("takes a generator's agent as proof without a source type", async () => {
 });
 
 test.each([
-  ["actions", { actions: [{ action: "c2pa.created", description: "AI Generated Image" }] }],
+  ["actions", [{ action: "c2pa.created", description: "AI Generated Image" }]],
   ["c2pa.digital-source-type", { value: "trainedAlgorithmicMedia" }],
   ["com.adobe.generative-ai", { description: "Example Diffusion" }],
 ])("finds a declaration in the non-standard assertion %s", async (label, content) => {

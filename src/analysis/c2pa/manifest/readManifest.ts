@@ -71,5 +71,7 @@ function decodeContent(box: Superbox | undefined, counter: EntryCounter): Unknow
   const content = box?.children.find(({ type }) => type === "cbor" || type === "json");
   if (!content) return {};
   const decode = content.type === "cbor" ? decodeCbor : decodeJson;
-  return toRecord(tryParse(() => decode(content.data, counter)));
+  const value = tryParse(() => decode(content.data, counter));
+  // In 2023 Bing Image Creator wrote its actions as a bare array.
+  return box?.label === "actions" && Array.isArray(value) ? { actions: value } : toRecord(value);
 }
