@@ -29,6 +29,7 @@ import { joinBytes } from "../../test/builders/joinBytes";
 
 const AIGC = '{"Label":"1","ContentProducer":"MiniMax"}';
 const PARAMETERS = "un café\nSteps: 20, Sampler: Euler a, CFG scale: 7, Seed: 42";
+const LONG_WORKFLOW = `{"nodes": [${'{"type": "Note"}, '.repeat(50_000)}{"type": "KSampler"}], "last_node_id": 9}`;
 const UNICODE_COMMENT = "Made with Suno (夕暮れ 🎵)";
 const GENERATED_URI = buildSourceTypeUri("trainedAlgorithmicMedia");
 const AI_XMP = { "Iptc4xmpExt:DigitalSourceType": GENERATED_URI };
@@ -53,6 +54,7 @@ export function buildFixtures(): Record<string, Uint8Array> {
   return {
     JPEG: aiJpeg,
     PNG: buildPng({ compressedText: { parameters: PARAMETERS } }),
+    "PNG with a long value": buildPng({ text: { workflow: LONG_WORKFLOW } }),
     WebP: buildWebp({ exif: { UserComment: PARAMETERS } }),
     HEIC: buildHeif({ exif: CAMERA_EXIF }),
     AVIF: buildHeif({ brands: ["avif", "mif1"], xmp: AI_XMP }),

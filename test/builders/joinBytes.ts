@@ -2,10 +2,13 @@ export type BytesLike = Uint8Array | number[] | string;
 
 /** Concatenates `parts`. A string contributes one byte a character. */
 export function joinBytes(...parts: BytesLike[]): Uint8Array {
-  const buffers = parts.map((part) =>
-    typeof part === "string" ? Buffer.from(part, "latin1") : Buffer.from(part),
-  );
-  return new Uint8Array(Buffer.concat(buffers));
+  const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(typeof part === "string" ? Buffer.from(part, "latin1") : part, offset);
+    offset += part.length;
+  }
+  return bytes;
 }
 
 export function encodeUtf8(text: string): Uint8Array {
