@@ -30,7 +30,7 @@ async function findMatches(
   { imageCount, checkCancellation }: DetectorContext,
 ): Promise<MarkMatch[]> {
   const matches: MarkMatch[] = [];
-  for (const layout of MARK_LAYOUTS) {
+  for (const layout of listLayouts(image)) {
     const minScore = layout.minScore + SCORE_PER_DOUBLING * Math.log2(imageCount);
     for (const candidate of await findCandidates(image, layout, checkCancellation)) {
       await checkCancellation();
@@ -39,6 +39,11 @@ async function findMatches(
     }
   }
   return matches;
+}
+
+function listLayouts({ width, height }: PixelSize): MarkLayout[] {
+  const aspectRatio = Math.max(width / height, height / width);
+  return MARK_LAYOUTS.filter(({ minImageAspectRatio = 1 }) => aspectRatio >= minImageAspectRatio);
 }
 
 function createEvidence(

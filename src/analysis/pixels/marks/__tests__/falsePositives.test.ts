@@ -1,6 +1,6 @@
 import { createPixels } from "../../../../../test/pixels/createPixels";
 import { detectInJpeg, IMAGE_SIZE } from "./detectInJpeg";
-import { drawShape, drawStrip, drawText, SHAPES } from "./overlays";
+import { drawShape, drawStrip, drawTemplate, drawText, SHAPES } from "./overlays";
 
 /** Returns a reproducible value from 0 to 1. */
 function hashCoordinates(x: number, y: number) {
@@ -51,4 +51,10 @@ test("ignores television colour bars at the position of the DALL·E 2 strip", as
   const colorBars = drawStrip(["#FFFF00", "#00FFFF", "#00FF00", "#FF00FF", "#0000FF"]);
 
   expect(await detectInJpeg(colorBars)).toEqual([]);
+});
+
+test("ignores an opaque Sora logo, as a news graphic shows it", async () => {
+  const logo = await drawTemplate("sora", { x: 400, y: 300, width: 215, height: 70 }, 1);
+
+  expect(await detectInJpeg([logo])).toEqual([]);
 });

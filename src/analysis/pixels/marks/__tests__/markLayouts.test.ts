@@ -1,10 +1,12 @@
+import { createScenePixels } from "../../../../../test/pixels/createScenePixels";
 import type { MarkLayout, Range } from "../layouts/MarkLayout";
 import { MARK_LAYOUTS } from "../layouts/markLayouts";
 import { getAspectRatio } from "../outline";
 import templates from "../templates.json";
-import { detectInJpeg, IMAGE_SIZE } from "./detectInJpeg";
+import { detectInJpeg } from "./detectInJpeg";
 import { drawTemplate } from "./overlays";
 
+const BACKGROUND = createScenePixels({ width: 1280, height: 720 });
 const WHITE_LAYOUTS = MARK_LAYOUTS.filter(({ fill }) => !fill || "opacity" in fill);
 const ARBITRARY_POSITION = { corner: "topLeft", marginX: [5, 5], marginY: [7, 7] } as const;
 
@@ -13,12 +15,12 @@ function getMidpoint([min, max]: Range) {
 }
 
 function getTypicalBox({ template, position = ARBITRARY_POSITION, ...layout }: MarkLayout) {
-  const height = getMidpoint(layout.height) * IMAGE_SIZE.height;
+  const height = getMidpoint(layout.height) * BACKGROUND.height;
   const width = height * getAspectRatio(template);
   const marginX = height * getMidpoint(position.marginX);
   const marginY = height * getMidpoint(position.marginY);
-  const x = position.corner.endsWith("Left") ? marginX : IMAGE_SIZE.width - marginX - width;
-  const y = position.corner.startsWith("top") ? marginY : IMAGE_SIZE.height - marginY - height;
+  const x = position.corner.endsWith("Left") ? marginX : BACKGROUND.width - marginX - width;
+  const y = position.corner.startsWith("top") ? marginY : BACKGROUND.height - marginY - height;
   return { x, y, width, height };
 }
 
@@ -26,7 +28,7 @@ test.each(WHITE_LAYOUTS)("attributes $template to $productName (layout $#)", asy
   const opacity = layout.fill && "opacity" in layout.fill ? getMidpoint(layout.fill.opacity) : 0.6;
   const mark = await drawTemplate(layout.template, getTypicalBox(layout), opacity);
 
-  const evidence = await detectInJpeg([mark]);
+  const evidence = await detectInJpeg([mark], { background: BACKGROUND });
 
   expect(evidence).toMatchObject([{ detectorName: layout.productName }]);
 });

@@ -1,4 +1,4 @@
-import sharp, { type OverlayOptions } from "sharp";
+import type { OverlayOptions } from "sharp";
 
 import { createEncoder } from "../../../../../test/pixels/createEncoder";
 import { createPixels } from "../../../../../test/pixels/createPixels";
@@ -64,7 +64,7 @@ export async function drawTemplate(
     return [255, 255, 255, opacity * 17 * parseInt(rows[y][x], 16)];
   });
   const input = await createEncoder(pixels)
-    .resize(Math.round(box.width), Math.round(box.height), { fit: sharp.fit.fill })
+    .resize(Math.round(box.width), Math.round(box.height), { fit: "fill" })
     .png()
     .toBuffer();
   return { input, left: Math.round(box.x), top: Math.round(box.y) };

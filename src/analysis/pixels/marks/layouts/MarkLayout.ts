@@ -23,6 +23,8 @@ export interface MarkLayout {
   template: TemplateName;
   /** Fractions of the image's short side. */
   height: Range;
+  /** The smallest ratio of an image's long side to its short side that the layout applies to. */
+  minImageAspectRatio?: number;
   /** Absent for a mark that can be anywhere. */
   position?: MarkPosition;
   /** Set where other shapes or ordinary uses of the logo have the same outline. */

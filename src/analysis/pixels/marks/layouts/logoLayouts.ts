@@ -121,7 +121,17 @@ export const LOGO_LAYOUTS: MarkLayout[] = [
   {
     productName: "Sora",
     template: "sora",
-    height: [0.036, 0.09],
+    height: [0.057, 0.09],
+    fill: { opacity: [0.3, 0.85] },
+    searchHeight: 7,
+    minScore: 0.56,
+  },
+  // A letterboxed clip, or a screenshot.
+  {
+    productName: "Sora",
+    template: "sora",
+    height: [0.036, 0.057],
+    minImageAspectRatio: 1.6,
     fill: { opacity: [0.3, 0.85] },
     searchHeight: 7,
     minScore: 0.56,
