@@ -23,7 +23,7 @@ test("a pasted picture is not suspected for its lost camera data", async ({ app 
   await app.pasteImage(await sharp(SAMPLES.cameraPhoto).png().toBuffer());
 
   await expect(app.findControl("verdict.no_traces", "heading")).toBeVisible();
-  await expect(app.findText(app.t("result.notice.pasted.title"))).toBeVisible();
+  await expect(app.findText(app.t("result.notice.reencoded.title"))).toBeVisible();
 });
 
 test("an audio result plays its clip", async ({ app }) => {

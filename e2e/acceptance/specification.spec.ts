@@ -57,6 +57,7 @@ test("4: Cancel uses no check and saves nothing", async ({ app }, testInfo) => {
 test("5: Deep Detection works offline and gives only indications", async ({ app, page }) => {
   await app.checkFile({ name: "stripped.jpg", bytes: await buildUpsampledJpeg() });
   await app.grantPremium();
+  await page.waitForLoadState("networkidle");
   await page.context().setOffline(true);
 
   await app.press("deep.run");

@@ -20,14 +20,14 @@ function buildEditedImage() {
 describeVariants(() => {
   test.beforeEach(({ app }) => app.grantPremium());
 
-  async function captureResult(app, capture, name) {
+  async function captureResult(app, capture, name, reportTextKey = "report.checkedOn") {
     await capture(`result-${name}`);
     await app.press("result.shareCard");
     await capture(`card-${name}`, "share.share");
     await app.press("common.close");
     await app.press("result.seeFullReport");
     await capture(`report-${name}`, "report.title");
-    await capture(`report-${name}-file`, "report.checkedOn");
+    await capture(`report-${name}-scrolled`, reportTextKey);
     await app.press("common.back");
     await app.press("result.checkAnother");
   }
@@ -50,7 +50,7 @@ describeVariants(() => {
   test("verdicts from pixels", async ({ app, capture }) => {
     const markedImage = await buildMarkedImage();
     await app.checkFile(markedImage);
-    await captureResult(app, capture, "likely-ai");
+    await captureResult(app, capture, "likely-ai", "report.pixelCaveat");
     await app.checkFile(buildVideo(markedImage.bytes));
     await captureResult(app, capture, "video");
   });
@@ -73,6 +73,6 @@ describeVariants(() => {
       await app.press("result.checkAnother");
     }
     await app.pasteImage(readFileSync(SAMPLES.aiImage));
-    await capture("result-pasted", "result.notice.pasted.title");
+    await capture("result-pasted", "result.notice.reencoded.title");
   });
 });

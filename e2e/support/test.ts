@@ -10,7 +10,11 @@ export const test = baseTest.extend({
     const errors = [];
     const requestedUrls = [];
     page.on("pageerror", (error) => errors.push(error.message));
-    page.on("console", (message) => message.type() === "error" && errors.push(message.text()));
+    page.on("console", (message) => {
+      // Chromium requests the tab's icon on each navigation, even while offline.
+      const isAboutTabIcon = message.location().url.endsWith("/favicon.ico");
+      if (message.type() === "error" && !isAboutTabIcon) errors.push(message.text());
+    });
     page.on("websocket", (socket) => requestedUrls.push(socket.url()));
     context.on("request", (request) => requestedUrls.push(request.url()));
 

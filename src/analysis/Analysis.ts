@@ -42,7 +42,7 @@ export interface Coverage {
   /** The first program that the metadata names, whether or not it is a generator. */
   softwareName: string | null;
   isScreenshot: boolean;
-  /** The clipboard re-encoded the image, so its metadata was lost. */
+  /** The clipboard or a share re-encoded the image, so its metadata was lost. */
   isReencoded: boolean;
   /** The file points to a manifest on a server, which is never fetched. */
   hasRemoteCredentials: boolean;

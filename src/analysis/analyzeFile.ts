@@ -43,7 +43,8 @@ export async function analyzeFile(request: AnalysisRequest): Promise<Analysis> {
   const coverage: Coverage = {
     ...file.origin,
     ...describeCoverage(metadata, credentials, pixels),
-    isReencoded: request.isReencoded ?? false,
+    // The adapter infers re-encoding from a file name, and metadata that survived disproves it.
+    isReencoded: request.isReencoded === true && !credentials && file.evidence.length === 0,
   };
   const evidence = rankEvidence([
     ...file.evidence,

@@ -12,8 +12,12 @@ void i18n.use(initReactI18next).init({
   resources: {},
   initAsync: false,
   fallbackLng: false,
-  // Values are rendered as text, never as markup.
-  interpolation: { escapeValue: false },
+  interpolation: {
+    // Values are rendered as text, never as markup.
+    escapeValue: false,
+    // Without this, i18next caches a separate Intl formatter for each formatted value.
+    defaultVariables: { formatParams: { value: {} } },
+  },
 });
 
 /**

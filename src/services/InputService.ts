@@ -8,7 +8,7 @@ export interface InputFile {
   sizeBytes: number;
   /** A file that another app shares counts as `files`. */
   source: InputSource;
-  /** The clipboard decoded and re-encoded the image, which removed its metadata. */
+  /** The clipboard or a share re-encoded the image, which removed its metadata. */
   isReencoded: boolean;
 }
 

@@ -41,6 +41,14 @@ test("an image that the clipboard re-encoded needs no camera data", async () => 
   expect(await listFindings(buildPng(), { isReencoded: true })).toEqual([]);
 });
 
+test("an image that still has a generator's tag does not count as re-encoded", async () => {
+  const png = buildPng({ text: { Software: "NovelAI" } });
+
+  const { coverage } = await analyzeBytes(png, { isReencoded: true });
+
+  expect(coverage.isReencoded).toBe(false);
+});
+
 test.each([
   ["iOS", { xmp: { "exif:UserComment": "Screenshot" } }],
   ["Android", { exif: { Software: "Android AP2A.240805.005" } }],

@@ -21,7 +21,7 @@ export function listCoverageFacts(t: TFunction, check: Check): Fact[] {
 
 function listMetadataFacts(t: TFunction, check: Check): Fact[] {
   const { coverage, credentials, evidence, mediaType } = check;
-  const absent = t(coverage.isReencoded ? "coverage.lostInPasting" : "coverage.none");
+  const absent = t(coverage.isReencoded ? "coverage.lostInCopying" : "coverage.none");
   const absentCredentials = coverage.hasRemoteCredentials ? t("coverage.storedOnline") : absent;
   const hasTags = evidence.some(({ source }) => TAG_SOURCES.includes(source));
   return buildFacts([

@@ -24,6 +24,12 @@ test("returns a shared file", async () => {
   expect(file).toMatchObject({ name: "viral.jpg", source: "files", isReencoded: false });
 });
 
+test("marks a bitmap that the iOS share extension encoded", async () => {
+  receiveShare(createFilePayload("0A1B2C3D-4E5F-4A6B-8C7D-9E0F1A2B3C4D.png"));
+
+  expect((await takePendingInput()).file.isReencoded).toBe(Platform.OS === "ios");
+});
+
 test("returns a share to only one of two concurrent calls", async () => {
   receiveShare(createFilePayload("viral.jpg"));
 

@@ -39,7 +39,11 @@ const NOTICE_RULES: NoticeRule[] = [
     appliesTo: ({ reasonParams }) => reasonParams.isUnconfirmed === true,
   },
   { key: "audio", icon: "ear-outline", appliesTo: ({ mediaType }) => mediaType === "audio" },
-  { key: "pasted", icon: "clipboard-outline", appliesTo: ({ coverage }) => coverage.isReencoded },
+  {
+    key: "reencoded",
+    icon: "clipboard-outline",
+    appliesTo: ({ coverage }) => coverage.isReencoded,
+  },
   { key: "screenshot", icon: "crop-outline", appliesTo: ({ coverage }) => coverage.isScreenshot },
   { key: "original", icon: "bulb-outline", appliesTo: ({ verdict }) => verdict === "no_traces" },
 ];

@@ -33,7 +33,7 @@ test.each(["Content Credentials", "AI labels and tags", "Camera"])(
   (label) => {
     const facts = listFacts({ coverage: { isReencoded: true } });
 
-    expect(getFactValue(facts, label)).toBe("Lost in pasting");
+    expect(getFactValue(facts, label)).toBe("Lost in copying");
   },
 );
 
