@@ -1,4 +1,5 @@
 import type { FileFormat } from "../analysis/MediaMetadata";
+import { PixelError } from "../analysis/pixels/PixelError";
 import type {
   DecodedImage,
   PixelPlatform,
@@ -9,6 +10,7 @@ import type {
 import { getReducedSize } from "./decodedSize";
 
 const SKIA_FORMATS: FileFormat[] = ["jpeg", "png", "webp", "gif", "bmp"];
+const TRANSPARENCY_SAMPLE_SIZE = { width: 64, height: 64 };
 
 export interface SkiaDecoder {
   /** Applies the EXIF orientation and ignores the colour profile. */
@@ -34,7 +36,10 @@ export function createPixelPlatform(
     async decodeImage({ format, width = 0, height = 0 }) {
       const reducedSize = getReducedSize({ width, height });
       if (reducedSize || !SKIA_FORMATS.includes(format)) return file.decodeImage(reducedSize);
-      return skiaDecoder.decodeBytes(await file.readBytes());
+      const image = await skiaDecoder.decodeBytes(await file.readBytes());
+      if (!isFullyTransparent(image)) return image;
+      image.dispose();
+      throw new PixelError(`The ${format} file has no decodable pixel`);
     },
     decodeVideoFrame: (timeSec) => file.decodeVideoFrame(timeSec),
     decodeEmbeddedImage: (imageData) =>
@@ -43,4 +48,11 @@ export function createPixelPlatform(
         : skiaDecoder.importPixels(imageData.image),
     runModel,
   };
+}
+
+/** Skia reports no error for corrupt pixel data, and fills the missing rows with transparency. */
+function isFullyTransparent(image: DecodedImage): boolean {
+  if (image.readRegion({ x: 0, y: 0, width: 1, height: 1 }).data.some(Boolean)) return false;
+  const wholeImage = { x: 0, y: 0, width: image.width, height: image.height };
+  return !image.readResized(wholeImage, TRANSPARENCY_SAMPLE_SIZE).data.some(Boolean);
 }

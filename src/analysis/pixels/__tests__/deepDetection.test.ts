@@ -1,6 +1,7 @@
 import { nodeSkiaDecoder } from "../../../../dev/node/nodeSkiaDecoder";
 import { analyzeBytes } from "../../../../test/analyzeBytes";
 import { buildPdf, buildPdfImage } from "../../../../test/builders/buildPdf";
+import { buildPng, buildPngChunk } from "../../../../test/builders/buildPng";
 import { buildUpsampledJpeg } from "../../../../test/builders/buildUpsampledJpeg";
 import { runModel } from "../../../../test/pixels/createDetectorContext";
 import { createEncoder } from "../../../../test/pixels/createEncoder";
@@ -54,4 +55,13 @@ test("the smallest image that is analysed has a spectrum", async () => {
 
   expect(coverage.pixels.status).toBe("completed");
   expect(spectrum.magnitudes).toHaveLength(spectrum.size ** 2);
+});
+
+test("corrupt pixel data is a failure, not a result without findings", async () => {
+  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+  const png = buildPng({ width: 600, height: 400, chunks: [buildPngChunk("IDAT", "corrupt")] });
+
+  const { coverage } = await runDeepDetection(png);
+
+  expect(coverage.pixels.status).toBe("failed");
 });
