@@ -1,4 +1,6 @@
 import type { ByteSource } from "../analysis/bytes/ByteSource";
+import { createBufferedSource } from "../analysis/bytes/createBufferedSource";
+import { createCancellationCheck } from "../analysis/cancellation";
 import type { FileDescription } from "../analysis/MediaMetadata";
 import { computeWaveform } from "../analysis/waveform/computeWaveform";
 import { logFailure } from "../services/logFailure";
@@ -17,6 +19,7 @@ export const NO_PREVIEW: Preview = { imageUri: null, waveform: null };
 interface PreviewRequest {
   fileUri: string;
   source: ByteSource;
+  signal: AbortSignal;
   description: FileDescription;
   frameTimeSec: number;
 }
@@ -31,7 +34,7 @@ export async function createPreview(
 }
 
 async function renderPreview(
-  { fileUri, source, description, frameTimeSec }: PreviewRequest,
+  { fileUri, source, signal, description, frameTimeSec }: PreviewRequest,
   thumbnails: ThumbnailService,
 ): Promise<Preview> {
   switch (description.mediaType) {
@@ -42,11 +45,11 @@ async function renderPreview(
         ...NO_PREVIEW,
         imageUri: await thumbnails.createVideoPreview(fileUri, frameTimeSec),
       };
-    case "audio":
-      return {
-        ...NO_PREVIEW,
-        waveform: await computeWaveform(source, description, WAVEFORM_BAR_COUNT),
-      };
+    case "audio": {
+      const bufferedSource = createBufferedSource(source, createCancellationCheck(signal));
+      const waveform = await computeWaveform(bufferedSource, description, WAVEFORM_BAR_COUNT);
+      return { ...NO_PREVIEW, waveform };
+    }
     case "pdf":
       return NO_PREVIEW;
   }

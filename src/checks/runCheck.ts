@@ -88,7 +88,7 @@ async function analyzeOpenedFile(
   let pendingPreview = Promise.resolve(NO_PREVIEW);
 
   async function showPreview(description: FileDescription, frameTimeSec: number): Promise<Preview> {
-    const previewRequest = { fileUri: file.uri, source, description, frameTimeSec };
+    const previewRequest = { fileUri: file.uri, source, signal, description, frameTimeSec };
     const preview = await createPreview(previewRequest, services.thumbnails);
     onProgress({ preview });
     return preview;

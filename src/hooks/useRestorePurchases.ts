@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 
 import { getPurchaseErrorCode } from "../purchases/PurchaseService";
 import { useApp } from "../store/AppContext";
+import { showToast } from "../store/showToast";
 import { useBusyAction } from "./useBusyAction";
 
 /** Restores purchases and reports the outcome in a toast. */
@@ -12,10 +12,10 @@ export function useRestorePurchases(): [isRestoring: boolean, restorePurchases: 
 
   return useBusyAction(async () => {
     try {
-      if (await restorePurchases()) toast.success(t("paywall.restored"));
-      else toast.info(t("paywall.nothingToRestore"));
+      if (await restorePurchases()) showToast("success", t("paywall.restored"));
+      else showToast("info", t("paywall.nothingToRestore"));
     } catch (error) {
-      toast.error(t(`paywall.error.${getPurchaseErrorCode(error)}.title`));
+      showToast("error", t(`paywall.error.${getPurchaseErrorCode(error)}.title`));
     }
   });
 }

@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import { toast } from "sonner-native";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { MAX_FILE_BYTES } from "../analysis/limits";
@@ -11,6 +10,7 @@ import type { App } from "./createApp";
 import { isCheckAllowed } from "./isCheckAllowed";
 import { selectIsPremium } from "./premiumStore";
 import type { InputProblem } from "./promptStore";
+import { showToast } from "./showToast";
 
 export interface InputState {
   /** A picker is open, or the platform is copying the file. */
@@ -61,7 +61,7 @@ export function createInputStore(app: Omit<App, "input">): StoreApi<InputState> 
         onFileSelected(result.file);
         app.temporaryFiles.trackFile(result.file.uri);
       } else if (result.status === "clipboard_empty") {
-        toast.info(i18n.t("home.clipboardEmpty"));
+        showToast("info", i18n.t("home.clipboardEmpty"));
       } else {
         showProblem(result.status);
       }

@@ -1,13 +1,13 @@
-import { useColorScheme } from "nativewind";
+import { createContext, useContext } from "react";
 
 import { palettes, type Palette } from "./tokens";
 
-export interface Theme {
-  scheme: "light" | "dark";
-  colors: Palette;
-}
+type ColorScheme = keyof typeof palettes;
 
-export function useTheme(): Theme {
-  const scheme = useColorScheme().colorScheme ?? "light";
+/** NativeWind's own hook never unsubscribes, so only the provider calls it. */
+export const ColorSchemeContext = createContext<ColorScheme>("light");
+
+export function useTheme(): { scheme: ColorScheme; colors: Palette } {
+  const scheme = useContext(ColorSchemeContext);
   return { scheme, colors: palettes[scheme] };
 }

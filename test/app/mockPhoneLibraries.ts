@@ -4,7 +4,7 @@ jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").
 jest.mock("expo-localization", () => ({ getLocales: () => [{ languageTag: "en-GB" }] }));
 jest.mock("expo-sqlite", () => jest.requireActual("./fakeSqlite"));
 jest.mock("react-native-mmkv", () => jest.requireActual("./fakeMmkv"));
-jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/mock"));
+jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("./fakeBottomSheet"));
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
   measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),

@@ -10,7 +10,7 @@ import { ScreenHeader } from "../layout/ScreenHeader";
 
 interface CheckLoaderProps {
   /** The header's title while there is no check to show. */
-  title: string;
+  title?: string;
   children: (check: Check) => ReactNode;
 }
 

@@ -32,7 +32,7 @@ export function Button(props: ButtonProps): ReactNode {
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-button px-5 py-[15px] ${background} ${isDisabled ? "opacity-50" : ""}`}
+      className={`flex-row items-center justify-center gap-2 rounded-button px-3 py-[15px] ${background} ${isDisabled ? "opacity-50" : ""}`}
     >
       {isBusy ? <Spinner color={color} /> : icon && <Icon name={icon} color={color} />}
       <AppText variant="button" color={color} className="shrink text-center">

@@ -31,7 +31,9 @@ export function EmptyState({ icon, title, body, action }: EmptyStateProps): Reac
           </AppText>
         )}
       </View>
-      <Button {...action} />
+      <View className="min-w-40">
+        <Button {...action} />
+      </View>
     </ScrollView>
   );
 }

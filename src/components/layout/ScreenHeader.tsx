@@ -9,7 +9,7 @@ import { goBack } from "./goBack";
 const EXIT_ICONS = { back: "chevron-back", close: "close" } as const;
 
 interface ScreenHeaderProps {
-  title: string;
+  title?: string;
   exit?: keyof typeof EXIT_ICONS | "none";
   action?: IconButtonProps;
 }
@@ -17,15 +17,17 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, exit = "back", action }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="min-h-16 w-full max-w-column flex-row items-center gap-2 self-center px-3.5">
+    <View className="min-h-16 w-full max-w-column flex-row items-center justify-between gap-2 self-center px-3.5">
       <View className="w-touchTarget">
         {exit !== "none" && (
           <IconButton icon={EXIT_ICONS[exit]} label={t(`common.${exit}`)} onPress={goBack} />
         )}
       </View>
-      <AppText role="heading" variant="heading" numberOfLines={2} className="flex-1 text-center">
-        {title}
-      </AppText>
+      {title !== undefined && (
+        <AppText role="heading" variant="heading" numberOfLines={2} className="flex-1 text-center">
+          {title}
+        </AppText>
+      )}
       <View className="w-touchTarget">{action && <IconButton {...action} />}</View>
     </View>
   );

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBackHandler } from "../../hooks/useBackHandler";
 import { sizes } from "../../styles/tokens";
 import { Column } from "./Column";
+import { useSheetRegistration } from "./openSheets";
 
 interface SheetProps {
   onClose: () => void;
@@ -22,6 +23,7 @@ export function Sheet({ onClose, children }: SheetProps): ReactNode {
 
   useEffect(() => sheetRef.current?.present(), []);
   useBackHandler(onClose);
+  useSheetRegistration();
 
   function handleDismiss(): void {
     // The library also calls this after the exit animation of a sheet that was unmounted.
@@ -44,7 +46,6 @@ export function Sheet({ onClose, children }: SheetProps): ReactNode {
       <BottomSheetScrollView>
         <View
           role="dialog"
-          aria-modal
           onAccessibilityEscape={onClose}
           style={{ paddingBottom: insets.bottom + sizes.screenMargin }}
         >

@@ -32,7 +32,8 @@ export function StageList({ progress, isDeep, isComplete }: StageListProps): Rea
     "credentials",
   ];
   if (isDeep && progress.description?.mediaType !== "audio") stages.push("pixels");
-  const activeIndex = isComplete ? stages.length : stages.indexOf(progress.stage);
+  const isPastLastStage = isComplete || !stages.includes(progress.stage);
+  const activeIndex = isPastLastStage ? stages.length : stages.indexOf(progress.stage);
 
   return (
     <View>

@@ -9,10 +9,10 @@ import type { CheckSummary } from "../../checks/Check";
 import { CheckLink } from "../../components/check/CheckLink";
 import { AppText } from "../../components/common/AppText";
 import { Icon } from "../../components/common/Icon";
-import { showFailure } from "../../components/common/showFailure";
 import { Touchable } from "../../components/common/Touchable";
 import { formatTime } from "../../i18n/formatting/dates";
 import { useApp } from "../../store/AppContext";
+import { showFailure } from "../../store/showToast";
 
 const COLLAPSE_DURATION_MS = 200;
 

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import type { Verdict } from "../../analysis/Analysis";
-import { showFailure } from "../../components/common/showFailure";
 import { TextButton } from "../../components/common/TextButton";
 import { MessageSheet } from "../../components/layout/MessageSheet";
 import { Screen } from "../../components/layout/Screen";
 import { TabHeader } from "../../components/layout/TabHeader";
 import { useApp } from "../../store/AppContext";
+import { showFailure } from "../../store/showToast";
 import { HistoryList } from "./HistoryList";
 import { VerdictFilter } from "./VerdictFilter";
 

@@ -19,23 +19,23 @@ interface CheckPages {
 /** The newest checks with `verdict`, a page at a time. It reloads when the history changes. */
 export function useCheckPages(verdict: Verdict | undefined): CheckPages {
   const { history, repository } = useApp();
-  const revision = useStore(history, (state) => state.revision);
-  const [request, setRequest] = useState({ limit: PAGE_SIZE });
+  const { revision, rebuildIndex } = useStore(history);
+  const [limit, setLimit] = useState(PAGE_SIZE);
   const [list, setList] = useState<CheckList>({ status: "loading" });
 
   useEffect(() => {
     void repository
-      .listChecks({ ...request, verdict })
+      .listChecks({ limit, verdict })
       .catch(logFailure("Listing the checks"))
       .then((checks) => setList(checks ? { status: "loaded", checks } : { status: "failed" }));
-  }, [repository, request, revision, verdict]);
+  }, [limit, repository, revision, verdict]);
 
   return {
     list,
-    reloadPages: () => setRequest({ ...request }),
+    reloadPages: () => void rebuildIndex().catch(logFailure("Opening the history")),
     loadNextPage() {
-      const isLastPageFull = list.status === "loaded" && list.checks.length === request.limit;
-      if (isLastPageFull) setRequest({ limit: request.limit + PAGE_SIZE });
+      const isLastPageFull = list.status === "loaded" && list.checks.length === limit;
+      if (isLastPageFull) setLimit(limit + PAGE_SIZE);
     },
   };
 }

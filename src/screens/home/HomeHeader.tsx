@@ -14,8 +14,8 @@ import { useApp, useIsPremium } from "../../store/AppContext";
 
 export function HomeHeader(): ReactNode {
   return (
-    <Column className="flex-row flex-wrap items-center justify-between gap-x-3 py-2.5">
-      <View className="min-h-touchTarget flex-row items-center gap-2.5">
+    <Column className="flex-row flex-wrap items-center justify-between gap-x-2 py-2.5">
+      <View className="min-h-touchTarget flex-row items-center gap-2">
         <Logo size={30} />
         <AppText role="heading" variant="brand">
           Traceglass
@@ -42,7 +42,7 @@ function PlanBadge(): ReactNode {
       onPress={() => router.navigate(isPremium ? "/settings" : "/paywall")}
       className="shrink justify-center"
     >
-      <View className="flex-row items-center gap-1.5 rounded-full border border-divider bg-surface px-3 py-2">
+      <View className="flex-row items-center gap-1.5 rounded-full border border-divider bg-surface px-2.5 py-[9px]">
         {isPremium ? (
           <Icon name="diamond" size={14} color="link" />
         ) : (
@@ -55,7 +55,7 @@ function PlanBadge(): ReactNode {
             ))}
           </View>
         )}
-        <AppText variant="captionStrong" className="shrink">
+        <AppText variant="badge" className="shrink">
           {label}
         </AppText>
       </View>

@@ -40,9 +40,9 @@ export function InputPanel(): ReactNode {
         <Button variant="secondary" icon="folder-open-outline" {...getButtonProps("files")} />
         <Button variant="secondary" icon="clipboard-outline" {...getButtonProps("clipboard")} />
       </ButtonRow>
-      <View className="flex-row items-center justify-center gap-1.5 pt-1.5">
+      <View aria-live="polite" className="flex-row items-center justify-center gap-1.5 pt-1.5">
         <Icon name={isBusy ? "hourglass" : "lock-closed"} size={12} color="foregroundMuted" />
-        <AppText aria-live="polite" variant="caption" color="foregroundMuted" className="shrink">
+        <AppText variant="caption" color="foregroundMuted" className="shrink">
           {t(isBusy ? "home.importing" : "home.privacyNote")}
         </AppText>
       </View>

@@ -17,7 +17,7 @@ export function InfoPage({ page, children }: InfoPageProps): ReactNode {
     <Screen>
       <ScreenHeader title={t(`${page}.title`)} />
       <ScreenContent>
-        <AppText variant="reason" className="pt-2">
+        <AppText variant="heading" className="pt-2">
           {t(`${page}.intro`)}
         </AppText>
         {children}

@@ -2,7 +2,6 @@ import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { toast } from "sonner-native";
 
 import { AppText } from "../../components/common/AppText";
 import { Button } from "../../components/common/Button";
@@ -12,6 +11,7 @@ import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useBusyAction } from "../../hooks/useBusyAction";
 import { getPurchaseErrorCode, type Plan, type PlanId } from "../../purchases/PurchaseService";
 import { useApp } from "../../store/AppContext";
+import { showToast } from "../../store/showToast";
 import { PlanOption } from "./PlanOption";
 
 type IncompletePurchase = "pending" | "failed";
@@ -28,9 +28,9 @@ export function PurchaseForm({ plans }: { plans: Plan[] }): ReactNode {
     const status = await premium.getState().buyPlan(planId).catch(getPurchaseErrorCode);
     if (status === "purchased") {
       void notificationAsync(NotificationFeedbackType.Success);
-      toast.success(t("paywall.activated"));
+      showToast("success", t("paywall.activated"));
     } else if (status === "offline") {
-      toast.error(t("paywall.error.offline.title"));
+      showToast("error", t("paywall.error.offline.title"));
     } else if (status !== "cancelled") {
       setIncompletePurchase(status);
     }

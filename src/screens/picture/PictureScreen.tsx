@@ -12,7 +12,7 @@ import { formatFileName } from "../../i18n/formatting/fileText";
 import { usePictureUri } from "../../store/useCheck";
 
 export function PictureScreen(): ReactNode {
-  return <CheckLoader title="">{(check) => <UncroppedPicture check={check} />}</CheckLoader>;
+  return <CheckLoader>{(check) => <UncroppedPicture check={check} />}</CheckLoader>;
 }
 
 function UncroppedPicture({ check }: { check: Check }): ReactNode {

@@ -2,14 +2,13 @@ import { setStringAsync } from "expo-clipboard";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View, type TextStyle } from "react-native";
-import { toast } from "sonner-native";
 
 import { AppText } from "../../components/common/AppText";
 import { Icon } from "../../components/common/Icon";
-import { showFailure } from "../../components/common/showFailure";
 import { TextButton } from "../../components/common/TextButton";
 import { Touchable } from "../../components/common/Touchable";
 import { formatSingleLine, revealControlCharacters } from "../../i18n/formatting/fileText";
+import { showFailure, showToast } from "../../store/showToast";
 
 const COLLAPSED_LINE_COUNT = 4;
 const MAX_SHORT_VALUE_LENGTH = 160;
@@ -28,7 +27,7 @@ export function RawValue({ field, value }: { field: string; value: string }): Re
 
   function copyValue(): void {
     setStringAsync(value).then(
-      () => toast.success(t("report.copied")),
+      () => showToast("success", t("report.copied")),
       showFailure(t("report.copyFailed")),
     );
   }

@@ -1,22 +1,23 @@
 import type { ReactNode } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster } from "sonner-native";
 
 import { Icon } from "../../components/common/Icon";
 import { useTextStyle } from "../../styles/useTextStyle";
 import { useTheme } from "../../styles/useTheme";
 
-/** Clears the tab bar and the action bar. */
-const BOTTOM_OFFSET = 92;
+const BOTTOM_BAR_CLEARANCE = 88;
 
 export function ToastHost(): ReactNode {
   const { scheme, colors } = useTheme();
   const titleStyle = useTextStyle("factStrong", "background");
+  const insets = useSafeAreaInsets();
 
   return (
     <Toaster
       position="bottom-center"
       theme={scheme}
-      offset={BOTTOM_OFFSET}
+      offset={insets.bottom + BOTTOM_BAR_CLEARANCE}
       visibleToasts={1}
       icons={{
         success: <Icon name="checkmark-circle" color="background" />,
@@ -25,11 +26,10 @@ export function ToastHost(): ReactNode {
       }}
       toastOptions={{
         titleStyle,
-        toastContainerStyle: { alignItems: "center" },
+        toastContainerStyle: { width: "auto", maxWidth: "100%", alignSelf: "center" },
         toastContentStyle: { alignItems: "center", gap: 8 },
         textContainerStyle: { flex: undefined, flexShrink: 1 },
         style: {
-          maxWidth: "90%",
           borderRadius: 24,
           paddingVertical: 12,
           backgroundColor: colors.foreground,

@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
-import { showFailure } from "../../components/common/showFailure";
 import { SwitchIndicator } from "../../components/common/SwitchIndicator";
 import { useApp } from "../../store/AppContext";
+import { showFailure } from "../../store/showToast";
 import { SettingsRow } from "./SettingsRow";
 
 export function ThumbnailSwitch(): ReactNode {

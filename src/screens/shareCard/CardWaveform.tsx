@@ -12,7 +12,7 @@ const HEIGHT = 110;
 export function CardWaveform({ peaks }: { peaks: number[] }): ReactNode {
   const { colors } = useTheme();
   return (
-    <View aria-hidden className="absolute inset-x-5 bottom-8 top-4">
+    <View aria-hidden className="absolute inset-x-5 bottom-9 top-12">
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <Path
           d={buildWaveformPath(peaks, WIDTH, HEIGHT)}

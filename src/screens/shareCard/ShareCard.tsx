@@ -16,6 +16,9 @@ import { formatDate } from "../../i18n/formatting/dates";
 import { usePictureUri } from "../../store/useCheck";
 import { CardWaveform } from "./CardWaveform";
 
+const MIN_ASPECT_RATIO = 4 / 5;
+const MAX_ASPECT_RATIO = 16 / 9;
+
 interface ShareCardProps {
   check: Check;
   hasWatermark: boolean;
@@ -26,10 +29,14 @@ export function ShareCard({ check, hasWatermark }: ShareCardProps): ReactNode {
   const pictureUri = usePictureUri(check);
   const [topEvidence] = check.evidence;
   const caveats = listCaveats(t, check);
+  const { width = 1, height = 1 } = check;
+  const aspectRatio = pictureUri
+    ? Math.min(Math.max(width / height, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO)
+    : MAX_ASPECT_RATIO;
 
   return (
     <View className="bg-surface">
-      <View className={`bg-surfaceElevated ${pictureUri ? "aspect-[4/3]" : "aspect-[16/9]"}`}>
+      <View className="bg-surfaceElevated" style={{ aspectRatio }}>
         {check.waveform ? (
           <CardWaveform peaks={check.waveform} />
         ) : (

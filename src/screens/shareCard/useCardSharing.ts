@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { PixelRatio, Platform, type LayoutChangeEvent, type View } from "react-native";
 import { captureRef } from "react-native-view-shot";
 
-import { showFailure } from "../../components/common/showFailure";
 import { useBusyAction } from "../../hooks/useBusyAction";
 import { logFailure } from "../../services/logFailure";
 import { useApp } from "../../store/AppContext";
+import { showFailure } from "../../store/showToast";
 
 const CARD_WIDTH_PX = 1080;
 

@@ -1,0 +1,27 @@
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { useHasOpenSheet } from "../../components/layout/openSheets";
+import { useTheme } from "../../styles/useTheme";
+
+export function RootStack(): ReactNode {
+  const { colors } = useTheme();
+  const hasOpenSheet = useHasOpenSheet();
+  return (
+    <View collapsable={false} aria-hidden={hasOpenSheet} className="flex-1">
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          contentStyle: { backgroundColor: colors.background },
+        }}
+      >
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="analysing" options={{ animation: "fade", gestureEnabled: false }} />
+        <Stack.Screen name="picture/[id]" options={{ animation: "fade" }} />
+        <Stack.Screen name="card/[id]" options={{ animation: "slide_from_bottom" }} />
+        <Stack.Screen name="paywall" options={{ animation: "slide_from_bottom" }} />
+      </Stack>
+    </View>
+  );
+}
