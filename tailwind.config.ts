@@ -10,6 +10,7 @@ function convertToPixels(lengths: Record<string, number>): Record<string, string
 
 export default {
   content: { relative: true, files: ["./src/**/*.tsx", "./dev/{browser,panel}/*.tsx"] },
+  corePlugins: { preflight: false },
   darkMode: "class",
   presets: [nativewindPreset],
   theme: {
