@@ -45,8 +45,8 @@ export async function replayOnHermes(
       var replays = [];
       for (var recording of recordings) {
         var replayAnalysis = createEngine().replayAnalysis;
-        var first = await replayAnalysis(recording, recordings);
-        replays.push({ first, repeated: await replayAnalysis(recording, recordings) });
+        var first = await replayAnalysis(recording);
+        replays.push({ first, repeated: await replayAnalysis(recording) });
       }
       return replays;
     }

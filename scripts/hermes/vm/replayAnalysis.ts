@@ -1,21 +1,23 @@
 import "./installGlobals";
 
 import { fromBase64 } from "@exodus/bytes/base64.js";
+import { sha256, sha384, sha512 } from "@noble/hashes/sha2.js";
 
 import { analyzeFile } from "../../../src/analysis/analyzeFile";
 import type { HashSegment } from "../../../src/analysis/bytes/Hasher";
 import { getCallKey, getRejectionCause, type Recording, type Replay } from "../Recording";
 
+const HASH_FUNCTIONS = { "SHA-256": sha256, "SHA-384": sha384, "SHA-512": sha512 };
+
 /** Runs inside the Hermes VM. Native calls return their recorded results. */
-export async function replayAnalysis(
-  { size, results }: Recording,
-  allRecordings: Recording[],
-): Promise<Replay> {
+export async function replayAnalysis({ size, results }: Recording): Promise<Replay> {
   const bytesByKey = new Map(Object.entries(results).map(([key, text]) => [key, fromBase64(text)]));
 
   async function replayCall(operation: string, segments: HashSegment[]): Promise<Uint8Array> {
     const key = getCallKey(operation, segments);
-    return bytesByKey.get(key) ?? findResult(allRecordings, key);
+    const bytes = bytesByKey.get(key);
+    if (!bytes) throw new Error(`The call "${key}" did not occur under Node`);
+    return bytes;
   }
 
   // The engine yields to the event loop only through setTimeout.
@@ -32,7 +34,9 @@ export async function replayAnalysis(
   const outcome = await analyzeFile({
     source: { size, readRange: (offset, length) => replayCall("read", [{ offset, length }]) },
     hasher: {
-      hashBytes: (algorithm, bytes) => replayCall(algorithm, [bytes]),
+      // A certificate that the engine under Node had already cached has no recorded digest.
+      hashBytes: async (algorithm, bytes) =>
+        bytesByKey.get(getCallKey(algorithm, [bytes])) ?? HASH_FUNCTIONS[algorithm](bytes),
       hashSegments: replayCall,
     },
     signal: { aborted: false } as AbortSignal,
@@ -44,11 +48,4 @@ export async function replayAnalysis(
     (time, index) => time - (yieldTimes[index - 1] ?? startTime),
   );
   return { outcome, durationMs: endTime - startTime, maxBlockingMs: Math.max(...intervals) };
-}
-
-/** Under Node, a certificate that several files share was hashed only for the first of them. */
-function findResult(recordings: Recording[], key: string): Uint8Array {
-  const result = recordings.find(({ results }) => key in results)?.results[key];
-  if (result === undefined) throw new Error(`The call "${key}" did not occur under Node`);
-  return fromBase64(result);
 }
