@@ -6,6 +6,10 @@ type GetLogPower = FrequencyAnalysis["getLogPower"];
 const MIN_FREQUENCY = TILE_SIZE / 16;
 /** In bins: just outside the main lobe of the Hann window. */
 const BACKGROUND_DISTANCE = 3;
+const JPEG_BLOCK_FREQUENCY = TILE_SIZE / 8;
+/** The powers of waves with amplitudes of 0.5 and 0.15 grey levels. */
+const JPEG_STAIRCASE_LOG_POWER = 6;
+const BANDING_LOG_POWER = 3.7;
 
 /**
  * Returns the period, in pixels, of the most prominent square grid or checkerboard, or null if no
@@ -45,5 +49,14 @@ function computeProminence(getLogPower: GetLogPower, x: number, y: number): numb
     (getLogPower(x - BACKGROUND_DISTANCE, y) + getLogPower(x + BACKGROUND_DISTANCE, y)) / 2;
   const columnBackground =
     (getLogPower(x, y - BACKGROUND_DISTANCE) + getLogPower(x, y + BACKGROUND_DISTANCE)) / 2;
-  return getLogPower(x, y) - Math.max(rowBackground, columnBackground);
+  return (
+    getLogPower(x, y) - Math.max(rowBackground, columnBackground, getQuantizationLogPower(x, y))
+  );
+}
+
+/** Quantisation turns a smooth gradient into regular steps, most of all between JPEG blocks. */
+function getQuantizationLogPower(x: number, y: number): number {
+  const nearestHarmonic = Math.round((x + y) / JPEG_BLOCK_FREQUENCY) * JPEG_BLOCK_FREQUENCY;
+  const isBlockHarmonic = (x === 0 || y === 0) && Math.abs(x + y - nearestHarmonic) <= 1;
+  return isBlockHarmonic ? JPEG_STAIRCASE_LOG_POWER : BANDING_LOG_POWER;
 }

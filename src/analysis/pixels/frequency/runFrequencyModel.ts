@@ -1,9 +1,12 @@
-import { readModelInput } from "../readModelInput";
-import type { DecodedImage, RunModel } from "../types";
+import { convertToTensor } from "../convertToTensor";
+import type { DecodedImage, PixelRect, PixelSize, RunModel } from "../types";
 
 /** The side of the tiles whose spectra the model averages. Frequencies are in cycles per tile. */
 export const TILE_SIZE = 128;
 export const NYQUIST_FREQUENCY = TILE_SIZE / 2;
+
+export const MAX_REGION_SIDE = 1280;
+const MACROBLOCK_SIZE = 16;
 
 export interface FrequencyAnalysis {
   /** The estimated share of non-AI images that the classifier scores higher. */
@@ -22,7 +25,8 @@ export async function runFrequencyModel(
   const cachedAnalysis = analysisCache.get(image);
   if (cachedAnalysis) return cachedAnalysis;
 
-  const outputs = await runModel("frequency", { pixels: readModelInput(image) });
+  const pixels = convertToTensor(image.readRegion(getCentralRegion(image)));
+  const outputs = await runModel("frequency", { pixels });
   const analysis: FrequencyAnalysis = {
     falsePositiveRate: outputs.falsePositiveRate!.data[0]!,
     getLogPower: (horizontalFrequency, verticalFrequency) =>
@@ -30,6 +34,19 @@ export async function runFrequencyModel(
   };
   analysisCache.set(image, analysis);
   return analysis;
+}
+
+/** Resampling would erase a periodic pattern, and an unaligned crop would shift its phase. */
+function getCentralRegion(imageSize: PixelSize): PixelRect {
+  const width = Math.min(imageSize.width, MAX_REGION_SIDE);
+  const height = Math.min(imageSize.height, MAX_REGION_SIDE);
+  const x = alignToMacroblock((imageSize.width - width) / 2);
+  const y = alignToMacroblock((imageSize.height - height) / 2);
+  return { x, y, width, height };
+}
+
+function alignToMacroblock(offset: number): number {
+  return offset - (offset % MACROBLOCK_SIZE);
 }
 
 /** The spectrum of a real image is point-symmetric, so the model returns only its right half. */
