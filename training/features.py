@@ -1,6 +1,5 @@
 """Computes the tensors of each source once, in parallel, and keeps them on disk."""
 
-import os
 from collections.abc import Callable
 from functools import partial
 from multiprocessing import Pool
@@ -15,7 +14,7 @@ def load_features[Features](
     compute_features: Callable[[Source], Features], sources: list[Source], directory: Path
 ) -> dict[Source, Features]:
     directory.mkdir(parents=True, exist_ok=True)
-    with Pool(os.cpu_count(), initializer=torch.set_num_threads, initargs=(1,)) as pool:
+    with Pool(initializer=torch.set_num_threads, initargs=(1,)) as pool:
         paths = pool.map(partial(write_features, compute_features, directory), sources, 16)
     return {
         source: torch.load(path, weights_only=False)

@@ -42,7 +42,12 @@ def load_samples(sources: list[Source], cache_directory: Path, seed: int) -> lis
     samples_by_source = load_features(
         compute_features, sources, cache_directory / f"frequency-{seed}"
     )
-    return [sample for samples in samples_by_source.values() for sample in samples]
+    # A cached sample holds the label that its source had when it was written.
+    return [
+        sample._replace(source=source)
+        for source, samples in samples_by_source.items()
+        for sample in samples
+    ]
 
 
 def create_samples(source: Source, cache_directory: Path, seed: int) -> list[Sample]:

@@ -2,30 +2,16 @@
 
 import torch
 from torch import Tensor
-from torch.nn import functional
 
 # The RGBA weights of JPEG's Y, Cb and Cr.
 LUMA = torch.tensor([[0.299, 0.587, 0.114, 0]])
 BLUE_DIFFERENCE = torch.tensor([[-0.168736, -0.331264, 0.5, 0]])
 RED_DIFFERENCE = torch.tensor([[0.5, -0.418688, -0.081312, 0]])
-# In squared grey levels. Keeps the rounding noise of flat areas from dominating.
-RESIDUAL_VARIANCE_FLOOR = 0.4
 
 
 def compute_luma(pixels: Tensor) -> Tensor:
     """Maps uint8 [..., 4] to float [...]."""
     return (LUMA @ pixels.float().reshape(-1, 4).T).reshape(pixels.shape[:-1])
-
-
-def compute_local_mean(planes: Tensor, size: int) -> Tensor:
-    """Box-filters [batch, channel, height, width]."""
-    return functional.avg_pool2d(planes, size, 1, size // 2, count_include_pad=False)
-
-
-def compute_weighted_residual(planes: Tensor) -> Tensor:
-    """Divides the high-pass residual by its local variance: the matched filter's weighting."""
-    residual = planes - compute_local_mean(planes, 3)
-    return residual / (compute_local_mean(residual * residual, 3) + RESIDUAL_VARIANCE_FLOOR)
 
 
 def compute_half_spectrum(planes: Tensor) -> Tensor:

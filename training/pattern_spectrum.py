@@ -4,10 +4,15 @@ import torch
 from torch import Tensor
 from torch.nn import functional
 
-from operations import compute_half_spectrum, compute_luma, compute_power, compute_weighted_residual
+from operations import compute_half_spectrum, compute_luma, compute_power
 
 SIZE = 512
 BORDER_WIDTH = 4
+# In squared grey levels. Keeps the rounding noise of flat areas from dominating.
+RESIDUAL_VARIANCE_FLOOR = 0.4
+# In cycles per image.
+CUTOFF_FREQUENCY = 24
+AXIS_HALF_WIDTH = 2
 ENVELOPE_BLOCK_SIZE = 16
 # Bounds what the JPEG grid or a periodic texture can add to a correlation.
 MAX_RELATIVE_MAGNITUDE = 2.5
@@ -17,7 +22,8 @@ def create_band_mask() -> Tensor:
     """Excludes low frequencies and both axes, where unrelated images share their layout."""
     vertical = torch.fft.fftfreq(SIZE, 1 / SIZE).abs().unsqueeze(1)
     horizontal = torch.arange(SIZE / 2)
-    return ((torch.hypot(vertical, horizontal) > 24) & (vertical > 2) & (horizontal > 2)).float()
+    is_off_axis = torch.minimum(vertical, horizontal) > AXIS_HALF_WIDTH
+    return (is_off_axis & (torch.hypot(vertical, horizontal) > CUTOFF_FREQUENCY)).float()
 
 
 BAND_MASK = create_band_mask()
@@ -31,6 +37,17 @@ def compute_pattern_spectrum(pixels: Tensor) -> Tensor:
     residual = compute_weighted_residual(resized).squeeze()[interior, interior]
     spectrum = compute_half_spectrum(functional.pad(residual, [BORDER_WIDTH] * 4))
     return whiten_spectrum(spectrum[:, : SIZE // 2])
+
+
+def compute_local_mean(planes: Tensor, size: int) -> Tensor:
+    """Box-filters [batch, channel, height, width]."""
+    return functional.avg_pool2d(planes, size, 1, size // 2, count_include_pad=False)
+
+
+def compute_weighted_residual(planes: Tensor) -> Tensor:
+    """Divides the high-pass residual by its local variance: the matched filter's weighting."""
+    residual = planes - compute_local_mean(planes, 3)
+    return residual / (compute_local_mean(residual * residual, 3) + RESIDUAL_VARIANCE_FLOOR)
 
 
 def whiten_spectrum(spectrum: Tensor) -> Tensor:

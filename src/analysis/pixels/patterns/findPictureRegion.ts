@@ -32,8 +32,13 @@ export function findPictureRegion(image: DecodedImage): PixelRect | null {
   const columns = findLongestPictureSpan(sampledRows, background);
   if (columns.length < MIN_PICTURE_SIDE) return null;
 
-  if (rows.length === image.height && columns.length === image.width) return null;
+  if (!hasTwoBorders(rows, image.height) && !hasTwoBorders(columns, image.width)) return null;
   return { x: columns.start, y: rows.start, width: columns.length, height: rows.length };
+}
+
+/** A plain area on one side only is usually a sky or a wall. */
+function hasTwoBorders({ start, length }: Span, sideLength: number): boolean {
+  return start > 0 && start + length < sideLength;
 }
 
 function listSamplePositions({ start, length }: Span): number[] {

@@ -31,6 +31,12 @@ test("leaves out a toolbar below the picture", async () => {
   expect(findPictureRegion(screenshot)).toEqual(PICTURE);
 });
 
+test("returns null for a plain area on one side only", async () => {
+  const image = await createScreenshot([{ x: 0, y: 200, width: 400, height: 600 }]);
+
+  expect(findPictureRegion(image)).toBeNull();
+});
+
 test("returns null for a thumbnail", async () => {
   const screenshot = await createScreenshot([{ ...PICTURE, width: 200 }]);
 
