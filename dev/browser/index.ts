@@ -14,6 +14,7 @@ async function startBrowserApp(): Promise<void> {
   // A phone build embeds Skia and the fonts.
   const [services] = await Promise.all([
     createBrowserServices(purchases),
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro resolves it to a URL.
     LoadSkiaWeb({ locateFile: () => require("canvaskit-wasm/bin/full/canvaskit.wasm") }),
     loadFonts({
       "Pretendard-Regular": require("pretendard/dist/public/static/Pretendard-Regular.otf"),
