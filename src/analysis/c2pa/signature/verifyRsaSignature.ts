@@ -1,4 +1,4 @@
-import { pow } from "@noble/curves/abstract/modular.js";
+import { Field } from "@noble/curves/abstract/modular.js";
 import {
   bitLen,
   bytesToNumberBE,
@@ -11,6 +11,7 @@ import { concatBytes } from "../../bytes/concatBytes";
 import type { HashAlgorithm, Hasher } from "../../bytes/Hasher";
 import { FormatError } from "../../errors";
 import { DerElement } from "../encoding/DerElement";
+import { createBarrettField } from "./createBarrettField";
 import type { SignedDigest } from "./SignedMessage";
 
 const MIN_MODULUS_BITS = 2048;
@@ -42,7 +43,7 @@ export async function verifyRsaSignature(
   if (signature.length !== Math.ceil(modulusBits / 8)) return false;
   const signatureValue = bytesToNumberBE(signature);
   if (signatureValue >= modulus) return false;
-  const encodedValue = pow(signatureValue, exponent, modulus);
+  const encodedValue = createBarrettField(Field(modulus)).pow(signatureValue, exponent);
 
   if (algorithm.scheme === "rsa-pkcs1") {
     return encodedValue === encodePkcs1(digest, algorithm.hash, signature.length);

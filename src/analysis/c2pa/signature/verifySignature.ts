@@ -1,26 +1,17 @@
 import type { ECDSA } from "@noble/curves/abstract/weierstrass.js";
-import { ed25519 } from "@noble/curves/ed25519.js";
-import { p256, p384, p521 } from "@noble/curves/nist.js";
 
 import { FormatError } from "../../errors";
 import { DerElement } from "../encoding/DerElement";
 import type { ValidationContext } from "../ValidationContext";
 import { EC_KEY_OID, ED25519_OID, RSA_KEY_OID, RSA_PSS_OID } from "./algorithms";
+import { ECDSA_CURVES_BY_OID, ED25519_CURVE } from "./curves";
 import type { SignedDigest, SignedMessage } from "./SignedMessage";
 import { verifyRsaSignature } from "./verifyRsaSignature";
 
-const CURVES_BY_OID: Record<string, ECDSA> = {
-  "1.2.840.10045.3.1.7": p256,
-  "1.3.132.0.34": p384,
-  "1.3.132.0.35": p521,
-};
 const ED25519_KEY_LENGTH = 32;
 const ED25519_SIGNATURE_LENGTH = 64;
 /** Ed25519 hashes its message itself, in JavaScript. Claims have a few KiB. */
 const MAX_ED25519_MESSAGE_LENGTH = 128 * 1024;
-
-// Window size 1 turns off a lookup table that takes longer to build than several verifications.
-ed25519.Point.BASE.precompute(1);
 
 /**
  * Verifies a signature with a DER SubjectPublicKeyInfo.
@@ -37,7 +28,7 @@ export async function verifySignature(
   const key = keyInfo.getChild(1).readBitString();
   const digest = await hasher.hashBytes(algorithm.hash, message);
 
-  // Each verification blocks the thread for 40 to 100 ms on Hermes.
+  // Each verification is one synchronous call.
   await checkCancellation();
   switch (keyType) {
     case EC_KEY_OID:
@@ -54,7 +45,7 @@ export async function verifySignature(
 
 function readCurve(keyInfo: DerElement): ECDSA {
   const oid = keyInfo.getChild(0).getChild(1).readOid();
-  const curve = CURVES_BY_OID[oid];
+  const curve = ECDSA_CURVES_BY_OID[oid];
   if (!curve) throw new FormatError(`Curve ${oid} is not supported`);
   return curve;
 }
@@ -81,6 +72,6 @@ function verifyEd25519Signature(
   return (
     key.length === ED25519_KEY_LENGTH &&
     signature.length === ED25519_SIGNATURE_LENGTH &&
-    ed25519.verify(signature, message, key, { zip215: false })
+    ED25519_CURVE.verify(signature, message, key, { zip215: false })
   );
 }
