@@ -57,8 +57,8 @@ export interface NamedBox extends ByteRange {
 }
 
 export interface EmbeddedManifestStore {
-  /** The JUMBF superbox, reassembled from its container. */
-  bytes: Uint8Array;
+  /** The JUMBF superbox as its container splits it. The credentials stage joins the parts. */
+  parts: Uint8Array[];
   /** Lists the container's boxes in file order. Absent if the format has no box hash. */
   listBoxes?: () => Promise<NamedBox[]>;
 }

@@ -1,13 +1,14 @@
 import type { ByteSource } from "./bytes/ByteSource";
+import { concatBytes } from "./bytes/concatBytes";
 import type { Hasher } from "./bytes/Hasher";
 import { listManifestFields } from "./c2pa/listManifestFields";
 import { readManifestStore } from "./c2pa/readManifestStore";
-import { ignoreFormatError } from "./c2pa/tryParse";
 import type { CredentialsReport, ManifestField } from "./c2pa/types";
 import { validateCredentials } from "./c2pa/validateCredentials";
 import type { CheckCancellation } from "./cancellation";
 import type { EmbeddedImage, MediaMetadata } from "./MediaMetadata";
 import { findManifestEvidence } from "./rules/findManifestEvidence";
+import { ignoreFormatError } from "./tryParse";
 
 export interface CredentialsContext {
   source: ByteSource;
@@ -36,8 +37,8 @@ export async function examineCredentials(
   for (const asset of [metadata, ...(metadata.document?.images ?? [])]) {
     if (!asset.manifestStore) continue;
     await context.checkCancellation();
-    const { bytes, listBoxes } = asset.manifestStore;
-    const store = await readManifestStore(bytes).catch(ignoreFormatError);
+    const { parts, listBoxes } = asset.manifestStore;
+    const store = await readManifestStore(concatBytes(parts)).catch(ignoreFormatError);
     if (!store) {
       examination.hasMalformedStore = true;
       continue;

@@ -1,16 +1,17 @@
 import { FormatError } from "../errors";
 import { decodeLatin1 } from "./text";
 
-/** A cursor over bytes. A read past the end throws FormatError. */
+/**
+ * A cursor over bytes. A read past the end throws FormatError.
+ * Most readers decode one header, for which a DataView costs more to allocate than it saves.
+ */
 export class ByteReader {
   readonly bytes: Uint8Array;
   offset: number;
-  private readonly view: DataView;
 
   constructor(bytes: Uint8Array, offset = 0) {
     this.bytes = bytes;
     this.offset = offset;
-    this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   }
 
   get remainingLength(): number {
@@ -51,32 +52,44 @@ export class ByteReader {
     return decodeLatin1(this.readBytes(length));
   }
 
+  /** Reads a four-character code without allocating a view of its bytes. */
+  readFourCc(): string {
+    return String.fromCharCode(
+      this.readUint8(),
+      this.readUint8(),
+      this.readUint8(),
+      this.readUint8(),
+    );
+  }
+
   readUint8(): number {
-    return this.view.getUint8(this.skipBytes(1));
+    return this.bytes[this.skipBytes(1)] ?? 0;
   }
 
   readUint16BE(): number {
-    return this.view.getUint16(this.skipBytes(2));
+    const index = this.skipBytes(2);
+    return ((this.bytes[index] ?? 0) << 8) | (this.bytes[index + 1] ?? 0);
   }
 
   readUint16LE(): number {
-    return this.view.getUint16(this.skipBytes(2), true);
+    const index = this.skipBytes(2);
+    return (this.bytes[index] ?? 0) | ((this.bytes[index + 1] ?? 0) << 8);
   }
 
   readUint32BE(): number {
-    return this.view.getUint32(this.skipBytes(4));
+    return this.readUint16BE() * 2 ** 16 + this.readUint16BE();
   }
 
   readUint32LE(): number {
-    return this.view.getUint32(this.skipBytes(4), true);
+    return this.readUint16LE() + this.readUint16LE() * 2 ** 16;
   }
 
   readInt32BE(): number {
-    return this.view.getInt32(this.skipBytes(4));
+    return this.readUint32BE() | 0;
   }
 
   readInt32LE(): number {
-    return this.view.getInt32(this.skipBytes(4), true);
+    return this.readUint32LE() | 0;
   }
 
   /** Loses precision above 2^53, which no valid offset or size reaches. */

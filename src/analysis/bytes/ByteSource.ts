@@ -13,7 +13,9 @@ export interface ByteSource {
 export function createMemorySource(bytes: Uint8Array): ByteSource {
   return {
     size: bytes.length,
-    readRange: async (offset, length) => bytes.subarray(offset, offset + length),
+    async readRange(offset, length) {
+      return bytes.subarray(offset, offset + length);
+    },
   };
 }
 

@@ -30,8 +30,7 @@ export class MetadataCollector {
     try {
       return await read();
     } catch (error) {
-      if (!(error instanceof FormatError)) throw error;
-      this.malformedBlocks.add(blockName);
+      this.recordMalformedBlock(blockName, error);
       return undefined;
     }
   }
@@ -41,14 +40,16 @@ export class MetadataCollector {
     blockName: string,
     readFields: () => MetadataField[] | Promise<MetadataField[]>,
   ): Promise<void> {
-    await this.tryReadBlock(blockName, async () => {
+    try {
       this.valueBudget.assertNotExceeded();
       for (const field of await readFields()) {
         assertEntryCount(this.fields.length, "Metadata field");
         this.valueBudget.consume(field.key.length + field.value.length);
         this.fields.push(field);
       }
-    });
+    } catch (error) {
+      this.recordMalformedBlock(blockName, error);
+    }
   }
 
   toMetadata(description: FileDescription): MediaMetadata {
@@ -58,5 +59,10 @@ export class MetadataCollector {
       malformedBlocks: [...this.malformedBlocks],
       manifestStore: this.manifestStore,
     };
+  }
+
+  private recordMalformedBlock(blockName: string, error: unknown): void {
+    if (!(error instanceof FormatError)) throw error;
+    this.malformedBlocks.add(blockName);
   }
 }

@@ -3,7 +3,7 @@ import { listBoxHeaders, type BoxHeader } from "../../formats/isobmff/boxes";
 import { requireUint, toRecord, toRecords, type UnknownRecord } from "../encoding/values";
 import { getAssertionLabel } from "../manifest/jumbfUri";
 import type { Assertion, Manifest } from "../ManifestStore";
-import { ignoreFormatError } from "../tryParse";
+import { ignoreFormatError } from "../../tryParse";
 import type { BindingStatus } from "../types";
 import { createPartAsset, type Asset } from "./Asset";
 import { matchBmffHash } from "./matchBmffHash";

@@ -2,7 +2,7 @@ import { ByteReader } from "../../bytes/ByteReader";
 import { decodeUtf8 } from "../../bytes/text";
 import { FormatError } from "../../errors";
 import { parseBoxes, type Box } from "../../formats/isobmff/boxes";
-import { tryParse } from "../tryParse";
+import { tryParse } from "../../tryParse";
 import type { EntryCounter } from "./EntryCounter";
 
 const TYPE_LENGTH = 4;

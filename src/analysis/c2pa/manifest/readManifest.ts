@@ -5,7 +5,7 @@ import type { EntryCounter } from "../encoding/EntryCounter";
 import { parseSuperboxes, type Superbox } from "../encoding/parseSuperboxes";
 import { toRecord, toRecords, type UnknownRecord } from "../encoding/values";
 import type { Assertion, Manifest } from "../ManifestStore";
-import { tryParse } from "../tryParse";
+import { tryParse } from "../../tryParse";
 import { getAssertionLabel } from "./jumbfUri";
 
 /** `c2tm` is the timestamp manifest of C2PA 2.1, which behaves as an update manifest. */

@@ -5,7 +5,7 @@ import { EntryCounter } from "../encoding/EntryCounter";
 import { requireBytes, toArray, toRecord, type UnknownRecord } from "../encoding/values";
 import type { Manifest } from "../ManifestStore";
 import { readCertificate, type Certificate } from "../trust/readCertificate";
-import { tryParse } from "../tryParse";
+import { tryParse } from "../../tryParse";
 import { findCoseAlgorithm, type SignatureAlgorithm } from "./algorithms";
 
 const ALGORITHM_LABEL = 1;

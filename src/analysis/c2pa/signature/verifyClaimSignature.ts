@@ -1,4 +1,4 @@
-import { ignoreFormatError } from "../tryParse";
+import { ignoreFormatError } from "../../tryParse";
 import type { SignatureStatus } from "../types";
 import type { ValidationContext } from "../ValidationContext";
 import { encodeToBeSigned, type ClaimSignature } from "./readClaimSignature";

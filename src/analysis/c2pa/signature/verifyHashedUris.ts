@@ -2,7 +2,7 @@ import { equalBytes } from "@noble/curves/utils.js";
 
 import type { Hasher } from "../../bytes/Hasher";
 import { requireBytes, type UnknownRecord } from "../encoding/values";
-import { ignoreFormatError } from "../tryParse";
+import { ignoreFormatError } from "../../tryParse";
 import type { SignatureStatus } from "../types";
 import type { ValidationContext } from "../ValidationContext";
 import { requireHashAlgorithm } from "./algorithms";

@@ -3,7 +3,7 @@ import { bytesToHex } from "@noble/curves/utils.js";
 
 import { concatBytes } from "../../bytes/concatBytes";
 import { verifySignature } from "../signature/verifySignature";
-import { ignoreFormatError } from "../tryParse";
+import { ignoreFormatError } from "../../tryParse";
 import type { ValidationContext } from "../ValidationContext";
 import { canIssue, canSign, type CertificatePurpose } from "./certificateConstraints";
 import { loadTrustAnchors } from "./loadTrustAnchors";

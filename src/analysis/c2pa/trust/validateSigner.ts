@@ -1,5 +1,5 @@
 import type { ClaimSignature } from "../signature/readClaimSignature";
-import { ignoreFormatError } from "../tryParse";
+import { ignoreFormatError } from "../../tryParse";
 import type { CredentialsReport } from "../types";
 import type { ValidationContext } from "../ValidationContext";
 import { isChainValidAt } from "./certificateConstraints";

@@ -37,7 +37,7 @@ export async function readGifMetadata(source: ByteSource): Promise<MediaMetadata
       await collector.addFields("XMP", () => readApplicationFields(source, block));
     } else if (block.name === "C2PA") {
       collector.manifestStore ??= await collector.tryReadBlock("C2PA", async () => ({
-        bytes: await readExtensionData(source, block, C2PA_EXTENSION_HEADER.length),
+        parts: [await readExtensionData(source, block, C2PA_EXTENSION_HEADER.length)],
         listBoxes: () => listGifBlocks(source, source.size),
       }));
     }

@@ -60,7 +60,7 @@ async function collectItems(
   }
 }
 
-async function parseItem(item: MetadataItem, bytes: Uint8Array): Promise<MetadataField[]> {
+function parseItem(item: MetadataItem, bytes: Uint8Array): MetadataField[] {
   if (item.blockName === "XMP")
     return readXmpFields(item.isCompressed ? inflateZlib(bytes) : bytes);
 
@@ -68,5 +68,5 @@ async function parseItem(item: MetadataItem, bytes: Uint8Array): Promise<Metadat
   const reader = new ByteReader(bytes);
   const tiffOffset = reader.readUint32BE();
   const hasTiffOffset = tiffOffset < reader.remainingLength;
-  return await readExifFields(hasTiffOffset ? bytes.subarray(reader.offset + tiffOffset) : bytes);
+  return readExifFields(hasTiffOffset ? bytes.subarray(reader.offset + tiffOffset) : bytes);
 }

@@ -1,7 +1,6 @@
 import { toHex } from "@exodus/bytes/hex.js";
 
 import { type ByteRange, type ByteSource, createRangeSource } from "../../bytes/ByteSource";
-import { concatBytes } from "../../bytes/concatBytes";
 import { readMetadataBlock } from "../../bytes/readMetadataBlock";
 import { readPrefix } from "../../bytes/readPrefix";
 import { decodeLatin1 } from "../../bytes/text";
@@ -39,7 +38,7 @@ export async function collectExtensionBoxes(
   }
 
   const stores = await collector.tryReadBlock("C2PA", () => readStores(source, c2paPayloads));
-  if (stores?.length) collector.manifestStore = { bytes: concatBytes(stores) };
+  if (stores?.length) collector.manifestStore = { parts: stores };
 
   // The trailer is wrapped in a `sefd` box, or simply follows the last box.
   const length = findBox(boxes, "sefd")?.endOffset ?? source.size;

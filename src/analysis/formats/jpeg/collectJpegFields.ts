@@ -1,5 +1,6 @@
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
+import { concatBytes } from "../../bytes/concatBytes";
 import { hasSignature } from "../../bytes/hasSignature";
 import { readMetadataBlock } from "../../bytes/readMetadataBlock";
 import { decodeLatin1, decodeUtf8 } from "../../bytes/text";
@@ -9,7 +10,7 @@ import { EXIF_SIGNATURE, readExifFields } from "../../metadata/exif/readExifFiel
 import { PHOTOSHOP_SIGNATURE, readPhotoshopFields } from "../../metadata/iptc/readPhotoshopFields";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { readXmpFields, XMP_SIGNATURE } from "../../metadata/xmp/readXmpFields";
-import { readJoinedPayloads } from "./readJoinedPayloads";
+import { readPayloadParts } from "./readPayloadParts";
 import type { JpegSegment } from "./segments";
 
 const EXTENDED_XMP_SIGNATURE = "http://ns.adobe.com/xmp/extension/\0";
@@ -21,7 +22,7 @@ const AIGC_LABEL_PATTERN = /AIGC[\0\s":=]*\{/;
 
 interface SegmentParser {
   blockName: string;
-  parse: (payload: Uint8Array) => MetadataField[] | Promise<MetadataField[]>;
+  parse: (payload: Uint8Array) => MetadataField[];
 }
 
 export async function collectJpegFields(
@@ -45,8 +46,8 @@ export async function collectJpegFields(
   const iptcParts = segments.filter(({ prefix }) => hasSignature(prefix, PHOTOSHOP_SIGNATURE));
   if (iptcParts.length > 0) {
     await collector.addFields("IPTC", async () => {
-      const bytes = await readJoinedPayloads(source, iptcParts, () => PHOTOSHOP_SIGNATURE.length);
-      return readPhotoshopFields(bytes);
+      const payloads = await readPayloadParts(source, iptcParts, () => PHOTOSHOP_SIGNATURE.length);
+      return readPhotoshopFields(concatBytes(payloads));
     });
   }
 }
@@ -80,8 +81,8 @@ async function readExtendedXmpFields(
   parts: JpegSegment[],
 ): Promise<MetadataField[]> {
   const orderedParts = [...parts].sort((a, b) => getPartOffset(a) - getPartOffset(b));
-  const bytes = await readJoinedPayloads(source, orderedParts, () => EXTENDED_XMP_HEADER_SIZE);
-  return readXmpFields(bytes);
+  const payloads = await readPayloadParts(source, orderedParts, () => EXTENDED_XMP_HEADER_SIZE);
+  return readXmpFields(concatBytes(payloads));
 }
 
 function getPartOffset({ prefix }: JpegSegment): number {

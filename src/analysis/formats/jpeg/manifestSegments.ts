@@ -1,6 +1,6 @@
 import type { ByteSource } from "../../bytes/ByteSource";
 import { hasSignature } from "../../bytes/hasSignature";
-import { readJoinedPayloads } from "./readJoinedPayloads";
+import { readPayloadParts } from "./readPayloadParts";
 import type { JpegSegment } from "./segments";
 
 /** `JP`, the box instance number and the sequence number. */
@@ -24,11 +24,11 @@ export function findManifestSegments(segments: JpegSegment[]): JpegSegment[] {
 }
 
 /** Every segment repeats the box header, which belongs to the result only once. */
-export function readManifestBytes(
+export function readManifestParts(
   source: ByteSource,
   manifestSegments: JpegSegment[],
-): Promise<Uint8Array> {
-  return readJoinedPayloads(source, manifestSegments, (segment) =>
+): Promise<Uint8Array[]> {
+  return readPayloadParts(source, manifestSegments, (segment) =>
     segment === manifestSegments[0] ? PACKET_HEADER_SIZE : getHeaderSize(segment),
   );
 }

@@ -8,7 +8,7 @@ import { readSamsungFields, SAMSUNG_BLOCK_NAME } from "../../metadata/samsung/re
 import type { PixelSize } from "../../pixels/types";
 import { collectJpegFields } from "./collectJpegFields";
 import { listJpegBoxes } from "./listJpegBoxes";
-import { findManifestSegments, readManifestBytes } from "./manifestSegments";
+import { findManifestSegments, readManifestParts } from "./manifestSegments";
 import { type JpegSegment, listSegments } from "./segments";
 
 /** The most that a wrong segment length can leave unaccounted for. */
@@ -23,7 +23,7 @@ export async function readJpegMetadata(source: ByteSource): Promise<MediaMetadat
   const manifestSegments = findManifestSegments(segments);
   if (manifestSegments.length > 0) {
     collector.manifestStore = await collector.tryReadBlock("C2PA", async () => ({
-      bytes: await readManifestBytes(source, manifestSegments),
+      parts: await readManifestParts(source, manifestSegments),
       listBoxes: () => listJpegBoxes(source, manifestSegments),
     }));
   }

@@ -25,7 +25,7 @@ export interface JpegSegment {
   offset: number;
   endOffset: number;
   payload: ByteRange;
-  /** The first bytes of the payload, which identify its content. */
+  /** The first bytes of the payload, which identify its content. Empty for coding tables. */
   prefix: Uint8Array;
 }
 
@@ -45,7 +45,7 @@ export async function listSegments(
 
   while (windowOffset < Math.min(source.size, lastEndOffset + maxGapLength)) {
     const bytes = await source.readRange(windowOffset, WINDOW_SIZE);
-    let index = bytes.indexOf(MARKER_PREFIX);
+    let index = findMarkerPrefix(bytes, 0);
     while (index !== -1 && index < SEARCH_STEP_BYTES) {
       const segment = parseSegment(bytes, index, windowOffset);
       if (segment) {
@@ -53,12 +53,19 @@ export async function listSegments(
         if (segment.name === lastName) return segments;
         lastEndOffset = segment.endOffset;
       }
-      index = bytes.indexOf(MARKER_PREFIX, Math.max(index + 1, lastEndOffset - windowOffset));
+      index = findMarkerPrefix(bytes, Math.max(index + 1, lastEndOffset - windowOffset));
     }
     assertEntryCount(segments.length, "JPEG segment");
     windowOffset = Math.max(windowOffset + SEARCH_STEP_BYTES, lastEndOffset);
   }
   return segments;
+}
+
+/** Segments are usually adjacent, which needs no search. */
+function findMarkerPrefix(bytes: Uint8Array, startIndex: number): number {
+  return bytes[startIndex] === MARKER_PREFIX
+    ? startIndex
+    : bytes.indexOf(MARKER_PREFIX, startIndex);
 }
 
 /** Returns undefined if the marker prefix at `index` is a fill byte or stuffed data. */
@@ -73,13 +80,15 @@ function parseSegment(
 
   let payloadIndex = index + MARKER_SIZE;
   let length = 0;
-  let prefix: Uint8Array = EMPTY_PREFIX;
   if (marker < FIRST_STANDALONE_MARKER || marker > LAST_STANDALONE_MARKER) {
     const declaredLength = (bytes[payloadIndex] ?? 0) * 256 + (bytes[payloadIndex + 1] ?? 0);
     payloadIndex += LENGTH_SIZE;
     length = Math.max(0, declaredLength - LENGTH_SIZE);
-    prefix = bytes.subarray(payloadIndex, payloadIndex + Math.min(length, PREFIX_SIZE));
   }
+  const hasPrefix = length > 0 && name !== "DQT" && name !== "DHT";
+  const prefix = hasPrefix
+    ? bytes.subarray(payloadIndex, payloadIndex + Math.min(length, PREFIX_SIZE))
+    : EMPTY_PREFIX;
   const payload = { offset: windowOffset + payloadIndex, length };
   return {
     name,

@@ -32,7 +32,7 @@ export async function readOggMetadata(source: ByteSource): Promise<MediaMetadata
       const bytes = await collector.tryReadBlock("C2PA", () =>
         readMetadataBlock(firstPacket, range),
       );
-      collector.manifestStore = bytes && { bytes };
+      collector.manifestStore = bytes && { parts: [bytes] };
     }
 
     hasVideo ||= hasSignature(identification, THEORA_SIGNATURE);

@@ -31,7 +31,7 @@ async function readAssociatedManifest(
     if (specification.get("AFRelationship") !== "C2PA_Manifest") continue;
     const streams = toDictionary(await file.resolve(specification.get("EF")));
     const stream = await file.resolve(streams.get("F") ?? streams.get("UF"));
-    if (stream instanceof PdfStream) return { bytes: await readStream(file, stream) };
+    if (stream instanceof PdfStream) return { parts: [await readStream(file, stream)] };
   }
   return undefined;
 }

@@ -21,7 +21,7 @@ export async function readNextChunks(source: ByteSource, startOffset: number): P
   while (reader.remainingLength >= CHUNK_HEADER_SIZE) {
     const offset = startOffset + reader.offset;
     const data = { offset: offset + CHUNK_HEADER_SIZE, length: reader.readUint32BE() };
-    const type = reader.readAscii(4);
+    const type = reader.readFourCc();
     if (!CHUNK_TYPE_PATTERN.test(type)) break;
     reader.offset += data.length + CRC_SIZE;
     chunks.push({ type, offset, endOffset: startOffset + reader.offset, data });

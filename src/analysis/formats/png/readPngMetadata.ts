@@ -31,7 +31,7 @@ export async function readPngMetadata(source: ByteSource): Promise<MediaMetadata
       );
     } else if (type === "caBX") {
       collector.manifestStore ??= await collector.tryReadBlock("C2PA", async () => ({
-        bytes: await readMetadataBlock(source, data),
+        parts: [await readMetadataBlock(source, data)],
         listBoxes: () => listPngBoxes(source),
       }));
     }

@@ -10,10 +10,7 @@ import { readXmpFields, XMP_SIGNATURE } from "../../metadata/xmp/readXmpFields";
 const PROFILE_HEADER_PATTERN = /^\n?[^\n]*\n *\d+\n/;
 
 /** Reads a block that ImageMagick or Exiv2 stored as hexadecimal text. */
-export async function readRawProfileFields(
-  profileType: string,
-  textBytes: Uint8Array,
-): Promise<MetadataField[]> {
+export function readRawProfileFields(profileType: string, textBytes: Uint8Array): MetadataField[] {
   switch (profileType.toLowerCase()) {
     case "exif":
     case "app1": {

@@ -32,7 +32,7 @@ export function readTextChunkFields(
   type: string,
   data: Uint8Array,
   inflateBudget: ByteBudget,
-): MetadataField[] | Promise<MetadataField[]> {
+): MetadataField[] {
   const reader = new ByteReader(data);
   const key = decodeLatin1(reader.readNullTerminatedBytes());
   const textBytes = readTextBytes(type, reader, inflateBudget);

@@ -14,7 +14,7 @@ export async function collectManifestChunk(
   const chunk = findChunk(chunks, "C2PA");
   if (!chunk) return;
   collector.manifestStore = await collector.tryReadBlock("C2PA", async () => ({
-    bytes: await readMetadataBlock(source, chunk.data),
+    parts: [await readMetadataBlock(source, chunk.data)],
     // A box hash counts the file header as a box that is named after the form type.
     listBoxes: async () => [
       { name: formType, offset: 0, length: LIST_HEADER_SIZE },

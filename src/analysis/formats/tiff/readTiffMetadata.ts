@@ -1,13 +1,18 @@
 import type { ByteSource } from "../../bytes/ByteSource";
 import { readMetadataBlock } from "../../bytes/readMetadataBlock";
 import { MAX_ENTRY_COUNT } from "../../limits";
-import type { MediaMetadata } from "../../MediaMetadata";
-import { collectEmbeddedBlocks } from "../../metadata/exif/collectEmbeddedBlocks";
-import { applyOrientation } from "../../metadata/exif/orientation";
-import { readPrimaryIfdFields } from "../../metadata/exif/readExifFields";
-import { findEntry, type Ifd, type IfdEntry, TiffReader } from "../../metadata/exif/TiffReader";
+import type { MediaMetadata, MetadataField } from "../../MediaMetadata";
+import { listEmbeddedBlocks } from "../../metadata/exif/listEmbeddedBlocks";
+import { applyOrientation, listOrientationFields } from "../../metadata/exif/orientation";
+import {
+  decodeTextFields,
+  findExifIfdOffset,
+  listTextEntries,
+} from "../../metadata/exif/textEntries";
+import { findEntry, type Ifd, type IfdEntry } from "../../metadata/exif/TiffDecoder";
 import { MetadataCollector } from "../../metadata/MetadataCollector";
 import type { PixelSize } from "../../pixels/types";
+import { TiffReader } from "./TiffReader";
 
 const WIDTH_TAG = 0x0100;
 const HEIGHT_TAG = 0x0101;
@@ -21,11 +26,13 @@ export async function readTiffMetadata(source: ByteSource): Promise<MediaMetadat
   const firstIfd = await reader.readIfd(reader.firstIfdOffset);
   const collector = new MetadataCollector();
 
-  await collector.addFields("EXIF", () => readPrimaryIfdFields(reader, firstIfd));
-  await collectEmbeddedBlocks(source, firstIfd, collector);
+  await collector.addFields("EXIF", () => readTagFields(source, reader, firstIfd));
+  for (const { name, range, readFields } of listEmbeddedBlocks(firstIfd)) {
+    await collector.addFields(name, async () => readFields(await readMetadataBlock(source, range)));
+  }
   collector.manifestStore = await collector.tryReadBlock("C2PA", async () => {
     const entry = await findManifestEntry(reader, firstIfd);
-    return entry && { bytes: await readMetadataBlock(source, entry) };
+    return entry && { parts: [await readMetadataBlock(source, entry)] };
   });
 
   const isDng = findEntry(firstIfd, DNG_VERSION_TAG) !== undefined;
@@ -35,6 +42,22 @@ export async function readTiffMetadata(source: ByteSource): Promise<MediaMetadat
     mimeType: isDng ? "image/x-adobe-dng" : "image/tiff",
     ...applyOrientation(await readLargestImageSize(reader, firstIfd), collector.fields),
   });
+}
+
+async function readTagFields(
+  source: ByteSource,
+  reader: TiffReader,
+  firstIfd: Ifd,
+): Promise<MetadataField[]> {
+  const ifds = [firstIfd];
+  const exifIfdOffset = findExifIfdOffset(firstIfd, reader.firstIfdOffset);
+  if (exifIfdOffset) ifds.push(await reader.readIfd(exifIfdOffset));
+
+  const fields = listOrientationFields(firstIfd);
+  for (const { range, textTag } of listTextEntries(ifds)) {
+    fields.push(...decodeTextFields(textTag, await readMetadataBlock(source, range)));
+  }
+  return fields;
 }
 
 /** The manifest store is in the last directory of the chain, which has one for each page. */

@@ -4,6 +4,8 @@ const CHARACTER_CODE_SIZE = 8;
 const UNICODE_CODE_PATTERN = /^UNICODE[\0 ]$/i;
 const SINGLE_BYTE_CODE_PATTERN = /^(ASCII|JIS)?[\0 ]+$/;
 const BYTE_ORDER_SAMPLE_SIZE = 4096;
+/** An excess of this many zero bytes at even or at odd indexes settles the byte order. */
+const DECISIVE_ZERO_COUNT = 16;
 
 export function decodeUserComment(bytes: Uint8Array): string {
   const characterCode = decodeLatin1(bytes.subarray(0, CHARACTER_CODE_SIZE));
@@ -26,6 +28,7 @@ function isUtf16LittleEndian(bytes: Uint8Array): boolean {
   for (let index = 0; index < sampleLength; index += 2) {
     if (bytes[index] === 0) evenZeroCount++;
     if (bytes[index + 1] === 0) oddZeroCount++;
+    if (Math.abs(oddZeroCount - evenZeroCount) >= DECISIVE_ZERO_COUNT) break;
   }
   return oddZeroCount > evenZeroCount;
 }

@@ -1,14 +1,14 @@
 import { decodeUtf16, decodeUtf8 } from "../../bytes/text";
 import type { FieldRole } from "../../MediaMetadata";
 import { decodeUserComment } from "./decodeUserComment";
-import type { IfdEntry } from "./TiffReader";
+import type { IfdEntry } from "./TiffDecoder";
 
 const ASCII_TYPE = 2;
 const UTF8_TYPE = 129;
 /** Shorter values are dates, serial numbers and lens names. */
 const MIN_UNNAMED_TEXT_LENGTH = 64;
 
-interface TextTag {
+export interface TextTag {
   key: string;
   role: FieldRole;
   decodeValue: (bytes: Uint8Array) => string;

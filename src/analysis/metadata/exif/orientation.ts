@@ -1,6 +1,6 @@
 import type { MetadataField } from "../../MediaMetadata";
 import type { PixelSize } from "../../pixels/types";
-import { findEntry, type Ifd } from "./TiffReader";
+import { findEntry, type Ifd } from "./TiffDecoder";
 
 const ORIENTATION_TAG = 0x0112;
 const ORIENTATION_KEY = "Orientation";

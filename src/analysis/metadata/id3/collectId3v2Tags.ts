@@ -80,7 +80,7 @@ async function collectFrame(
     const bytes = await collector.tryReadBlock(block, async () =>
       extractManifestStore(new ByteReader(await readFrameContent(body, frame, header))),
     );
-    if (bytes) collector.manifestStore ??= { bytes };
+    if (bytes) collector.manifestStore ??= { parts: [bytes] };
   }
 }
 

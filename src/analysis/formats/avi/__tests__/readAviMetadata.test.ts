@@ -28,7 +28,7 @@ test("reads an INFO list after the media data", async () => {
 test("extracts the manifest store", async () => {
   const { manifestStore } = await parseMedia(buildAvi({ manifestStore: joinBytes("store") }));
 
-  expect(manifestStore.bytes).toEqual(joinBytes("store"));
+  expect(manifestStore.parts).toEqual([joinBytes("store")]);
 });
 
 test("survives corruption", async () => {

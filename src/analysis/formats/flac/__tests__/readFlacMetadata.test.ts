@@ -33,7 +33,7 @@ test("reads a file whose manifest store is in a leading ID3v2 tag", async () => 
   expect(await parseMedia(flac)).toMatchObject({
     description: { format: "flac" },
     values: { ARTIST: "Ada" },
-    manifestStore: { bytes },
+    manifestStore: { parts: [bytes] },
   });
 });
 

@@ -32,7 +32,7 @@ test("joins the sub-blocks of the manifest store", async () => {
 
   const { manifestStore } = await parseBytes(buildGif({ manifestStore: store }));
 
-  expect(manifestStore.bytes).toEqual(store);
+  expect(manifestStore.parts).toEqual([store]);
 });
 
 test("lists the blocks as boxes", async () => {

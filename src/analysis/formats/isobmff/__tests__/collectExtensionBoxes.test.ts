@@ -17,7 +17,7 @@ describe.each([
   test("extracts the manifest store without its padding", async () => {
     const { manifestStore } = await parseMedia(joinBytes(file, buildC2paBox(padBytes(STORE, 100))));
 
-    expect(manifestStore.bytes).toEqual(STORE);
+    expect(manifestStore.parts).toEqual([STORE]);
   });
 
   test("reads an XMP box", async () => {
@@ -42,7 +42,7 @@ test("appends an update store to the original", async () => {
     buildC2paBox(update, "update"),
   );
 
-  expect((await parseMedia(mp4)).manifestStore.bytes).toEqual(joinBytes(STORE, update));
+  expect((await parseMedia(mp4)).manifestStore.parts).toEqual([STORE, update]);
 });
 
 test("does not take a Merkle box for a store", async () => {

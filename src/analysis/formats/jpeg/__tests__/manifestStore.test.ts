@@ -19,7 +19,7 @@ const LARGE_STORE = buildSuperbox("c2pa", 150_000);
 test("reassembles a store that spans several segments", async () => {
   const { manifestStore } = await parseBytes(buildJpeg({ manifestStore: LARGE_STORE }));
 
-  expect(Buffer.compare(manifestStore.bytes, LARGE_STORE)).toBe(0);
+  expect(Buffer.compare(Buffer.concat(manifestStore.parts), LARGE_STORE)).toBe(0);
 });
 
 test("ignores a JUMBF box of another standard", async () => {
@@ -27,7 +27,7 @@ test("ignores a JUMBF box of another standard", async () => {
 
   const { manifestStore } = await parseBytes(buildJpeg({ manifestStore: SMALL_STORE, segments }));
 
-  expect(manifestStore.bytes).toEqual(SMALL_STORE);
+  expect(manifestStore.parts).toEqual([SMALL_STORE]);
 });
 
 test("lists the segments of the store as one box", async () => {

@@ -80,7 +80,7 @@ test.each([450, 5000])(
       createSparseSource([buildMovieBox({}), ...fragments, buildC2paBox(store)]),
     );
 
-    expect(media.manifestStore.bytes).toEqual(store);
+    expect(media.manifestStore.parts).toEqual([store]);
     expect(media.bytesRead).toBeLessThan(4_000_000);
   },
 );

@@ -32,7 +32,9 @@ test("reads a comment that spans pages", async () => {
 test("extracts a manifest store that spans pages of its own stream", async () => {
   const bytes = joinBytes("0123456789".repeat(7000));
 
-  expect((await parseMedia(buildOgg({ manifestStore: bytes }))).manifestStore.bytes).toEqual(bytes);
+  expect((await parseMedia(buildOgg({ manifestStore: bytes }))).manifestStore.parts).toEqual([
+    bytes,
+  ]);
 });
 
 test("reads only the page headers of cover art", async () => {

@@ -42,7 +42,7 @@ test("reads the document's XMP", async () => {
 test("returns the associated manifest store", async () => {
   const { manifestStore } = await parseBytes(buildPdf({ manifestStore: joinBytes("store") }));
 
-  expect(manifestStore.bytes).toEqual(joinBytes("store"));
+  expect(manifestStore.parts).toEqual([joinBytes("store")]);
 });
 
 test("does not return page text", async () => {

@@ -61,5 +61,5 @@ function getMetadataLength({ fields, manifestStore }: EmbeddedImage): number {
     (length, { key, value }) => length + key.length + value.length,
     0,
   );
-  return textLength + (manifestStore?.bytes.length ?? 0);
+  return (manifestStore?.parts ?? []).reduce((length, part) => length + part.length, textLength);
 }

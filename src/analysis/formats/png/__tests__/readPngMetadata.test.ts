@@ -97,7 +97,7 @@ test("reaches text after many image chunks without reading them", async () => {
 test("returns the manifest store", async () => {
   const { manifestStore } = await parseBytes(buildPng({ manifestStore: joinBytes("store") }));
 
-  expect(manifestStore.bytes).toEqual(joinBytes("store"));
+  expect(manifestStore.parts).toEqual([joinBytes("store")]);
 });
 
 test("lists the signature and the chunks as boxes", async () => {

@@ -51,7 +51,7 @@ test.each([
 ])("finds the manifest store in %s", async (_, tags) => {
   const { manifestStore } = await parseBytes(buildTiff({ ...SIZE, ...tags }));
 
-  expect(manifestStore.bytes).toEqual(STORE);
+  expect(manifestStore.parts).toEqual([STORE]);
 });
 
 test("reads a file whose directory chain is cyclic", async () => {

@@ -49,7 +49,7 @@ test.each([
 test("extracts the manifest store", async () => {
   const { manifestStore } = await parseMedia(buildWav({ manifestStore: joinBytes("store") }));
 
-  expect(manifestStore.bytes).toEqual(joinBytes("store"));
+  expect(manifestStore.parts).toEqual([joinBytes("store")]);
 });
 
 test("reads a chunk after odd-length data that lacks its padding byte", async () => {

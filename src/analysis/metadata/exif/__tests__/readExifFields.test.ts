@@ -9,14 +9,14 @@ const COMMENT = "一只猫, Steps: 20";
 const COMMENT_UTF16LE = Buffer.from(COMMENT, "utf16le");
 const COMMENT_UTF16BE = Buffer.from(COMMENT, "utf16le").swap16();
 
-async function readValues(exif: Uint8Array) {
-  return getValuesByKey(await readExifFields(exif));
+function readValues(exif: Uint8Array) {
+  return getValuesByKey(readExifFields(exif));
 }
 
-test.each(["II", "MM"] as const)("reads text tags in byte order %s", async (byteOrder) => {
+test.each(["II", "MM"] as const)("reads text tags in byte order %s", (byteOrder) => {
   const exif = buildTiff({ Make: "LG", Software: "Editor 2.0" }, byteOrder);
 
-  expect(await readExifFields(exif)).toEqual([
+  expect(readExifFields(exif)).toEqual([
     { source: "exif", block: "EXIF", key: "Make", role: "cameraMake", value: "LG" },
     { source: "exif", block: "EXIF", key: "Software", role: "software", value: "Editor 2.0" },
   ]);
@@ -30,52 +30,54 @@ test.each([
   ["UTF-8 marked as ASCII", joinBytes("ASCII\0\0\0", encodeUtf8(COMMENT))],
   ["UTF-8 marked as undefined", joinBytes(new Uint8Array(8), encodeUtf8(COMMENT))],
   ["UTF-8 without a character code", encodeUtf8(COMMENT)],
-])("decodes a UserComment in %s", async (_, UserComment) => {
-  expect(await readValues(buildExif({ UserComment }))).toEqual({ UserComment: COMMENT });
+])("decodes a UserComment in %s", (_, UserComment) => {
+  expect(readValues(buildExif({ UserComment }))).toEqual({ UserComment: COMMENT });
 });
 
-test("reads a UserComment in IFD0", async () => {
-  expect(await readValues(buildTiff({ UserComment: COMMENT }))).toEqual({ UserComment: COMMENT });
+test("reads a UserComment in IFD0", () => {
+  expect(readValues(buildTiff({ UserComment: COMMENT }))).toEqual({ UserComment: COMMENT });
 });
 
-test("decodes XP tags as UTF-16LE in a big-endian block", async () => {
+test("decodes XP tags as UTF-16LE in a big-endian block", () => {
   const exif = buildTiff({ XPComment: joinBytes(COMMENT_UTF16LE, [0, 0]) }, "MM");
 
-  expect(await readValues(exif)).toEqual({ XPComment: COMMENT });
+  expect(readValues(exif)).toEqual({ XPComment: COMMENT });
 });
 
-test("omits blank tags", async () => {
-  expect(
-    await readExifFields(buildExif({ Make: "    ", UserComment: new Uint8Array(64) })),
-  ).toEqual([]);
+test("omits blank tags", () => {
+  expect(readExifFields(buildExif({ Make: "    ", UserComment: new Uint8Array(64) }))).toEqual([]);
 });
 
-test("ignores bytes after a string's terminator", async () => {
-  expect(await readValues(buildExif({ Make: "Canon\0stale" }))).toEqual({ Make: "Canon" });
+test("ignores bytes after a string's terminator", () => {
+  expect(readValues(buildExif({ Make: "Canon\0stale" }))).toEqual({ Make: "Canon" });
 });
 
-test("keys a long text in an unnamed tag by the tag's number", async () => {
+test("keys a long text in an unnamed tag by the tag's number", () => {
   const text = "x".repeat(100);
 
-  expect(await readValues(buildExif({ DateTime: text }))).toEqual({ "0x0132": text });
+  expect(readValues(buildExif({ DateTime: text }))).toEqual({ "0x0132": text });
 });
 
-test("reads XMP that is stored as a tag", async () => {
+test("reads XMP that is stored as a tag", () => {
   const exif = buildExif({ XMP: buildXmp({ "xmp:CreatorTool": "Editor" }) });
 
-  expect(await readValues(exif)).toEqual({ "xmp:CreatorTool": "Editor" });
+  expect(readValues(exif)).toEqual({ "xmp:CreatorTool": "Editor" });
 });
 
-test("keeps the tags whose values precede a truncation", async () => {
+test("keeps the text tags beside malformed XMP", () => {
+  const exif = buildExif({ Make: "Canon", XMP: joinBytes("not XML") });
+
+  expect(readValues(exif)).toEqual({ Make: "Canon" });
+});
+
+test("keeps the tags whose values precede a truncation", () => {
   const exif = buildExif({ Make: "Canon", Software: "Editor 2.0" }).subarray(0, -3);
 
-  expect(await readValues(exif)).toEqual({ Make: "Canon" });
+  expect(readValues(exif)).toEqual({ Make: "Canon" });
 });
 
-test("reads a directory that points to itself once", async () => {
-  expect(await readExifFields(buildTiff({ Make: "Canon", ExifIFD: 8, nextIfd: 8 }))).toHaveLength(
-    1,
-  );
+test("reads a directory that points to itself once", () => {
+  expect(readExifFields(buildTiff({ Make: "Canon", ExifIFD: 8, nextIfd: 8 }))).toHaveLength(1);
 });
 
 test("survives corruption", async () => {

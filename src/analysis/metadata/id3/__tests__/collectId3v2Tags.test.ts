@@ -120,7 +120,7 @@ test.each(["application/c2pa", "application/x-c2pa-manifest-store"])(
 
     const { manifestStore } = await parseMedia(buildMp3({ rawFrames: [frame] }));
 
-    expect(manifestStore.bytes).toEqual(joinBytes("store"));
+    expect(manifestStore.parts).toEqual([joinBytes("store")]);
   },
 );
 

@@ -1,15 +1,14 @@
 import { ByteBudget } from "../../bytes/ByteBudget";
 import type { ByteSource } from "../../bytes/ByteSource";
-import { concatBytes } from "../../bytes/concatBytes";
 import { readMetadataBlock } from "../../bytes/readMetadataBlock";
 import type { JpegSegment } from "./segments";
 
-/** Reassembles a block that spans `segments`, omitting the header of each payload. */
-export async function readJoinedPayloads(
+/** Reads the parts of a block that spans `segments`, omitting the header of each payload. */
+export async function readPayloadParts(
   source: ByteSource,
   segments: JpegSegment[],
   getHeaderSize: (segment: JpegSegment) => number,
-): Promise<Uint8Array> {
+): Promise<Uint8Array[]> {
   const budget = new ByteBudget();
   const parts: Uint8Array[] = [];
   for (const segment of segments) {
@@ -17,5 +16,5 @@ export async function readJoinedPayloads(
     const payload = await readMetadataBlock(source, segment.payload);
     parts.push(payload.subarray(getHeaderSize(segment)));
   }
-  return concatBytes(parts);
+  return parts;
 }

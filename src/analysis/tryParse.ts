@@ -1,4 +1,4 @@
-import { FormatError } from "../errors";
+import { FormatError } from "./errors";
 
 /** Returns the result of `parse`, or null if it throws FormatError. */
 export function tryParse<Result>(parse: () => Result): Result | null {
