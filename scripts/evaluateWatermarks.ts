@@ -2,11 +2,8 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import sharp, { type Sharp } from "sharp";
-
-import { analyzePath } from "../dev/node/analyzePath";
-import { createNodePixelPlatform } from "../dev/node/createNodePixelPlatform";
-import { withTemporaryDirectory } from "./withTemporaryDirectory";
+import type { Evidence } from "../src/analysis/Evidence";
+import { analyzeCopy, COPY_ENCODERS } from "./analyzeCopy";
 
 const PRODUCT_NAMES = {
   baidu: "Baidu",
@@ -30,12 +27,6 @@ const PRODUCT_NAMES = {
   yuanbao: "Yuanbao",
 };
 
-const COPY_ENCODERS: Record<string, (original: Sharp) => Sharp> = {
-  Lossless: (original) => original.png(),
-  "1280 px, JPEG quality 80": (original) =>
-    original.resize(1280, 1280, { fit: "inside", withoutEnlargement: true }).jpeg({ quality: 80 }),
-};
-
 /** An entry of `images` in the directory's `manifest.json`. */
 interface WatermarkedImage {
   file: string;
@@ -43,19 +34,8 @@ interface WatermarkedImage {
   watermark: keyof typeof PRODUCT_NAMES;
 }
 
-async function hasExpectedRow(
-  copy: Sharp,
-  { kind, watermark }: WatermarkedImage,
-): Promise<boolean> {
-  const result = await withTemporaryDirectory(async (outputDirectory) => {
-    const copyPath = join(outputDirectory, "copy");
-    await copy.toFile(copyPath);
-    return analyzePath(copyPath, createNodePixelPlatform(copyPath));
-  });
-  if ("error" in result) throw new Error(result.message);
-  return result.evidence.some(
-    (item) => item.source === `${kind}_watermark` && item.detectorName === PRODUCT_NAMES[watermark],
-  );
+function isExpectedRow(item: Evidence, { kind, watermark }: WatermarkedImage): boolean {
+  return item.source === `${kind}_watermark` && item.detectorName === PRODUCT_NAMES[watermark];
 }
 
 const [directory] = process.argv.slice(2);
@@ -67,15 +47,14 @@ if (!directory) {
 const { images }: { images: WatermarkedImage[] } = JSON.parse(
   readFileSync(join(directory, "manifest.json"), "utf8"),
 );
-for (const [copyName, encodeCopy] of Object.entries(COPY_ENCODERS)) {
-  console.log(copyName);
+for (const copyName of ["lossless", "chat"] as const) {
+  console.log(`Copy: ${copyName}`);
   for (const kind of ["visible", "invisible"]) {
     const imagesOfKind = images.filter((image) => image.kind === kind);
     let foundCount = 0;
     for (const image of imagesOfKind) {
-      // sharp writes no metadata. Converting the colour profile would change the pixels.
-      const original = sharp(join(directory, image.file), { autoOrient: true, ignoreIcc: true });
-      if (await hasExpectedRow(encodeCopy(original), image)) foundCount++;
+      const { evidence } = await analyzeCopy(join(directory, image.file), COPY_ENCODERS[copyName]);
+      if (evidence.some((item) => isExpectedRow(item, image))) foundCount++;
       else console.log(`  Missed ${image.file}`);
     }
     console.log(`  Found ${foundCount} of ${imagesOfKind.length} ${kind} watermarks`);

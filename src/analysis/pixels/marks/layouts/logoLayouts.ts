@@ -35,7 +35,7 @@ export const LOGO_LAYOUTS: MarkLayout[] = [
     position: { corner: "topLeft", marginX: [0.25, 0.8], marginY: [0.25, 0.8] },
     fill: { opacity: [0.08, 0.35] },
     searchHeight: 18,
-    minScore: 0.66,
+    minScore: 0.7,
   },
   // The icon is the same in every language.
   {

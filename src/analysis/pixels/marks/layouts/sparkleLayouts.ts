@@ -15,14 +15,14 @@ export const SPARKLE_LAYOUTS: MarkLayout[] = [
     ...SPARKLE,
     height: [0.022, 0.09],
     position: { corner: "bottomRight", marginX: [0.64, 0.7], marginY: [0.64, 0.7] },
-    minScore: 0.56,
+    minScore: 0.58,
   },
   // Since May 2026.
   {
     ...SPARKLE,
     height: [0.022, 0.09],
     position: { corner: "bottomRight", marginX: [1.85, 2.06], marginY: [1.85, 2.06] },
-    minScore: 0.58,
+    minScore: 0.6,
   },
   // Veo: 48 px with margins of 72 px, and 56 px with margins of 92 px.
   {
