@@ -79,6 +79,7 @@ export function buildFixtures(): Record<string, Uint8Array> {
     "Ed25519 credentials": buildSignedPng("Ed25519"),
     "ES256 credentials": buildSignedPng("ES256"),
     "ES384 credentials": buildSignedPng("ES384"),
+    "ES512 credentials": buildSignedPng("ES512"),
     "PS256 credentials": buildSignedPng("PS256", { claimVersion: 1 }),
     "Brotli-compressed credentials": buildPng({
       manifestStore: buildManifestStore({ actions: AI_ACTIONS, isCompressed: true }),
