@@ -6,7 +6,7 @@ async function encodePreview(bitmap: ImageBitmap): Promise<string> {
   const scale = Math.min(1, THUMBNAIL_MAX_SIDE / Math.max(bitmap.width, bitmap.height));
   const width = Math.max(1, Math.round(bitmap.width * scale));
   const height = Math.max(1, Math.round(bitmap.height * scale));
-  const canvas = new OffscreenCanvas(width, height);
+  const canvas = Object.assign(document.createElement("canvas"), { width, height });
   const context = canvas.getContext("2d")!;
   // JPEG has no alpha channel.
   context.fillStyle = "white";
@@ -14,7 +14,8 @@ async function encodePreview(bitmap: ImageBitmap): Promise<string> {
   context.imageSmoothingQuality = "high";
   context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
-  return URL.createObjectURL(await canvas.convertToBlob({ type: "image/jpeg" }));
+  // toBlob encodes only in idle time, and the scan animation leaves little of it.
+  return URL.createObjectURL(await readBlob(canvas.toDataURL("image/jpeg")));
 }
 
 /** Stores thumbnails in the origin private file system, so that they survive a reload. */

@@ -57,6 +57,7 @@ describeVariants(() => {
     await app.grantPremium();
     await app.press("settings.restore");
     await capture("settings-restored", "paywall.restored");
+    await app.findText(app.t("paywall.restored")).waitFor({ state: "hidden" });
     for (const pageName of ["about", "privacy", "terms"]) {
       await app.press(`${pageName}.title`);
       await capture(pageName, `${pageName}.intro`);
