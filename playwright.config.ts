@@ -20,6 +20,7 @@ export default defineConfig({
   expect: { timeout: MINUTE_MS },
   fullyParallel: true,
   workers: 2,
+  retries: process.env.CI ? 1 : 0,
   reporter: "list",
   globalSetup: "./e2e/support/buildBundle.ts",
   use: {
