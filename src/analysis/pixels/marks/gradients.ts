@@ -18,7 +18,7 @@ export function computeLuma(red: number, green: number, blue: number): number {
   return 0.299 * red + 0.587 * green + 0.114 * blue;
 }
 
-export function convertToLuma({ width, height, data }: RgbaImage): LumaImage {
+function convertToLuma({ width, height, data }: RgbaImage): LumaImage {
   const values = new Float32Array(width * height);
   for (let index = 0, offset = 0; index < values.length; index++, offset += 4) {
     values[index] = computeLuma(data[offset]!, data[offset + 1]!, data[offset + 2]!);
