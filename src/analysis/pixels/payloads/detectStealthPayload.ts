@@ -1,9 +1,9 @@
 import { ByteReader } from "../../bytes/ByteReader";
 import { inflateGzip } from "../../bytes/inflate";
 import { decodeUtf8 } from "../../bytes/text";
-import { FormatError } from "../../errors";
 import type { Evidence } from "../../Evidence";
 import { MAX_STORED_VALUE_LENGTH } from "../../limits";
+import { tryParse } from "../../tryParse";
 import type { DecodedImage } from "../types";
 import { createPayloadEvidence } from "./createPayloadEvidence";
 
@@ -45,12 +45,7 @@ function readPayloadText(
   if (payloadLength > MAX_PAYLOAD_LENGTH) return "";
   const bytes = readLowestBits(image, channels, HEADER_LENGTH + payloadLength);
   const payload = bytes.subarray(HEADER_LENGTH);
-  try {
-    return decodeUtf8(isCompressed ? inflateGzip(payload) : payload);
-  } catch (error) {
-    if (error instanceof FormatError) return "";
-    throw error;
-  }
+  return tryParse(() => decodeUtf8(isCompressed ? inflateGzip(payload) : payload)) ?? "";
 }
 
 /** Packs the lowest bits of `channels`, column by column and most significant bit first. */

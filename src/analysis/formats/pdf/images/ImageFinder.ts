@@ -3,6 +3,7 @@ import { decodeLatin1 } from "../../../bytes/text";
 import { FormatError } from "../../../errors";
 import { MAX_NESTING_DEPTH } from "../../../limits";
 import type { MetadataCollector } from "../../../metadata/MetadataCollector";
+import { ignoreFormatError } from "../../../tryParse";
 import type { PdfFile } from "../PdfFile";
 import { type Drawing, PAGES_BLOCK_NAME } from "../readPageTree";
 import { locateStreamData } from "../streams/locateStreamData";
@@ -81,13 +82,10 @@ export class ImageFinder {
 
   /** Returns undefined if the content is too large or undecodable. Every resource then counts. */
   private async listDrawnNames(contents: PdfObject): Promise<Set<string> | undefined> {
-    try {
-      const matches = (await this.readContents(contents)).matchAll(DRAW_OPERATOR_PATTERN);
-      return new Set(Array.from(matches, ([, name = ""]) => unescapeName(name)));
-    } catch (error) {
-      if (!(error instanceof FormatError)) throw error;
-      return undefined;
-    }
+    const contentText = await this.readContents(contents).catch(ignoreFormatError);
+    if (contentText === null) return undefined;
+    const matches = contentText.matchAll(DRAW_OPERATOR_PATTERN);
+    return new Set(Array.from(matches, ([, name = ""]) => unescapeName(name)));
   }
 
   private async readContents(contents: PdfObject): Promise<string> {
