@@ -1,13 +1,21 @@
-import { readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 
 import { expect } from "@playwright/test";
 import { createInstance } from "i18next";
+
+function readCatalogue(language) {
+  const directory = `src/i18n/locales/${language}`;
+  const topics = readdirSync(directory)
+    .filter((fileName) => fileName.endsWith(".json"))
+    .map((fileName) => JSON.parse(readFileSync(`${directory}/${fileName}`, "utf8")));
+  return Object.assign({}, ...topics);
+}
 
 /** Drives the app as a user does. Controls are found by the catalogue key of their label. */
 export class AppPage {
   constructor(page, language) {
     this.page = page;
-    const translation = JSON.parse(readFileSync(`src/i18n/locales/${language}.json`, "utf8"));
+    const translation = readCatalogue(language);
     const i18n = createInstance();
     i18n.init({ lng: language, resources: { [language]: { translation } } });
     this.t = i18n.t;

@@ -12,17 +12,24 @@ interface Language {
 }
 
 const languages = {
-  en: { name: "English", loadCatalogue: () => require("./locales/en.json") },
-  es: { name: "Español", loadCatalogue: () => require("./locales/es.json") },
-  "pt-BR": { name: "Português (Brasil)", loadCatalogue: () => require("./locales/pt-BR.json") },
-  fr: { name: "Français", loadCatalogue: () => require("./locales/fr.json") },
-  de: { name: "Deutsch", loadCatalogue: () => require("./locales/de.json") },
-  it: { name: "Italiano", loadCatalogue: () => require("./locales/it.json") },
-  ja: { name: "日本語", loadCatalogue: () => require("./locales/ja.json"), usesSystemFont: true },
-  ko: { name: "한국어", loadCatalogue: () => require("./locales/ko.json") },
+  en: { name: "English", loadCatalogue: () => require("./locales/en").catalogue },
+  es: { name: "Español", loadCatalogue: () => require("./locales/es").catalogue },
+  "pt-BR": {
+    name: "Português (Brasil)",
+    loadCatalogue: () => require("./locales/pt-BR").catalogue,
+  },
+  fr: { name: "Français", loadCatalogue: () => require("./locales/fr").catalogue },
+  de: { name: "Deutsch", loadCatalogue: () => require("./locales/de").catalogue },
+  it: { name: "Italiano", loadCatalogue: () => require("./locales/it").catalogue },
+  ja: {
+    name: "日本語",
+    loadCatalogue: () => require("./locales/ja").catalogue,
+    usesSystemFont: true,
+  },
+  ko: { name: "한국어", loadCatalogue: () => require("./locales/ko").catalogue },
   "zh-Hans": {
     name: "简体中文",
-    loadCatalogue: () => require("./locales/zh-Hans.json"),
+    loadCatalogue: () => require("./locales/zh-Hans").catalogue,
     usesSystemFont: true,
   },
 } satisfies Record<string, Language>;

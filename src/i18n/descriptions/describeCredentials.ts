@@ -3,7 +3,7 @@ import type { TFunction } from "i18next";
 import type { CredentialsAction, CredentialsReport } from "../../analysis/c2pa/types";
 import { formatDate } from "../formatting/dates";
 import { formatSingleLine } from "../formatting/fileText";
-import type english from "../locales/en.json";
+import type { catalogue as english } from "../locales/en";
 import { buildFacts, type Fact } from "./Fact";
 
 type ActionKey = keyof typeof english.credentials.action;

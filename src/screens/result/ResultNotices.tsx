@@ -5,7 +5,7 @@ import type { Check } from "../../checks/Check";
 import { Card } from "../../components/common/Card";
 import type { IconName } from "../../components/common/Icon";
 import { Notice } from "../../components/common/Notice";
-import type english from "../../i18n/locales/en.json";
+import type { catalogue as english } from "../../i18n/locales/en";
 import type { ColorName } from "../../styles/tokens";
 
 interface NoticeRule {
