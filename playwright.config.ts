@@ -3,7 +3,8 @@ import path from "node:path";
 
 import { defineConfig } from "@playwright/test";
 
-const BASE_URL = "http://localhost:8081";
+const PORT = process.env.E2E_PORT ?? "8081";
+const BASE_URL = `http://localhost:${PORT}`;
 const MINUTE_MS = 60_000;
 
 function findChromium(): string {
@@ -41,7 +42,7 @@ export default defineConfig({
     { name: "timing", testDir: "e2e/timing", workers: 1 },
   ],
   webServer: {
-    command: "npm run dev",
+    command: `npm run dev -- --port ${PORT}`,
     url: BASE_URL,
     timeout: 3 * MINUTE_MS,
     reuseExistingServer: !process.env.CI,
