@@ -2,30 +2,10 @@ import { createHash } from "node:crypto";
 
 import { createFakePurchaseService } from "../../dev/fakePurchaseService";
 import { createNodeHasher } from "../../dev/node/createNodeHasher";
-import { PhoneError, runOperation } from "./operations";
-import {
-  listTemporaryFiles,
-  listThumbnails,
-  phone,
-  subscribeToPhone,
-  writeTemporaryFile,
-} from "./phone";
-
-function readTemporaryFile(uri) {
-  const content = phone.storage.temporaryFiles[uri];
-  if (!content) throw new PhoneError(`File ${uri} does not exist`);
-  return content;
-}
-
-/** Makes each method an asynchronous operation named `serviceName.methodName`. */
-function defineService(serviceName, methods) {
-  return Object.fromEntries(
-    Object.entries(methods).map(([methodName, method]) => [
-      methodName,
-      (...values) => runOperation(`${serviceName}.${methodName}`, () => method(...values)),
-    ]),
-  );
-}
+import { createFakeSharingService } from "./fakeSharingService";
+import { createFakeThumbnailService } from "./fakeThumbnailService";
+import { defineService, PhoneError, readTemporaryFile } from "./operations";
+import { listTemporaryFiles, phone, subscribeToPhone, writeTemporaryFile } from "./phone";
 
 function openFile(uri) {
   const { readRange, computeSha256 } = defineService("files", {
@@ -67,20 +47,6 @@ function createInputService() {
   });
 }
 
-function createThumbnailService() {
-  const { thumbnails } = phone.storage;
-  return {
-    getThumbnailUri: (path) => `file:///thumbnails/${path}`,
-    ...defineService("thumbnails", {
-      createImagePreview: (uri) => writeTemporaryFile(readTemporaryFile(uri)),
-      createVideoPreview: (uri) => writeTemporaryFile(readTemporaryFile(uri)),
-      saveThumbnail: (previewUri, path) => (thumbnails[path] = readTemporaryFile(previewUri)),
-      listThumbnailPaths: listThumbnails,
-      deleteThumbnails: (paths) => paths.forEach((path) => delete thumbnails[path]),
-    }),
-  };
-}
-
 function subscribeToConnectivity(listener) {
   listener(phone.isOnline);
   return subscribeToPhone("connectivity", listener).remove;
@@ -102,10 +68,7 @@ export function createPhoneServices() {
       getItem: (key) => phone.storage.secureItems[key] ?? null,
       setItem: (key, value) => (phone.storage.secureItems[key] = value),
     }),
-    sharing: defineService("sharing", {
-      shareImage: (uri) => phone.sharedItems.push(readTemporaryFile(uri)),
-      shareText: (text) => phone.sharedItems.push(text),
-    }),
-    thumbnails: createThumbnailService(),
+    sharing: createFakeSharingService(),
+    thumbnails: createFakeThumbnailService(),
   };
 }

@@ -66,3 +66,19 @@ export async function recordStorageStates(action) {
   snapshots = null;
   return states;
 }
+
+/** Makes each method an asynchronous operation named `serviceName.methodName`. */
+export function defineService(serviceName, methods) {
+  return Object.fromEntries(
+    Object.entries(methods).map(([methodName, method]) => [
+      methodName,
+      (...values) => runOperation(`${serviceName}.${methodName}`, () => method(...values)),
+    ]),
+  );
+}
+
+export function readTemporaryFile(uri) {
+  const content = phone.storage.temporaryFiles[uri];
+  if (!content) throw new PhoneError(`File ${uri} does not exist`);
+  return content;
+}
