@@ -1,12 +1,13 @@
 import type { ByteRange } from "./bytes/ByteSource";
+import type { SkipCause } from "./errors";
 import type { RgbaImage } from "./pixels/types";
 
 export type MediaType = "image" | "video" | "audio" | "pdf";
 
 export type ImageFormat =
-  "jpeg" | "png" | "webp" | "heic" | "avif" | "gif" | "tiff" | "dng" | "bmp";
+  "jpeg" | "png" | "webp" | "heic" | "avif" | "jxl" | "gif" | "tiff" | "dng" | "raw" | "bmp";
 export type VideoFormat = "mp4" | "mov" | "3gp" | "webm" | "mkv" | "avi";
-export type AudioFormat = "mp3" | "wav" | "m4a" | "ogg" | "flac";
+export type AudioFormat = "mp3" | "wav" | "m4a" | "ogg" | "flac" | "aac" | "aiff" | "amr" | "caf";
 export type FileFormat = ImageFormat | VideoFormat | AudioFormat | "pdf";
 
 export interface FileDescription {
@@ -77,10 +78,34 @@ export interface EmbeddedImage {
   readImageData?: () => Promise<EmbeddedImageData>;
 }
 
+/** A file that is attached to a document, or an image inside an attached document. */
+export interface Attachment {
+  /** The attached file's name. */
+  name: string;
+  mediaType: MediaType;
+  fields: MetadataField[];
+  manifestStore?: EmbeddedManifestStore;
+}
+
 export interface DocumentContents {
   pageCount: number;
   checkedPageCount: number;
   images: EmbeddedImage[];
+  attachments: Attachment[];
+}
+
+/** Data that a limit or a fault kept from being examined, wholly or in part. */
+export interface SkippedPart {
+  /** A block name that needs no translation, such as `PNG zTXt`, or an attachment's file name. */
+  part: string;
+  cause: SkipCause;
+}
+
+/** Of the video track alone. The file's duration follows its longest track. */
+export interface VideoTiming {
+  frameCount: number;
+  /** Mean frames per second. */
+  frameRate: number;
 }
 
 /** What a container parser returns. It names no generator. */
@@ -89,6 +114,12 @@ export interface MediaMetadata {
   fields: MetadataField[];
   /** Names of the metadata blocks that were skipped as malformed. */
   malformedBlocks: string[];
+  skipped: SkippedPart[];
+  /** The file ends before the content that it declares. `skipped` then lists it too. */
+  isIncomplete: boolean;
+  /** Location fields exist but hold only zeros, as Android's photo picker leaves them. */
+  hasZeroedLocation?: boolean;
+  videoTiming?: VideoTiming;
   manifestStore?: EmbeddedManifestStore;
   document?: DocumentContents;
 }

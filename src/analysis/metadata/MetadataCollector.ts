@@ -57,6 +57,8 @@ export class MetadataCollector {
       description,
       fields: this.fields,
       malformedBlocks: [...this.malformedBlocks],
+      skipped: [...this.malformedBlocks].map((part) => ({ part, cause: "malformed" })),
+      isIncomplete: false,
       manifestStore: this.manifestStore,
     };
   }

@@ -27,5 +27,7 @@ export async function readBmpMetadata(source: ByteSource): Promise<MediaMetadata
     description: { format: "bmp", mediaType: "image", mimeType: "image/bmp", width, height },
     fields: [],
     malformedBlocks: [],
+    skipped: [],
+    isIncomplete: false,
   };
 }

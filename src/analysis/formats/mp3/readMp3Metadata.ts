@@ -48,7 +48,8 @@ export async function readMp3Metadata(source: ByteSource): Promise<MediaMetadata
 function prependTags(tagCollector: MetadataCollector, metadata: MediaMetadata): MediaMetadata {
   const tags = tagCollector.toMetadata(metadata.description);
   return {
-    description: metadata.description,
+    ...metadata,
+    skipped: tags.skipped.concat(metadata.skipped),
     fields: tags.fields.concat(metadata.fields),
     malformedBlocks: tags.malformedBlocks.concat(metadata.malformedBlocks),
     manifestStore: tags.manifestStore ?? metadata.manifestStore,

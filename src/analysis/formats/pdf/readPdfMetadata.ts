@@ -22,6 +22,6 @@ export async function readPdfMetadata(
 
   return {
     ...collector.toMetadata({ format: "pdf", mediaType: "pdf", mimeType: "application/pdf" }),
-    document: { pageCount, checkedPageCount: firstPages.length, images },
+    document: { pageCount, checkedPageCount: firstPages.length, images, attachments: [] },
   };
 }
