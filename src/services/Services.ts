@@ -2,17 +2,12 @@ import type { PixelPlatform } from "../analysis/pixels/types";
 import type { PurchaseService } from "../purchases/PurchaseService";
 import type { FileService } from "./FileService";
 import type { InputService } from "./InputService";
+import type { SharingService } from "./SharingService";
 import type { ThumbnailService } from "./ThumbnailService";
 
 export interface SecureStoreService {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
-}
-
-export interface SharingService {
-  /** Opens the system share sheet for a PNG file, and resolves when the sheet closes. */
-  shareImage(uri: string): Promise<void>;
-  shareText(text: string): Promise<void>;
 }
 
 export interface NetworkService {

@@ -36,7 +36,7 @@ export function useCardSharing(): CardSharing {
     const height = Math.round(width / aspectRatio);
     const uri = await captureRef(cardRef, { format: "png", result: "tmpfile", width, height });
     setCardUri(uri);
-    await sharing.shareImage(uri);
+    await sharing.shareImage(uri, "image/png");
   }
 
   const [isSharing, shareCard] = useBusyAction(() =>
