@@ -12,6 +12,8 @@ export type ReasonKey =
   | "credentials_made"
   | "credentials_edited"
   | "credentials_contains"
+  | "credentials_changed"
+  | "credentials_invalid"
   | "label_declares"
   | "label_suggests"
   | "metadata_made"
@@ -25,13 +27,16 @@ export type ReasonKey =
   | "invisible_watermark"
   | "pixel_statistics"
   | "generator_size"
+  | "generator_length"
   | "missing_camera";
 
 export interface ReasonParams {
   mediaType: MediaType;
-  /** Set with the `document_` keys. */
+  /** Set if the reason is about a picture in a PDF. */
   pageNumber?: number;
-  /** Set with the `credentials_` keys if the signature or the binding failed. */
+  /** Set if the reason is about an attachment of a PDF. */
+  attachmentName?: string;
+  /** Set if changed or invalid credentials declare AI. */
   isUnconfirmed?: boolean;
 }
 

@@ -23,7 +23,13 @@ export type Finding =
   | "generation_parameters"
   /** An artist or composer that is exactly the name of a generator. */
   | "generator_credit"
+  /** The credentials were signed for other content. */
+  | "credentials_changed"
+  /** The signature of the credentials or an assertion hash fails. */
+  | "credentials_invalid"
   | "generator_size"
+  /** A video's length and frame rate. */
+  | "generator_length"
   | "missing_camera"
   /** A correlation with a generator's fixed pattern. */
   | "watermark_pattern"
@@ -51,6 +57,10 @@ export interface Evidence {
   /** The raw location, such as `EXIF › Software`. */
   field: string;
   value: string;
+  /** The part of `value` that a signature rule matched. Exports show it in place of `value`. */
+  matchedText?: string;
+  /** `value` is only the start of the field. */
+  isTruncated?: boolean;
   /** The generator's product name, such as `Midjourney`. Null if the item identifies none. */
   detectorName: string | null;
   finding: Finding;
@@ -58,8 +68,14 @@ export interface Evidence {
   involvement?: AiInvolvement;
   /** The PDF page of the embedded image that the item is about. */
   pageNumber?: number;
+  /** The file name of the PDF attachment that the item is about. */
+  attachmentName?: string;
   /** The sampled video frames that show the item. */
   frameTimesSec?: number[];
-  /** The location of a visible mark; for a video, in the first of `frameTimesSec`. */
+  /** A visible mark within the whole image; for a video, in the first of `frameTimesSec`. */
   region?: RelativeRect;
+  /** The picture inside a screenshot or frame that matched. Absent for the whole image. */
+  pictureRegion?: RelativeRect;
+  /** The item matched the mirror image. */
+  isMirrored?: boolean;
 }

@@ -21,12 +21,19 @@ export interface CredentialsAction {
   sourceType: string | null;
   /** ISO 8601. */
   time: string | null;
+  /** The action's own description, such as `Applied imperceptible SynthID watermark.` */
+  description?: string;
+  /**
+   * The manifest that states the action verifies as the active one does, so the action has the
+   * standing that the credentials state gives. If false, it is only a claim in every state.
+   */
+  isConfirmed: boolean;
 }
 
 export interface CredentialsReport {
   /** The COSE signature and the assertion hashes. */
   signatureStatus: SignatureStatus;
-  /** The hash of the file's content. */
+  /** The hash of the content. It is `unchecked` unless `signatureStatus` is `valid`. */
   bindingStatus: BindingStatus;
   signerStatus: SignerStatus;
   /** From the leaf certificate's subject. It is only a claim unless `signerStatus` is trusted. */
@@ -35,4 +42,12 @@ export interface CredentialsReport {
   signedAt: string | null;
   /** The actions of the ingredients and of the active manifest, oldest first. */
   actions: CredentialsAction[];
+  /** The binding fails, and the location fields are zeroed as Android's picker leaves them. */
+  isLocationRemoved?: boolean;
+  /** The credentials belong to a picture or an attachment of a PDF, not to the document. */
+  isEmbedded?: boolean;
+  /** The page of that picture. */
+  pageNumber?: number;
+  /** The file name of that attachment. */
+  attachmentName?: string;
 }

@@ -4,18 +4,21 @@ const KIND_RANKS: Record<EvidenceKind, number> = { proof: 0, indication: 1 };
 const STRENGTH_RANKS: Record<EvidenceStrength, number> = { strong: 0, moderate: 1, weak: 2 };
 const INVOLVEMENT_RANKS: Record<AiInvolvement, number> = { made: 0, edited: 1, contains: 2 };
 const FINDING_RANKS: Record<Finding, number> = {
-  ai_declaration: 0,
-  aigc_label: 1,
-  generator_tag: 2,
-  generation_parameters: 3,
-  watermark_payload: 4,
-  visible_mark: 5,
-  watermark_pattern: 6,
-  generator_credit: 7,
-  spectrum_peaks: 8,
-  texture_statistics: 9,
-  generator_size: 10,
-  missing_camera: 11,
+  credentials_invalid: 0,
+  credentials_changed: 1,
+  ai_declaration: 2,
+  aigc_label: 3,
+  generator_tag: 4,
+  generation_parameters: 5,
+  watermark_payload: 6,
+  visible_mark: 7,
+  watermark_pattern: 8,
+  generator_credit: 9,
+  spectrum_peaks: 10,
+  texture_statistics: 11,
+  generator_size: 12,
+  generator_length: 13,
+  missing_camera: 14,
 };
 
 /** Sorts `evidence` by significance and keeps the most significant item of each fact. */

@@ -1,4 +1,5 @@
 import type { Analysis, ReasonKey, ReasonParams } from "../Analysis";
+import { getCredentialsState } from "../c2pa/credentialsState";
 import type { CredentialsReport } from "../c2pa/types";
 import type { Evidence } from "../Evidence";
 import type { MediaType } from "../MediaMetadata";
@@ -12,24 +13,28 @@ export function selectReason(
   const reasonParams: ReasonParams = { mediaType };
   if (!topItem) return { reasonKey: "no_traces", reasonParams };
 
-  const { pageNumber, kind } = topItem;
+  const { source, kind, pageNumber, attachmentName } = topItem;
   if (pageNumber !== undefined) {
-    return {
-      reasonKey: kind === "proof" ? "document_contains" : "document_suggests",
-      reasonParams: { mediaType, pageNumber },
-    };
-  }
-
-  const reasonKey = selectReasonKey(topItem);
-  const hasFailedValidation =
-    credentials?.signatureStatus === "invalid" || credentials?.bindingStatus === "mismatch";
-  if (reasonKey.startsWith("credentials_") && hasFailedValidation) {
+    reasonParams.pageNumber = pageNumber;
+  } else if (attachmentName !== undefined) {
+    reasonParams.attachmentName = attachmentName;
+  } else if (source === "c2pa" && kind === "proof" && hasFailedValidation(credentials)) {
     reasonParams.isUnconfirmed = true;
   }
-  return { reasonKey, reasonParams };
+  return { reasonKey: selectReasonKey(topItem), reasonParams };
 }
 
-function selectReasonKey({ source, kind, finding, involvement = "made" }: Evidence): ReasonKey {
+function hasFailedValidation(credentials: CredentialsReport | null): boolean {
+  const state = credentials && getCredentialsState(credentials);
+  return state === "changed" || state === "invalid";
+}
+
+function selectReasonKey(item: Evidence): ReasonKey {
+  const { source, kind, finding, involvement = "made" } = item;
+  if (finding === "credentials_changed" || finding === "credentials_invalid") return finding;
+  if (item.pageNumber !== undefined || item.attachmentName !== undefined) {
+    return kind === "proof" ? "document_contains" : "document_suggests";
+  }
   switch (source) {
     case "c2pa":
       return kind === "proof" ? `credentials_${involvement}` : "metadata_suggests";
@@ -43,7 +48,7 @@ function selectReasonKey({ source, kind, finding, involvement = "made" }: Eviden
     case "frequency":
       return "pixel_statistics";
     case "dimensions":
-      return "generator_size";
+      return finding === "generator_length" ? finding : "generator_size";
     case "invisible_watermark":
     case "visible_watermark":
     case "missing_camera":

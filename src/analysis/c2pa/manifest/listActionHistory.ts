@@ -26,6 +26,10 @@ function describeActions(manifest: Manifest): CredentialsAction[] {
       agentName: agentName?.slice(0, MAX_REPORTED_TEXT_LENGTH) ?? null,
       sourceType: sourceType ?? null,
       time: Number.isNaN(time) ? null : new Date(time).toISOString(),
+      ...(action.description && {
+        description: action.description.slice(0, MAX_REPORTED_TEXT_LENGTH),
+      }),
+      isConfirmed: false,
     };
   });
 }

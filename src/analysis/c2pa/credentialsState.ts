@@ -1,0 +1,33 @@
+import type { CredentialsReport } from "./types";
+
+export type CredentialsState =
+  /** Valid signature, matching content and a listed signer. */
+  | "verified"
+  /** The same with an unlisted or expired signer, whose name is only a claim. */
+  | "intact"
+  /** The signature is valid, but for other content. */
+  | "changed"
+  /** The signature or an assertion hash fails. */
+  | "invalid"
+  /** The content differs, and a picker's zeroing of the location would explain that. */
+  | "location_removed"
+  /** An algorithm or the hard binding is not supported. */
+  | "unchecked";
+
+type CredentialsStatuses = Pick<
+  CredentialsReport,
+  "signatureStatus" | "bindingStatus" | "signerStatus" | "isLocationRemoved"
+>;
+
+/** Derives the one state that every screen, card and export shows. */
+export function getCredentialsState(report: CredentialsStatuses): CredentialsState {
+  if (report.signatureStatus !== "valid") return report.signatureStatus;
+  switch (report.bindingStatus) {
+    case "match":
+      return report.signerStatus === "trusted" ? "verified" : "intact";
+    case "mismatch":
+      return report.isLocationRemoved ? "location_removed" : "changed";
+    case "unchecked":
+      return "unchecked";
+  }
+}
