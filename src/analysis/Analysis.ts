@@ -2,7 +2,7 @@ import type { ByteSource } from "./bytes/ByteSource";
 import type { Hasher } from "./bytes/Hasher";
 import type { CredentialsReport } from "./c2pa/types";
 import type { Evidence } from "./Evidence";
-import type { FileDescription, MediaType } from "./MediaMetadata";
+import type { FileDescription, MediaType, SkippedPart } from "./MediaMetadata";
 import type { PixelCoverage, PixelPlatform, Spectrum } from "./pixels/types";
 
 export type Verdict = "no_traces" | "suspicious" | "likely_ai" | "ai_generated";
@@ -51,7 +51,9 @@ export interface Coverage {
   isReencoded: boolean;
   /** The file points to a manifest on a server, which is never fetched. */
   hasRemoteCredentials: boolean;
-  malformedBlocks: string[];
+  /** False if the file has no metadata field at all. Absent in checks that predate the field. */
+  hasTags?: boolean;
+  skipped: SkippedPart[];
   pages: { totalCount: number; checkedCount: number; imageCount: number } | null;
   pixels: PixelCoverage;
 }

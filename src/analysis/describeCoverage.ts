@@ -5,15 +5,16 @@ import type { PixelAnalysis } from "./pixels/analyzePixels";
 
 /** Lists the parts of the file that the stages examined or skipped. A null stage did not run. */
 export function describeCoverage(
-  { fields, manifestStore, malformedBlocks, document }: MediaMetadata,
+  { fields, manifestStore, skipped, document }: MediaMetadata,
   credentials: CredentialsExamination | null,
   pixels: PixelAnalysis | null,
-): Pick<Coverage, "hasRemoteCredentials" | "malformedBlocks" | "pages" | "pixels"> {
+): Pick<Coverage, "hasRemoteCredentials" | "hasTags" | "skipped" | "pages" | "pixels"> {
   return {
     hasRemoteCredentials: !manifestStore && fields.some(isRemoteManifestUrl),
-    malformedBlocks: credentials?.hasMalformedStore
-      ? [...new Set([...malformedBlocks, "C2PA"])]
-      : malformedBlocks,
+    hasTags: fields.length > 0 || manifestStore !== undefined,
+    skipped: credentials?.hasMalformedStore
+      ? [...skipped, { part: "C2PA", cause: "malformed" }]
+      : skipped,
     pages: document
       ? {
           totalCount: document.pageCount,

@@ -32,5 +32,8 @@ test("notes a remote manifest without reporting credentials", async () => {
 test("lists an unreadable manifest store as a malformed block", async () => {
   const analysis = await analyzeBytes(buildPng({ manifestStore: joinBytes("not a JUMBF box") }));
 
-  expect(analysis).toMatchObject({ credentials: null, coverage: { malformedBlocks: ["C2PA"] } });
+  expect(analysis).toMatchObject({
+    credentials: null,
+    coverage: { skipped: [{ part: "C2PA", cause: "malformed" }] },
+  });
 });
