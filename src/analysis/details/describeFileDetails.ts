@@ -1,4 +1,5 @@
 import type { MediaMetadata, MetadataField } from "../MediaMetadata";
+import { truncateText } from "../verdict/truncateEvidence";
 import { parseTagTime } from "./parseTagTime";
 import { redactCoordinates } from "./redactCoordinates";
 
