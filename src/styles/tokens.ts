@@ -36,9 +36,9 @@ const lightColors: Palette = {
   divider: "#17161C17",
   link: "#855A00",
   verdictNoTraces: "#075E8F",
-  verdictSuspicious: "#6236C9",
-  verdictLikelyAi: "#A23F05",
-  verdictAiGenerated: "#B3203A",
+  verdictSuspicious: "#62558F",
+  verdictLikelyAi: "#AB3900",
+  verdictAiGenerated: "#B91737",
   onVerdict: "#FFFFFF",
 };
 

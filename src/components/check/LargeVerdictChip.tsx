@@ -22,7 +22,7 @@ export function LargeVerdictChip({ verdict, outlineColor }: LargeVerdictChipProp
   return (
     <View className="rounded-full p-1" style={{ backgroundColor: colors[outlineColor] }}>
       <View
-        className="flex-row items-center gap-2 rounded-full py-3 pl-[18px] pr-[22px]"
+        className="flex-row items-center gap-2 rounded-full py-2.5 pl-4 pr-5"
         style={{ backgroundColor: colors[color] }}
       >
         <Icon name={icon} size={24} color="onVerdict" />

@@ -2,15 +2,18 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
 interface ChoiceChipProps {
   label: string;
+  icon?: IconName;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function ChoiceChip({ label, isSelected, onPress }: ChoiceChipProps): ReactNode {
+export function ChoiceChip({ label, icon, isSelected, onPress }: ChoiceChipProps): ReactNode {
+  const color = isSelected ? "surface" : "foregroundSecondary";
   return (
     <Touchable
       role="radio"
@@ -20,9 +23,10 @@ export function ChoiceChip({ label, isSelected, onPress }: ChoiceChipProps): Rea
       className="justify-center"
     >
       <View
-        className={`rounded-full border px-3.5 py-2 ${isSelected ? "border-foreground bg-foreground" : "border-divider bg-surface"}`}
+        className={`flex-row items-center gap-1.5 rounded-full border px-4 py-2.5 ${isSelected ? "border-foreground bg-foreground" : "border-divider bg-surface"}`}
       >
-        <AppText variant="captionStrong" color={isSelected ? "surface" : "foregroundSecondary"}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <AppText variant="factStrong" color={color} className="shrink">
           {label}
         </AppText>
       </View>

@@ -8,12 +8,16 @@ import { DividedList } from "./DividedList";
 export function FactList({ facts }: { facts: Fact[] }): ReactNode {
   return (
     <DividedList>
-      {facts.map(({ label, value }) => (
-        <View key={label} accessible className="flex-row flex-wrap justify-between gap-x-4 py-3">
-          <AppText variant="fact" color="foregroundMuted" className="shrink">
+      {facts.map(({ label, value }, index) => (
+        <View
+          key={index}
+          accessible
+          className="flex-row flex-wrap justify-between gap-x-4 py-[13px]"
+        >
+          <AppText color="foregroundMuted" className="shrink">
             {label}
           </AppText>
-          <AppText variant="factStrong" className="max-w-full shrink">
+          <AppText variant="label" className="max-w-full shrink">
             {value}
           </AppText>
         </View>

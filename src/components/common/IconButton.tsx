@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -12,10 +11,12 @@ export interface IconButtonProps {
 
 export function IconButton({ icon, label, onPress }: IconButtonProps): ReactNode {
   return (
-    <Touchable label={label} onPress={onPress} className="items-center justify-center">
-      <View className="h-10 w-10 items-center justify-center rounded-full bg-surface">
-        <Icon name={icon} />
-      </View>
+    <Touchable
+      label={label}
+      onPress={onPress}
+      className="items-center justify-center rounded-full bg-surface"
+    >
+      <Icon name={icon} />
     </Touchable>
   );
 }

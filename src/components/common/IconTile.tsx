@@ -10,7 +10,7 @@ interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({ icon, color = "foreground", size = 36 }: IconTileProps): ReactNode {
+export function IconTile({ icon, color = "foreground", size = 38 }: IconTileProps): ReactNode {
   return (
     <View
       className="items-center justify-center rounded-thumbnail bg-surfaceElevated"

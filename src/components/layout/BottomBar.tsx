@@ -4,12 +4,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Column } from "./Column";
 
-const MIN_BOTTOM_PADDING = 12;
+const MIN_BOTTOM_PADDING = 16;
 
 export function BottomBar({ children }: PropsWithChildren): ReactNode {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_PADDING);
   return (
-    <View className="border-t border-divider bg-surface pt-3" style={{ paddingBottom }}>
+    <View className="border-t border-divider bg-background pt-3" style={{ paddingBottom }}>
       <Column>{children}</Column>
     </View>
   );

@@ -1,19 +1,19 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useStore } from "zustand";
 
 import type { Check } from "../../checks/Check";
 import { listGroupEvidence } from "../../checks/evidenceGroups";
 import type { ButtonProps } from "../../components/common/Button";
 import { Card } from "../../components/common/Card";
 import { Notice } from "../../components/common/Notice";
-import { useApp, useIsPremium } from "../../store/AppContext";
+import { useIsPremium } from "../../store/AppContext";
+import { useResultActions } from "../../store/useResultActions";
 
 /** Offers Deep Detection, or says why it has no finding. Findings appear as evidence instead. */
 export function DeepDetectionCard({ check }: { check: Check }): ReactNode {
   const { t } = useTranslation();
   const isPremium = useIsPremium();
-  const { isImporting, runDeepDetection } = useStore(useApp().input);
+  const { isPicking, runDeepDetection } = useResultActions(check);
   const { pixels, pages } = check.coverage;
 
   const hasPictures = check.mediaType !== "audio" && pages?.imageCount !== 0;
@@ -26,8 +26,8 @@ export function DeepDetectionCard({ check }: { check: Check }): ReactNode {
   const runAction: ButtonProps = {
     label: t(isPremium ? "deep.run" : "deep.unlock"),
     icon: isPremium ? undefined : "lock-closed",
-    isBusy: isImporting,
-    onPress: () => runDeepDetection(check),
+    isBusy: isPicking,
+    onPress: runDeepDetection,
   };
 
   return (

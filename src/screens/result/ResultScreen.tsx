@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useEffect, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Check } from "../../checks/Check";
@@ -13,7 +13,8 @@ import { ScreenContent } from "../../components/layout/ScreenContent";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { listCoverageFacts } from "../../i18n/descriptions/describeCoverage";
 import { listCredentialsFacts } from "../../i18n/descriptions/describeCredentials";
-import { useApp } from "../../store/AppContext";
+import { useResultActions } from "../../store/useResultActions";
+import { BatchPager } from "../batch/BatchPager";
 import { DeepDetectionCard } from "./DeepDetectionCard";
 import { EvidenceCard } from "./EvidenceCard";
 import { FullReportLink } from "./FullReportLink";
@@ -23,17 +24,19 @@ import { VerdictSummary } from "./VerdictSummary";
 
 export function ResultScreen(): ReactNode {
   const { t } = useTranslation();
-  return <CheckLoader title={t("result.title")}>{(check) => <Result check={check} />}</CheckLoader>;
+  return (
+    <CheckLoader title={t("result.title")}>
+      {(check) => <Result key={check.id} check={check} />}
+    </CheckLoader>
+  );
 }
 
 function Result({ check }: { check: Check }): ReactNode {
   const { t } = useTranslation();
-  const { closeResult } = useApp().analysis.getState();
+  const { checkAnother } = useResultActions(check);
   const hasEvidence = check.evidence.length > 0;
   // Deep Detection matters most for a file that has lost its metadata, so it comes first there.
   const hasCameraData = check.coverage.cameraName !== null;
-
-  useEffect(() => () => closeResult(check.id), [closeResult, check.id]);
 
   return (
     <>
@@ -47,7 +50,7 @@ function Result({ check }: { check: Check }): ReactNode {
       />
       <ScreenContent>
         <VerdictSummary check={check} />
-        <SaveFailureCard checkId={check.id} />
+        <SaveFailureCard check={check} />
         <ResultNotices check={check} />
         {!hasCameraData && <DeepDetectionCard check={check} />}
         {hasEvidence && <EvidenceCard check={check} />}
@@ -63,6 +66,7 @@ function Result({ check }: { check: Check }): ReactNode {
         {hasCameraData && <DeepDetectionCard check={check} />}
       </ScreenContent>
       <BottomBar>
+        <BatchPager checkId={check.id} />
         <ButtonRow>
           <Button
             variant="secondary"
@@ -70,7 +74,7 @@ function Result({ check }: { check: Check }): ReactNode {
             label={t("result.shareCard")}
             onPress={() => router.navigate(`/card/${check.id}`)}
           />
-          <Button label={t("result.checkAnother")} onPress={() => router.dismissTo("/")} />
+          <Button label={t("result.checkAnother")} onPress={checkAnother} />
         </ButtonRow>
       </BottomBar>
     </>

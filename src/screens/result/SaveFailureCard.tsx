@@ -1,16 +1,17 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { Check } from "../../checks/Check";
 import { Card } from "../../components/common/Card";
 import { Notice } from "../../components/common/Notice";
 import { useBusyAction } from "../../hooks/useBusyAction";
-import { useApp } from "../../store/AppContext";
 import { useOpenResult } from "../../store/useCheck";
+import { useResultActions } from "../../store/useResultActions";
 
-export function SaveFailureCard({ checkId }: { checkId: string }): ReactNode {
+export function SaveFailureCard({ check }: { check: Check }): ReactNode {
   const { t } = useTranslation();
-  const openResult = useOpenResult(checkId);
-  const [isSaving, saveResult] = useBusyAction(useApp().analysis.getState().saveResult);
+  const openResult = useOpenResult(check.id);
+  const [isSaving, retrySave] = useBusyAction(useResultActions(check).retrySave);
   if (!openResult || openResult.isSaved) return null;
 
   return (
@@ -20,11 +21,7 @@ export function SaveFailureCard({ checkId }: { checkId: string }): ReactNode {
         color="verdictAiGenerated"
         title={t("result.saveFailedTitle")}
         body={t("result.saveFailedBody")}
-        action={{
-          label: t("common.tryAgain"),
-          isBusy: isSaving,
-          onPress: () => saveResult(openResult),
-        }}
+        action={{ label: t("common.tryAgain"), isBusy: isSaving, onPress: retrySave }}
       />
     </Card>
   );
