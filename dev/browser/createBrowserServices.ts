@@ -4,6 +4,7 @@ import { createBrowserFileService } from "./fileService";
 import { createBrowserInputService } from "./inputService";
 import { createBrowserNetworkService } from "./networkService";
 import { createBrowserPixelService } from "./pixelService";
+import { createBrowserPrintingService } from "./printingService";
 import { createBrowserSecureStoreService } from "./secureStoreService";
 import { createBrowserSharingService } from "./sharingService";
 import { createBrowserThumbnailService } from "./thumbnailService";
@@ -14,6 +15,7 @@ export async function createBrowserServices(purchases: PurchaseService): Promise
     inputs: createBrowserInputService(),
     network: createBrowserNetworkService(),
     pixels: createBrowserPixelService(),
+    printing: createBrowserPrintingService(),
     purchases,
     secureStore: createBrowserSecureStoreService(),
     sharing: createBrowserSharingService(),

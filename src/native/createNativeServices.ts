@@ -5,6 +5,7 @@ import { createNativeFileService } from "./files/fileService";
 import { createNativeInputService } from "./inputs/inputService";
 import { createNativeNetworkService } from "./networkService";
 import { createNativePixelService } from "./pixels/createNativePixelService";
+import { createNativePrintingService } from "./printingService";
 import { createNativeSecureStoreService } from "./secureStoreService";
 import { createNativeSharingService } from "./sharingService";
 import { createNativeThumbnailService } from "./thumbnailService";
@@ -16,6 +17,7 @@ export function createNativeServices(): Services {
     inputs: createNativeInputService(),
     network,
     pixels: createNativePixelService(),
+    printing: createNativePrintingService(),
     purchases: createStorePurchaseService(NativeStoreBilling, network.checkIsOnline),
     secureStore: createNativeSecureStoreService(),
     sharing: createNativeSharingService(),

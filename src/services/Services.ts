@@ -2,6 +2,7 @@ import type { PixelPlatform } from "../analysis/pixels/types";
 import type { PurchaseService } from "../purchases/PurchaseService";
 import type { FileService } from "./FileService";
 import type { InputService } from "./InputService";
+import type { PrintingService } from "./PrintingService";
 import type { SharingService } from "./SharingService";
 import type { ThumbnailService } from "./ThumbnailService";
 
@@ -26,6 +27,7 @@ export interface Services {
   inputs: InputService;
   network: NetworkService;
   pixels: PixelService;
+  printing: PrintingService;
   purchases: PurchaseService;
   secureStore: SecureStoreService;
   sharing: SharingService;
