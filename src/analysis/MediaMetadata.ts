@@ -1,4 +1,4 @@
-import type { ByteRange } from "./bytes/ByteSource";
+import type { ByteRange, ByteSource } from "./bytes/ByteSource";
 import type { SkipCause } from "./errors";
 import type { RgbaImage } from "./pixels/types";
 
@@ -120,6 +120,10 @@ export interface MediaMetadata {
   /** Location fields exist but hold only zeros, as Android's photo picker leaves them. */
   hasZeroedLocation?: boolean;
   videoTiming?: VideoTiming;
+  /** ISO 8601 in UTC, from the header of a movie. */
+  creationTime?: string;
+  /** The TIFF structure of the first EXIF block, for a reader of the tags that are not text. */
+  exifSource?: ByteSource;
   manifestStore?: EmbeddedManifestStore;
   document?: DocumentContents;
 }
