@@ -1,8 +1,9 @@
 import type { ByteSource } from "./bytes/ByteSource";
 import type { Hasher } from "./bytes/Hasher";
 import type { CredentialsReport } from "./c2pa/types";
+import type { FileDetails } from "./details/describeFileDetails";
 import type { Evidence } from "./Evidence";
-import type { FileDescription, MediaType, SkippedPart } from "./MediaMetadata";
+import type { EmbeddedImage, FileDescription, MediaType, SkippedPart } from "./MediaMetadata";
 import type { PixelCoverage, PixelPlatform, Spectrum } from "./pixels/types";
 
 export type Verdict = "no_traces" | "suspicious" | "likely_ai" | "ai_generated";
@@ -36,8 +37,6 @@ export interface ReasonParams {
   pageNumber?: number;
   /** Set if the reason is about an attachment of a PDF. */
   attachmentName?: string;
-  /** Set if changed or invalid credentials declare AI. */
-  isUnconfirmed?: boolean;
 }
 
 /** What was examined and what was not. */
@@ -56,6 +55,8 @@ export interface Coverage {
   skipped: SkippedPart[];
   pages: { totalCount: number; checkedCount: number; imageCount: number } | null;
   pixels: PixelCoverage;
+  /** Absent in checks that predate the field. */
+  details?: FileDetails;
 }
 
 export type AnalysisStage = "metadata" | "credentials" | "pixels";
@@ -68,7 +69,7 @@ export interface AnalysisRequest {
   isReencoded?: boolean;
   signal?: AbortSignal;
   onStageStart?: (stage: AnalysisStage) => void;
-  onFileDescribed?: (description: FileDescription) => void;
+  onFileDescribed?: (description: FileDescription, documentImages: EmbeddedImage[]) => void;
 }
 
 export interface Analysis {

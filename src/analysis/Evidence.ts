@@ -1,3 +1,5 @@
+import type { VideoTiming } from "./MediaMetadata";
+
 export type EvidenceSource =
   | "c2pa"
   | "aigc_label"
@@ -68,8 +70,12 @@ export interface Evidence {
   involvement?: AiInvolvement;
   /** The PDF page of the embedded image that the item is about. */
   pageNumber?: number;
+  /** The index of that image in `DocumentContents.images`. */
+  imageIndex?: number;
   /** The file name of the PDF attachment that the item is about. */
   attachmentName?: string;
+  /** Set with `generator_length`. */
+  videoTiming?: VideoTiming;
   /** The sampled video frames that show the item. */
   frameTimesSec?: number[];
   /** A visible mark within the whole image; for a video, in the first of `frameTimesSec`. */

@@ -2,6 +2,7 @@ import type { Analysis, AnalysisRequest, Coverage } from "./Analysis";
 import { createBufferedSource } from "./bytes/createBufferedSource";
 import { type CheckCancellation, createCancellationCheck } from "./cancellation";
 import { describeCoverage } from "./describeCoverage";
+import { describeFileDetails } from "./details/describeFileDetails";
 import { FileRejectedError } from "./errors";
 import type { Evidence } from "./Evidence";
 import type { CredentialsContext, CredentialsExamination } from "./examineCredentials";
@@ -29,7 +30,7 @@ export async function analyzeFile(request: AnalysisRequest): Promise<Analysis> {
   const metadata = await readMediaMetadata(source, checkCancellation);
   const { description } = metadata;
   const { bytesRead } = source;
-  request.onFileDescribed?.(description);
+  request.onFileDescribed?.(description, metadata.document?.images ?? []);
 
   request.onStageStart?.("credentials");
   const { hasher } = request;
@@ -43,6 +44,7 @@ export async function analyzeFile(request: AnalysisRequest): Promise<Analysis> {
   const coverage: Coverage = {
     ...file.origin,
     ...describeCoverage(metadata, credentials, pixels),
+    details: describeFileDetails(metadata),
     // The adapter infers re-encoding from a file name, and metadata that survived disproves it.
     isReencoded: request.isReencoded === true && !credentials && file.evidence.length === 0,
   };
@@ -56,7 +58,7 @@ export async function analyzeFile(request: AnalysisRequest): Promise<Analysis> {
   return {
     description,
     verdict: computeVerdict(evidence),
-    ...selectReason(evidence[0], description.mediaType, credentialsReport),
+    ...selectReason(evidence[0], description.mediaType),
     evidence,
     credentials: credentialsReport,
     coverage,
@@ -82,11 +84,13 @@ async function findPageEvidence(
   checkCancellation: CheckCancellation,
 ): Promise<Evidence[]> {
   const pageEvidence: Evidence[] = [];
-  for (const image of metadata.document?.images ?? []) {
+  for (const [imageIndex, image] of (metadata.document?.images ?? []).entries()) {
     if (image.fields.length === 0 && !image.manifestStore) continue;
     await checkCancellation();
     const { evidence } = examineFields(image.fields, credentials?.manifestFields.get(image) ?? []);
-    pageEvidence.push(...evidence.map((item) => ({ ...item, pageNumber: image.pageNumber })));
+    pageEvidence.push(
+      ...evidence.map((item) => ({ ...item, pageNumber: image.pageNumber, imageIndex })),
+    );
   }
   return pageEvidence;
 }

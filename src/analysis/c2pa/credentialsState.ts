@@ -19,6 +19,10 @@ type CredentialsStatuses = Pick<
   "signatureStatus" | "bindingStatus" | "signerStatus" | "isLocationRemoved"
 >;
 
+const CAPTURE_SOURCE_TYPE = /^(?:digital|computational)Capture$/;
+const GENERATIVE_SOURCE_TYPE = /trainedAlgorithmic|synthetic/i;
+const INGREDIENT_ACTIONS = ["c2pa.opened", "c2pa.placed"];
+
 /** Derives the one state that every screen, card and export shows. */
 export function getCredentialsState(report: CredentialsStatuses): CredentialsState {
   if (report.signatureStatus !== "valid") return report.signatureStatus;
@@ -30,4 +34,19 @@ export function getCredentialsState(report: CredentialsStatuses): CredentialsSta
     case "unchecked":
       return "unchecked";
   }
+}
+
+/** Tests whether a listed signer captured the file itself, and the file is unchanged since. */
+export function isSignedByCamera(report: CredentialsReport): boolean {
+  const { actions, isEmbedded, hasIngredients } = report;
+  if (getCredentialsState(report) !== "verified" || isEmbedded || hasIngredients) return false;
+  const isCaptured = actions.some(
+    ({ action, sourceType }) =>
+      action === "c2pa.created" && CAPTURE_SOURCE_TYPE.test(sourceType ?? ""),
+  );
+  const hasOtherOrigin = actions.some(
+    ({ action, sourceType }) =>
+      INGREDIENT_ACTIONS.includes(action) || GENERATIVE_SOURCE_TYPE.test(sourceType ?? ""),
+  );
+  return isCaptured && !hasOtherOrigin;
 }

@@ -42,6 +42,8 @@ export interface CredentialsReport {
   signedAt: string | null;
   /** The actions of the ingredients and of the active manifest, oldest first. */
   actions: CredentialsAction[];
+  /** The active manifest names an earlier version or a part. Absent in earlier checks. */
+  hasIngredients?: boolean;
   /** The binding fails, and the location fields are zeroed as Android's picker leaves them. */
   isLocationRemoved?: boolean;
   /** The credentials belong to a picture or an attachment of a PDF, not to the document. */

@@ -1,6 +1,4 @@
-import type { Analysis, ReasonKey, ReasonParams } from "../Analysis";
-import { getCredentialsState } from "../c2pa/credentialsState";
-import type { CredentialsReport } from "../c2pa/types";
+import type { Analysis, ReasonKey } from "../Analysis";
 import type { Evidence } from "../Evidence";
 import type { MediaType } from "../MediaMetadata";
 
@@ -8,25 +6,17 @@ import type { MediaType } from "../MediaMetadata";
 export function selectReason(
   topItem: Evidence | undefined,
   mediaType: MediaType,
-  credentials: CredentialsReport | null,
 ): Pick<Analysis, "reasonKey" | "reasonParams"> {
-  const reasonParams: ReasonParams = { mediaType };
-  if (!topItem) return { reasonKey: "no_traces", reasonParams };
-
-  const { source, kind, pageNumber, attachmentName } = topItem;
-  if (pageNumber !== undefined) {
-    reasonParams.pageNumber = pageNumber;
-  } else if (attachmentName !== undefined) {
-    reasonParams.attachmentName = attachmentName;
-  } else if (source === "c2pa" && kind === "proof" && hasFailedValidation(credentials)) {
-    reasonParams.isUnconfirmed = true;
-  }
-  return { reasonKey: selectReasonKey(topItem), reasonParams };
-}
-
-function hasFailedValidation(credentials: CredentialsReport | null): boolean {
-  const state = credentials && getCredentialsState(credentials);
-  return state === "changed" || state === "invalid";
+  if (!topItem) return { reasonKey: "no_traces", reasonParams: { mediaType } };
+  const { pageNumber, attachmentName } = topItem;
+  return {
+    reasonKey: selectReasonKey(topItem),
+    reasonParams: {
+      mediaType,
+      ...(pageNumber !== undefined && { pageNumber }),
+      ...(attachmentName !== undefined && { attachmentName }),
+    },
+  };
 }
 
 function selectReasonKey(item: Evidence): ReasonKey {

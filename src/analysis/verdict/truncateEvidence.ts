@@ -13,7 +13,7 @@ export function truncateEvidence(item: Evidence): Evidence {
   };
 }
 
-function truncateText(text: string, maxLength: number): string {
+export function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   return `${text.slice(0, maxLength - 1).replace(TRAILING_HIGH_SURROGATE, "")}…`;
 }
