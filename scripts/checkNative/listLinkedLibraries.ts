@@ -1,6 +1,9 @@
 import { runExpoCommand } from "../runExpoCommand";
 
+type Platform = "android" | "ios";
+
 interface ExpoResolution {
+  configuration?: { buildFromSource: string[] };
   modules: { packageName: string; projects?: { sourceDir: string }[] }[];
 }
 
@@ -13,14 +16,18 @@ interface LinkedLibrary {
   androidDirectory?: string;
 }
 
-export function listLinkedLibraries(platform: "android" | "ios"): LinkedLibrary[] {
-  function runAutolinking<Output>(subcommand: string): Output {
-    const command = ["expo-modules-autolinking", subcommand, "--platform", platform, "--json"];
-    return JSON.parse(runExpoCommand(command));
-  }
+function runAutolinking<Output>(subcommand: string, platform: Platform): Output {
+  const command = ["expo-modules-autolinking", subcommand, "--platform", platform, "--json"];
+  return JSON.parse(runExpoCommand(command));
+}
 
-  const { modules } = runAutolinking<ExpoResolution>("resolve");
-  const { dependencies } = runAutolinking<ReactNativeConfig>("react-native-config");
+export function listSourceBuiltLibraries(platform: Platform): string[] {
+  return runAutolinking<ExpoResolution>("resolve", platform).configuration?.buildFromSource ?? [];
+}
+
+export function listLinkedLibraries(platform: Platform): LinkedLibrary[] {
+  const { modules } = runAutolinking<ExpoResolution>("resolve", platform);
+  const { dependencies } = runAutolinking<ReactNativeConfig>("react-native-config", platform);
   return [
     ...modules.map(({ packageName, projects }) => ({
       name: packageName,

@@ -1,6 +1,6 @@
 import { getThumbnailAsync } from "expo-video-thumbnails";
 
-/** Writes the frame to a temporary JPEG at full size, and returns its URI. */
+/** Writes the exact frame to a temporary PNG, and returns its URI. See patches/README.md. */
 export async function writeVideoFrame(videoUri: string, timeSec: number): Promise<string> {
   // Both platforms declare `time` as an integer number of milliseconds.
   const frame = await getThumbnailAsync(videoUri, { time: Math.round(timeSec * 1000), quality: 1 });

@@ -4,8 +4,8 @@ function readPackageFile(path) {
   return readFileSync(require.resolve(`onnxruntime-react-native/${path}`), "utf8");
 }
 
-test("pins the Android runtime to a release without telemetry", () => {
-  expect(readPackageFile("android/build.gradle")).toContain("onnxruntime-android:1.24.3@aar");
+test("pins the Android runtime to a release with the SME fixes and without telemetry", () => {
+  expect(readPackageFile("android/build.gradle")).toContain("onnxruntime-android:1.28.0@aar");
 });
 
 test("pins the iOS runtime to a release without telemetry", () => {
