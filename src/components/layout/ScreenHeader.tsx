@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { AppText } from "../common/AppText";
 import { IconButton, type IconButtonProps } from "../common/IconButton";
-import { goBack } from "./goBack";
+import { useCloseScreen } from "./useCloseScreen";
 
 const EXIT_ICONS = { back: "chevron-back", close: "close" } as const;
 
@@ -16,11 +16,12 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, exit = "back", action }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   return (
-    <View className="min-h-16 w-full max-w-column flex-row items-center justify-between gap-2 self-center px-3.5">
+    <View className="min-h-[60px] w-full max-w-column flex-row items-center justify-between gap-2 self-center px-screenMargin">
       <View className="w-touchTarget">
         {exit !== "none" && (
-          <IconButton icon={EXIT_ICONS[exit]} label={t(`common.${exit}`)} onPress={goBack} />
+          <IconButton icon={EXIT_ICONS[exit]} label={t(`common.${exit}`)} onPress={closeScreen} />
         )}
       </View>
       {title !== undefined && (
