@@ -48,19 +48,36 @@ const UNUSED_ANDROID_PERMISSIONS = [
 
 /** Apple's reason codes for the required-reason APIs that the app and its libraries call. */
 const IOS_API_REASONS = {
-  // Checking that a file fits before it is written.
-  DiskSpace: ["E174.1"],
-  // Files in the app's containers, and files that the user picked.
-  FileTimestamp: ["C617.1", "3B52.1"],
-  // Measuring elapsed time.
-  SystemBootTime: ["35F9.1"],
-  // The app's own defaults, and those of the app group that carries a share.
-  UserDefaults: ["CA92.1", "1C8F.1"],
+  app: {
+    // Checking that a file fits before it is written.
+    DiskSpace: ["E174.1"],
+    // Files in the app's containers, and files that the user picked.
+    FileTimestamp: ["C617.1", "3B52.1"],
+    // Measuring elapsed time.
+    SystemBootTime: ["35F9.1"],
+    // The app's own defaults, and those of the app group that carries a share.
+    UserDefaults: ["CA92.1", "1C8F.1"],
+  },
+  // Deleting old shares from the app group's container, and passing a new one to the app.
+  shareExtension: { FileTimestamp: ["C617.1"], UserDefaults: ["1C8F.1"] },
 };
 
 const FONT_PATHS = ["Regular", "SemiBold", "Bold"].map(
   (weight) => `./node_modules/pretendard/dist/public/static/Pretendard-${weight}.otf`,
 );
+
+/** Above the size of a batch: iOS hides the app from a larger share, which explains nothing. */
+const MAX_SHARED_FILE_COUNT = 1000;
+
+const SHARED_MIME_TYPES = [
+  "image/*",
+  "video/*",
+  "audio/*",
+  "application/pdf",
+  "application/ogg",
+  "application/x-caf",
+  "application/octet-stream",
+];
 
 /** Links and text are accepted so that the app can explain that it needs the file itself. */
 const SHARE_TARGET_OPTIONS = {
@@ -69,24 +86,17 @@ const SHARE_TARGET_OPTIONS = {
     extensionBundleIdentifier: `${variant.applicationId}.share`,
     appGroupId: `group.${variant.applicationId}`,
     activationRule: {
-      supportsImageWithMaxCount: 1,
-      supportsMovieWithMaxCount: 1,
-      supportsFileWithMaxCount: 1,
+      supportsImageWithMaxCount: MAX_SHARED_FILE_COUNT,
+      supportsMovieWithMaxCount: MAX_SHARED_FILE_COUNT,
+      supportsFileWithMaxCount: MAX_SHARED_FILE_COUNT,
       supportsWebUrlWithMaxCount: 1,
       supportsText: true,
     },
   },
   android: {
     enabled: true,
-    singleShareMimeTypes: [
-      "image/*",
-      "video/*",
-      "audio/*",
-      "application/pdf",
-      "application/ogg",
-      "application/octet-stream",
-      "text/plain",
-    ],
+    singleShareMimeTypes: [...SHARED_MIME_TYPES, "text/plain"],
+    multipleShareMimeTypes: SHARED_MIME_TYPES,
   },
 };
 
@@ -100,26 +110,18 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   icon: "./assets/images/icon.png",
   locales: Object.fromEntries(
-    Object.entries(permissionTexts).map(([locale, texts]) => [
-      locale,
-      { ios: { NSPhotoLibraryUsageDescription: texts.photos } },
-    ]),
+    Object.entries(permissionTexts).map(([locale, texts]) => [locale, { ios: texts }]),
   ),
   ios: {
     bundleIdentifier: variant.applicationId,
     buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    // With limited access the system picker already offers every photo.
-    infoPlist: { PHPhotoLibraryPreventAutomaticLimitedAccessAlert: true },
-    privacyManifests: {
-      NSPrivacyTracking: false,
-      NSPrivacyTrackingDomains: [],
-      NSPrivacyCollectedDataTypes: [],
-      NSPrivacyAccessedAPITypes: Object.entries(IOS_API_REASONS).map(([category, reasons]) => ({
-        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
-        NSPrivacyAccessedAPITypeReasons: reasons,
-      })),
+    infoPlist: {
+      // The share sheet's Save Image action runs in the app's process.
+      NSPhotoLibraryAddUsageDescription: permissionTexts.en.NSPhotoLibraryAddUsageDescription,
+      // With limited access the system picker already offers every photo.
+      PHPhotoLibraryPreventAutomaticLimitedAccessAlert: true,
     },
   },
   android: {
@@ -135,11 +137,14 @@ const config: ExpoConfig = {
   },
   plugins: [
     "expo-status-bar",
+    // iOS 27 terminates an app without scenes at launch. Static frameworks would break Skia.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-router", { sitemap: false }],
     ["expo-dev-client", { addGeneratedScheme: isDevelopment }],
     ["expo-font", { fonts: FONT_PATHS }],
     ["expo-localization", { supportedLocales: Object.keys(permissionTexts) }],
     ["expo-secure-store", { faceIDPermission: false }],
+    ["./plugins/withPrivacyManifests.ts", IOS_API_REASONS],
     ["expo-sharing", SHARE_TARGET_OPTIONS],
     "./plugins/withShareExtensionName.ts",
     "./plugins/withoutShareReplay.ts",
@@ -150,8 +155,9 @@ const config: ExpoConfig = {
     [
       "expo-image-picker",
       {
-        photosPermission: permissionTexts.en.photos,
-        cameraPermission: false,
+        photosPermission: permissionTexts.en.NSPhotoLibraryUsageDescription,
+        // The app never opens the camera, but App Store Connect finds the picker's camera code.
+        cameraPermission: permissionTexts.en.NSCameraUsageDescription,
         microphonePermission: false,
       },
     ],

@@ -4,7 +4,9 @@ import { CodeGenerator, withMainActivity } from "expo/config-plugins";
 const KOTLIN_SOURCE = `\
     val isRestored = savedInstanceState != null ||
       (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0
-    if (isRestored && intent.action == android.content.Intent.ACTION_SEND) {
+    val isShare = intent.action == android.content.Intent.ACTION_SEND ||
+      intent.action == android.content.Intent.ACTION_SEND_MULTIPLE
+    if (isRestored && isShare) {
       intent.action = android.content.Intent.ACTION_MAIN
     }`;
 

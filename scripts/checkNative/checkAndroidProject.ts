@@ -34,9 +34,9 @@ function mergePermissions(manifests: AndroidManifest[]): string[] {
   return [...names].sort();
 }
 
-function listShareTypes(manifest: AndroidManifest): unknown[] {
+function listShareTypes(manifest: AndroidManifest, action: string): unknown[] {
   const sendFilter = Manifest.getMainActivityOrThrow(manifest)["intent-filter"]?.find(
-    (filter) => filter.action?.[0]?.$["android:name"] === "android.intent.action.SEND",
+    (filter) => filter.action?.[0]?.$["android:name"] === `android.intent.action.${action}`,
   );
   return sendFilter?.data?.map(({ $: attributes }) => attributes["android:mimeType"]) ?? [];
 }
@@ -57,9 +57,12 @@ export async function checkAndroidProject(androidDirectory: string): Promise<voi
   );
   assert.equal(attributes["android:localeConfig"], "@xml/locales_config");
 
-  for (const mimeType of EXPECTED_SHARE_TYPES) {
-    assert(listShareTypes(manifest).includes(mimeType), `The SEND filter lacks ${mimeType}`);
+  for (const action of ["SEND", "SEND_MULTIPLE"]) {
+    const shareTypes = listShareTypes(manifest, action);
+    for (const mimeType of EXPECTED_SHARE_TYPES) {
+      assert(shareTypes.includes(mimeType), `The ${action} filter lacks ${mimeType}`);
+    }
   }
   const activitySource = readFileSync(join(androidDirectory, ACTIVITY_PATH), "utf8");
-  assert.match(activitySource, /LAUNCHED_FROM_HISTORY.*super\.onCreate\(/s);
+  assert.match(activitySource, /LAUNCHED_FROM_HISTORY.*ACTION_SEND_MULTIPLE.*super\.onCreate\(/s);
 }
