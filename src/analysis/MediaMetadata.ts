@@ -60,8 +60,11 @@ export interface NamedBox extends ByteRange {
 export interface EmbeddedManifestStore {
   /** The JUMBF superbox as its container splits it. The credentials stage joins the parts. */
   parts: Uint8Array[];
-  /** Lists the container's boxes in file order. Absent if the format has no box hash. */
-  listBoxes?: () => Promise<NamedBox[]>;
+  /**
+   * Lists the container's boxes in file order. Boxes that start at or after `endOffset` may be
+   * omitted. Absent if the format has no box hash.
+   */
+  listBoxes?: (endOffset?: number) => Promise<NamedBox[]>;
 }
 
 export type EmbeddedImageData =
@@ -76,6 +79,8 @@ export interface EmbeddedImage {
   manifestStore?: EmbeddedManifestStore;
   /** Absent if the image's filter or colour space is unsupported. */
   readImageData?: () => Promise<EmbeddedImageData>;
+  /** Set if `readImageData` is absent, such as `JPXDecode`. */
+  unsupportedEncoding?: string;
 }
 
 /** A file that is attached to a document, or an image inside an attached document. */
@@ -117,13 +122,13 @@ export interface MediaMetadata {
   skipped: SkippedPart[];
   /** The file ends before the content that it declares. `skipped` then lists it too. */
   isIncomplete: boolean;
-  /** Location fields exist but hold only zeros, as Android's photo picker leaves them. */
-  hasZeroedLocation?: boolean;
   videoTiming?: VideoTiming;
   /** ISO 8601 in UTC, from the header of a movie. */
   creationTime?: string;
   /** The TIFF structure of the first EXIF block, for a reader of the tags that are not text. */
   exifSource?: ByteSource;
+  /** The file offset of `exifSource`. Absent if the block is compressed or split. */
+  exifOffset?: number;
   manifestStore?: EmbeddedManifestStore;
   document?: DocumentContents;
 }

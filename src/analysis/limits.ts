@@ -3,6 +3,8 @@ const MEBIBYTE = 1024 * 1024;
 export const MAX_FILE_BYTES = 500 * MEBIBYTE;
 /** One metadata block or manifest store, before and after decompression. */
 export const MAX_METADATA_BLOCK_BYTES = 32 * MEBIBYTE;
+/** All decompressed metadata of one file. */
+export const MAX_METADATA_TOTAL_BYTES = 3 * MAX_METADATA_BLOCK_BYTES;
 /** Boxes, IFDs, XML elements, CBOR values, ingredients and PDF objects. */
 export const MAX_NESTING_DEPTH = 64;
 /** Entries of one table, list or directory. */

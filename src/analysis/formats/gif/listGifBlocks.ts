@@ -38,7 +38,7 @@ export async function listGifBlocks(source: ByteSource, maxOffset: number): Prom
     } else if (header[0] === IMAGE_INTRODUCER) {
       addBlock("2C", offset + IMAGE_DESCRIPTOR_SIZE + getColorTableSize(header[IMAGE_FLAGS_INDEX]));
       // The LZW code size precedes the sub-blocks.
-      addBlock("TBID", await skipSubBlocks(source, offset + 1, maxOffset));
+      addBlock("TBID", await skipSubBlocks(source, offset + 1, source.size));
     } else {
       if (header[0] === TRAILER) addBlock("3B", offset + 1);
       break;

@@ -38,7 +38,7 @@ export async function readGifMetadata(source: ByteSource): Promise<MediaMetadata
     } else if (block.name === "C2PA") {
       collector.manifestStore ??= await collector.tryReadBlock("C2PA", async () => ({
         parts: [await readExtensionData(source, block, C2PA_EXTENSION_HEADER.length)],
-        listBoxes: () => listGifBlocks(source, source.size),
+        listBoxes: (endOffset = source.size) => listGifBlocks(source, endOffset),
       }));
     }
   }

@@ -1,6 +1,7 @@
 import type { ByteSource } from "../../bytes/ByteSource";
 import { hasSignature } from "../../bytes/hasSignature";
 import type { NamedBox } from "../../MediaMetadata";
+import { findManifestSegments } from "./manifestSegments";
 import { type JpegSegment, listSegments } from "./segments";
 
 const START_OF_IMAGE = "\xff\xd8";
@@ -8,13 +9,17 @@ const START_OF_IMAGE = "\xff\xd8";
 const SCAN_MARKER_PATTERN = /^(SOS|RST)/;
 const MAX_IMAGE_COUNT = 16;
 
-/** Lists every segment. Entropy-coded data states no length, so this searches all of it. */
+/** Entropy-coded data states no length, so a `maxOffset` after `headerSegments` searches all of it. */
 export async function listJpegBoxes(
   source: ByteSource,
-  manifestSegments: JpegSegment[],
+  headerSegments: JpegSegment[],
+  maxOffset = source.size,
 ): Promise<NamedBox[]> {
+  const manifestSegments = findManifestSegments(headerSegments);
   const manifestOffsets = new Set(manifestSegments.map(({ offset }) => offset));
-  const segments = await listSegmentsOfAllImages(source);
+  const scanOffset = headerSegments[headerSegments.length - 1]?.offset ?? 0;
+  const segments =
+    maxOffset <= scanOffset ? headerSegments.slice(0, -1) : await listSegmentsOfAllImages(source);
   const boxes: NamedBox[] = [];
 
   for (const [index, segment] of segments.entries()) {

@@ -24,7 +24,7 @@ export async function readJpegMetadata(source: ByteSource): Promise<MediaMetadat
   if (manifestSegments.length > 0) {
     collector.manifestStore = await collector.tryReadBlock("C2PA", async () => ({
       parts: await readManifestParts(source, manifestSegments),
-      listBoxes: () => listJpegBoxes(source, manifestSegments),
+      listBoxes: (endOffset?: number) => listJpegBoxes(source, segments, endOffset),
     }));
   }
   await collector.addFields(SAMSUNG_BLOCK_NAME, () => readSamsungFields(source));

@@ -3,7 +3,7 @@ import { assertEntryCount } from "../../assertEntryCount";
 import type { ByteSource } from "../../bytes/ByteSource";
 import type { CheckCancellation } from "../../cancellation";
 import { FormatError } from "../../errors";
-import { MAX_NESTING_DEPTH } from "../../limits";
+import { MAX_METADATA_TOTAL_BYTES, MAX_NESTING_DEPTH } from "../../limits";
 import { decryptStrings } from "./encryption/decryptStrings";
 import type { Decryptor, PdfFile } from "./PdfFile";
 import { type ObjectStream, readObjectStream } from "./streams/readObjectStream";
@@ -17,7 +17,7 @@ import { rebuildCrossReference } from "./xref/rebuildCrossReference";
 export class ObjectStore implements PdfFile {
   readonly source: ByteSource;
   readonly checkCancellation: CheckCancellation;
-  readonly streamBudget = new ByteBudget();
+  readonly streamBudget = new ByteBudget(MAX_METADATA_TOTAL_BYTES);
   decryptor?: Decryptor;
   private readonly crossReference: CrossReference;
   private rebuiltCrossReference?: Promise<CrossReference>;

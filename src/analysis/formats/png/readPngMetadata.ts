@@ -32,7 +32,7 @@ export async function readPngMetadata(source: ByteSource): Promise<MediaMetadata
     } else if (type === "caBX") {
       collector.manifestStore ??= await collector.tryReadBlock("C2PA", async () => ({
         parts: [await readMetadataBlock(source, data)],
-        listBoxes: () => listPngBoxes(source),
+        listBoxes: (endOffset?: number) => listPngBoxes(source, endOffset),
       }));
     }
   }

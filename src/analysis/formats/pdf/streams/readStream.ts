@@ -49,7 +49,7 @@ export function isSupportedFilter(name: PdfObject): boolean {
 export async function readStream(
   file: PdfFile,
   stream: PdfStream,
-  { maxStoredLength = Infinity, budget = file.streamBudget } = {},
+  { maxStoredLength = Infinity, budget = file.streamBudget.createBlockBudget() } = {},
 ): Promise<Uint8Array> {
   const filterNames = await listFilterNames(file, stream);
   if (filterNames.length > MAX_FILTER_COUNT) {
