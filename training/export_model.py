@@ -1,26 +1,39 @@
-"""Writes a model to assets/models."""
+"""Writes a model and its manifest to assets/models."""
 
+import json
+from collections.abc import Mapping
 from pathlib import Path
 
 import torch
 from onnx_ir.passes.common import ClearMetadataAndDocStringPass
-from torch import nn
+from torch import Tensor, nn
 
 PROJECT_DIRECTORY = Path(__file__).parent.parent
+MODEL_DIRECTORY = PROJECT_DIRECTORY / "assets" / "models"
 
 
-def export_model(model: nn.Module, model_name: str, output_names: list[str]) -> None:
-    """The graph has one input, `pixels`: uint8 RGBA of any height and width."""
+def export_model(
+    model: nn.Module,
+    model_name: str,
+    example_inputs: dict[str, Tensor],
+    dynamic_shapes: list[dict[int, str]],
+    output_names: list[str],
+    manifest: Mapping[str, object] | None = None,
+) -> None:
+    """`manifest` holds what the app must know about the graph, such as its output order."""
     program = torch.onnx.export(
         model.eval(),
-        (torch.zeros(600, 800, 4, dtype=torch.uint8),),
-        input_names=["pixels"],
+        tuple(example_inputs.values()),
+        input_names=list(example_inputs),
         output_names=output_names,
-        dynamic_shapes=[{0: "height", 1: "width"}],
+        dynamic_shapes=dynamic_shapes,
         opset_version=18,
         verbose=False,
     )
     assert program is not None
     # Node metadata holds stack traces with local paths.
     ClearMetadataAndDocStringPass()(program.model)
-    program.save(PROJECT_DIRECTORY / "assets" / "models" / f"{model_name}.onnx")
+    program.save(MODEL_DIRECTORY / f"{model_name}.onnx")
+    if manifest:
+        manifest_text = json.dumps(manifest, indent=2, ensure_ascii=False)
+        (MODEL_DIRECTORY / f"{model_name}.json").write_text(f"{manifest_text}\n")

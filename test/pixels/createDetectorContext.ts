@@ -1,7 +1,7 @@
 import { join } from "node:path";
 
 import { createCancellationCheck } from "../../src/analysis/cancellation";
-import type { DetectorContext } from "../../src/analysis/pixels/types";
+import type { DetectorContext } from "../../src/analysis/pixels/Detector";
 import { createModelRunner } from "../../src/imaging/createModelRunner";
 
 // ONNX Runtime calls import(), which Jest's module system rejects, so Node itself loads it.
@@ -20,8 +20,7 @@ export const runModel = createModelRunner(loadOnnxRuntime, async (modelName) =>
 
 export function createDetectorContext(overrides: Partial<DetectorContext> = {}): DetectorContext {
   return {
-    imageOrigin: "image",
-    imageCount: 1,
+    ...{ imageOrigin: "image", imageCount: 1 },
     runModel,
     checkCancellation: createCancellationCheck(),
     ...overrides,

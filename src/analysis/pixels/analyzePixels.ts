@@ -1,11 +1,12 @@
 import type { CheckCancellation } from "../cancellation";
-import type { Evidence } from "../Evidence";
+import type { Evidence, RelativeRect } from "../Evidence";
 import type { MediaMetadata } from "../MediaMetadata";
+import { examineScene, type DetectorRun, type ExaminedScene } from "./examineScene";
+import { convertToRelativeRect } from "./geometry";
 import { guardPlatform } from "./guardPlatform";
-import { mergeEvidence } from "./mergeEvidence";
-import { runDetectors, type Detections } from "./runDetectors";
-import { selectImages } from "./selectImages";
-import type { PixelCoverage, PixelPlatform, Spectrum } from "./types";
+import { poolScores } from "./poolScores";
+import { selectScenes } from "./selectScenes";
+import type { PixelCoverage, PixelPlatform, SkippedDetector, Spectrum } from "./types";
 
 export interface PixelAnalysis {
   evidence: Evidence[];
@@ -21,33 +22,71 @@ export async function analyzePixels(
   checkCancellation: CheckCancellation,
 ): Promise<PixelAnalysis> {
   const platform = guardPlatform(pixelPlatform, checkCancellation);
-  const selection = selectImages(metadata, platform);
+  const selection = selectScenes(metadata, platform);
   if (!selection) {
     const counts = { analyzedImageCount: 0, skippedImageCount: 0, frameTimesSec: [] };
     return { evidence: [], coverage: { status: "no_images", ...counts }, spectrum: null };
   }
 
-  const detections = await runDetectors(selection.images, {
-    imageOrigin: selection.imageOrigin,
-    imageCount: selection.images.length,
-    runModel: platform.runModel,
-    checkCancellation,
-  });
-  const skippedImageCount = selection.skippedImageCount + detections.undecodableImageCount;
+  const scenes: ExaminedScene[] = [];
+  let { skippedImageCount } = selection;
+  // One scene is in memory at a time.
+  for (const source of selection.scenes) {
+    const outcome = await examineScene(source, { runModel: platform.runModel, checkCancellation });
+    if (outcome.scene) scenes.push(outcome.scene);
+    skippedImageCount += outcome.skippedFrameCount;
+  }
+
+  const evidence = poolScores(scenes);
+  const detectorRuns = scenes.flatMap((scene) => scene.detectorRuns);
+  const skippedDetectors = listSkippedDetectors(detectorRuns);
+  const pictureRegion = metadata.document ? undefined : selectPictureRegion(scenes, evidence);
+  const { unsupportedEncodings } = selection;
+  const coverageDetails: CoverageDetails = {
+    analyzedImageCount: scenes.reduce((sum, { frameCount }) => sum + frameCount, 0),
+    skippedImageCount,
+    frameTimesSec: scenes.flatMap(({ frameTimesSec }) => frameTimesSec),
+    ...(unsupportedEncodings && { unsupportedEncodings }),
+    ...(skippedDetectors.length > 0 && { skippedDetectors }),
+    ...(pictureRegion && { pictureRegion }),
+  };
   return {
-    evidence: mergeEvidence(detections.images),
-    coverage: {
-      status: getStatus(detections, skippedImageCount),
-      analyzedImageCount: detections.images.length,
-      skippedImageCount,
-      frameTimesSec: detections.images.flatMap(({ location }) => location.frameTimeSec ?? []),
-    },
-    spectrum: detections.spectrum,
+    evidence,
+    coverage: { status: getStatus(scenes, coverageDetails), ...coverageDetails },
+    spectrum: detectorRuns.flatMap(({ result }) => result?.artifacts.spectrum ?? [])[0] ?? null,
   };
 }
 
-function getStatus(detections: Detections, skippedImageCount: number): PixelCoverage["status"] {
-  if (detections.hasDetectorFailure) return "failed";
-  if (detections.images.length > 0) return "completed";
-  return skippedImageCount > 0 ? "failed" : "too_small";
+type CoverageDetails = Omit<PixelCoverage, "status">;
+
+function getStatus(scenes: ExaminedScene[], details: CoverageDetails): PixelCoverage["status"] {
+  if (scenes.some(hasFailedStep)) return "failed";
+  if (scenes.length > 0) return "completed";
+  if (details.unsupportedEncodings) return "unsupported";
+  return details.skippedImageCount > 0 ? "failed" : "too_small";
+}
+
+function hasFailedStep({ regions, detectorRuns }: ExaminedScene): boolean {
+  return !regions || detectorRuns.some(({ result }) => !result);
+}
+
+function listSkippedDetectors(detectorRuns: DetectorRun[]): SkippedDetector[] {
+  const detectors = new Set(detectorRuns.map((run) => run.detector));
+  return [...detectors].flatMap((detector): SkippedDetector[] => {
+    const runs = detectorRuns.filter((run) => run.detector === detector);
+    if (runs.some(({ result }) => !result)) return [{ detector, cause: "failed" }];
+    const isTooSmall = runs.every(({ result }) => result?.status === "too_small");
+    return isTooSmall ? [{ detector, cause: "too_small" }] : [];
+  });
+}
+
+/** A strong finding shows which view is the picture. Without one, the most likely region is. */
+function selectPictureRegion(
+  [scene]: ExaminedScene[],
+  evidence: Evidence[],
+): RelativeRect | undefined {
+  const strongItem = evidence.find(({ strength }) => strength === "strong");
+  if (strongItem) return strongItem.pictureRegion;
+  const region = scene?.regions?.[0];
+  return region && convertToRelativeRect(region, scene.frameSize);
 }

@@ -1,5 +1,4 @@
-import type { CheckCancellation } from "../cancellation";
-import type { Evidence } from "../Evidence";
+import type { RelativeRect } from "../Evidence";
 import type { EmbeddedImageData, FileDescription } from "../MediaMetadata";
 
 export interface PixelSize {
@@ -31,7 +30,7 @@ export interface Tensor {
   dimensions: readonly number[];
 }
 
-export type ModelName = "patterns" | "frequency";
+export type ModelName = "regions" | "marks" | "patterns" | "frequency";
 
 export type RunModel = (
   modelName: ModelName,
@@ -46,27 +45,40 @@ export interface PixelPlatform {
   runModel: RunModel;
 }
 
-export interface DetectorContext {
-  imageOrigin: "image" | "video_frame" | "document";
-  /** Images examined in this file. Thresholds rise with it to bound the per-file error rate. */
-  imageCount: number;
-  runModel: RunModel;
-  checkCancellation: CheckCancellation;
-}
-
-export type PixelDetector = (image: DecodedImage, context: DetectorContext) => Promise<Evidence[]>;
-
 /** A centred log-magnitude spectrum of `size` × `size` values from 0 to 255. */
 export interface Spectrum {
   size: number;
   magnitudes: Uint8Array;
 }
 
+export type PixelDetectorName = "marks" | "payloads" | "patterns" | "frequency";
+
+export interface SkippedDetector {
+  detector: PixelDetectorName;
+  cause: "too_small" | "failed";
+}
+
 export interface PixelCoverage {
-  /** `no_images`: audio, or a PDF without images. */
-  status: "not_run" | "completed" | "no_images" | "too_small" | "failed";
+  /**
+   * `no_images`: audio, or a PDF without images. `unsupported`: no image has an encoding that the
+   * app decodes, so another attempt would give the same result.
+   */
+  status: "not_run" | "completed" | "no_images" | "too_small" | "unsupported" | "failed";
   analyzedImageCount: number;
   /** Frames or embedded images that could not be decoded. */
   skippedImageCount: number;
   frameTimesSec: number[];
+  /** Technical names of the skipped images' encodings, such as `JBIG2`. */
+  unsupportedEncodings?: string[];
+  /** Detectors that failed on any image, or for which every image is too small. */
+  skippedDetectors?: SkippedDetector[];
+  /** The picture inside a screenshot or a screen recording. Absent for a plain picture. */
+  pictureRegion?: RelativeRect;
+}
+
+/** The context of the visible mark detector, which still examines one frame at a time. */
+export interface DetectorContext {
+  imageOrigin: "image" | "video_frame" | "document";
+  imageCount: number;
+  checkCancellation: () => Promise<void>;
 }

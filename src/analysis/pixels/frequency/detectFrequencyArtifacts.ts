@@ -1,7 +1,13 @@
-import type { Evidence } from "../../Evidence";
-import type { DecodedImage, DetectorContext, PixelSize } from "../types";
-import { findGridPeriod } from "./findGridPeriod";
-import { MAX_REGION_SIDE, runFrequencyModel, type FrequencyAnalysis } from "./runFrequencyModel";
+import type { DetectorContext, DetectorResult, DetectorScore, Scene } from "../Detector";
+import type { PixelSize, Spectrum } from "../types";
+import { findGrid } from "./findGrid";
+import {
+  MAX_REGION_SIDE,
+  NYQUIST_FREQUENCY,
+  runFrequencyModel,
+  TILE_SIZE,
+  type FrequencyAnalysis,
+} from "./runFrequencyModel";
 
 /** The classifier is trained on no smaller image. */
 const MIN_IMAGE_SIDE = 384;
@@ -9,65 +15,63 @@ const MIN_IMAGE_SIDE = 384;
 const MAX_CLASSIFIED_SIDE = 1600;
 /** How much more often the classifier errs on an image that the model sees only a crop of. */
 const CROP_RATE_FACTOR = 4;
-const MAX_WEAK_FALSE_POSITIVE_RATE = 0.018;
-const MAX_MODERATE_FALSE_POSITIVE_RATE = 0.002;
-const MIN_PEAK_PROMINENCE = 2;
+/** The share of non-AI images whose most prominent grid reaches REFERENCE_PROMINENCE. */
+const REFERENCE_PEAK_RATE = 0.002;
+const REFERENCE_PROMINENCE = 2;
+/** From the rounding noise of 8-bit samples to the low frequencies of a high-contrast photo. */
+const MIN_LOG_POWER = -2.5;
+const MAX_LOG_POWER = 10;
 
-const FREQUENCY_INDICATION = {
-  source: "frequency",
-  kind: "indication",
-  detectorName: null,
-} as const;
-
-/** Returns weak or moderate items, and at most one moderate item. */
+/** Scores the traces of an image decoder. Resampling erases them, so no region is searched. */
 export async function detectFrequencyArtifacts(
-  image: DecodedImage,
-  { imageOrigin, imageCount, runModel }: DetectorContext,
-): Promise<Evidence[]> {
-  // A video codec removes noise and adds its own block grid, so the limits below do not hold.
-  if (imageOrigin === "video_frame") return [];
-  if (Math.min(image.width, image.height) < MIN_IMAGE_SIDE) return [];
-
+  { origin, frames: [image] }: Scene,
+  { runModel }: DetectorContext,
+): Promise<DetectorResult> {
   const analysis = await runFrequencyModel(image, runModel);
-  return [
-    ...listClassifierEvidence(analysis, image, imageCount),
-    ...listPeakEvidence(analysis, imageCount),
-  ];
+  const artifacts = { spectrum: createSpectrum(analysis) };
+  // A video codec removes noise and adds its own block grid, so the calibration does not hold.
+  if (origin === "video") return { status: "not_applicable", scores: [], artifacts };
+  if (Math.min(image.width, image.height) < MIN_IMAGE_SIDE) {
+    return { status: "too_small", scores: [], artifacts };
+  }
+  const scores = [scoreTexture(analysis, image), scorePeaks(analysis)];
+  return { status: "completed", scores, artifacts };
 }
 
-function listClassifierEvidence(
+function scoreTexture(
   { falsePositiveRate }: FrequencyAnalysis,
   { width, height }: PixelSize,
-  imageCount: number,
-): Evidence[] {
+): DetectorScore {
   const longSide = Math.max(width, height);
-  if (longSide > MAX_CLASSIFIED_SIDE) return [];
-
   const sizeFactor = longSide > MAX_REGION_SIDE ? CROP_RATE_FACTOR : 1;
-  const fileRate = falsePositiveRate * sizeFactor * imageCount;
-  if (fileRate > MAX_WEAK_FALSE_POSITIVE_RATE) return [];
-  return [
-    {
-      ...FREQUENCY_INDICATION,
-      strength: fileRate <= MAX_MODERATE_FALSE_POSITIVE_RATE ? "moderate" : "weak",
-      finding: "texture_statistics",
-      field: "Pixels › Texture statistics",
-      value: `${width} × ${height} px`,
-    },
-  ];
+  return {
+    finding: "texture_statistics",
+    field: "Pixels › Texture statistics",
+    value: `${width} × ${height} px`,
+    detectorName: null,
+    falsePositiveRate: longSide > MAX_CLASSIFIED_SIDE ? 1 : falsePositiveRate * sizeFactor,
+  };
 }
 
-function listPeakEvidence({ getLogPower }: FrequencyAnalysis, imageCount: number): Evidence[] {
-  const period = findGridPeriod(getLogPower, MIN_PEAK_PROMINENCE + Math.log(imageCount));
-  if (period === null) return [];
-  return [
-    {
-      ...FREQUENCY_INDICATION,
-      // Halftone prints and patterned backgrounds have the same peaks.
-      strength: "weak",
-      finding: "spectrum_peaks",
-      field: "Pixels › Grid period",
-      value: `${period.toFixed(1)} px`,
-    },
-  ];
+function scorePeaks({ getLogPower }: FrequencyAnalysis): DetectorScore {
+  const { period, prominence } = findGrid(getLogPower);
+  return {
+    finding: "spectrum_peaks",
+    field: "Pixels › Grid period",
+    value: `${period.toFixed(1)} px`,
+    detectorName: null,
+    falsePositiveRate: REFERENCE_PEAK_RATE * Math.exp(REFERENCE_PROMINENCE - prominence),
+  };
+}
+
+function createSpectrum({ getLogPower }: FrequencyAnalysis): Spectrum {
+  const magnitudes = new Uint8ClampedArray(TILE_SIZE * TILE_SIZE);
+  for (let y = 0; y < TILE_SIZE; y++) {
+    for (let x = 0; x < TILE_SIZE; x++) {
+      const logPower = getLogPower(x - NYQUIST_FREQUENCY, y - NYQUIST_FREQUENCY);
+      magnitudes[y * TILE_SIZE + x] =
+        (255 * (logPower - MIN_LOG_POWER)) / (MAX_LOG_POWER - MIN_LOG_POWER);
+    }
+  }
+  return { size: TILE_SIZE, magnitudes: new Uint8Array(magnitudes.buffer) };
 }

@@ -15,25 +15,17 @@ export interface FrequencyAnalysis {
   getLogPower(horizontalFrequency: number, verticalFrequency: number): number;
 }
 
-/** The detector and the report's spectrum share one run. */
-const analysisCache = new WeakMap<DecodedImage, FrequencyAnalysis>();
-
 export async function runFrequencyModel(
   image: DecodedImage,
   runModel: RunModel,
 ): Promise<FrequencyAnalysis> {
-  const cachedAnalysis = analysisCache.get(image);
-  if (cachedAnalysis) return cachedAnalysis;
-
   const pixels = convertToTensor(image.readRegion(getCentralRegion(image)));
   const outputs = await runModel("frequency", { pixels });
-  const analysis: FrequencyAnalysis = {
+  return {
     falsePositiveRate: outputs.falsePositiveRate!.data[0]!,
     getLogPower: (horizontalFrequency, verticalFrequency) =>
       outputs.logPower!.data[getBinIndex(horizontalFrequency, verticalFrequency)]!,
   };
-  analysisCache.set(image, analysis);
-  return analysis;
 }
 
 /** Resampling would erase a periodic pattern, and an unaligned crop would shift its phase. */

@@ -1,7 +1,13 @@
-import type { Evidence } from "../../Evidence";
 import { convertToTensor } from "../convertToTensor";
-import type { DecodedImage, DetectorContext, PixelRect, RgbaImage } from "../types";
-import { findPictureRegion } from "./findPictureRegion";
+import {
+  MAX_STRONG_RATE,
+  type DetectorContext,
+  type DetectorResult,
+  type DetectorScore,
+  type Scene,
+} from "../Detector";
+import { getBounds } from "../geometry";
+import type { DecodedImage, PixelRect, RgbaImage } from "../types";
 
 /** In the order of the model's `vendorScores`. */
 const VENDORS = [
@@ -18,16 +24,31 @@ const REDUCED_PIXEL_COUNT = 1024 * 768;
 
 /** Correlates `image` with the fixed patterns that Google's and OpenAI's generators leave. */
 export async function detectWatermarkPatterns(
-  image: DecodedImage,
-  context: DetectorContext,
-): Promise<Evidence[]> {
-  const imageRegion = { x: 0, y: 0, width: image.width, height: image.height };
-  const evidence = await matchPatterns(readPixels(image, imageRegion), context);
-  if (evidence.length > 0) return evidence;
-
-  // A pattern spans the generated picture, which a screenshot surrounds with a border.
-  const pictureRegion = findPictureRegion(image);
-  return pictureRegion ? matchPatterns(readPixels(image, pictureRegion), context) : [];
+  { frames, regions }: Scene,
+  { runModel }: DetectorContext,
+): Promise<DetectorResult> {
+  const scores: DetectorScore[] = [];
+  for (const [frameIndex, frame] of frames.entries()) {
+    for (const pictureRegion of [undefined, ...regions]) {
+      const pixels = convertToTensor(readPixels(frame, pictureRegion ?? getBounds(frame)));
+      const { vendorScores } = await runModel("patterns", { pixels });
+      VENDORS.forEach((vendor, index) => {
+        const zScore = Math.max(0, vendorScores!.data[index]!);
+        const falsePositiveRate =
+          MAX_STRONG_RATE * Math.exp((MIN_SINGLE_IMAGE_SCORE ** 2 - zScore ** 2) / 2);
+        const field = "Pixels › Phase template";
+        scores.push({
+          ...vendor,
+          finding: "watermark_pattern",
+          field,
+          falsePositiveRate,
+          pictureRegion,
+          frameIndex,
+        });
+      });
+    }
+  }
+  return { status: "completed", scores, artifacts: {} };
 }
 
 function readPixels(image: DecodedImage, region: PixelRect): RgbaImage {
@@ -38,21 +59,4 @@ function readPixels(image: DecodedImage, region: PixelRect): RgbaImage {
     width: Math.ceil(width * scale),
     height: Math.ceil(height * scale),
   });
-}
-
-async function matchPatterns(
-  pixels: RgbaImage,
-  { imageCount, runModel }: DetectorContext,
-): Promise<Evidence[]> {
-  const { vendorScores } = await runModel("patterns", { pixels: convertToTensor(pixels) });
-  // Divides the tail probability of a normal distribution by imageCount.
-  const minScore = Math.sqrt(MIN_SINGLE_IMAGE_SCORE ** 2 + 2 * Math.log(imageCount));
-  return VENDORS.filter((_, index) => vendorScores!.data[index]! >= minScore).map((vendor) => ({
-    source: "invisible_watermark",
-    kind: "indication",
-    strength: "strong",
-    finding: "watermark_pattern",
-    field: "Pixels › Phase template",
-    ...vendor,
-  }));
 }

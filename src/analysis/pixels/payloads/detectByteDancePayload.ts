@@ -1,8 +1,7 @@
-import type { Evidence } from "../../Evidence";
-import type { DecodedImage, DetectorContext, PixelRect, PixelSize } from "../types";
+import type { DetectorContext } from "../Detector";
+import type { DecodedImage, PixelRect, PixelSize } from "../types";
 import { computeChromaBand } from "./computeChromaBand";
-import { countMatchingBits, type KnownPayload } from "./countMatchingBits";
-import { createPayloadEvidence } from "./createPayloadEvidence";
+import { countMatchingBits, type DecodedPayload, type KnownPayload } from "./Payload";
 
 const BLOCK_COLUMN_COUNT = 7;
 const BLOCK_ROW_COUNT = 6;
@@ -28,10 +27,8 @@ const MIN_MATCHING_BIT_COUNT = 80;
 /** Decodes the tile of 112 × 96 pixels that Doubao and Jimeng repeat from the top left corner. */
 export async function detectByteDancePayload(
   image: DecodedImage,
-  { imageOrigin, checkCancellation }: DetectorContext,
-): Promise<Evidence[]> {
-  if (imageOrigin === "video_frame") return [];
-
+  { checkCancellation }: DetectorContext,
+): Promise<DecodedPayload[]> {
   const bandSum = new Float32Array(BAND_WIDTH * BAND_HEIGHT);
   for (const tile of sampleTiles(image)) {
     await checkCancellation();
@@ -42,9 +39,11 @@ export async function detectByteDancePayload(
   const bitScores = scoreBits(bandSum);
   return PAYLOADS.filter(
     (payload) => countMatchingBits(bitScores, payload) >= MIN_MATCHING_BIT_COUNT,
-  ).map(({ detectorName, hex }) =>
-    createPayloadEvidence({ field: "Pixels › ByteDance tile", value: `0x${hex}`, detectorName }),
-  );
+  ).map(({ detectorName, hex }) => ({
+    field: "Pixels › ByteDance tile",
+    value: `0x${hex}`,
+    detectorName,
+  }));
 }
 
 function sampleTiles({ width, height }: PixelSize): PixelRect[] {

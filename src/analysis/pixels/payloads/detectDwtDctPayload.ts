@@ -1,9 +1,8 @@
 import type { CheckCancellation } from "../../cancellation";
-import type { Evidence } from "../../Evidence";
-import type { DecodedImage, DetectorContext } from "../types";
+import type { DetectorContext } from "../Detector";
+import type { DecodedImage } from "../types";
 import { computeChromaBand, type ChannelOrder, type ChromaBand } from "./computeChromaBand";
-import { countMatchingBits, type KnownPayload } from "./countMatchingBits";
-import { createPayloadEvidence } from "./createPayloadEvidence";
+import { countMatchingBits, type DecodedPayload, type KnownPayload } from "./Payload";
 
 const PAYLOADS: (KnownPayload & { text?: string })[] = [
   {
@@ -39,17 +38,16 @@ interface BlockRow {
 /** Decodes the `dwtDct` method of the invisible-watermark package. Despite its name it has no DCT. */
 export async function detectDwtDctPayload(
   image: DecodedImage,
-  { imageOrigin, checkCancellation }: DetectorContext,
-): Promise<Evidence[]> {
-  // The chroma subsampling of video codecs destroys the payload.
-  if (imageOrigin === "video_frame" || image.width * image.height < MIN_PIXEL_COUNT) return [];
+  { checkCancellation }: DetectorContext,
+): Promise<DecodedPayload[]> {
+  if (image.width * image.height < MIN_PIXEL_COUNT) return [];
 
   for (const channelOrder of CHANNEL_ORDERS) {
     const rows = await sampleBlockRows(image, channelOrder, checkCancellation);
     const payload = PAYLOADS.find((candidate) => hasPayload(rows, candidate));
     if (payload) {
       const { detectorName, hex, text = `0x${hex}` } = payload;
-      return [createPayloadEvidence({ field: "Pixels › dwtDct", value: text, detectorName })];
+      return [{ field: "Pixels › dwtDct", value: text, detectorName }];
     }
   }
   return [];

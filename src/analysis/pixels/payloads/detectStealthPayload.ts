@@ -1,11 +1,10 @@
 import { ByteReader } from "../../bytes/ByteReader";
 import { inflateGzip } from "../../bytes/inflate";
 import { decodeUtf8 } from "../../bytes/text";
-import type { Evidence } from "../../Evidence";
 import { MAX_STORED_VALUE_LENGTH } from "../../limits";
 import { tryParse } from "../../tryParse";
 import type { DecodedImage } from "../types";
-import { createPayloadEvidence } from "./createPayloadEvidence";
+import type { DecodedPayload } from "./Payload";
 
 const MAGIC_LENGTH = 15;
 const HEADER_LENGTH = MAGIC_LENGTH + 4;
@@ -19,7 +18,7 @@ const LAYOUTS = [
 ];
 
 /** Finds the generation data that NovelAI and Stable Diffusion tools write in the lowest bits. */
-export async function detectStealthPayload(image: DecodedImage): Promise<Evidence[]> {
+export function detectStealthPayload(image: DecodedImage): DecodedPayload[] {
   return LAYOUTS.flatMap(({ field, channels, magicPattern }) => {
     const header = new ByteReader(readLowestBits(image, channels, HEADER_LENGTH));
     const magic = header.readAscii(MAGIC_LENGTH);
@@ -27,11 +26,11 @@ export async function detectStealthPayload(image: DecodedImage): Promise<Evidenc
 
     const payloadLength = Math.floor(header.readUint32BE() / 8);
     const text = readPayloadText(image, channels, payloadLength, magic.endsWith("comp"));
-    return createPayloadEvidence({
+    return {
       field,
       value: text.slice(0, MAX_STORED_VALUE_LENGTH) || magic,
       detectorName: NOVELAI_PATTERN.test(text) ? "NovelAI" : null,
-    });
+    };
   });
 }
 

@@ -15,9 +15,9 @@ async function detectInPng(pixels) {
 test.each(["stealth_pngcomp", "stealth_pnginfo", "stealth_rgbcomp", "stealth_rgbinfo"])(
   "reads the text of a %s payload",
   async (magic) => {
-    const evidence = await detectInPng(embedStealthPayload(SCENE, magic, PARAMETERS));
+    const payloads = await detectInPng(embedStealthPayload(SCENE, magic, PARAMETERS));
 
-    expect(evidence).toMatchObject([{ value: PARAMETERS, detectorName: null }]);
+    expect(payloads).toMatchObject([{ value: PARAMETERS, detectorName: null }]);
   },
 );
 

@@ -1,3 +1,7 @@
+import type { DetectorScore } from "../Detector";
+
+export type DecodedPayload = Pick<DetectorScore, "field" | "value" | "detectorName">;
+
 export interface KnownPayload {
   detectorName: string;
   /** The payload as a hexadecimal number. Its most significant bit is embedded first. */

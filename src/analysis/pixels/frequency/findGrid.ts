@@ -11,20 +11,21 @@ const JPEG_BLOCK_FREQUENCY = TILE_SIZE / 8;
 const JPEG_STAIRCASE_LOG_POWER = 6;
 const BANDING_LOG_POWER = 3.7;
 
-/**
- * Returns the period, in pixels, of the most prominent square grid or checkerboard, or null if no
- * peak exceeds its background by `minProminence`, a natural logarithm of a power ratio.
- */
-export function findGridPeriod(getLogPower: GetLogPower, minProminence: number): number | null {
-  let period: number | null = null;
-  let maxProminence = minProminence;
+export interface Grid {
+  /** In pixels. */
+  period: number;
+  /** The natural logarithm of the peaks' power relative to their background. */
+  prominence: number;
+}
+
+/** Returns the most prominent square grid or checkerboard. */
+export function findGrid(getLogPower: GetLogPower): Grid {
+  let grid: Grid = { period: TILE_SIZE / MIN_FREQUENCY, prominence: -Infinity };
   for (let frequency = MIN_FREQUENCY; frequency <= NYQUIST_FREQUENCY; frequency++) {
     const prominence = computeGridProminence(getLogPower, frequency);
-    if (prominence <= maxProminence) continue;
-    maxProminence = prominence;
-    period = TILE_SIZE / frequency;
+    if (prominence > grid.prominence) grid = { period: TILE_SIZE / frequency, prominence };
   }
-  return period;
+  return grid;
 }
 
 /** Upsampling repeats equally along both axes, which stripes and fences do not. */

@@ -1,4 +1,6 @@
-import type { DecodedImage, PixelRect } from "../types";
+import type { RelativeRect } from "../../Evidence";
+import { convertToRelativeRect } from "../geometry";
+import type { DecodedImage, PixelRect, RunModel } from "../types";
 
 const SAMPLED_LINE_COUNT = 12;
 /** Tolerates the text and icons of a status bar or a toolbar. */
@@ -17,23 +19,32 @@ interface Span {
  * Returns the largest picture on a background that has the colour of the top left pixel, or null
  * if `image` has no such border. Reads only a few rows and columns.
  */
-export function findPictureRegion(image: DecodedImage): PixelRect | null {
+export function findPictureRegions([image]: [DecodedImage, ...DecodedImage[]]): PixelRect[] {
   const background = image.readRegion({ x: 0, y: 0, width: 1, height: 1 }).data[GREEN_OFFSET]!;
 
   const sampledColumns = listSamplePositions({ start: 0, length: image.width }).map(
     (x) => image.readRegion({ x, y: 0, width: 1, height: image.height }).data,
   );
   const rows = findLongestPictureSpan(sampledColumns, background);
-  if (rows.length < MIN_PICTURE_SIDE) return null;
+  if (rows.length < MIN_PICTURE_SIDE) return [];
 
   const sampledRows = listSamplePositions(rows).map(
     (y) => image.readRegion({ x: 0, y, width: image.width, height: 1 }).data,
   );
   const columns = findLongestPictureSpan(sampledRows, background);
-  if (columns.length < MIN_PICTURE_SIDE) return null;
+  if (columns.length < MIN_PICTURE_SIDE) return [];
 
-  if (!hasTwoBorders(rows, image.height) && !hasTwoBorders(columns, image.width)) return null;
-  return { x: columns.start, y: rows.start, width: columns.length, height: rows.length };
+  if (!hasTwoBorders(rows, image.height) && !hasTwoBorders(columns, image.width)) return [];
+  return [{ x: columns.start, y: rows.start, width: columns.length, height: rows.length }];
+}
+
+/** Returns the picture inside a screenshot, or null for a plain picture. */
+export async function findMainPictureRegion(
+  image: DecodedImage,
+  _runModel: RunModel,
+): Promise<RelativeRect | null> {
+  const [region] = findPictureRegions([image]);
+  return region ? convertToRelativeRect(region, image) : null;
 }
 
 /** A plain area on one side only is usually a sky or a wall. */

@@ -1,0 +1,58 @@
+import type { CheckCancellation } from "../cancellation";
+import type { Evidence, Finding } from "../Evidence";
+import type { DecodedImage, PixelRect, RunModel, Spectrum } from "./types";
+
+/** A finding is strong only if at most this share of non-AI files is expected to reach its score. */
+export const MAX_STRONG_RATE = 1e-4;
+
+/** What the detectors examine together: a picture, one picture of a PDF, or a video's frames. */
+export interface Scene {
+  origin: "image" | "video" | "document";
+  /** All frames have the same size. Only a video has more than one. */
+  frames: [DecodedImage, ...DecodedImage[]];
+  /** The pictures inside a screenshot or a border, most likely first. Excludes the whole frame. */
+  regions: PixelRect[];
+}
+
+export interface DetectorContext {
+  runModel: RunModel;
+  checkCancellation: CheckCancellation;
+}
+
+export type PixelFinding = Extract<
+  Finding,
+  | "watermark_pattern"
+  | "watermark_payload"
+  | "visible_mark"
+  | "spectrum_peaks"
+  | "texture_statistics"
+>;
+
+/** How well one view (the whole frame or a region, upright or mirrored) matches one finding. */
+export interface DetectorScore extends Pick<
+  Evidence,
+  "field" | "value" | "detectorName" | "involvement"
+> {
+  finding: PixelFinding;
+  /**
+   * The estimated share of non-AI pictures that match at least as well. It covers the detector's
+   * own search within this view; `poolScores` accounts for the other views, frames and scenes.
+   */
+  falsePositiveRate: number;
+  /** One of `Scene.regions`. Absent for the whole frame. */
+  pictureRegion?: PixelRect;
+  isMirrored?: boolean;
+  /** Absent if the score comes from all frames together. */
+  frameIndex?: number;
+  /** A visible mark's rectangle in the whole frame. */
+  markRegion?: PixelRect;
+}
+
+export interface DetectorResult {
+  /** `not_applicable`: this kind of scene cannot hold the trace, so nothing was left out. */
+  status: "completed" | "too_small" | "not_applicable";
+  scores: DetectorScore[];
+  artifacts: { spectrum?: Spectrum };
+}
+
+export type PixelDetector = (scene: Scene, context: DetectorContext) => Promise<DetectorResult>;
