@@ -35,11 +35,14 @@ const MISSING_GLOBALS = [
   "window",
 ];
 const MISSING_PROPERTIES = [
+  { property: "formatRange" },
+  { property: "formatToParts" },
   { property: "toSorted" },
   { property: "throwIfAborted" },
   { object: "Array", property: "fromAsync" },
   { object: "Intl", property: "DisplayNames" },
   { object: "Intl", property: "ListFormat" },
+  { object: "Intl", property: "Locale" },
   { object: "Intl", property: "RelativeTimeFormat" },
   { object: "Intl", property: "Segmenter" },
   { object: "Map", property: "groupBy" },
