@@ -1,6 +1,6 @@
 import type { Database as SqlJsDatabase } from "sql.js";
 
-import type { Connection, SqlValue } from "../../src/checks/Database";
+import type { Connection, SqlValue } from "../../src/checks/Connection";
 
 /** Gives SQLite's WebAssembly build the interface of expo-sqlite. */
 export function createSqlJsConnection(database: SqlJsDatabase): Connection {

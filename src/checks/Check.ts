@@ -1,7 +1,17 @@
 import type { Analysis } from "../analysis/Analysis";
-import type { Evidence } from "../analysis/Evidence";
+import type { Evidence, RelativeRect } from "../analysis/Evidence";
 import type { FileDescription } from "../analysis/MediaMetadata";
 import type { InputSource } from "../services/InputService";
+
+export interface PreviewDetails {
+  aspectRatio: number;
+  /** The picture inside a screenshot that Deep Detection did not examine. */
+  pictureRegion?: RelativeRect;
+  /** A JPEG data: URI of the visible mark, from the full-size image. */
+  closeUpUri?: string;
+  /** The examined video frames, as small JPEG data: URIs. */
+  frames?: { timeSec: number; uri: string }[];
+}
 
 export interface Check extends FileDescription, Omit<Analysis, "description" | "bytesRead"> {
   id: string;
@@ -13,15 +23,46 @@ export interface Check extends FileDescription, Omit<Analysis, "description" | "
   source: InputSource;
   deepRun: boolean;
   thumbnailPath: string | null;
+  /** Describes the image at `thumbnailPath`. Null for a plain picture, which needs no details. */
+  previewDetails: PreviewDetails | null;
   /** Peaks from 0 to 1. */
   waveform: number[] | null;
+  /** Written by the user. */
+  note: string | null;
 }
 
 /** What a list row shows. */
-export type CheckSummary = Pick<
+export interface CheckSummary extends Pick<
   Check,
-  "id" | "createdAt" | "fileName" | "mediaType" | "verdict" | "thumbnailPath"
->;
+  | "id"
+  | "createdAt"
+  | "fileName"
+  | "source"
+  | "mediaType"
+  | "verdict"
+  | "thumbnailPath"
+  | "note"
+  | "credentials"
+> {
+  topEvidence: Evidence | null;
+  cameraName: string | null;
+}
+
+export function summarizeCheck(check: Check): CheckSummary {
+  return {
+    id: check.id,
+    createdAt: check.createdAt,
+    fileName: check.fileName,
+    source: check.source,
+    mediaType: check.mediaType,
+    verdict: check.verdict,
+    thumbnailPath: check.thumbnailPath,
+    note: check.note,
+    credentials: check.credentials,
+    topEvidence: check.evidence[0] ?? null,
+    cameraName: check.coverage.cameraName,
+  };
+}
 
 export function findVisibleMark({ evidence }: Pick<Check, "evidence">): Evidence | undefined {
   return evidence.find((item) => item.region !== undefined);

@@ -4,7 +4,7 @@ import type { Check, CheckSummary } from "./Check";
 import type { CheckRepository } from "./CheckRepository";
 import { createTaskQueue } from "./createTaskQueue";
 import { getThumbnailPaths } from "./getThumbnailPaths";
-import { HISTORY_INDEX_LENGTH, writeHistoryIndex } from "./historyIndex";
+import { deleteVersion1Index, HISTORY_INDEX_LENGTH, writeHistoryIndex } from "./historyIndex";
 
 interface SaveOptions {
   previewUri: string | null;
@@ -14,15 +14,18 @@ interface SaveOptions {
 
 /**
  * Keeps SQLite, the thumbnail files and the history index consistent. Changes run one at a time. A
- * thumbnail is written after its row and deleted before it, so a killed process leaves no picture
- * without a check.
+ * thumbnail is written and deleted after its row, so a failed statement changes no file.
  */
 export interface CheckHistory {
   saveCheck(check: Check, options: SaveOptions): Promise<void>;
-  deleteCheck(checkId: string): Promise<void>;
+  /** A blank `text` removes the note. */
+  saveNote(checkId: string, text: string): Promise<void>;
+  deleteChecks(checkIds: string[]): Promise<void>;
   deleteAllChecks(): Promise<void>;
   deleteAllThumbnails(): Promise<void>;
   rebuildIndex(): Promise<void>;
+  /** Completes the deletions that an earlier process left unfinished, and loads the history. */
+  repairHistory(options: Pick<SaveOptions, "keepThumbnails">): Promise<void>;
 }
 
 export function createCheckHistory(
@@ -34,14 +37,12 @@ export function createCheckHistory(
 
   async function rebuildIndex(): Promise<void> {
     const recentChecks = await repository.listChecks({ limit: HISTORY_INDEX_LENGTH });
-    writeHistoryIndex(recentChecks);
+    writeHistoryIndex(recentChecks.map((check) => check.id));
     onChange(recentChecks);
   }
 
   function applyChange(change: () => Promise<void>): Promise<void> {
     return enqueueTask(async () => {
-      // After a kill during the change, the next launch finds no entry instead of a stale one.
-      writeHistoryIndex([]);
       try {
         await change();
       } finally {
@@ -50,18 +51,34 @@ export function createCheckHistory(
     });
   }
 
-  async function deleteAllThumbnailFiles(): Promise<void> {
+  async function deleteOrphanedThumbnails(): Promise<void> {
+    const checkIds = await repository.listDeletedCheckIds();
+    if (checkIds.length === 0) return;
+    await thumbnails.deleteThumbnails(
+      checkIds.flatMap((checkId) => Object.values(getThumbnailPaths(checkId))),
+    );
+    await repository.clearDeletedCheckIds();
+  }
+
+  function applyDeletion(deleteRows: () => Promise<void>): Promise<void> {
+    return applyChange(async () => {
+      await deleteRows();
+      // The checks are deleted. After a failure here, the next deletion or launch repeats the step.
+      await deleteOrphanedThumbnails().catch(logFailure("Deleting the thumbnails"));
+    });
+  }
+
+  async function deleteAllThumbnails(): Promise<void> {
     await thumbnails.deleteThumbnails(await thumbnails.listThumbnailPaths());
+    await repository.clearThumbnailColumns();
   }
 
   return {
-    rebuildIndex: () => enqueueTask(rebuildIndex),
-
     saveCheck: (check, { previewUri, isFreeCheck, keepThumbnails }) =>
       applyChange(async () => {
         const storedCheck = keepThumbnails
           ? check
-          : { ...check, thumbnailPath: null, waveform: null, spectrum: null };
+          : { ...check, thumbnailPath: null, previewDetails: null, waveform: null, spectrum: null };
         await repository.saveCheck(storedCheck, { isFreeCheck });
         if (previewUri && storedCheck.thumbnailPath) {
           // The check is saved. Without its file, a thumbnail shows the media type's icon.
@@ -71,22 +88,22 @@ export function createCheckHistory(
         }
       }),
 
-    deleteCheck: (checkId) =>
-      applyChange(async () => {
-        await thumbnails.deleteThumbnails(Object.values(getThumbnailPaths(checkId)));
-        await repository.deleteCheck(checkId);
-      }),
+    rebuildIndex: () => enqueueTask(rebuildIndex),
 
-    deleteAllChecks: () =>
-      applyChange(async () => {
-        await deleteAllThumbnailFiles();
-        await repository.deleteAllChecks();
-      }),
+    saveNote: (checkId, text) =>
+      applyChange(() => repository.saveNote(checkId, text.trim() || null)),
 
-    deleteAllThumbnails: () =>
+    deleteChecks: (checkIds) => applyDeletion(() => repository.deleteChecks(checkIds)),
+
+    deleteAllChecks: () => applyDeletion(() => repository.deleteAllChecks()),
+
+    deleteAllThumbnails: () => applyChange(deleteAllThumbnails),
+
+    repairHistory: ({ keepThumbnails }) =>
       applyChange(async () => {
-        await deleteAllThumbnailFiles();
-        await repository.clearThumbnailColumns();
+        deleteVersion1Index();
+        if (!keepThumbnails) await deleteAllThumbnails();
+        await deleteOrphanedThumbnails();
       }),
   };
 }

@@ -1,17 +1,8 @@
+import type { Connection } from "./Connection";
 import { createTaskQueue } from "./createTaskQueue";
 import { MIGRATIONS } from "./migrations";
 
 export const DATABASE_NAME = "traceglass.db";
-
-export type SqlValue = string | number | null | Uint8Array;
-
-/** The part of expo-sqlite's `SQLiteDatabase` that the app uses. */
-export interface Connection {
-  execAsync(sql: string): Promise<void>;
-  runAsync(sql: string, parameters: SqlValue[]): Promise<unknown>;
-  getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
-  withTransactionAsync(task: () => Promise<void>): Promise<void>;
-}
 
 export interface Database {
   /** Runs `task` after all earlier tasks, so that no statement joins another task's transaction. */
@@ -42,11 +33,12 @@ async function prepareConnection(connection: Connection): Promise<Connection> {
     throw new Error(`Schema version ${storedVersion} is newer than ${MIGRATIONS.length}`);
   }
 
-  for (const [version, migration] of MIGRATIONS.entries()) {
+  for (const [version, migrateSchema] of MIGRATIONS.entries()) {
     if (version < storedVersion) continue;
-    await connection.withTransactionAsync(() =>
-      connection.execAsync(`${migration} PRAGMA user_version = ${version + 1};`),
-    );
+    await connection.withTransactionAsync(async () => {
+      await migrateSchema(connection);
+      await connection.execAsync(`PRAGMA user_version = ${version + 1}`);
+    });
   }
   return connection;
 }

@@ -1,28 +1,30 @@
-import { createMMKV } from "react-native-mmkv";
+import { createMMKV, deleteMMKV } from "react-native-mmkv";
 
 import { logFailure } from "../services/logFailure";
-import type { CheckSummary } from "./Check";
 
 export const HISTORY_INDEX_LENGTH = 3;
 
-const INDEX_KEY = "recentChecks";
-/** Longer than any three summaries, so that a write covers all bytes of the previous value. */
-const PADDED_VALUE_LENGTH = 3500;
+const INDEX_KEY = "recentCheckIds";
+const VERSION_1_STORAGE_ID = "history-index";
 
-// MMKV appends values and `clearAll` only rewinds, so the index has a file of its own.
-const storage = createMMKV({ id: "history-index" });
+// MMKV does not erase a value that it replaces, so the index holds only random ids.
+const storage = createMMKV({ id: "history-index-2" });
 
-/** The newest checks, available to Home before SQLite has opened. */
-export function readHistoryIndex(): CheckSummary[] {
+/** The ids of the newest checks, so that Home can reserve their rows before SQLite answers. */
+export function readHistoryIndex(): string[] {
   return JSON.parse(storage.getString(INDEX_KEY) ?? "[]");
 }
 
 /** Never throws: the index is a copy, and a full disk must not block a deletion. */
-export function writeHistoryIndex(checks: CheckSummary[]): void {
+export function writeHistoryIndex(checkIds: string[]): void {
   try {
-    storage.clearAll();
-    storage.set(INDEX_KEY, JSON.stringify(checks).padEnd(PADDED_VALUE_LENGTH));
+    storage.set(INDEX_KEY, JSON.stringify(checkIds));
   } catch (error) {
     logFailure("Writing the history index")(error);
   }
+}
+
+/** The index of storage format 1 held file names, which must not outlive their checks. */
+export function deleteVersion1Index(): void {
+  deleteMMKV(VERSION_1_STORAGE_ID);
 }

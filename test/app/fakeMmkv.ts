@@ -1,7 +1,9 @@
 import { runOperationSync } from "./operations";
 import { phone } from "./phone";
 
-/** Replaces react-native-mmkv's function. Instances with one `id` share their values. */
+// Replaces react-native-mmkv.
+
+/** Instances with one `id` share their values. */
 export function createMMKV({ id }) {
   function getValues() {
     return (phone.storage.keyValuesById[id] ??= {});
@@ -10,6 +12,10 @@ export function createMMKV({ id }) {
   return {
     getString: (key) => getValues()[key],
     set: (key, value) => runOperationSync("mmkv.set", () => void (getValues()[key] = value)),
-    clearAll: () => runOperationSync("mmkv.clearAll", () => delete phone.storage.keyValuesById[id]),
+    remove: (key) => runOperationSync("mmkv.remove", () => delete getValues()[key]),
   };
+}
+
+export function deleteMMKV(id) {
+  return delete phone.storage.keyValuesById[id];
 }

@@ -41,14 +41,16 @@ export function buildCheck(overrides: Partial<Check> = {}): Check {
       isScreenshot: false,
       isReencoded: false,
       hasRemoteCredentials: false,
-      malformedBlocks: [],
+      skipped: [],
       pages: null,
       pixels: { status: "not_run", analyzedImageCount: 0, skippedImageCount: 0, frameTimesSec: [] },
     },
     deepRun: false,
     thumbnailPath: null,
+    previewDetails: null,
     waveform: null,
     spectrum: null,
+    note: null,
     ...overrides,
   };
 }

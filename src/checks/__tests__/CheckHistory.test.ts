@@ -1,6 +1,7 @@
 import { createPhoneServices } from "../../../test/app/createPhoneServices";
 import { selectStoredRows } from "../../../test/app/fakeSqlite";
-import { listThumbnails, writeTemporaryFile } from "../../../test/app/phone";
+import { failOperations } from "../../../test/app/operations";
+import { listThumbnails, phone, writeTemporaryFile } from "../../../test/app/phone";
 import { buildCheck } from "../../../test/builders/buildCheck";
 import { createCheckHistory } from "../CheckHistory";
 import { getThumbnailPaths } from "../getThumbnailPaths";
@@ -8,10 +9,16 @@ import { openRepository } from "./openRepository";
 
 const PICTURE_DATA = {
   thumbnailPath: "check.jpg",
+  previewDetails: { aspectRatio: 1.5, closeUpUri: "data:image/jpeg;base64,AAAA" },
   waveform: [0.5],
   spectrum: { size: 1, magnitudes: Uint8Array.of(7) },
 };
-const NO_PICTURE_DATA = { thumbnailPath: null, waveform: null, spectrum: null };
+const NO_PICTURE_DATA = {
+  thumbnailPath: null,
+  previewDetails: null,
+  waveform: null,
+  spectrum: null,
+};
 
 async function openHistory(checks, keepThumbnails = true) {
   const history = createCheckHistory(
@@ -33,7 +40,7 @@ test("deleting a check also deletes the thumbnail that Deep Detection replaced",
     buildCheck({ id: "video", thumbnailPath: markedFrame }),
   ]);
 
-  await history.deleteCheck("video");
+  await history.deleteChecks(["video"]);
 
   expect(listThumbnails()).toEqual([]);
 });
@@ -52,4 +59,53 @@ test("with thumbnails off, a check is saved without picture, waveform or spectru
 
   expect(await selectStoredRows("SELECT * FROM checks")).toMatchObject([NO_PICTURE_DATA]);
   expect(listThumbnails()).toEqual([]);
+});
+
+describe("with a saved thumbnail", () => {
+  const check = buildCheck({ id: "photo", thumbnailPath: getThumbnailPaths("photo").preview });
+
+  test.each(["deleteChecks", "deleteAllChecks"])("a failed %s keeps the file", async (action) => {
+    const history = await openHistory([check]);
+    failOperations(/^DELETE FROM checks/);
+
+    await expect(history[action]([check.id])).rejects.toThrow();
+
+    expect(listThumbnails()).toEqual([check.thumbnailPath]);
+  });
+
+  test("repairHistory deletes the file that a deletion could not", async () => {
+    const history = await openHistory([check]);
+    const endFailure = failOperations(/deleteThumbnails/);
+    await history.deleteChecks([check.id]);
+    endFailure();
+
+    await history.repairHistory({ keepThumbnails: true });
+
+    expect(listThumbnails()).toEqual([]);
+  });
+
+  test("repairHistory keeps the file of a replaced check", async () => {
+    const history = await openHistory([check, check]);
+
+    await history.repairHistory({ keepThumbnails: true });
+
+    expect(listThumbnails()).toEqual([check.thumbnailPath]);
+  });
+});
+
+test("saving a blank note removes the note", async () => {
+  const history = await openHistory([buildCheck({ id: "photo", note: "From the seller" })]);
+
+  await history.saveNote("photo", " \n");
+
+  expect(await selectStoredRows("SELECT note FROM checks")).toEqual([{ note: null }]);
+});
+
+test("repairHistory deletes the file names in the index of storage format 1", async () => {
+  phone.storage.keyValuesById["history-index"] = { recentChecks: '[{"fileName":"old.jpg"}]' };
+  const history = await openHistory([]);
+
+  await history.repairHistory({ keepThumbnails: true });
+
+  expect(JSON.stringify(phone.storage.keyValuesById)).not.toContain("old.jpg");
 });

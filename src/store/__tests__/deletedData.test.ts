@@ -7,13 +7,14 @@ import { failOperations } from "../../../test/app/operations";
 import { phone } from "../../../test/app/phone";
 import { buildCheck, buildEvidence } from "../../../test/builders/buildCheck";
 
-/** The name, the hash and the evidence each contain the marker. Sizes vary with `index`. */
+/** The name, the note, the hash and the evidence each contain the marker. Sizes vary with `index`. */
 function buildMarkedCheck(index) {
   const marker = `<secret-${index}>`;
   const digest = createHash("sha256").update(marker).digest();
   return buildCheck({
     id: digest.toString("hex", 0, 18),
     fileName: marker.padEnd(digest[0] / 4, "x"),
+    note: marker,
     sha256: digest.toString("hex", 6) + marker,
     evidence: [buildEvidence({ value: marker.padEnd(digest[1] * 3, "x") })],
   });
@@ -38,19 +39,19 @@ async function createStaleCopies() {
   const checks = Array.from({ length: 400 }, (_, index) => buildMarkedCheck(index));
   const app = await launchStores({ checks });
   checks.sort((first, second) => first.sha256.localeCompare(second.sha256));
-  for (const { id } of checks.splice(0, 280)) await app.history.getState().deleteCheck(id);
+  for (const { id } of checks.splice(0, 280)) await app.history.getState().deleteChecks([id]);
   expect(findStoredMarkers().size).toBeGreaterThan(checks.length);
   return new Set(checks.map((check) => check.fileName.replace(/x+$/, "")));
 }
 
 test.each([
-  ["deleteCheck", ["<secret-1>"]],
+  ["deleteChecks", ["<secret-1>"]],
   ["deleteAllChecks", []],
 ])("%s leaves nothing readable of the check", async (actionName, expectedMarkers) => {
   const checks = [buildMarkedCheck(0), buildMarkedCheck(1)];
   const app = await launchStores({ checks });
 
-  await app.history.getState()[actionName](checks[0].id);
+  await app.history.getState()[actionName]([checks[0].id]);
 
   expect(findStoredMarkers()).toEqual(new Set(expectedMarkers));
 });
@@ -72,4 +73,13 @@ test("the next launch removes stale copies that the previous process could not",
   await launchStores();
 
   expect(findStoredMarkers()).toEqual(expectedMarkers);
+});
+
+test("editing a note leaves nothing readable of its earlier text", async () => {
+  const check = buildCheck({ note: "<secret-0>" });
+  const app = await launchStores({ checks: [check] });
+
+  await app.history.getState().saveNote(check.id, "A longer text than before");
+
+  expect(findStoredMarkers()).toEqual(new Set());
 });

@@ -1,9 +1,6 @@
-/**
- * Entry `n` migrates schema version `n` to `n + 1`. Never edit a released entry: append one, and
- * add a database of the new version to `__tests__/fixtures/`.
- */
-export const MIGRATIONS: readonly string[] = [
-  `
+import type { Connection } from "../Connection";
+
+const SCHEMA = `
   CREATE TABLE checks (
     id TEXT PRIMARY KEY,
     createdAt TEXT NOT NULL,
@@ -52,5 +49,8 @@ export const MIGRATIONS: readonly string[] = [
   CREATE TABLE pendingVacuum (id INTEGER PRIMARY KEY);
   CREATE TRIGGER requestVacuum AFTER DELETE ON checks
     BEGIN INSERT OR IGNORE INTO pendingVacuum VALUES (1); END;
-  `,
-];
+`;
+
+export function createVersion1(connection: Connection): Promise<void> {
+  return connection.execAsync(SCHEMA);
+}
