@@ -7,17 +7,23 @@ import { formatFileName } from "../../i18n/formatting/fileText";
 import { Touchable } from "../common/Touchable";
 import { CheckRow, type CheckRowProps } from "./CheckRow";
 
-/** A row that opens the check's Result screen. */
-export function CheckLink({ check, detail, ...props }: CheckRowProps & PressableProps): ReactNode {
+/** A row that opens the check's Result screen, unless `onPress` is set. */
+export function CheckLink(props: CheckRowProps & PressableProps): ReactNode {
+  const { check, detail, isSelected, ...pressableProps } = props;
   const { t } = useTranslation();
-  const label = [formatFileName(t, check.fileName), t(`verdict.${check.verdict}`), detail];
+  const labelParts = [
+    formatFileName(t, check.fileName),
+    t(`verdict.${check.verdict}`),
+    detail,
+    check.note,
+  ];
   return (
     <Touchable
-      label={label.join(", ")}
+      label={labelParts.filter(Boolean).join(", ")}
       onPress={() => router.navigate(`/result/${check.id}`)}
-      {...props}
+      {...pressableProps}
     >
-      <CheckRow check={check} detail={detail} />
+      <CheckRow check={check} detail={detail} isSelected={isSelected} />
     </Touchable>
   );
 }

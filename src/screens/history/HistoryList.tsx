@@ -1,80 +1,87 @@
-import { FlashList } from "@shopify/flash-list";
-import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
 
-import type { Verdict } from "../../analysis/Analysis";
-import { EmptyState } from "../../components/common/EmptyState";
 import { SectionTitle } from "../../components/common/SectionTitle";
 import { Column } from "../../components/layout/Column";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { formatDay } from "../../i18n/formatting/dates";
-import { groupByDay } from "./groupByDay";
-import { HistoryRow } from "./HistoryRow";
-import { HistorySkeleton } from "./HistorySkeleton";
-import { useCheckPages } from "./useCheckPages";
+import { groupByDay, type HistoryItem } from "./groupByDay";
+import { SelectableRow, SwipeableRow } from "./HistoryRows";
+import type { LoadedPages } from "./useCheckPages";
+import { useDragSelection } from "./useDragSelection";
 
 interface HistoryListProps {
-  verdict: Verdict | undefined;
-  onShowAll: () => void;
+  pages: LoadedPages;
+  onEndReached: () => void;
+  /** Null outside selection mode. */
+  selectedIds: ReadonlySet<string> | null;
+  onSelectionChange: (selectedIds: ReadonlySet<string>) => void;
 }
 
-export function HistoryList({ verdict, onShowAll }: HistoryListProps): ReactNode {
+export function HistoryList(props: HistoryListProps): ReactNode {
+  const { pages, onEndReached, selectedIds, onSelectionChange } = props;
   const { t } = useTranslation();
-  const { list, loadNextPage, reloadPages } = useCheckPages(verdict);
   const now = useCurrentTime();
+  const listRef = useRef<FlashListRef<HistoryItem>>(null);
+  const [swipedCheckId, setSwipedCheckId] = useState<string | null>(null);
+  const items = useMemo(() => groupByDay(pages.checks), [pages.checks]);
+  const dragGesture = useDragSelection({ listRef, items, selectedIds, onSelectionChange });
 
-  if (list.status === "loading") return <HistorySkeleton />;
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [pages.filter]);
 
-  if (list.status !== "loaded") {
-    return (
-      <EmptyState
-        icon="warning-outline"
-        title={t("history.loadFailedTitle")}
-        body={t("history.loadFailedBody")}
-        action={{ label: t("common.tryAgain"), onPress: reloadPages }}
-      />
-    );
+  function toggleCheck(checkId: string): void {
+    const checkIds = new Set(selectedIds);
+    if (checkIds.has(checkId)) checkIds.delete(checkId);
+    else checkIds.add(checkId);
+    onSelectionChange(checkIds);
   }
 
-  if (list.checks.length === 0) {
-    return verdict ? (
-      <EmptyState
-        icon="funnel-outline"
-        title={t("history.noMatch", { verdict: t(`verdict.${verdict}`) })}
-        action={{ variant: "secondary", label: t("history.showAll"), onPress: onShowAll }}
+  function renderItem({ item: { type, check } }: { item: HistoryItem }): ReactElement {
+    if (type === "day") {
+      return (
+        <Column className="pt-4">
+          <SectionTitle title={formatDay(t, check.createdAt, now)} />
+        </Column>
+      );
+    }
+    return selectedIds ? (
+      <SelectableRow
+        check={check}
+        isSelected={selectedIds.has(check.id)}
+        onToggle={() => toggleCheck(check.id)}
       />
     ) : (
-      <EmptyState
-        icon="time-outline"
-        title={t("history.empty")}
-        action={{ label: t("history.startCheck"), onPress: () => router.navigate("/") }}
+      // The key keeps a recycled row from inheriting another check's swipe offset.
+      <SwipeableRow
+        key={check.id}
+        check={check}
+        isLastSwiped={swipedCheckId === check.id}
+        onSwipeStart={() => setSwipedCheckId(check.id)}
       />
     );
   }
 
   return (
-    <View className="w-full max-w-column flex-1 self-center">
-      <FlashList
-        data={groupByDay(list.checks)}
-        keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
-        // A new check goes to the top, where it must be visible.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: 16 }}
-        onEndReached={loadNextPage}
-        renderItem={({ item }) =>
-          item.type === "day" ? (
-            <Column className="pt-4">
-              <SectionTitle title={formatDay(t, item.check.createdAt, now)} />
-            </Column>
-          ) : (
-            // The key keeps a recycled row from inheriting another check's swipe offset.
-            <HistoryRow key={item.key} check={item.check} />
-          )
-        }
-      />
-    </View>
+    <GestureDetector gesture={dragGesture} touchAction="pan-y">
+      <View collapsable={false} className="w-full max-w-column flex-1 self-center">
+        <FlashList
+          ref={listRef}
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => item.type}
+          // A new check goes to the top, where it must be visible.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingBottom: 16 }}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={() => setSwipedCheckId(null)}
+          onEndReached={onEndReached}
+        />
+      </View>
+    </GestureDetector>
   );
 }

@@ -1,6 +1,6 @@
 import type { CheckSummary } from "../../checks/Check";
 
-interface HistoryItem {
+export interface HistoryItem {
   key: string;
   /** A `day` item is the heading above its `check`. */
   type: "day" | "check";

@@ -4,7 +4,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
+import { readHistoryIndex } from "../../checks/historyIndex";
 import { CheckLink } from "../../components/check/CheckLink";
+import { CheckRowSkeleton } from "../../components/check/CheckRow";
 import { AppText } from "../../components/common/AppText";
 import { Card } from "../../components/common/Card";
 import { Notice } from "../../components/common/Notice";
@@ -15,8 +17,13 @@ import { useApp } from "../../store/AppContext";
 
 export function RecentChecks(): ReactNode {
   const { t } = useTranslation();
-  const { recentChecks } = useStore(useApp().history);
+  const { recentChecks, setFilter } = useStore(useApp().history);
   const now = useCurrentTime();
+
+  function showAllChecks(): void {
+    setFilter({});
+    router.navigate("/history");
+  }
 
   return (
     <View className="-mt-2">
@@ -24,18 +31,17 @@ export function RecentChecks(): ReactNode {
         <AppText role="heading" variant="heading">
           {t("home.recent")}
         </AppText>
-        {recentChecks.length > 0 && (
-          <TextButton label={t("home.seeAll")} onPress={() => router.navigate("/history")} />
-        )}
+        {!!recentChecks?.length && <TextButton label={t("home.seeAll")} onPress={showAllChecks} />}
       </View>
-      {recentChecks.map((check) => (
+      {!recentChecks && readHistoryIndex().map((id) => <CheckRowSkeleton key={id} />)}
+      {recentChecks?.map((check) => (
         <CheckLink
           key={check.id}
           check={check}
           detail={formatRecentTime(t, check.createdAt, now)}
         />
       ))}
-      {recentChecks.length === 0 && (
+      {recentChecks?.length === 0 && (
         <Card>
           <Notice icon="bulb-outline" title={t("home.tipTitle")} body={t("home.tipBody")} />
         </Card>
