@@ -6,7 +6,7 @@ import { writeTemporaryFile } from "./phone";
 /** Replaces view-shot's function. The file holds the view's text and the size that iOS renders. */
 export async function captureRef(viewRef, { width, height }) {
   const capturedView = screen.UNSAFE_root.find((node) => node.instance === viewRef.current);
-  const textElements = within(capturedView).getAllByText(/./);
+  const textElements = within(capturedView).getAllByText(/./, { includeHiddenElements: true });
   return writeTemporaryFile({
     text: textElements.flatMap((element) => element.children).join("\n"),
     widthPx: width * PixelRatio.get(),

@@ -10,7 +10,7 @@ interface EmptyStateProps {
   icon: IconName;
   title: string;
   body?: string;
-  action: ButtonProps;
+  action?: ButtonProps;
 }
 
 /** Fills the screen when there is nothing to show, and says what to do next. */
@@ -31,9 +31,11 @@ export function EmptyState({ icon, title, body, action }: EmptyStateProps): Reac
           </AppText>
         )}
       </View>
-      <View className="min-w-40">
-        <Button {...action} />
-      </View>
+      {action && (
+        <View className="min-w-40">
+          <Button {...action} />
+        </View>
+      )}
     </ScrollView>
   );
 }
