@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { KNOWN_GENERATOR_NAMES } from "../../analysis/pixels/knownGenerators";
 import { VERDICTS } from "../../components/check/verdictAppearance";
 import { VerdictChip } from "../../components/check/VerdictChip";
 import { AppText } from "../../components/common/AppText";
@@ -24,7 +25,19 @@ export function AboutVerdictsScreen(): ReactNode {
       </Card>
       <Card>
         <Notice icon="aperture-outline" {...sections.deep} />
-        <Notice icon="ribbon-outline" {...sections.kinds} />
+        <View accessible className="flex-row flex-wrap gap-1.5 py-4">
+          {KNOWN_GENERATOR_NAMES.map((name) => (
+            <View key={name} className="rounded-badge bg-surfaceElevated px-2.5 py-1">
+              <AppText variant="captionStrong" color="foregroundSecondary">
+                {name}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      </Card>
+      <Card>
+        <Notice icon="document-text-outline" {...sections.kinds} />
+        <Notice icon="ribbon-outline" {...sections.credentials} />
         <Notice icon="bulb-outline" {...sections.original} />
       </Card>
     </InfoPage>

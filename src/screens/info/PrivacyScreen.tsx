@@ -12,8 +12,12 @@ export function PrivacyScreen(): ReactNode {
       <Card>
         <Notice icon="lock-closed-outline" {...sections.files} />
         <Notice icon="time-outline" {...sections.history} />
-        <Notice icon="card-outline" {...sections.purchases} />
+        <Notice icon="location-outline" {...sections.location} />
+      </Card>
+      <Card>
         <Notice icon="share-outline" {...sections.sharing} />
+        <Notice icon="search-outline" {...sections.source} />
+        <Notice icon="card-outline" {...sections.purchases} />
       </Card>
     </InfoPage>
   );
