@@ -1,21 +1,34 @@
-import { THUMBNAIL_MAX_SIDE, type ThumbnailService } from "../../src/services/ThumbnailService";
-import { captureVideoFrame } from "./captureVideoFrame";
+import type { RgbaImage } from "../../src/analysis/pixels/types";
+import {
+  PREVIEW_BACKGROUND_COLOR,
+  THUMBNAIL_MAX_SIDE,
+  type ThumbnailService,
+} from "../../src/services/ThumbnailService";
 import { readBlob } from "./readBlob";
 
-async function encodePreview(bitmap: ImageBitmap): Promise<string> {
-  const scale = Math.min(1, THUMBNAIL_MAX_SIDE / Math.max(bitmap.width, bitmap.height));
+/** Returns a JPEG data: URI, and closes `bitmap`. */
+function encodeBitmap(bitmap: ImageBitmap, maxSide: number): string {
+  const scale = Math.min(1, maxSide / Math.max(bitmap.width, bitmap.height));
   const width = Math.max(1, Math.round(bitmap.width * scale));
   const height = Math.max(1, Math.round(bitmap.height * scale));
   const canvas = Object.assign(document.createElement("canvas"), { width, height });
   const context = canvas.getContext("2d")!;
-  // JPEG has no alpha channel.
-  context.fillStyle = "white";
+  context.fillStyle = PREVIEW_BACKGROUND_COLOR;
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = "high";
   context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
   // toBlob encodes only in idle time, and the scan animation leaves little of it.
-  return URL.createObjectURL(await readBlob(canvas.toDataURL("image/jpeg")));
+  return canvas.toDataURL("image/jpeg", 0.88);
+}
+
+async function encodeDataUri({ data, width, height }: RgbaImage): Promise<string> {
+  const imageData = new ImageData(new Uint8ClampedArray(data), width, height);
+  return encodeBitmap(await createImageBitmap(imageData), Infinity);
+}
+
+async function writeTemporaryFile(dataUri: string): Promise<string> {
+  return URL.createObjectURL(await readBlob(dataUri));
 }
 
 /** Stores thumbnails in the origin private file system, so that they survive a reload. */
@@ -32,9 +45,12 @@ export async function createBrowserThumbnailService(): Promise<ThumbnailService>
   for await (const thumbnailPath of directory.keys()) await registerThumbnail(thumbnailPath);
 
   return {
-    createImagePreview: async (uri) => encodePreview(await createImageBitmap(await readBlob(uri))),
-    createVideoPreview: async (uri, timeSec) =>
-      encodePreview(await captureVideoFrame(uri, timeSec)),
+    encodeDataUri,
+    async createImagePreview(uri, maxSide = THUMBNAIL_MAX_SIDE) {
+      const bitmap = await createImageBitmap(await readBlob(uri));
+      return writeTemporaryFile(encodeBitmap(bitmap, maxSide));
+    },
+    writePreview: async (pixels) => writeTemporaryFile(await encodeDataUri(pixels)),
     async saveThumbnail(previewUri, thumbnailPath) {
       const preview = await readBlob(previewUri);
       const handle = await directory.getFileHandle(thumbnailPath, { create: true });

@@ -14,6 +14,7 @@ const darkColors = {
   onDanger: "#FFFFFF",
   overlay: "#121116B8",
   onOverlay: "#F5F5F5",
+  pictureBackdrop: "#121116",
   verdictNoTraces: "#7DD3FC",
   verdictSuspicious: "#C4B5FD",
   verdictLikelyAi: "#FFA36B",
@@ -48,6 +49,7 @@ export const palettes = { dark: darkColors, light: lightColors };
 export const TINT_ALPHA = "22";
 
 export const CARD_SHADOW = "0 12px 32px rgba(0, 0, 0, 0.18)";
+export const CLOSE_UP_SHADOW = "0 4px 14px rgba(0, 0, 0, 0.35)";
 
 export const radii = { media: 28, card: 20, button: 14, thumbnail: 12, badge: 8 };
 

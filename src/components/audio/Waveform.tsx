@@ -6,8 +6,7 @@ import { useTheme } from "../../styles/useTheme";
 import { buildWaveformPath, WAVEFORM_STROKE_WIDTH } from "./buildWaveformPath";
 
 interface WaveformProps {
-  /** Null if the file's bytes give no envelope. A plain track is drawn then. */
-  peaks: number[] | null;
+  peaks: number[];
   playedFraction: number;
   height: number;
 }
@@ -15,9 +14,7 @@ interface WaveformProps {
 export function Waveform({ peaks, playedFraction, height }: WaveformProps): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const path = peaks
-    ? buildWaveformPath(peaks, width, height)
-    : `M${WAVEFORM_STROKE_WIDTH} ${height / 2}H${width - WAVEFORM_STROKE_WIDTH}`;
+  const path = buildWaveformPath(peaks, width, height);
 
   return (
     <View

@@ -1,22 +1,26 @@
 import type { ReactNode } from "react";
 
 import { Icon, type IconName } from "./Icon";
+import { Spinner } from "./Spinner";
 import { Touchable } from "./Touchable";
 
 export interface IconButtonProps {
   icon: IconName;
   label: string;
+  isBusy?: boolean;
   onPress: () => void;
 }
 
-export function IconButton({ icon, label, onPress }: IconButtonProps): ReactNode {
+export function IconButton({ icon, label, isBusy = false, onPress }: IconButtonProps): ReactNode {
   return (
     <Touchable
       label={label}
+      aria-busy={isBusy}
+      disabled={isBusy}
       onPress={onPress}
       className="items-center justify-center rounded-full bg-surface"
     >
-      <Icon name={icon} />
+      {isBusy ? <Spinner /> : <Icon name={icon} />}
     </Touchable>
   );
 }

@@ -1,18 +1,26 @@
-import { Image, type ImageContentFit } from "expo-image";
+import { Image, type ImageProps } from "expo-image";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-interface PictureProps {
+export interface PictureProps extends Pick<
+  ImageProps,
+  "contentFit" | "blurRadius" | "allowDownscaling"
+> {
   uri: string | null;
-  contentFit?: ImageContentFit;
   /** Shown if `uri` is null or does not load. */
   fallback?: ReactNode;
+  onError?: () => void;
 }
 
 /** Fills its parent with a user's picture, which is never cached on disk. */
-export function Picture({ uri, contentFit = "cover", fallback }: PictureProps): ReactNode {
+export function Picture({ uri, fallback, onError, ...imageProps }: PictureProps): ReactNode {
   const [failedUri, setFailedUri] = useState<string | null>(null);
   if (!uri || uri === failedUri) return fallback;
+
+  function handleError(): void {
+    setFailedUri(uri);
+    onError?.();
+  }
 
   return (
     <Image
@@ -20,9 +28,10 @@ export function Picture({ uri, contentFit = "cover", fallback }: PictureProps): 
       source={{ uri }}
       recyclingKey={uri}
       cachePolicy="memory"
-      contentFit={contentFit}
-      onError={() => setFailedUri(uri)}
+      draggable={false}
+      onError={handleError}
       style={StyleSheet.absoluteFill}
+      {...imageProps}
     />
   );
 }

@@ -11,6 +11,6 @@ type FactEntry = [label: string, value: string | null | undefined | false];
 /** Leaves out the entries without a value. */
 export function buildFacts(entries: FactEntry[]): Fact[] {
   return entries.flatMap(([label, value]) =>
-    value ? [{ label, value: formatSingleLine(value) }] : [],
+    value ? [{ label: formatSingleLine(label), value: formatSingleLine(value) }] : [],
   );
 }

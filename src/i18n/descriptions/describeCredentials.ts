@@ -1,8 +1,9 @@
 import type { TFunction } from "i18next";
 
+import { getCredentialsState, isSignedByCamera } from "../../analysis/c2pa/credentialsState";
 import type { CredentialsAction, CredentialsReport } from "../../analysis/c2pa/types";
 import { formatDate } from "../formatting/dates";
-import { formatSingleLine } from "../formatting/fileText";
+import { formatSingleLine, joinDetails } from "../formatting/fileText";
 import type { catalogue as english } from "../locales/en";
 import { buildFacts, type Fact } from "./Fact";
 
@@ -38,25 +39,96 @@ export interface ActionDescription {
   involvesAi: boolean;
 }
 
-export function describeAction(t: TFunction, action: CredentialsAction): ActionDescription {
-  const actionKey = getActionKey(action);
-  const details = [action.agentName, action.time && formatDate(t, action.time)];
+export interface CredentialsHistory {
+  /** Null only for verified credentials. */
+  caveat: string | null;
+  steps: ActionDescription[];
+}
+
+export function describeCredentials(
+  t: TFunction,
+  credentials: CredentialsReport,
+): { title: string; body: string } {
+  if (credentials.isEmbedded) {
+    const subject = describeDocumentPart(t, credentials);
+    return {
+      title: t("credentials.embedded.title", { subject }),
+      body: t("credentials.embedded.body"),
+    };
+  }
+
+  const state = getCredentialsState(credentials);
+  const signedAt = state === "verified" && credentials.signedAt;
+  const body = t(`credentials.state.${state}.body`, { signer: getSignerName(t, credentials) });
   return {
-    title: t(`credentials.action.${actionKey}`),
-    detail: formatSingleLine(details.filter(Boolean).join(" · ")),
-    involvesAi: actionKey === "createdByAi" || actionKey === "editedWithAi",
+    title: isSignedByCamera(credentials)
+      ? t("credentials.cameraTitle")
+      : t(`credentials.state.${state}.title`),
+    body: joinDetails([body, signedAt && formatDate(t, signedAt)]),
   };
 }
 
 export function listCredentialsFacts(t: TFunction, credentials: CredentialsReport): Fact[] {
-  const { signerName, signerStatus, signedAt, signatureStatus, bindingStatus } = credentials;
-  const signer = signerName ?? t("credentials.unknownSigner");
+  const { isEmbedded, signedAt } = credentials;
+  const state = getCredentialsState(credentials);
+  const isVerified = state === "verified";
+  const signerLabel = t(isVerified ? "credentials.signedBy" : "credentials.claimedSigner");
   return buildFacts([
-    [t("credentials.signedBy"), t(`credentials.signerStatus.${signerStatus}`, { signer })],
-    [t("credentials.signedOn"), signedAt && formatDate(t, signedAt)],
-    [t("credentials.signature"), t(`credentials.signatureStatus.${signatureStatus}`)],
-    [t("credentials.binding"), t(`credentials.bindingStatus.${bindingStatus}`)],
+    [t("credentials.owner"), isEmbedded && describeDocumentPart(t, credentials)],
+    [t("credentials.status"), t(`credentials.state.${state}.status`)],
+    [signerLabel, getSignerName(t, credentials)],
+    [t("credentials.signedOn"), isVerified && signedAt && formatDate(t, signedAt)],
   ]);
+}
+
+export function describeCredentialsHistory(
+  t: TFunction,
+  credentials: CredentialsReport,
+): CredentialsHistory {
+  const state = getCredentialsState(credentials);
+  const isVerified = state === "verified";
+  const caveatKey = state === "changed" ? "otherVersion" : "claimed";
+  return {
+    caveat: isVerified ? null : t(`credentials.history.${caveatKey}`),
+    steps: credentials.actions.map((action) =>
+      describeAction(t, action, isVerified && action.isConfirmed),
+    ),
+  };
+}
+
+/** How far a statement inside `credentials` can be relied on. */
+export function summarizeSignature(t: TFunction, credentials: CredentialsReport): string {
+  const state = getCredentialsState(credentials);
+  if (state !== "verified" && state !== "intact") return t("evidence.signed.unconfirmed");
+  return t(`evidence.signed.${state}`, { signer: getSignerName(t, credentials) });
+}
+
+/** Names an image or an attachment of a PDF as the subject of a sentence. */
+export function describeDocumentPart(
+  t: TFunction,
+  { pageNumber, attachmentName }: Pick<CredentialsReport, "pageNumber" | "attachmentName">,
+): string {
+  if (pageNumber !== undefined) return t("subject.pagePicture", { pageNumber });
+  return t(attachmentName === undefined ? "subject.documentPicture" : "subject.attachment");
+}
+
+function getSignerName(t: TFunction, { signerName }: CredentialsReport): string {
+  return signerName ? formatSingleLine(signerName) : t("credentials.unknownSigner");
+}
+
+function describeAction(
+  t: TFunction,
+  action: CredentialsAction,
+  isFact: boolean,
+): ActionDescription {
+  const { description = "", agentName, time } = action;
+  const actionKey = getActionKey(action);
+  const text = formatSingleLine(description) || t(`credentials.action.${actionKey}`);
+  return {
+    title: isFact ? text : t("credentials.unconfirmed", { text }),
+    detail: formatSingleLine(joinDetails([agentName, time && formatDate(t, time)])),
+    involvesAi: actionKey === "createdByAi" || actionKey === "editedWithAi",
+  };
 }
 
 function getActionKey({ action, sourceType }: CredentialsAction): ActionKey {

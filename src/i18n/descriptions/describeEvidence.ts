@@ -1,47 +1,169 @@
 import type { TFunction } from "i18next";
 
-import type { CredentialsReport } from "../../analysis/c2pa/types";
-import type { Evidence } from "../../analysis/Evidence";
-import type { Check } from "../../checks/Check";
-import { formatSingleLine } from "../formatting/fileText";
+import { isSignedByCamera } from "../../analysis/c2pa/credentialsState";
+import type { Evidence, Finding } from "../../analysis/Evidence";
+import type { Check, CheckSummary } from "../../checks/Check";
+import { getRegionInPicture } from "../../checks/pictureRegions";
+import { formatSingleLine, joinDetails } from "../formatting/fileText";
 import { formatDimensions, formatFrameTimes } from "../formatting/quantities";
+import { describeCamera } from "./describeCoverage";
+import { summarizeSignature } from "./describeCredentials";
 
-export function getEvidenceTitle(t: TFunction, evidence: Evidence): string {
-  const { detectorName, finding, involvement = "made", kind, source } = evidence;
-  if (!detectorName) return t(`evidence.title.${finding}`);
+/** The sentence that states each finding. The sentence of a `tag` also depends on its kind. */
+const STATEMENTS = {
+  ai_declaration: "tag",
+  aigc_label: "tag",
+  generator_tag: "tag",
+  generation_parameters: "tag",
+  generator_credit: "tag",
+  credentials_changed: "changed",
+  credentials_invalid: "invalid",
+  generator_size: "size",
+  generator_length: "length",
+  missing_camera: "copy",
+  visible_mark: "mark",
+  watermark_pattern: "pattern",
+  watermark_payload: "payload",
+  spectrum_peaks: "texture",
+  texture_statistics: "texture",
+} as const satisfies Record<Finding, string>;
 
-  const tool = formatSingleLine(detectorName);
-  if (kind === "proof") return t(`evidence.tool.${involvement}`, { tool });
-  if (source === "visible_watermark") return t("evidence.tool.mark", { tool });
-  if (source === "invisible_watermark") return t("evidence.tool.pattern", { tool });
-  // Many programs share a size or a texture, so naming one generator would overstate it.
-  if (source === "dimensions" || source === "frequency") return t(`evidence.title.${finding}`);
-  return t("evidence.tool.suggested", { tool });
+const TOOL_STATEMENTS = [
+  "made",
+  "edited",
+  "contains",
+  "suggested",
+  "mark",
+  "pattern",
+  "payload",
+] as const;
+
+export type Statement =
+  Exclude<(typeof STATEMENTS)[Finding], "tag"> | (typeof TOOL_STATEMENTS)[number];
+
+/** A mark whose centre is within this fraction of two edges is in a corner. */
+const CORNER_EXTENT = 0.3;
+
+export interface EvidenceDescription {
+  /** Unique among the items of the check. */
+  title: string;
+  summary: string;
+  /** The PDF page, the attachment or the video frames, and whether the image is mirrored. */
+  location: string | null;
 }
 
-export function getEvidenceSummary(t: TFunction, evidence: Evidence, check: Check): string {
-  if (evidence.finding === "generator_size") return formatDimensions(check) ?? "";
-  // Each image of a PDF has a manifest of its own, which `check.credentials` may not describe.
-  if (evidence.source === "c2pa" && check.credentials && !evidence.pageNumber) {
-    return summarizeCredentials(t, check.credentials);
+export function describeEvidence(
+  t: TFunction,
+  evidence: Evidence,
+  check: Check,
+): EvidenceDescription {
+  return {
+    title: getUniqueTitle(t, evidence, check),
+    summary: getSummary(t, evidence, check),
+    location:
+      joinDetails([
+        getLocation(t, evidence, check),
+        evidence.isMirrored && t("evidence.mirrored"),
+      ]) || null,
+  };
+}
+
+/** The title of a check's row in a list. */
+export function describeTopFinding(t: TFunction, summary: CheckSummary): string {
+  const { topEvidence, credentials, cameraName, mediaType } = summary;
+  if (topEvidence) return getToolTitle(t, topEvidence) ?? getFindingTitle(t, topEvidence);
+  if (credentials && isSignedByCamera(credentials)) return t("evidence.none.signedByCamera");
+  if (cameraName) return describeCamera(t, cameraName, credentials);
+  return t(mediaType === "audio" ? "evidence.none.noTags" : "evidence.none.nothingFound");
+}
+
+export function getStatement({ finding, kind, involvement = "made" }: Evidence): Statement {
+  const statement = STATEMENTS[finding];
+  if (statement !== "tag") return statement;
+  return kind === "proof" ? involvement : "suggested";
+}
+
+export function getToolName({ detectorName, finding }: Evidence): string | null {
+  if (!detectorName) return null;
+  const name = formatSingleLine(detectorName);
+  // A pattern belongs to a company, so "Google AI" reads "Google".
+  return finding === "watermark_pattern" ? name.replace(/ AI$/, "") : name;
+}
+
+/** The credentials and the tags often state the same. Later items get a more technical title. */
+function getUniqueTitle(t: TFunction, evidence: Evidence, check: Check): string {
+  const earlierItems = check.evidence.slice(0, Math.max(check.evidence.indexOf(evidence), 0));
+  const usedTitles: string[] = [];
+  for (const item of earlierItems) usedTitles.push(selectUnusedTitle(t, item, usedTitles));
+  return selectUnusedTitle(t, evidence, usedTitles);
+}
+
+function selectUnusedTitle(t: TFunction, evidence: Evidence, usedTitles: string[]): string {
+  const findingTitle = getFindingTitle(t, evidence);
+  const [blockName] = formatSingleLine(evidence.field).split(" › ");
+  const candidates = [getToolTitle(t, evidence), findingTitle, `${findingTitle} (${blockName})`];
+  const unusedTitle = candidates.find((title) => title && !usedTitles.includes(title));
+  return unusedTitle ?? `${findingTitle} (${usedTitles.length + 1})`;
+}
+
+/** Many programs share a size or a texture, so those statements name no tool. */
+function getToolTitle(t: TFunction, evidence: Evidence): string | null {
+  const tool = getToolName(evidence);
+  const statement = TOOL_STATEMENTS.find((candidate) => candidate === getStatement(evidence));
+  return tool && statement ? t(`evidence.tool.${statement}`, { tool }) : null;
+}
+
+function getFindingTitle(t: TFunction, evidence: Evidence): string {
+  return t(isHint(evidence) ? "evidence.hint.title" : `evidence.title.${evidence.finding}`);
+}
+
+/** The usual wording of a tag states a fact, which an indication does not establish. */
+function isHint(evidence: Evidence): boolean {
+  return getStatement(evidence) === "suggested" && evidence.finding !== "generation_parameters";
+}
+
+function getSummary(t: TFunction, evidence: Evidence, check: Check): string {
+  const { finding, videoTiming } = evidence;
+  if (isHint(evidence)) return t("evidence.hint.summary");
+  if (finding === "generator_size") return formatDimensions(check) ?? "";
+  if (videoTiming) {
+    const { frameCount, frameRate } = videoTiming;
+    const duration = t("format.seconds", { value: frameCount / frameRate });
+    return t("evidence.clipLength", { duration, value: frameRate });
   }
-  return t(`evidence.summary.${evidence.finding}`);
+  const credentials = findDeclaringCredentials(evidence, check);
+  if (credentials) return summarizeSignature(t, credentials);
+  return getCornerName(t, evidence) ?? t(`evidence.summary.${finding}`);
 }
 
-/** The PDF page or the video frames of the item, if it has any. */
-export function getEvidenceLocation(t: TFunction, evidence: Evidence): string | null {
-  const { pageNumber, frameTimesSec } = evidence;
+/** Each image of a PDF has a manifest of its own, and `check.credentials` describes only one. */
+export function findDeclaringCredentials(
+  evidence: Evidence,
+  { credentials }: Check,
+): Check["credentials"] {
+  const { source, kind, pageNumber, attachmentName } = evidence;
+  const isSameAsset =
+    pageNumber === credentials?.pageNumber && attachmentName === credentials?.attachmentName;
+  return source === "c2pa" && kind === "proof" && isSameAsset ? credentials : null;
+}
+
+function getCornerName(t: TFunction, evidence: Evidence): string | null {
+  const region = getRegionInPicture(evidence);
+  if (!region) return null;
+  const x = region.x + region.width / 2;
+  const y = region.y + region.height / 2;
+  if (Math.min(x, 1 - x) > CORNER_EXTENT || Math.min(y, 1 - y) > CORNER_EXTENT) return null;
+  return t(`evidence.corner.${y < 0.5 ? "top" : "bottom"}${x < 0.5 ? "Left" : "Right"}`);
+}
+
+function getLocation(t: TFunction, evidence: Evidence, check: Check): string | null {
+  const { pageNumber, attachmentName, frameTimesSec = [] } = evidence;
   if (pageNumber) return t("evidence.page", { pageNumber });
-  if (frameTimesSec) return t("evidence.frames", { times: formatFrameTimes(t, frameTimesSec) });
-  return null;
-}
-
-function summarizeCredentials(t: TFunction, credentials: CredentialsReport): string {
-  const { signatureStatus, bindingStatus, signerStatus, signerName } = credentials;
-  if (signatureStatus !== "valid" || bindingStatus === "mismatch") {
-    return t("evidence.signed.unconfirmed");
+  if (attachmentName) return t("evidence.attachment", { name: formatSingleLine(attachmentName) });
+  if (frameTimesSec.length === 0) return null;
+  if (frameTimesSec.length === 1) {
+    return t("evidence.frames", { times: formatFrameTimes(t, frameTimesSec) });
   }
-  if (signerStatus !== "trusted" || !signerName) return t("evidence.signed.unverified");
-  const signer = formatSingleLine(signerName);
-  return t(`evidence.signed.${bindingStatus === "match" ? "unchanged" : "trusted"}`, { signer });
+  const totalCount = check.coverage.pixels.frameTimesSec.length;
+  return t("evidence.frameCount", { matchCount: frameTimesSec.length, totalCount });
 }

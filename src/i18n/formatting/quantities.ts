@@ -1,15 +1,24 @@
 import type { TFunction } from "i18next";
 
-import type { FileDescription } from "../../analysis/MediaMetadata";
+import type { FileDescription, FileFormat } from "../../analysis/MediaMetadata";
 
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
+/** A fourth digit moves a size to the next unit. */
+const MAX_UNIT_COUNT = 999;
+
+/** The formats whose name is not their identifier in upper case. */
+const FORMAT_NAMES: Partial<Record<FileFormat, string>> = {
+  jxl: "JPEG XL",
+  webp: "WebP",
+  webm: "WebM",
+  ogg: "Ogg",
+};
 
 export function formatFileSize(t: TFunction, sizeBytes: number): string {
-  if (sizeBytes < KILOBYTE) return t("format.bytes", { value: sizeBytes });
-  if (sizeBytes < MEGABYTE) {
-    return t("format.kilobytes", { value: Math.round(sizeBytes / KILOBYTE) });
-  }
+  if (sizeBytes <= MAX_UNIT_COUNT) return t("format.bytes", { value: sizeBytes });
+  const kilobyteCount = Math.round(sizeBytes / KILOBYTE);
+  if (kilobyteCount <= MAX_UNIT_COUNT) return t("format.kilobytes", { value: kilobyteCount });
   return t("format.megabytes", { value: sizeBytes / MEGABYTE });
 }
 
@@ -31,10 +40,14 @@ export function formatDimensions({ width, height }: FileDescription): string | n
   return width && height ? `${width} × ${height}` : null;
 }
 
+export function getFormatName(format: FileFormat): string {
+  return FORMAT_NAMES[format] ?? format.toUpperCase();
+}
+
 /** Such as `PNG · 1536 × 1024` or `MP3 · 0:42`. */
 export function formatFileSummary(description: FileDescription): string {
   const duration = description.durationSec && formatDuration(description.durationSec);
-  return [description.format.toUpperCase(), formatDimensions(description), duration]
+  return [getFormatName(description.format), formatDimensions(description), duration]
     .filter(Boolean)
     .join(" · ");
 }

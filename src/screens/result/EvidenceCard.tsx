@@ -1,42 +1,30 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
-import type { Evidence, EvidenceSource } from "../../analysis/Evidence";
+import type { Evidence } from "../../analysis/Evidence";
 import type { Check } from "../../checks/Check";
 import { EvidenceBadges } from "../../components/check/EvidenceBadges";
+import { getEvidenceIcon } from "../../components/check/evidenceIcons";
+import { AppText } from "../../components/common/AppText";
 import { Card } from "../../components/common/Card";
-import type { IconName } from "../../components/common/Icon";
+import { Icon } from "../../components/common/Icon";
 import { IconTile } from "../../components/common/IconTile";
 import { TextBlock } from "../../components/common/TextBlock";
-import {
-  getEvidenceLocation,
-  getEvidenceSummary,
-  getEvidenceTitle,
-} from "../../i18n/descriptions/describeEvidence";
+import { Touchable } from "../../components/common/Touchable";
+import { describeEvidence } from "../../i18n/descriptions/describeEvidence";
+import { joinDetails } from "../../i18n/formatting/fileText";
 import { useIsPremium } from "../../store/AppContext";
-import { FullReportLink } from "./FullReportLink";
 
 const FREE_EVIDENCE_COUNT = 3;
 const ROW_FADE_DELAY_MS = 70;
 
-const SOURCE_ICONS: Record<EvidenceSource, IconName> = {
-  c2pa: "ribbon-outline",
-  aigc_label: "pricetag-outline",
-  exif: "code-slash-outline",
-  xmp: "code-slash-outline",
-  media_tag: "pricetags-outline",
-  dimensions: "resize-outline",
-  missing_camera: "camera-outline",
-  frequency: "grid-outline",
-  invisible_watermark: "finger-print-outline",
-  visible_watermark: "eye-outline",
-};
-
 export function EvidenceCard({ check }: { check: Check }): ReactNode {
   const { t } = useTranslation();
   const shownEvidence = check.evidence.slice(0, useIsPremium() ? undefined : FREE_EVIDENCE_COUNT);
+  if (shownEvidence.length === 0) return null;
 
   return (
     <Card title={t("result.evidence")}>
@@ -45,21 +33,49 @@ export function EvidenceCard({ check }: { check: Check }): ReactNode {
           <EvidenceRow evidence={evidence} check={check} />
         </Animated.View>
       ))}
-      <FullReportLink
-        checkId={check.id}
-        hiddenEvidenceCount={check.evidence.length - shownEvidence.length}
-      />
+      <FullReportLink check={check} />
     </Card>
+  );
+}
+
+export function FullReportLink({ check }: { check: Check }): ReactNode {
+  const { t } = useTranslation();
+  const isPremium = useIsPremium();
+  const hiddenCount = isPremium ? 0 : check.evidence.length - FREE_EVIDENCE_COUNT;
+
+  return (
+    <Touchable
+      label={t("result.seeFullReport")}
+      accessibilityHint={isPremium ? undefined : t("common.needsPremium")}
+      onPress={() => router.navigate(isPremium ? `/report/${check.id}` : "/paywall")}
+      className="flex-row items-center gap-2 py-[13px]"
+    >
+      <View className="flex-1">
+        <AppText variant="label" color="link">
+          {t("result.seeFullReport")}
+        </AppText>
+        {hiddenCount > 0 && (
+          <AppText variant="caption" color="foregroundMuted">
+            {t("result.moreFindings", { count: hiddenCount })}
+          </AppText>
+        )}
+      </View>
+      <Icon
+        name={isPremium ? "chevron-forward" : "lock-closed"}
+        size={16}
+        color="foregroundMuted"
+      />
+    </Touchable>
   );
 }
 
 function EvidenceRow({ evidence, check }: { evidence: Evidence; check: Check }): ReactNode {
   const { t } = useTranslation();
-  const details = [getEvidenceLocation(t, evidence), getEvidenceSummary(t, evidence, check)];
+  const { title, summary, location } = describeEvidence(t, evidence, check);
   return (
     <View accessible role="listitem" className="flex-row gap-3 py-3">
-      <IconTile icon={SOURCE_ICONS[evidence.source]} />
-      <TextBlock title={getEvidenceTitle(t, evidence)} body={details.filter(Boolean).join(" · ")}>
+      <IconTile icon={getEvidenceIcon(evidence)} />
+      <TextBlock title={title} body={joinDetails([location, summary])}>
         <View className="pt-1">
           <EvidenceBadges evidence={evidence} />
         </View>

@@ -1,0 +1,117 @@
+import type { TFunction } from "i18next";
+
+import { getCredentialsState } from "../../analysis/c2pa/credentialsState";
+import type { Evidence, Finding } from "../../analysis/Evidence";
+import type { Check } from "../../checks/Check";
+import { findChatAppName, getCopyKind, isVoiceNote } from "../../checks/copyKinds";
+import { listUnreadParts } from "./describeCoverage";
+import { describeDocumentPart } from "./describeCredentials";
+import { findDeclaringCredentials, getStatement, getToolName } from "./describeEvidence";
+
+const CREDENTIALS_FAILURES: Finding[] = ["credentials_changed", "credentials_invalid"];
+
+export interface ResultDescription {
+  headline: string;
+  /** The limits that must accompany the headline wherever it is shown. */
+  caveat: string;
+}
+
+export function describeResult(t: TFunction, check: Check): ResultDescription {
+  const evidence = findLeadingEvidence(check);
+  if (!evidence || evidence.finding === "missing_camera") return describeAbsence(t, check);
+
+  const { headline, caveat } = describeFinding(t, evidence, check);
+  const isAudio = check.mediaType === "audio";
+  return { headline, caveat: isAudio ? joinSentences(t, caveat, t("caveat.audio")) : caveat };
+}
+
+/** Under Suspicious, failed credentials matter more than any other item, whatever its strength. */
+function findLeadingEvidence({ verdict, evidence }: Check): Evidence | undefined {
+  const failure = evidence.find(({ finding }) => CREDENTIALS_FAILURES.includes(finding));
+  return verdict === "suspicious" && failure ? failure : evidence[0];
+}
+
+function describeFinding(t: TFunction, evidence: Evidence, check: Check): ResultDescription {
+  const subject = isInDocumentPart(evidence)
+    ? describeDocumentPart(t, evidence)
+    : describeFile(t, check);
+  const tool = getToolName(evidence) ?? t("headline.unknownTool");
+
+  const credentials = findDeclaringCredentials(evidence, check);
+  const state = credentials && getCredentialsState(credentials);
+  if (state === "changed" || state === "invalid") {
+    return {
+      headline: t("headline.declared", { subject, tool }),
+      caveat: t(`caveat.unconfirmed.${state}`),
+    };
+  }
+
+  return {
+    headline: t(`headline.${getStatement(evidence)}`, { subject, tool }),
+    caveat:
+      evidence.kind === "proof"
+        ? getProofCaveat(t, evidence)
+        : getIndicationCaveat(t, evidence, check, tool),
+  };
+}
+
+function getProofCaveat(t: TFunction, evidence: Evidence): string {
+  if (evidence.involvement === "edited") return t("caveat.edited");
+  if (evidence.involvement === "contains" || isInDocumentPart(evidence)) return t("caveat.partial");
+  return t(evidence.source === "c2pa" ? "caveat.credentialsSay" : "caveat.tagsSay");
+}
+
+function getIndicationCaveat(t: TFunction, evidence: Evidence, check: Check, tool: string): string {
+  const statement = getStatement(evidence);
+  if (statement === "changed" || statement === "invalid") return t(`caveat.${statement}`);
+
+  const weakerKey = check.verdict === "likely_ai" ? "caveat.severalSigns" : "caveat.hint";
+  const strength = t(evidence.strength === "strong" ? "caveat.strongSign" : weakerKey);
+  if (statement === "pattern") return joinSentences(t, strength, t("caveat.ownComparison"));
+
+  const isWatermark = statement === "mark" || statement === "payload";
+  return isWatermark && check.mediaType !== "video"
+    ? joinSentences(t, strength, t("caveat.alsoEdited", { tool }))
+    : joinSentences(t, strength, t("caveat.alsoReal"));
+}
+
+/** Words a check that found nothing, or only that camera data is missing. */
+function describeAbsence(t: TFunction, check: Check): ResultDescription {
+  const copyKind = getCopyKind(check);
+  const isPartlyRead = listUnreadParts(t, check).length > 0;
+
+  if (check.mediaType === "audio") {
+    const caveat = joinSentences(t, t("caveat.audio"), t("caveat.nothingFound"));
+    if (isPartlyRead) return { headline: t("headline.noTracesInPart"), caveat };
+    const headlineKey = copyKind ? "headline.untagged" : "headline.noTracesInTags";
+    return { headline: t(headlineKey, { subject: describeFile(t, check) }), caveat };
+  }
+
+  if (copyKind === "screenshot" || copyKind === "paste" || copyKind === "video") {
+    return {
+      headline: t(copyKind === "screenshot" ? "headline.screenshot" : "headline.copy"),
+      caveat: joinSentences(t, t(`caveat.${copyKind}`), t("caveat.nothingFound")),
+    };
+  }
+
+  if (check.verdict === "no_traces") {
+    const headline = t(isPartlyRead ? "headline.noTracesInPart" : "headline.noTraces");
+    return { headline, caveat: t("caveat.noTraces") };
+  }
+
+  const appName = findChatAppName(check);
+  const caveat = appName ? t("caveat.chat", { appName }) : t("caveat.stripped");
+  return { headline: t("headline.copy"), caveat };
+}
+
+function describeFile(t: TFunction, check: Check): string {
+  return t(isVoiceNote(check) ? "subject.voiceNote" : `subject.${check.mediaType}`);
+}
+
+function isInDocumentPart({ pageNumber, attachmentName }: Evidence): boolean {
+  return pageNumber !== undefined || attachmentName !== undefined;
+}
+
+function joinSentences(t: TFunction, first: string, second: string): string {
+  return t("format.sentences", { first, second });
+}
