@@ -24,7 +24,7 @@ const MIN_PHONE_SCREEN_RATIO = 1.75;
 const MIN_COVER_IMAGE_SIDE = 128;
 const MAX_COVER_IMAGE_PIXEL_COUNT = 4_200_000;
 
-type PreviewFrames = NonNullable<PreviewDetails["frames"]>;
+export type PreviewFrames = NonNullable<PreviewDetails["frames"]>;
 
 interface CompletionRequest {
   check: Check;

@@ -1,7 +1,7 @@
 interface ThumbnailPaths {
-  /** The image, or a video's first frame. */
+  /** The image, a video frame or an image of a PDF. */
   preview: string;
-  /** The video frame that shows a visible mark. Images are cached by URI, so it has its own path. */
+  /** The image or frame with a pixel finding. Images are cached by URI, so it has its own path. */
   markedFrame: string;
 }
 

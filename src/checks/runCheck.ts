@@ -2,14 +2,16 @@ import { randomUUID } from "expo-crypto";
 
 import type { AnalysisStage } from "../analysis/Analysis";
 import { analyzeFile } from "../analysis/analyzeFile";
-import type { FileDescription } from "../analysis/MediaMetadata";
+import type { EmbeddedImage, FileDescription } from "../analysis/MediaMetadata";
 import type { OpenedFile } from "../services/FileService";
 import type { InputFile } from "../services/InputService";
 import { logFailure } from "../services/logFailure";
 import type { Services } from "../services/Services";
-import { findVisibleMark, type Check, type CheckSummary } from "./Check";
+import type { Check, CheckSummary } from "./Check";
 import type { CheckRepository } from "./CheckRepository";
+import { completePreview, recordFrames, type PreviewFrames } from "./completePreview";
 import { createPreview, NO_PREVIEW, type Preview } from "./createPreview";
+import { listGroupEvidence } from "./evidenceGroups";
 import { getThumbnailPaths } from "./getThumbnailPaths";
 
 export interface CheckRequest {
@@ -62,61 +64,68 @@ export async function runCheck(
       if (previousCheck) return { status: "duplicate", previousCheck };
     }
 
-    const checkId = updatedCheck?.id ?? randomUUID();
-    const findings = await analyzeOpenedFile(openedFile, checkId, request, context);
-    const check: Check = {
-      ...findings,
-      id: checkId,
-      createdAt: updatedCheck?.createdAt ?? new Date().toISOString(),
-      fileName: updatedCheck?.fileName ?? file.name,
-      source: updatedCheck?.source ?? file.source,
-      sizeBytes: openedFile.source.size,
-      sha256,
-    };
-    return { status: "completed", check };
+    return { status: "completed", check: await createCheck(openedFile, sha256, request, context) };
   } finally {
     openedFile.close();
   }
 }
 
-async function analyzeOpenedFile(
+async function createCheck(
   { source, hasher }: OpenedFile,
-  checkId: string,
-  { file, isDeep }: CheckRequest,
+  sha256: string,
+  { file, isDeep, updatedCheck }: CheckRequest,
   { services, signal, onProgress }: CheckContext,
-): Promise<Omit<Check, "id" | "createdAt" | "fileName" | "source" | "sizeBytes" | "sha256">> {
+): Promise<Check> {
+  const fileUri = file.uri;
+  const frames: PreviewFrames = [];
+  let documentImages: EmbeddedImage[] = [];
   let pendingPreview = Promise.resolve(NO_PREVIEW);
 
-  async function showPreview(description: FileDescription, frameTimeSec: number): Promise<Preview> {
-    const previewRequest = { fileUri: file.uri, source, signal, description, frameTimeSec };
-    const preview = await createPreview(previewRequest, services.thumbnails);
+  async function showPreview(description: FileDescription): Promise<Preview> {
+    const preview = await createPreview({ fileUri, source, signal, description }, services);
     onProgress({ preview });
     return preview;
   }
 
+  const pixelPlatform = services.pixels.createPixelPlatform(fileUri);
   const { description, bytesRead, ...analysis } = await analyzeFile({
     source,
     hasher,
     signal,
     isReencoded: file.isReencoded,
-    pixelPlatform: isDeep ? services.pixels.createPixelPlatform(file.uri) : undefined,
+    pixelPlatform: isDeep ? recordFrames(pixelPlatform, services.thumbnails, frames) : undefined,
     onStageStart: (stage) => onProgress({ stage }),
-    onFileDescribed: (fileDescription) => {
+    onFileDescribed: (fileDescription, images) => {
       onProgress({ description: fileDescription });
-      pendingPreview = showPreview(fileDescription, 0);
+      documentImages = images;
+      pendingPreview = showPreview(fileDescription);
     },
   }).finally(() => pendingPreview);
+  const { imageUri: firstImageUri, waveform } = await pendingPreview;
 
-  // The report outlines a mark on the thumbnail, so a video's thumbnail is the frame that has it.
-  const markTimeSec = findVisibleMark(analysis)?.frameTimesSec?.[0];
-  const preview = await (markTimeSec ? showPreview(description, markTimeSec) : pendingPreview);
-  const thumbnailPath = getThumbnailPaths(checkId)[markTimeSec ? "markedFrame" : "preview"];
-
-  return {
+  const check: Check = {
     ...description,
     ...analysis,
+    id: updatedCheck?.id ?? randomUUID(),
+    createdAt: new Date().toISOString(),
+    fileName: updatedCheck?.fileName ?? file.name,
+    source: updatedCheck?.source ?? file.source,
+    note: updatedCheck?.note ?? null,
+    sizeBytes: source.size,
+    sha256,
     deepRun: analysis.coverage.pixels.status === "completed",
-    thumbnailPath: preview.imageUri && thumbnailPath,
-    waveform: preview.waveform,
+    thumbnailPath: null,
+    previewDetails: null,
+    waveform,
   };
+
+  const { imageUri, details } = await completePreview(
+    { check, fileUri, imageUri: firstImageUri, documentImages, frames },
+    services,
+  );
+  if (imageUri !== firstImageUri) onProgress({ preview: { imageUri, waveform } });
+
+  const hasPixelFinding = listGroupEvidence(check, "pixels").length > 0;
+  const thumbnailPath = getThumbnailPaths(check.id)[hasPixelFinding ? "markedFrame" : "preview"];
+  return { ...check, thumbnailPath: imageUri && thumbnailPath, previewDetails: details };
 }

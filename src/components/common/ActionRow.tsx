@@ -11,6 +11,7 @@ export interface ActionRowProps {
   icon: IconName;
   title: string;
   body?: string;
+  maxBodyLineCount?: number;
   /** Shows a padlock instead of the chevron. */
   isLocked?: boolean;
   isBusy?: boolean;
@@ -20,14 +21,14 @@ export interface ActionRowProps {
 
 /** A row of a Card that names something to do. */
 export function ActionRow(props: ActionRowProps): ReactNode {
-  const { icon, title, body, isLocked = false, isBusy = false, onPress } = props;
+  const { icon, title, body, maxBodyLineCount, isLocked = false, isBusy = false, onPress } = props;
   const { t } = useTranslation();
   const accessoryIcon = isLocked ? "lock-closed" : "chevron-forward";
 
   const row = (
     <View accessible={!onPress} className="flex-row items-center gap-3 py-3">
       <Icon name={icon} size={22} color="link" />
-      <TextBlock title={title} body={body} />
+      <TextBlock title={title} body={body} maxBodyLineCount={maxBodyLineCount} />
       {isBusy && <Spinner />}
       {onPress && !isBusy && <Icon name={accessoryIcon} size={16} color="foregroundMuted" />}
     </View>
