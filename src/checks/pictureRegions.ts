@@ -21,14 +21,16 @@ export function findPreviewEvidence(check: Check): Evidence | undefined {
   return pixelItems.find(({ region }) => region) ?? pixelItems[0] ?? imageItem;
 }
 
-/** The pixel findings whose regions are valid in the preview. */
+/** The pixel findings whose regions are valid in the preview, visible marks first. */
 export function listPreviewFindings(check: Check): Evidence[] {
   const previewItem = findPreviewEvidence(check);
-  return listGroupEvidence(check, "pixels").filter(
-    ({ imageIndex, region, frameTimesSec }) =>
-      imageIndex === previewItem?.imageIndex &&
-      (!region || frameTimesSec?.[0] === previewItem?.frameTimesSec?.[0]),
-  );
+  return listGroupEvidence(check, "pixels")
+    .filter(
+      ({ imageIndex, region, frameTimesSec }) =>
+        imageIndex === previewItem?.imageIndex &&
+        (!region || frameTimesSec?.[0] === previewItem?.frameTimesSec?.[0]),
+    )
+    .sort((first, second) => Number(!first.region) - Number(!second.region));
 }
 
 /** Relative to the preview. Returns null if the picture is the whole preview. */

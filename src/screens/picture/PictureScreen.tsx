@@ -1,35 +1,155 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ScrollView, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
 
+import type { Evidence } from "../../analysis/Evidence";
 import type { Check } from "../../checks/Check";
+import {
+  getPictureRegion,
+  getPreviewAspectRatio,
+  listPreviewFindings,
+  WHOLE_REGION,
+} from "../../checks/pictureRegions";
 import { CheckLoader } from "../../components/check/CheckLoader";
-import { MediaPlaceholder } from "../../components/check/MediaPlaceholder";
-import { Picture } from "../../components/common/Picture";
+import { getEvidenceIcon } from "../../components/check/evidenceIcons";
+import { AppText } from "../../components/common/AppText";
+import { Button } from "../../components/common/Button";
+import { ChoiceChip } from "../../components/common/ChoiceChip";
+import { BottomBar } from "../../components/layout/BottomBar";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
-import { formatFileName } from "../../i18n/formatting/fileText";
+import { fitRect, projectRegion } from "../../components/media/frameLayout";
+import { useSourceSearch } from "../../hooks/useSourceSearch";
+import { describeEvidence } from "../../i18n/descriptions/describeEvidence";
+import { formatCheckName, joinDetails } from "../../i18n/formatting/fileText";
 import { usePictureUri } from "../../store/useCheck";
+import { useZoom } from "./useZoom";
+import { ZoomablePicture } from "./ZoomablePicture";
+
+/** The part of the viewport that a selected mark spans. */
+const MARK_VIEWPORT_FRACTION = 0.3;
+const ZOOM_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 export function PictureScreen(): ReactNode {
-  return <CheckLoader>{(check) => <UncroppedPicture check={check} />}</CheckLoader>;
+  return <CheckLoader>{(check) => <Viewer check={check} />}</CheckLoader>;
 }
 
-function UncroppedPicture({ check }: { check: Check }): ReactNode {
+function Viewer({ check }: { check: Check }): ReactNode {
   const { t } = useTranslation();
-  const pictureUri = usePictureUri(check);
-  const insets = useSafeAreaInsets();
+  const hasPicture = usePictureUri(check) !== null;
+  const findings = hasPicture ? listPreviewFindings(check) : [];
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const [viewport, setViewport] = useState({ width: 0, height: 0 });
+  const contentRect = fitRect(getPreviewAspectRatio(check), viewport, "contain");
+  const { transform, gesture, zoomToRect, zoomByFactor } = useZoom(viewport, contentRect);
+  const [isSharing, sharePicture] = useSourceSearch(check);
+
+  const selectedFinding = findings[selectedIndex];
+  const examinedRegion = check.deepRun && hasPicture ? getPictureRegion(check) : null;
+
+  function selectFinding(index: number): void {
+    const { region, pictureRegion = WHOLE_REGION } = findings[index]!;
+    setSelectedIndex(index);
+    zoomToRect(
+      projectRegion(region ?? pictureRegion, contentRect),
+      region ? MARK_VIEWPORT_FRACTION : 1,
+    );
+  }
 
   return (
     <>
-      <ScreenHeader title={formatFileName(t, check.fileName)} exit="close" />
-      <View className="flex-1" style={{ marginBottom: insets.bottom }}>
-        <Picture
-          uri={pictureUri}
-          contentFit="contain"
-          fallback={<MediaPlaceholder mediaType={check.mediaType} />}
+      <ScreenHeader title={formatCheckName(t, check)} exit="close" />
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          accessibilityRole="adjustable"
+          aria-label={t("viewer.zoom")}
+          accessibilityActions={ZOOM_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            zoomByFactor(nativeEvent.actionName === "increment" ? 2 : 0.5)
+          }
+          onLayout={({ nativeEvent: { layout } }) =>
+            setViewport({ width: layout.width, height: layout.height })
+          }
+          collapsable={false}
+          className="mb-3 flex-1 overflow-hidden"
+        >
+          <ZoomablePicture
+            check={check}
+            contentRect={contentRect}
+            transform={transform}
+            pictureRegion={
+              selectedFinding ? (selectedFinding.pictureRegion ?? null) : examinedRegion
+            }
+            markRegion={selectedFinding?.region ?? null}
+          />
+        </View>
+      </GestureDetector>
+      {selectedFinding && (
+        <FindingPicker
+          check={check}
+          findings={findings}
+          selectedFinding={selectedFinding}
+          onSelect={selectFinding}
         />
-      </View>
+      )}
+      {hasPicture && (
+        <BottomBar>
+          <Button
+            variant="secondary"
+            icon="search"
+            label={t("viewer.findSource")}
+            isBusy={isSharing}
+            onPress={sharePicture}
+          />
+        </BottomBar>
+      )}
     </>
+  );
+}
+
+interface FindingPickerProps {
+  check: Check;
+  findings: Evidence[];
+  selectedFinding: Evidence;
+  onSelect: (index: number) => void;
+}
+
+function FindingPicker({
+  check,
+  findings,
+  selectedFinding,
+  onSelect,
+}: FindingPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const { summary, location } = describeEvidence(t, selectedFinding, check);
+
+  return (
+    <View className="gap-1 pb-3">
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow justify-center gap-2 px-screenMargin"
+      >
+        {findings.map((finding, index) => (
+          <ChoiceChip
+            key={index}
+            icon={getEvidenceIcon(finding)}
+            label={describeEvidence(t, finding, check).title}
+            isSelected={finding === selectedFinding}
+            onPress={() => onSelect(index)}
+          />
+        ))}
+      </ScrollView>
+      {/* Two lines are reserved, so that another selection does not resize the viewport. */}
+      <AppText
+        variant="caption"
+        color="foregroundMuted"
+        className="min-h-9 px-screenMargin text-center"
+      >
+        {joinDetails([location, summary])}
+      </AppText>
+    </View>
   );
 }
