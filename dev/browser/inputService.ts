@@ -1,22 +1,22 @@
-import { MAX_FILE_BYTES } from "../../src/analysis/limits";
-import type { DeliveredFile } from "../../src/native/inputs/ImportFile";
-import { pickDocument } from "../../src/native/inputs/pickDocument";
-import { pickPhoto } from "../../src/native/inputs/pickPhoto";
-import { readClipboardBitmap } from "../../src/native/inputs/readClipboardBitmap";
-import type { InputResult, InputService } from "../../src/services/InputService";
+import {
+  createLazySelection,
+  type DeliveredFile,
+  pickDocuments,
+  pickPhotos,
+  readClipboardBitmap,
+} from "../../src/native/inputs/pickers";
+import type { InputFile, InputResult, InputService } from "../../src/services/InputService";
 import { readBlob } from "./readBlob";
 
-async function importBlob(file: DeliveredFile): Promise<InputResult> {
+async function copyBlob(file: DeliveredFile): Promise<InputFile> {
   const blob = await readBlob(file.uri);
   URL.revokeObjectURL(file.uri);
-  if (blob.size > MAX_FILE_BYTES) return { status: "too_large" };
-  const uri = URL.createObjectURL(blob);
-  return { status: "selected", file: { ...file, uri, sizeBytes: blob.size } };
+  return { ...file, uri: URL.createObjectURL(blob), sizeBytes: blob.size };
 }
 
 async function readClipboard(): Promise<InputResult> {
   try {
-    return await readClipboardBitmap(importBlob);
+    return await readClipboardBitmap(copyBlob);
   } catch (error) {
     // In a browser, expo-clipboard rejects after a refused paste prompt.
     if ((error as { code?: string }).code === "ERR_NO_PERMISSION") return { status: "cancelled" };
@@ -24,12 +24,27 @@ async function readClipboard(): Promise<InputResult> {
   }
 }
 
+function describeDroppedFile(file: File): DeliveredFile {
+  return { uri: URL.createObjectURL(file), name: file.name, source: "files", isReencoded: false };
+}
+
+/** Dropping files on the page stands in for sharing them from another app. */
 export function createBrowserInputService(): InputService {
+  const pendingShares: InputResult[] = [];
+
+  window.addEventListener("dragover", (event) => event.preventDefault());
+  window.addEventListener("drop", (event) => {
+    event.preventDefault();
+    const files = Array.from(event.dataTransfer?.files ?? [], describeDroppedFile);
+    pendingShares.push(createLazySelection(files, copyBlob));
+    // expo-linking reports a window message as an incoming link, which is how a share is announced.
+    window.postMessage("share");
+  });
+
   return {
-    pickPhoto: () => pickPhoto(importBlob),
-    pickFile: () => pickDocument(importBlob),
+    pickPhotos: (options) => pickPhotos(options, copyBlob),
+    pickFiles: (options) => pickDocuments(options, copyBlob),
     readClipboard,
-    // No other app can share into a web page.
-    takePendingInput: async () => null,
+    takePendingInput: async () => pendingShares.shift() ?? null,
   };
 }

@@ -43,7 +43,7 @@ export class AppPage {
   }
 
   /**
-   * Replaces a method of the app, such as `services.inputs.pickPhoto`, to reach a state that a
+   * Replaces a method of the app, such as `services.inputs.pickPhotos`, to reach a state that a
    * browser cannot cause. `result` is "pending", "rejected" or the value to resolve to.
    */
   stubMethod(methodPath, result) {
@@ -79,7 +79,7 @@ export class AppPage {
     return this.press(`tabs.${name}`, "tab");
   }
 
-  /** `file` is a path, or `{ name, bytes }`. */
+  /** `file` is a path, an array of paths, or `{ name, bytes }`. */
   async pickFile(file, labelKey = "source.files") {
     const pendingChooser = this.page.waitForEvent("filechooser");
     await this.press(labelKey);
@@ -87,6 +87,22 @@ export class AppPage {
     await chooser.setFiles(
       file.bytes ? { name: file.name, mimeType: "", buffer: Buffer.from(file.bytes) } : file,
     );
+  }
+
+  /** The browser's stand-in for a share from another app is a drop. Each file is `{ name, bytes }`. */
+  shareFiles(files) {
+    const encodedFiles = files.map(({ name, bytes }) => [
+      name,
+      Buffer.from(bytes).toString("base64"),
+    ]);
+    return this.page.evaluate((entries) => {
+      const dataTransfer = new DataTransfer();
+      for (const [name, base64] of entries) {
+        const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+        dataTransfer.items.add(new File([bytes], name));
+      }
+      window.dispatchEvent(new DragEvent("drop", { dataTransfer }));
+    }, encodedFiles);
   }
 
   async checkFile(file, labelKey) {

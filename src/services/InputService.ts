@@ -1,5 +1,8 @@
 export type InputSource = "photos" | "files" | "clipboard";
 
+/** Files in one selection or share. */
+export const MAX_SELECTION_SIZE = 100;
+
 /** The app's temporary copy of a file. Delete it with `FileService.deleteTemporaryFile`. */
 export interface InputFile {
   uri: string;
@@ -12,21 +15,33 @@ export interface InputFile {
   isReencoded: boolean;
 }
 
+/** A file that the user has chosen, and that the app may not have copied yet. */
+export interface SelectedFile {
+  /** To discard the file, pass this to `FileService.deleteTemporaryFile`. */
+  uri: string;
+  name: string;
+  /** Call it once. Rejects with FileRejectedError above MAX_FILE_BYTES, or if the copy fails. */
+  importFile(): Promise<InputFile>;
+}
+
 export type InputResult =
-  | { status: "selected"; file: InputFile }
+  /** `files` is not empty, and can exceed MAX_SELECTION_SIZE. */
+  | { status: "selected"; files: SelectedFile[] }
   /** The user closed the picker or refused the paste prompt. */
   | { status: "cancelled" }
   | { status: "photo_access_denied" }
   | { status: "clipboard_empty" }
-  /** The source reported a size above MAX_FILE_BYTES, so no copy was kept. */
-  | { status: "too_large" }
   /** Another app shared a link or text instead of a file. */
   | { status: "link_shared" };
 
-/** Each method rejects if the platform fails to deliver or copy the file. */
+export interface PickerOptions {
+  isMultiple: boolean;
+}
+
+/** Each method rejects if the platform fails to deliver the selection. */
 export interface InputService {
-  pickPhoto(): Promise<InputResult>;
-  pickFile(): Promise<InputResult>;
+  pickPhotos(options: PickerOptions): Promise<InputResult>;
+  pickFiles(options: PickerOptions): Promise<InputResult>;
   readClipboard(): Promise<InputResult>;
   /**
    * Returns, once, an input that arrived outside a picker call: a share from another app, or the

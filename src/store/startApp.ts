@@ -39,14 +39,14 @@ export function startApp(app: App): () => void {
 }
 
 async function runLaunchTasks(app: App): Promise<void> {
-  const { rebuildIndex, deleteAllThumbnails } = app.history.getState();
-  // Repeating the deletion completes one that an earlier process did not finish.
-  const repairHistory = app.settings.getState().keepThumbnails ? rebuildIndex : deleteAllThumbnails;
-
   await Promise.all([
     app.usage.getState().reconcileUsage(),
-    repairHistory().catch(logFailure("Opening the history")),
+    app.history
+      .getState()
+      .repairHistory(app.settings.getState())
+      .catch(logFailure("Opening the history")),
   ]);
+  await app.queue.restoreBatch().catch(logFailure("Restoring the batch"));
   await app.input.getState().receivePendingInput();
   await Promise.all([
     app.services.files.deleteLeftoverFiles().catch(logFailure("Deleting leftover files")),

@@ -2,8 +2,9 @@ import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 
 import type { Check, CheckSummary } from "../checks/Check";
+import type { QueueState } from "../checks/CheckQueue";
+import type { OpenResult } from "../checks/JobState";
 import { logFailure } from "../services/logFailure";
-import type { OpenResult } from "./analysisStore";
 import { useApp } from "./AppContext";
 
 type CheckLookup =
@@ -11,8 +12,8 @@ type CheckLookup =
 
 /** Non-null while the app still has the file of the check `checkId`. */
 export function useOpenResult(checkId: string): OpenResult | null {
-  return useStore(useApp().analysis, ({ openResult }) =>
-    openResult?.check.id === checkId ? openResult : null,
+  return useStore(useApp().queue.store, ({ singleJob }) =>
+    singleJob?.result?.check.id === checkId ? singleJob.result : null,
   );
 }
 
@@ -38,8 +39,17 @@ export function useCheck(checkId: string): CheckLookup {
   return openResult ? { status: "loaded", check: openResult.check } : storedLookup;
 }
 
-export function usePictureUri({ id, thumbnailPath }: CheckSummary): string | null {
-  const { thumbnails } = useApp().services;
-  const previewUri = useOpenResult(id)?.previewUri;
-  return previewUri ?? (thumbnailPath && thumbnails.getThumbnailUri(thumbnailPath));
+export function usePictureUri({
+  id,
+  thumbnailPath,
+}: Pick<CheckSummary, "id" | "thumbnailPath">): string | null {
+  const { queue, services } = useApp();
+  const previewUri = useStore(queue.store, (state) => findPreviewUri(state, id));
+  return previewUri ?? (thumbnailPath && services.thumbnails.getThumbnailUri(thumbnailPath));
+}
+
+function findPreviewUri({ singleJob, batchJobs }: QueueState, checkId: string): string | null {
+  if (singleJob?.result?.check.id === checkId) return singleJob.result.previewUri;
+  const job = batchJobs.find(({ summary }) => summary?.id === checkId);
+  return job?.progress.preview.imageUri ?? null;
 }

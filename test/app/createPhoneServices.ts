@@ -27,22 +27,34 @@ function createFileService() {
   });
 }
 
-function importInput(input, source) {
-  if (!input?.bytes) return input;
-  const { bytes, ...properties } = input;
-  const file = { uri: writeTemporaryFile(bytes), sizeBytes: bytes.length, isReencoded: false };
-  return { status: "selected", file: { ...file, source, ...properties } };
+/** The picker has already copied the file into the cache, as expo-image-picker does. */
+function createSelectedFile({ bytes, ...properties }, source) {
+  const uri = writeTemporaryFile(bytes);
+  const { importFile } = defineService("inputs", {
+    importFile() {
+      const copyUri = writeTemporaryFile(readTemporaryFile(uri));
+      delete phone.storage.temporaryFiles[uri];
+      return { uri: copyUri, sizeBytes: bytes.length, isReencoded: false, source, ...properties };
+    },
+  });
+  return { uri, name: properties.name, importFile };
+}
+
+function createInputResult(input, source) {
+  if (!input || input.status) return input;
+  const files = [input].flat().map((file) => createSelectedFile(file, source));
+  return { status: "selected", files };
 }
 
 function createInputService() {
   return defineService("inputs", {
-    pickPhoto: () => importInput(phone.pickerInput, "photos"),
-    pickFile: () => importInput(phone.pickerInput, "files"),
-    readClipboard: () => importInput(phone.pickerInput, "clipboard"),
+    pickPhotos: () => createInputResult(phone.pickerInput, "photos"),
+    pickFiles: () => createInputResult(phone.pickerInput, "files"),
+    readClipboard: () => createInputResult(phone.pickerInput, "clipboard"),
     takePendingInput() {
       const { pendingInput } = phone;
       phone.pendingInput = null;
-      return importInput(pendingInput, "files");
+      return createInputResult(pendingInput, "files");
     },
   });
 }
@@ -63,6 +75,7 @@ export function createPhoneServices() {
     inputs: createInputService(),
     network: { subscribeToConnectivity },
     pixels: { createPixelPlatform: () => ({ decodeImage: rejectDecoding }) },
+    printing: defineService("printing", { renderPdf: (html) => new TextEncoder().encode(html) }),
     purchases: createFakePurchaseService(),
     secureStore: defineService("secureStore", {
       getItem: (key) => phone.storage.secureItems[key] ?? null,

@@ -4,18 +4,9 @@ import { createPhoneApp } from "./createPhoneApp";
 import { selectStoredRows } from "./fakeSqlite";
 import { phone } from "./phone";
 
-// Runs the app without its screens. Import this module first: it replaces the router.
+// Runs the app without its screens. Import this module first: it replaces two libraries.
 
 jest.mock("expo-linking", () => ({ addEventListener() {} }));
-jest.mock("expo-router", () => ({
-  router: {
-    back: jest.fn(),
-    dismissTo: jest.fn(),
-    navigate: jest.fn(),
-    push: jest.fn(),
-    replace: jest.fn(),
-  },
-}));
 jest.mock("sonner-native", () => ({ toast: {} }));
 
 beforeEach(() => {
@@ -36,22 +27,25 @@ export async function launchStores(options) {
   return app;
 }
 
-export async function pickFile(app, input, updatedCheck) {
+export async function pickFile(app, input, checkToReplace) {
   phone.pickerInput = input;
-  void app.input.getState().pickInput("files", updatedCheck);
+  void app.input.getState().pickInput("files", checkToReplace);
   await flushTasks();
 }
 
+export function getSingleJob(app) {
+  return app.queue.store.getState().singleJob;
+}
+
 export async function closeResult(app) {
-  const { openResult, closeResult } = app.analysis.getState();
-  closeResult(openResult.check.id);
+  app.queue.removeSingleJob();
   await flushTasks();
 }
 
 /** Picks the file, leaves its result, and returns the check. */
 export async function completeCheck(app, input) {
   await pickFile(app, input);
-  const { check } = app.analysis.getState().openResult;
+  const { check } = getSingleJob(app).result;
   await closeResult(app);
   return check;
 }

@@ -19,7 +19,7 @@ function createPhoneState() {
     /** Emits `appState`, `connectivity` and `url`. */
     events: new EventEmitter(),
     isOnline: true,
-    /** An input is a file, as `{ name, bytes }`, or an InputResult without one. */
+    /** An input is a file, as `{ name, bytes }`, an array of files, or an InputResult without one. */
     pickerInput: { status: "cancelled" },
     pendingInput: null,
     /** What the app passed to the system share sheet. */

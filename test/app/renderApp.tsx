@@ -1,5 +1,6 @@
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 
+import { isJobPending } from "../../src/checks/JobState";
 import { AppContext } from "../../src/store/AppContext";
 import { createPhoneApp } from "./createPhoneApp";
 import { phone } from "./phone";
@@ -28,6 +29,15 @@ export async function renderApp({ url = "/", ...options } = {}) {
   });
   await performAction();
   return app;
+}
+
+/** For a check whose decoder and models load outside Jest's fake timers. */
+export async function waitUntilIdle(app) {
+  await act(async () => {
+    while (isJobPending(app.queue.store.getState().singleJob))
+      await jest.advanceTimersByTimeAsync(0);
+  });
+  await performAction();
 }
 
 export function getPathname() {

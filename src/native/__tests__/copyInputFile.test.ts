@@ -18,7 +18,7 @@ describe.each([
   test("keeps its bytes", async () => {
     writeFile(uri, "original");
 
-    const { file } = await copyFile(uri);
+    const file = await copyFile(uri);
 
     expect(new File(file.uri).textSync()).toBe("original");
   });
@@ -26,7 +26,7 @@ describe.each([
   test("leaves one copy in the cache", async () => {
     writeFile(uri);
 
-    const { file } = await copyFile(uri);
+    const file = await copyFile(uri);
 
     expect(listCachedFileUris()).toEqual([file.uri]);
   });
@@ -34,13 +34,13 @@ describe.each([
   test("is accepted at the size limit", async () => {
     writeFile(uri, "x".repeat(16));
 
-    expect(await copyFile(uri)).toMatchObject({ status: "selected", file: { sizeBytes: 16 } });
+    expect(await copyFile(uri)).toMatchObject({ sizeBytes: 16 });
   });
 
   test("is refused above the size limit and leaves no copy", async () => {
     writeFile(uri, "x".repeat(17));
 
-    expect(await copyFile(uri)).toEqual({ status: "too_large" });
+    await expect(copyFile(uri)).rejects.toMatchObject({ rejectionCause: "too_large" });
     expect(listCachedFileUris()).toEqual([]);
   });
 });
@@ -54,7 +54,7 @@ test("does not delete a user's file", async () => {
 });
 
 test("takes the provider's display name if the source gives none", async () => {
-  const { file } = await copyFile(writeFile(USER_FILE_URI).uri);
+  const file = await copyFile(writeFile(USER_FILE_URI).uri);
 
   expect(file.name).toBe("report.pdf");
 });
@@ -62,7 +62,7 @@ test("takes the provider's display name if the source gives none", async () => {
 test("keeps the file's name out of the path", async () => {
   const name = "../../document/SQLite/checks.db";
 
-  const { file } = await copyFile(writeFile(USER_FILE_URI).uri, name);
+  const file = await copyFile(writeFile(USER_FILE_URI).uri, name);
 
   expect(file.name).toBe(name);
   expect(file.uri).toMatch(/^file:\/\/\/mock\/cache\/TemporaryFiles\/[\da-f-]{36}\.\w+$/);
@@ -71,9 +71,10 @@ test("keeps the file's name out of the path", async () => {
 test.each([
   ["\0\0\0\x10ftypisom", ".mp4"],
   ["\0\0\0\x10ftypmif1", ".heif"],
+  ["\0\0\0\x10ftypmsf1", ".heif"],
   ["RIFF\0\0\0\0WAVE", ".wav"],
 ])("gives content %j the extension %s whatever its name", async (content, expected) => {
-  const { file } = await copyFile(writeFile(PICKER_COPY_URI, content).uri, "photo.jpeg");
+  const file = await copyFile(writeFile(PICKER_COPY_URI, content).uri, "photo.jpeg");
 
   expect(new File(file.uri).extension).toBe(expected);
 });

@@ -53,6 +53,7 @@ export const mockFileAccess = {
       ? { status: "too_large" }
       : { status: "copied", name: source.name };
   }),
+  getDisplayName: async (uri) => new File(uri).name,
   readClipboardFile: jest.fn(async () => ({ status: "no_file" })),
   writePreview: jest.fn(async (sourceUri, destinationUri) => {
     new File(destinationUri).write(`preview of ${new File(sourceUri).textSync()}`);

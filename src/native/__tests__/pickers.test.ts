@@ -1,13 +1,14 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
 import { Platform } from "react-native";
-import { writeFile } from "./fakePhone";
+import { mockFileAccess, writeFile } from "./fakePhone";
 import { createNativeInputService } from "../inputs/inputService";
 
 jest.mock("expo-document-picker");
 jest.mock("expo-image-picker");
 
 const CANCELLED_RESULT = { canceled: true, assets: null };
+const OPTIONS = { isMultiple: true };
 const inputs = createNativeInputService();
 
 beforeEach(() => {
@@ -16,18 +17,18 @@ beforeEach(() => {
   getDocumentAsync.mockResolvedValue(CANCELLED_RESULT);
 });
 
-describe("pickPhoto", () => {
+describe("pickPhotos", () => {
   test("returns the chosen photo", async () => {
     const { uri } = writeFile("file:///mock/cache/ImagePicker/1.jpeg", "abc");
     launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri, fileName: "IMG_1.HEIC" }] });
 
-    const { file } = await inputs.pickPhoto();
+    const file = await (await inputs.pickPhotos(OPTIONS)).files[0].importFile();
 
     expect(file).toMatchObject({ name: "IMG_1.HEIC", sizeBytes: 3, source: "photos" });
   });
 
   test("passes the options that keep the original bytes", async () => {
-    await inputs.pickPhoto();
+    await inputs.pickPhotos(OPTIONS);
 
     expect(launchImageLibraryAsync.mock.calls[0][0]).toMatchObject({
       quality: 1,
@@ -38,11 +39,20 @@ describe("pickPhoto", () => {
   });
 
   test("reports a closed picker", async () => {
-    expect(await inputs.pickPhoto()).toEqual({ status: "cancelled" });
+    expect(await inputs.pickPhotos(OPTIONS)).toEqual({ status: "cancelled" });
+  });
+
+  test("sets no limit on Android, where the library would drop the excess silently", async () => {
+    await inputs.pickPhotos(OPTIONS);
+
+    expect(launchImageLibraryAsync.mock.calls[0][0]).toMatchObject({
+      allowsMultipleSelection: true,
+      selectionLimit: Platform.select({ ios: 100, android: 0 }),
+    });
   });
 
   test("asks for photo access on iOS only", async () => {
-    await inputs.pickPhoto();
+    await inputs.pickPhotos(OPTIONS);
 
     const expectedCount = Platform.select({ ios: 1, android: 0 });
     expect(requestMediaLibraryPermissionsAsync).toHaveBeenCalledTimes(expectedCount);
@@ -51,29 +61,39 @@ describe("pickPhoto", () => {
   test("reports denied access on iOS, and opens the picker regardless on Android", async () => {
     requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
 
-    const { status } = await inputs.pickPhoto();
+    const { status } = await inputs.pickPhotos(OPTIONS);
 
     expect(status).toBe(Platform.select({ ios: "photo_access_denied", android: "cancelled" }));
   });
 });
 
-describe("pickFile", () => {
+describe("pickFiles", () => {
   test("measures a document whose provider reports no size", async () => {
     const { uri } = writeFile("content://documents/17", "abcd");
     getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: "song.mp3", size: null }] });
 
-    const { file } = await inputs.pickFile();
+    const file = await (await inputs.pickFiles(OPTIONS)).files[0].importFile();
 
     expect(file).toMatchObject({ name: "song.mp3", sizeBytes: 4, source: "files" });
   });
 
+  test("copies none of several documents before its import", async () => {
+    const assets = ["a.mp3", "b.pdf"].map((name) => ({ uri: `content://documents/${name}`, name }));
+    getDocumentAsync.mockResolvedValue({ assets });
+
+    const { files } = await inputs.pickFiles(OPTIONS);
+
+    expect(files).toMatchObject(assets);
+    expect(mockFileAccess.copyFile).not.toHaveBeenCalled();
+  });
+
   test("offers files of every type", async () => {
-    await inputs.pickFile();
+    await inputs.pickFiles(OPTIONS);
 
     expect(getDocumentAsync.mock.calls[0][0].type).toBe("*/*");
   });
 
   test("reports a closed picker", async () => {
-    expect(await inputs.pickFile()).toEqual({ status: "cancelled" });
+    expect(await inputs.pickFiles(OPTIONS)).toEqual({ status: "cancelled" });
   });
 });

@@ -14,14 +14,14 @@ test("prefers the original file to the bitmap", async () => {
   const { uri } = writeFile("content://clipboard/photo.jpg", "original");
   mockFileAccess.readClipboardFile.mockResolvedValueOnce({ status: "file", uri, name: "" });
 
-  const { file } = await readClipboard();
+  const file = await (await readClipboard()).files[0].importFile();
 
   expect(file).toMatchObject({ source: "clipboard", isReencoded: false });
   expect(new File(file.uri).textSync()).toBe("original");
 });
 
 test("returns a plain bitmap as re-encoded", async () => {
-  const { file } = await readClipboard();
+  const file = await (await readClipboard()).files[0].importFile();
 
   expect(file).toMatchObject({ name: "", source: "clipboard", isReencoded: true });
   expect(new File(file.uri).textSync()).toBe("bitmap");

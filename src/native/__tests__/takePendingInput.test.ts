@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import { getPendingResultAsync } from "expo-image-picker";
 import { Platform } from "react-native";
 import { mockFileAccess, receiveShare, writeFile } from "./fakePhone";
@@ -6,10 +7,16 @@ import { createNativeInputService } from "../inputs/inputService";
 jest.mock("expo-image-picker");
 
 const SHARE_ROOT_URI = Platform.select({ ios: "file:///mock/group", android: "content://chat" });
+const UUID = "0A1B2C3D-4E5F-4A6B-8C7D-9E0F1A2B3C4D";
 const { takePendingInput } = createNativeInputService();
 
 function createFilePayload(name) {
   return { shareType: "image", value: writeFile(`${SHARE_ROOT_URI}/${name}`).uri };
+}
+
+async function importPendingFile() {
+  const { files } = await takePendingInput();
+  return files[0].importFile();
 }
 
 test("returns null if nothing is pending", async () => {
@@ -19,15 +26,47 @@ test("returns null if nothing is pending", async () => {
 test("returns a shared file", async () => {
   receiveShare(createFilePayload("viral.jpg"));
 
-  const { file } = await takePendingInput();
+  const file = await importPendingFile();
 
   expect(file).toMatchObject({ name: "viral.jpg", source: "files", isReencoded: false });
 });
 
-test("marks a bitmap that the iOS share extension encoded", async () => {
-  receiveShare(createFilePayload("0A1B2C3D-4E5F-4A6B-8C7D-9E0F1A2B3C4D.png"));
+test("marks a bitmap that the patched iOS share extension encoded", async () => {
+  const { version } = jest.requireActual("expo-sharing/package.json");
+  const patch = readFileSync(`patches/expo-sharing+${version}.patch`, "utf8");
+  const [, bitmapSuffix] = patch.match(/^\+ +let fileName = UUID\(\)\.uuidString \+ "(.+)"$/m);
+  receiveShare(createFilePayload(UUID + bitmapSuffix));
 
-  expect((await takePendingInput()).file.isReencoded).toBe(Platform.OS === "ios");
+  expect((await importPendingFile()).isReencoded).toBe(Platform.OS === "ios");
+});
+
+test("does not mark an original PNG that the iOS share extension received as data", async () => {
+  receiveShare(createFilePayload(`${UUID}.png`));
+
+  expect((await importPendingFile()).isReencoded).toBe(false);
+});
+
+test("names each of several shared files", async () => {
+  receiveShare(createFilePayload("first.jpg"), createFilePayload("second.jpg"));
+
+  const { files } = await takePendingInput();
+
+  expect(files.map((file) => file.name)).toEqual(["first.jpg", "second.jpg"]);
+});
+
+test("copies several files before iOS clears the share, and lazily on Android", async () => {
+  receiveShare(createFilePayload("first.jpg"), createFilePayload("second.jpg"));
+
+  await takePendingInput();
+
+  expect(mockFileAccess.copyFile).toHaveBeenCalledTimes(Platform.select({ ios: 2, android: 0 }));
+});
+
+test("copies nothing of a share that exceeds the limit", async () => {
+  receiveShare(...Array.from({ length: 101 }, (_, index) => createFilePayload(`${index}.jpg`)));
+
+  expect((await takePendingInput()).files).toHaveLength(101);
+  expect(mockFileAccess.copyFile).not.toHaveBeenCalled();
 });
 
 test("returns a share to only one of two concurrent calls", async () => {
@@ -41,7 +80,7 @@ test("returns a share to only one of two concurrent calls", async () => {
 test("ignores the caption that accompanies a file", async () => {
   receiveShare({ shareType: "text", value: "Is this real?" }, createFilePayload("viral.jpg"));
 
-  expect((await takePendingInput()).file.name).toBe("viral.jpg");
+  expect((await importPendingFile()).name).toBe("viral.jpg");
 });
 
 test("reports a shared link without opening it", async () => {
@@ -51,12 +90,14 @@ test("reports a shared link without opening it", async () => {
   expect(mockFileAccess.copyFile).not.toHaveBeenCalled();
 });
 
-test("reports a share that cannot be copied only once", async () => {
-  receiveShare({ shareType: "image", value: `${SHARE_ROOT_URI}/vanished.jpg` });
+test("a file that cannot be copied does not affect the others", async () => {
+  const missingPayload = { shareType: "image", value: `${SHARE_ROOT_URI}/missing.jpg` };
+  receiveShare(missingPayload, createFilePayload("viral.jpg"));
 
-  await expect(takePendingInput()).rejects.toThrow("does not exist");
+  const { files } = await takePendingInput();
 
-  expect(await takePendingInput()).toBeNull();
+  await expect(files[0].importFile()).rejects.toThrow("does not exist");
+  await expect(files[1].importFile()).resolves.toMatchObject({ name: "viral.jpg" });
 });
 
 test("keeps a share that arrives while another is being copied", async () => {
@@ -69,14 +110,14 @@ test("keeps a share that arrives while another is being copied", async () => {
 
   const results = [await takePendingInput(), await takePendingInput()];
 
-  expect(results.map(({ file }) => file.name)).toEqual(["first.jpg", "second.jpg"]);
+  expect(results.map(({ files }) => files[0].name)).toEqual(["first.jpg", "second.jpg"]);
 });
 
 test("recovers the picker's result after the activity was destroyed", async () => {
   const { uri } = writeFile("file:///mock/cache/ImagePicker/1.jpeg");
   getPendingResultAsync.mockResolvedValueOnce({ assets: [{ uri, fileName: "IMG_1.jpg" }] });
 
-  const { file } = await takePendingInput();
+  const file = await importPendingFile();
 
   expect(file).toMatchObject({ name: "IMG_1.jpg", source: "photos" });
 });

@@ -4,7 +4,7 @@ import { FileAccess, type TemporaryLocation } from "../../../modules/file-access
 
 const APP_DIRECTORY_NAME = "TemporaryFiles";
 /** Expo's libraries write their output to these directories of the cache, and never delete it. */
-const LIBRARY_DIRECTORY_NAMES = ["ImagePicker", "ImageManipulator", "VideoThumbnails"];
+const LIBRARY_DIRECTORY_NAMES = ["ImagePicker", "ImageManipulator", "Print", "VideoThumbnails"];
 
 function listLocations(): TemporaryLocation[] {
   const cacheLocations = [APP_DIRECTORY_NAME, ...LIBRARY_DIRECTORY_NAMES].map((name) => ({

@@ -1,8 +1,8 @@
 import { getPendingResultAsync } from "expo-image-picker";
+import { createTaskQueue } from "../../checks/createTaskQueue";
 import type { InputResult, InputService } from "../../services/InputService";
 import { copyInputFile } from "./copyInputFile";
-import { pickDocument } from "./pickDocument";
-import { importPickedPhoto, pickPhoto } from "./pickPhoto";
+import { createLazySelection, listPickedPhotos, pickDocuments, pickPhotos } from "./pickers";
 import { readClipboard } from "./readClipboard";
 import { takeSharedInput } from "./takeSharedInput";
 
@@ -11,7 +11,7 @@ async function takePickerResult(): Promise<InputResult | null> {
   const result = await getPendingResultAsync();
   if (!result) return null;
   if ("code" in result) throw new Error(`Picker failed with ${result.code}: ${result.message}`);
-  return importPickedPhoto(result, copyInputFile);
+  return createLazySelection(listPickedPhotos(result), copyInputFile);
 }
 
 async function takeNextInput(): Promise<InputResult | null> {
@@ -19,16 +19,13 @@ async function takeNextInput(): Promise<InputResult | null> {
 }
 
 export function createNativeInputService(): InputService {
-  let latestCall: Promise<InputResult | null> = Promise.resolve(null);
+  const enqueueTask = createTaskQueue();
 
   return {
-    pickPhoto: () => pickPhoto(copyInputFile),
-    pickFile: () => pickDocument(copyInputFile),
+    pickPhotos: (options) => pickPhotos(options, copyInputFile),
+    pickFiles: (options) => pickDocuments(options, copyInputFile),
     readClipboard,
-    takePendingInput() {
-      // A share stays pending until its copy is complete, so concurrent calls would each take it.
-      latestCall = latestCall.then(takeNextInput, takeNextInput);
-      return latestCall;
-    },
+    // A share stays pending until its copy is complete, so concurrent calls would each take it.
+    takePendingInput: () => enqueueTask(takeNextInput),
   };
 }

@@ -1,11 +1,10 @@
 import { FileAccess } from "../../../modules/file-access";
-import type { InputResult } from "../../services/InputService";
+import type { InputFile, InputResult } from "../../services/InputService";
 import { allocateTemporaryFile } from "../files/temporaryFiles";
 import { copyInputFile } from "./copyInputFile";
-import type { DeliveredFile } from "./ImportFile";
-import { readClipboardBitmap } from "./readClipboardBitmap";
+import { createLazySelection, type DeliveredFile, readClipboardBitmap } from "./pickers";
 
-async function importDataUri(file: DeliveredFile): Promise<InputResult> {
+async function copyDataUri(file: DeliveredFile): Promise<InputFile> {
   const decodedFile = allocateTemporaryFile();
   decodedFile.write(file.uri.slice(file.uri.indexOf(",") + 1), { encoding: "base64" });
   return copyInputFile({ ...file, uri: decodedFile.uri });
@@ -15,7 +14,10 @@ async function importDataUri(file: DeliveredFile): Promise<InputResult> {
 export async function readClipboard(): Promise<InputResult> {
   const result = await FileAccess.readClipboardFile();
   if (result.status === "refused") return { status: "cancelled" };
-  if (result.status === "no_file") return readClipboardBitmap(importDataUri);
+  if (result.status === "no_file") return readClipboardBitmap(copyDataUri);
   const { uri, name } = result;
-  return copyInputFile({ uri, name, source: "clipboard", isReencoded: false });
+  return createLazySelection(
+    [{ uri, name, source: "clipboard", isReencoded: false }],
+    copyInputFile,
+  );
 }

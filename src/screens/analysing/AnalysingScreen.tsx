@@ -1,5 +1,5 @@
 import { Redirect } from "expo-router";
-import type { ReactNode } from "react";
+import { useCallback, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -19,29 +19,33 @@ import { StageList } from "./StageList";
 
 export function AnalysingScreen(): ReactNode {
   const { t } = useTranslation();
-  const { status, request, progress, cancelCheck } = useStore(useApp().analysis);
+  const { queue } = useApp();
+  const job = useStore(queue.store, (state) => state.singleJob);
+  // A stable handler stays beneath that of a sheet which opens later.
+  const cancelCheck = useCallback(() => queue.singleJob?.cancel(), [queue]);
   useBackHandler(cancelCheck);
-  if (!request) return <Redirect href="/" />;
+  if (!job) return <Redirect href="/" />;
 
+  const { status, file, fileName, isDeep, progress } = job;
   const fileDetails = [
     progress.description && formatFileSummary(progress.description),
-    formatFileSize(t, request.file.sizeBytes),
+    file && formatFileSize(t, file.sizeBytes),
   ];
 
   return (
     <Screen>
       <ScreenHeader title={t("analysing.title")} exit="none" />
       <ScreenContent>
-        <ScanFrame fileUri={request.file.uri} progress={progress} />
+        <ScanFrame fileUri={file?.uri} progress={progress} />
         <View>
           <AppText variant="heading" numberOfLines={1} ellipsizeMode="middle">
-            {formatFileName(t, request.file.name)}
+            {formatFileName(t, fileName)}
           </AppText>
           <AppText variant="caption" color="foregroundMuted">
             {fileDetails.filter(Boolean).join(" · ")}
           </AppText>
         </View>
-        <StageList progress={progress} isDeep={request.isDeep} isComplete={status === "saving"} />
+        <StageList progress={progress} isDeep={isDeep} isComplete={status === "saving"} />
       </ScreenContent>
       <BottomBar>
         <Button

@@ -9,15 +9,15 @@ import { Stripes } from "../../components/common/Stripes";
 import { ScanLine } from "./ScanLine";
 
 interface ScanFrameProps {
-  fileUri: string;
+  fileUri?: string;
   progress: CheckProgress;
 }
 
 export function ScanFrame({ fileUri, progress }: ScanFrameProps): ReactNode {
   const mediaType = progress.description?.mediaType;
   return (
-    <View className="max-h-[420px] min-h-[200px] grow justify-center overflow-hidden rounded-media bg-surface">
-      {mediaType === "audio" ? (
+    <View className="max-h-[420px] min-h-[120px] grow justify-center overflow-hidden rounded-media bg-surface">
+      {mediaType === "audio" && fileUri ? (
         <View className="px-6">
           <AudioPlayer uri={fileUri} peaks={progress.preview.waveform} waveformHeight={120} />
         </View>

@@ -12,12 +12,15 @@ import { useApp, useIsPremium } from "../../store/AppContext";
 import { DeepDetectionSwitch } from "./DeepDetectionSwitch";
 import { HomeHeader } from "./HomeHeader";
 import { InputPanel } from "./InputPanel";
+import { LockedFilesCard } from "./LockedFilesCard";
 import { RecentChecks } from "./RecentChecks";
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const isPremium = useIsPremium();
-  const { remainingFreeChecks } = useStore(useApp().usage);
+  const { input, usage } = useApp();
+  const { remainingFreeChecks } = useStore(usage);
+  const hasLockedFiles = useStore(input, (state) => state.lockedFiles.length > 0);
 
   return (
     <Screen>
@@ -25,7 +28,8 @@ export function HomeScreen(): ReactNode {
       <ScreenContent>
         <View className="gap-2.5">
           <InputPanel />
-          {!isPremium && remainingFreeChecks === 0 && (
+          {hasLockedFiles && <LockedFilesCard />}
+          {!isPremium && !hasLockedFiles && remainingFreeChecks === 0 && (
             <Card>
               <Notice
                 icon="diamond"

@@ -1,21 +1,18 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useStore } from "zustand";
 
 import { AppText } from "../../components/common/AppText";
 import { Button, type ButtonProps } from "../../components/common/Button";
 import { ButtonRow } from "../../components/common/ButtonRow";
 import { Icon } from "../../components/common/Icon";
 import { Stripes } from "../../components/common/Stripes";
+import { useInputPicker } from "../../hooks/useInputPicker";
 import type { InputSource } from "../../services/InputService";
-import { useApp } from "../../store/AppContext";
 
 export function InputPanel(): ReactNode {
   const { t } = useTranslation();
-  const { analysis, input } = useApp();
-  const { isImporting, lastSource, pickInput } = useStore(input);
-  const isBusy = useStore(analysis, (state) => state.status !== "idle") || isImporting;
+  const { isBusy, lastSource, pickInput } = useInputPicker();
 
   function getButtonProps(source: InputSource): ButtonProps {
     return {

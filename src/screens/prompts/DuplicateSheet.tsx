@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,7 +5,7 @@ import type { CheckSummary } from "../../checks/Check";
 import { CheckRow } from "../../components/check/CheckRow";
 import { MessageSheet } from "../../components/layout/MessageSheet";
 import { formatDay, formatTime } from "../../i18n/formatting/dates";
-import { useApp } from "../../store/AppContext";
+import { useApp, useIsPremium } from "../../store/AppContext";
 
 interface DuplicateSheetProps {
   previousCheck: CheckSummary;
@@ -15,21 +14,18 @@ interface DuplicateSheetProps {
 
 export function DuplicateSheet({ previousCheck, onClose }: DuplicateSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { repeatCheck } = useApp().analysis.getState();
+  const { queue } = useApp();
+  const isPremium = useIsPremium();
   const day = formatDay(t, previousCheck.createdAt);
   const time = formatTime(t, previousCheck.createdAt);
-
-  function openPreviousResult(): void {
-    onClose();
-    router.navigate(`/result/${previousCheck.id}`);
-  }
 
   return (
     <MessageSheet
       title={t("prompt.duplicate.title")}
+      body={isPremium ? undefined : t("prompt.duplicate.freeCheckNote")}
       actions={[
-        { label: t("prompt.duplicate.open"), onPress: openPreviousResult },
-        { label: t("prompt.duplicate.repeat"), onPress: repeatCheck },
+        { label: t("prompt.duplicate.open"), onPress: () => queue.singleJob?.openPreviousResult() },
+        { label: t("prompt.duplicate.repeat"), onPress: () => queue.singleJob?.repeatCheck() },
       ]}
       onClose={onClose}
     >

@@ -1,36 +1,52 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { Check } from "../../checks/Check";
+import { summarizeCheck, type Check } from "../../checks/Check";
 import { CheckRow } from "../../components/check/CheckRow";
 import { MessageSheet } from "../../components/layout/MessageSheet";
+import { useInputPicker } from "../../hooks/useInputPicker";
 import { formatFileSummary } from "../../i18n/formatting/quantities";
 import type { InputSource } from "../../services/InputService";
-import { useApp } from "../../store/AppContext";
 
 interface FileNeededSheetProps {
   type: "file_needed" | "different_file";
-  updatedCheck: Check;
+  checkToReplace: Check;
   onClose: () => void;
 }
 
 /** Asks for the file of an earlier check, so that Deep Detection can run on it. */
-export function FileNeededSheet({ type, updatedCheck, onClose }: FileNeededSheetProps): ReactNode {
+export function FileNeededSheet({
+  type,
+  checkToReplace,
+  onClose,
+}: FileNeededSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { pickInput } = useApp().input.getState();
-  const sources = new Set<InputSource>([updatedCheck.source, "photos", "files"]);
+  const { pickInput } = useInputPicker();
+  const pickActions = listMatchingSources(checkToReplace).map((source) => ({
+    label: t(`prompt.pickFrom.${source}`),
+    onPress() {
+      onClose();
+      pickInput(source, checkToReplace);
+    },
+  }));
+  const canPick = pickActions.length > 0;
 
   return (
     <MessageSheet
-      title={t(`prompt.${type}.title`)}
-      body={t(`prompt.${type}.body`)}
-      actions={[...sources].map((source) => ({
-        label: t(`prompt.pickFrom.${source}`),
-        onPress: () => pickInput(source, updatedCheck),
-      }))}
+      title={t(`prompt.${canPick ? type : "share_needed"}.title`)}
+      body={t(`prompt.${canPick ? type : "share_needed"}.body`)}
+      actions={canPick ? pickActions : [{ label: t("common.close"), onPress: onClose }]}
       onClose={onClose}
     >
-      <CheckRow check={updatedCheck} detail={formatFileSummary(updatedCheck)} />
+      <CheckRow check={summarizeCheck(checkToReplace)} detail={formatFileSummary(checkToReplace)} />
     </MessageSheet>
   );
+}
+
+/** Lists the sources that can deliver the same bytes again, the check's own source first. */
+function listMatchingSources({ source, mediaType, coverage }: Check): InputSource[] {
+  // The bytes of a pasted or shared bitmap exist in no file.
+  if (coverage.isReencoded) return source === "clipboard" ? [source] : [];
+  const isInPhotos = mediaType === "image" || mediaType === "video";
+  return [...new Set<InputSource>([source, isInPhotos ? "photos" : "files", "files"])];
 }

@@ -12,6 +12,7 @@ import { PromptHost } from "../prompts/PromptHost";
 import { RootStack } from "./RootStack";
 import { ThemeScope } from "./ThemeScope";
 import { ToastHost } from "./ToastHost";
+import { useJobNavigation } from "./useJobNavigation";
 
 export function RootLayout(): ReactNode {
   const app = useApp();
@@ -20,6 +21,7 @@ export function RootLayout(): ReactNode {
   const isUsageLoaded = useStore(app.usage, (state) => state.remainingFreeChecks !== null);
   const isReady = isUsageLoaded && (isIconFontLoaded || iconFontError !== null);
 
+  useJobNavigation();
   useEffect(() => startApp(app), [app]);
 
   useEffect(() => {

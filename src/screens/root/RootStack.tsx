@@ -18,6 +18,8 @@ export function RootStack(): ReactNode {
       >
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="analysing" options={{ animation: "fade", gestureEnabled: false }} />
+        <Stack.Screen name="batch/[id]" options={{ animation: "fade", gestureEnabled: false }} />
+        <Stack.Screen name="choose-file" options={{ animation: "slide_from_bottom" }} />
         <Stack.Screen name="picture/[id]" options={{ animation: "fade" }} />
         <Stack.Screen name="card/[id]" options={{ animation: "slide_from_bottom" }} />
         <Stack.Screen name="paywall" options={{ animation: "slide_from_bottom" }} />

@@ -1,5 +1,5 @@
-/** The link that announces a share, and the route that only a running check may open. */
-const NON_NAVIGATING_LINK = /\/(expo-sharing|analysing)\b/;
+/** The link that announces a share, and the routes that only a check may open. */
+const NON_NAVIGATING_LINK = /\/(expo-sharing|analysing|batch|choose-file)\b/;
 
 /** Returns the path that an incoming link opens, or null to stay on the current screen. */
 export function redirectSystemPath(link: { path: string; initial: boolean }): string | null {

@@ -2,14 +2,13 @@ import {
   completeCheck,
   countChecks,
   flushTasks,
+  getSingleJob,
   launchStores,
   NO_CHECK,
   ONE_CHECK,
   pickFile,
   TWO_CHECKS,
 } from "../../../test/app/launchStores";
-
-import { router } from "expo-router";
 
 import { CAMERA_PHOTO, GENERATED_IMAGE, STRIPPED_PHOTO } from "../../../test/app/inputs";
 import { failOperations } from "../../../test/app/operations";
@@ -50,7 +49,7 @@ test("an oversized file is refused without using a check", async () => {
 
   await pickFile(app, { ...CAMERA_PHOTO, sizeBytes: MAX_FILE_BYTES + 1 });
 
-  expect(app.prompts.getState().prompt).toEqual({ type: "problem", problem: "too_large" });
+  expect(getSingleJob(app).error.code).toBe("too_large");
   expect(await countChecks(app)).toEqual(NO_CHECK);
   expect(listTemporaryFiles()).toEqual([]);
 });
@@ -63,7 +62,7 @@ test("the limit holds across a relaunch while the secure store fails", async () 
 
   await pickFile(app, GENERATED_IMAGE);
 
-  expect(router.navigate).toHaveBeenCalledWith("/paywall");
+  expect(getSingleJob(app)).toBeNull();
   expect(await countChecks(app)).toEqual(TWO_CHECKS);
 });
 
@@ -95,10 +94,10 @@ test("Check again obeys the limit if Premium ended while the prompt was open", a
   await pickFile(app, CAMERA_PHOTO);
   app.services.purchases.revokeEntitlement();
 
-  app.analysis.getState().repeatCheck();
+  app.queue.singleJob.repeatCheck();
   await flushTasks();
 
-  expect(router.navigate).toHaveBeenCalledWith("/paywall");
+  expect(getSingleJob(app).error.code).toBe("premium_required");
   expect(await countChecks(app)).toEqual(TWO_CHECKS);
   expect(listTemporaryFiles()).toEqual([]);
 });

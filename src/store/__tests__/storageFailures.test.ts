@@ -3,6 +3,7 @@ import {
   completeCheck,
   countChecks,
   flushTasks,
+  getSingleJob,
   launchStores,
   NO_CHECK,
   ONE_CHECK,
@@ -26,7 +27,7 @@ test.each([
 
   await pickFile(app, STRIPPED_PHOTO);
 
-  expect(app.analysis.getState().openResult.isSaved).toBe(false);
+  expect(getSingleJob(app).result.isSaved).toBe(false);
   await closeResult(app);
   expect(await countChecks(app)).toEqual(NO_CHECK);
   expect([...listTemporaryFiles(), ...listThumbnails()]).toEqual([]);
@@ -97,8 +98,7 @@ test.each([/openFile/, /computeSha256/, /readRange/])(
     resumeCheck();
     await flushTasks();
 
-    expect(app.prompts.getState().prompt).toEqual({ type: "problem", problem: "check_failed" });
-    expect(app.analysis.getState().status).toBe("idle");
+    expect(getSingleJob(app).error.code).toBe("check_failed");
     expect(await countChecks(app)).toEqual(NO_CHECK);
   },
 );
@@ -110,7 +110,7 @@ test("a database that fails to open keeps its bytes through a launch and a check
 
   await pickFile(app, CAMERA_PHOTO);
 
-  expect(app.analysis.getState().openResult.isSaved).toBe(false);
+  expect(getSingleJob(app).result.isSaved).toBe(false);
   expect(phone.storage.database).toEqual(corruptFile);
 });
 

@@ -1,0 +1,3 @@
+import { BatchScreen } from "../../src/screens/batch/BatchScreen";
+
+export default BatchScreen;

@@ -1,0 +1,3 @@
+import { ChooseFileScreen } from "../src/screens/batch/ChooseFileScreen";
+
+export default ChooseFileScreen;
