@@ -35,7 +35,8 @@ export function guardPlatform(
 
   return {
     decodeImage: (description) => waitForImage(platform.decodeImage(description)),
-    decodeVideoFrame: (timeSec) => waitForImage(platform.decodeVideoFrame(timeSec)),
+    decodeVideoFrame: (timeSec, sampleTimesSec) =>
+      waitForImage(platform.decodeVideoFrame(timeSec, sampleTimesSec)),
     decodeEmbeddedImage: (imageData) => waitForImage(platform.decodeEmbeddedImage(imageData)),
     runModel: (modelName, inputs) => waitForResult(platform.runModel(modelName, inputs)),
   };

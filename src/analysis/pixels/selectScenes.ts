@@ -61,17 +61,18 @@ function selectVideoFrames(
   { durationSec = 0 }: FileDescription,
   platform: PixelPlatform,
 ): SceneSource {
-  function selectFrame(timeSec: number): FrameSource {
-    return { timeSec, decodeFrame: () => platform.decodeVideoFrame(timeSec) };
-  }
+  const firstFrame = { timeSec: 0, decodeFrame: () => platform.decodeVideoFrame(0) };
+  if (durationSec <= 0) return { origin: "video", frames: [firstFrame] };
 
-  if (durationSec <= 0) return { origin: "video", frames: [selectFrame(0)] };
-  const frames = Array.from({ length: MAX_VIDEO_FRAME_COUNT }, (_, frameIndex) => {
-    const timeMs = Math.floor(((frameIndex + 0.5) / MAX_VIDEO_FRAME_COUNT) * durationSec * 1000);
-    return selectFrame(timeMs / 1000);
+  const sampleTimesSec = Array.from({ length: MAX_VIDEO_FRAME_COUNT }, (_, frameIndex) => {
+    return Math.floor(((frameIndex + 0.5) / MAX_VIDEO_FRAME_COUNT) * durationSec * 1000) / 1000;
   });
+  const frames = sampleTimesSec.map((timeSec) => ({
+    timeSec,
+    decodeFrame: () => platform.decodeVideoFrame(timeSec, sampleTimesSec),
+  }));
   // A decoder may find no frame after the start of the last one, which can be the only one.
-  return { origin: "video", frames, fallbackFrame: selectFrame(0) };
+  return { origin: "video", frames, fallbackFrame: firstFrame };
 }
 
 /** Takes the largest images. Icons and rules are too small to count as skipped. */

@@ -30,7 +30,8 @@ export interface Tensor {
   dimensions: readonly number[];
 }
 
-export type ModelName = "regions" | "marks" | "patterns" | "frequency";
+export type ModelName =
+  "regions" | "cornerMarks" | "movingMark" | "markAlignment" | "patterns" | "frequency";
 
 export type RunModel = (
   modelName: ModelName,
@@ -40,7 +41,8 @@ export type RunModel = (
 /** Decoders for one file, and the model runtime. */
 export interface PixelPlatform {
   decodeImage(description: FileDescription): Promise<DecodedImage>;
-  decodeVideoFrame(timeSec: number): Promise<DecodedImage>;
+  /** `sampleTimesSec` lists every time that will be requested, for a decoder that reads in one pass. */
+  decodeVideoFrame(timeSec: number, sampleTimesSec?: number[]): Promise<DecodedImage>;
   decodeEmbeddedImage(imageData: EmbeddedImageData): Promise<DecodedImage>;
   runModel: RunModel;
 }
