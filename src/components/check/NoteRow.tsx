@@ -21,6 +21,7 @@ export function NoteRow({ check }: { check: Check }): ReactNode {
         icon="create-outline"
         title={t(check.note ? "note.title" : "note.add")}
         body={check.note ?? t("note.hint")}
+        maxBodyLineCount={4}
         isLocked={isLocked}
         onPress={() => router.navigate(isLocked ? "/paywall" : `/note/${check.id}`)}
       />

@@ -1,0 +1,3 @@
+import { NoteScreen } from "../../src/screens/note/NoteScreen";
+
+export default NoteScreen;
