@@ -1,20 +1,10 @@
-import { existsSync } from "node:fs";
-import path from "node:path";
-
 import { defineConfig } from "@playwright/test";
+
+import findChromium from "./dev/findChromium.cjs";
 
 const PORT = process.env.E2E_PORT ?? "8081";
 const BASE_URL = `http://localhost:${PORT}`;
 const MINUTE_MS = 60_000;
-
-function findChromium(): string {
-  const directories = process.env.PATH?.split(path.delimiter) ?? [];
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    directories.map((directory) => path.join(directory, "chromium")).find(existsSync);
-  if (!executablePath) throw new Error("chromium is not on PATH, and CHROMIUM_PATH is not set");
-  return executablePath;
-}
 
 export default defineConfig({
   timeout: 6 * MINUTE_MS,

@@ -2,9 +2,10 @@ import type { TFunction } from "i18next";
 import { unparse } from "papaparse";
 
 import type { Check } from "../checks/Check";
-import { getEvidenceTitle } from "./descriptions/describeEvidence";
-import { describeReason } from "./descriptions/describeReason";
-import { formatFileName, formatSingleLine } from "./formatting/fileText";
+import { listUnexaminedParts } from "./descriptions/describeCoverage";
+import { describeEvidence } from "./descriptions/describeEvidence";
+import { describeResult } from "./descriptions/describeResult";
+import { formatCheckName, formatSingleLine } from "./formatting/fileText";
 
 const COLUMNS = [
   "fileName",
@@ -35,16 +36,20 @@ export interface UncheckedFile {
 
 /** Holds no raw value of the file, because one can contain a location. */
 export function buildCheckRow(t: TFunction, check: Check): CsvRow {
-  const headline = describeReason(t, check);
+  const { headline, caveat } = describeResult(t, check);
   const evidenceTexts = check.evidence.map((item) => {
-    const title = getEvidenceTitle(t, item);
+    const { title } = describeEvidence(t, item, check);
     return `${title} (${t(`strength.${item.strength}`)} · ${t(`kind.${item.kind}`)})`;
   });
   return {
-    fileName: formatFileName(t, check.fileName),
+    fileName: formatCheckName(t, check),
     verdict: t(`verdict.${check.verdict}`),
     reason: headline,
+    caveat,
     evidence: evidenceTexts.join(" | "),
+    unexaminedParts: listUnexaminedParts(t, check)
+      .map(({ label, value }) => `${label}: ${value}`)
+      .join(" | "),
     note: check.note,
     // Spreadsheets read `YYYY-MM-DD hh:mm:ss` as a time in every locale, and ISO 8601 as text.
     createdAt: check.createdAt.slice(0, "YYYY-MM-DD hh:mm:ss".length).replace("T", " "),

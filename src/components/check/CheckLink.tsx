@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { PressableProps } from "react-native";
 
-import { formatFileName } from "../../i18n/formatting/fileText";
+import { describeTopFinding } from "../../i18n/descriptions/describeEvidence";
+import { formatCheckName } from "../../i18n/formatting/fileText";
 import { Touchable } from "../common/Touchable";
 import { CheckRow, type CheckRowProps } from "./CheckRow";
 
@@ -12,8 +13,9 @@ export function CheckLink(props: CheckRowProps & PressableProps): ReactNode {
   const { check, detail, isSelected, ...pressableProps } = props;
   const { t } = useTranslation();
   const labelParts = [
-    formatFileName(t, check.fileName),
+    formatCheckName(t, check),
     t(`verdict.${check.verdict}`),
+    describeTopFinding(t, check),
     detail,
     check.note,
   ];

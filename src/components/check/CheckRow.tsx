@@ -4,7 +4,8 @@ import { View } from "react-native";
 
 import type { CheckSummary } from "../../checks/Check";
 import { useIsCompact } from "../../hooks/useIsCompact";
-import { formatFileName, formatSingleLine } from "../../i18n/formatting/fileText";
+import { describeTopFinding } from "../../i18n/descriptions/describeEvidence";
+import { formatCheckName, formatSingleLine } from "../../i18n/formatting/fileText";
 import { usePictureUri } from "../../store/useCheck";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
@@ -40,7 +41,7 @@ export function CheckRow({ check, detail, isSelected }: CheckRowProps): ReactNod
       </View>
       <View className="flex-1 gap-0.5">
         <AppText variant="label" numberOfLines={2}>
-          {t(`verdict.${check.verdict}`)}
+          {describeTopFinding(t, check)}
         </AppText>
         <View className="flex-row items-center gap-1">
           <Icon name={icons.outline} size={13} color="foregroundMuted" />
@@ -54,7 +55,7 @@ export function CheckRow({ check, detail, isSelected }: CheckRowProps): ReactNod
             ellipsizeMode="middle"
             className="flex-1"
           >
-            {formatFileName(t, check.fileName)}
+            {formatCheckName(t, check)}
           </AppText>
         </View>
         {check.note !== null && (

@@ -2,9 +2,15 @@ import { FlashList } from "@shopify/flash-list";
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { CAMERA_PHOTO, STRIPPED_PHOTO } from "../../../test/app/inputs";
-import { failOperations } from "../../../test/app/operations";
-import { listThumbnails } from "../../../test/app/phone";
-import { checkFiles, performAction, pressControl, renderApp } from "../../../test/app/renderApp";
+import { failOperations, pauseOperations } from "../../../test/app/operations";
+import { listThumbnails, phone } from "../../../test/app/phone";
+import {
+  checkFiles,
+  getPathname,
+  performAction,
+  pressControl,
+  renderApp,
+} from "../../../test/app/renderApp";
 import { buildCheck } from "../../../test/builders/buildCheck";
 import { PAGE_SIZE } from "../history/useCheckPages";
 
@@ -24,8 +30,17 @@ const CHECKS = [
   buildDatedCheck("old.jpg", [2, 12, 0], "suspicious"),
 ];
 
-function openHistory(checks = CHECKS) {
-  return renderApp({ checks, url: "/history" });
+function openHistory(checks = CHECKS, plan = undefined) {
+  return renderApp({ checks, plan, url: "/history" });
+}
+
+function enterSearchQuery(searchQuery) {
+  return performAction(() => fireEvent.changeText(screen.getByRole("searchbox"), searchQuery));
+}
+
+async function selectChecks(...fileNames) {
+  await pressControl("Select");
+  for (const fileName of fileNames) await pressControl(new RegExp(`^${fileName},`), "checkbox");
 }
 
 function listTexts(pattern = /\.jpg$/) {
@@ -68,14 +83,14 @@ test("loads the next page at the end of the list", async () => {
 test("filters by verdict", async () => {
   await openHistory();
 
-  await pressControl("Suspicious", "radio");
+  await pressControl("Suspicious, 2", "checkbox");
 
   expect(listTexts()).toEqual(["midnight.jpg", "old.jpg"]);
 });
 
 test("a filter without a match offers all checks", async () => {
   await openHistory();
-  await pressControl("Likely AI", "radio");
+  await pressControl("Likely AI, 0", "checkbox");
   expect(screen.getByText("No “Likely AI” results yet")).toBeOnTheScreen();
 
   await pressControl("Show all");
@@ -138,4 +153,120 @@ test("turning thumbnails off deletes them and stores no new one", async () => {
 
   expect(listThumbnails()).toEqual([]);
   expect(listTexts()).toEqual([STRIPPED_PHOTO.name, CAMERA_PHOTO.name]);
+});
+
+test("a row leads with its top finding, and keeps the time, the name and the note", async () => {
+  await openHistory([{ ...CHECKS[0], note: "Seller 4471" }]);
+
+  expect(screen.getByRole("button", { name: /^morning.jpg,/ })).toHaveTextContent(
+    /Made with Midjourney.*9:00.*morning\.jpg.*“Seller 4471”/,
+  );
+});
+
+test("See all on Home removes an earlier filter and search", async () => {
+  await openHistory();
+  await pressControl("Suspicious, 2", "checkbox");
+  await enterSearchQuery("old");
+  await pressControl("Home", "tab");
+
+  await pressControl("See all");
+
+  expect(listTexts()).toHaveLength(CHECKS.length);
+});
+
+test("Delete everything keeps the filter until the checks are deleted", async () => {
+  const app = await openHistory();
+  await pressControl("Suspicious, 2", "checkbox");
+  const resumeDeletion = pauseOperations(/^DELETE/);
+  await pressControl("Clear all");
+
+  await pressControl("Delete everything");
+  expect(app.history.getState().filter).toEqual({ verdict: "suspicious" });
+
+  await performAction(resumeDeletion);
+  expect(screen.getByText(/^No checks yet/)).toBeOnTheScreen();
+});
+
+describe("a search", () => {
+  test("lists only the matching checks", async () => {
+    await openHistory();
+
+    await enterSearchQuery("NING");
+
+    expect(listTexts()).toEqual(["morning.jpg", "evening.jpg"]);
+  });
+
+  test("narrows the counts", async () => {
+    await openHistory();
+
+    await enterSearchQuery("old");
+
+    expect(screen.getByRole("checkbox", { name: "Suspicious, 1" })).toBeOnTheScreen();
+  });
+
+  test("without a match says so", async () => {
+    await openHistory();
+
+    await enterSearchQuery("zebra");
+
+    expect(screen.getByText("No results for “zebra”")).toBeOnTheScreen();
+  });
+});
+
+describe("a selection", () => {
+  test("is deleted after a confirmation", async () => {
+    await openHistory();
+    await selectChecks("morning.jpg", "old.jpg");
+
+    await pressControl("Delete");
+    await pressControl("Delete 2 results");
+
+    expect(listTexts()).toEqual(["midnight.jpg", "evening.jpg"]);
+  });
+
+  test("of all checks includes the pages that are not loaded", async () => {
+    await openHistory(Array.from({ length: PAGE_SIZE + 5 }, () => buildCheck()));
+    await selectChecks();
+
+    await pressControl("Select all");
+
+    expect(screen.getByText(`${PAGE_SIZE + 5} selected`)).toBeOnTheScreen();
+  });
+
+  test("is emptied by a change of the filter", async () => {
+    await openHistory();
+    await selectChecks("morning.jpg");
+
+    await pressControl("Suspicious, 2", "checkbox");
+
+    expect(screen.getByText("0 selected")).toBeOnTheScreen();
+  });
+
+  test("is exported as CSV", async () => {
+    await openHistory(CHECKS, "yearly");
+    await selectChecks("morning.jpg", "old.jpg");
+
+    await pressControl("Export CSV");
+
+    expect(phone.sharedItems[0].content.match(/\w+\.jpg/g)).toEqual(["morning.jpg", "old.jpg"]);
+  });
+
+  test("opens the Paywall instead of an export without Premium", async () => {
+    await openHistory();
+    await selectChecks("morning.jpg");
+
+    await pressControl("Export CSV");
+
+    expect(getPathname()).toBe("/paywall");
+  });
+
+  test("reports a failed export", async () => {
+    await openHistory(CHECKS, "yearly");
+    await selectChecks("morning.jpg");
+    failOperations(/shareFile/);
+
+    await pressControl("Export CSV");
+
+    expect(screen.getByText("Couldn’t export. Try again.")).toBeOnTheScreen();
+  });
 });

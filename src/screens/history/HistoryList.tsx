@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
@@ -25,12 +25,12 @@ export function HistoryList(props: HistoryListProps): ReactNode {
   const { pages, onEndReached, selectedIds, onSelectionChange } = props;
   const { t } = useTranslation();
   const now = useCurrentTime();
-  const listRef = useRef<FlashListRef<HistoryItem>>(null);
+  const [list, setList] = useState<FlashListRef<HistoryItem> | null>(null);
   const [swipedCheckId, setSwipedCheckId] = useState<string | null>(null);
   const items = useMemo(() => groupByDay(pages.checks), [pages.checks]);
-  const dragGesture = useDragSelection({ listRef, items, selectedIds, onSelectionChange });
+  const dragGesture = useDragSelection({ list, items, selectedIds, onSelectionChange });
 
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [pages.filter]);
+  useEffect(() => list?.scrollToTop({ animated: false }), [list, pages.filter]);
 
   function toggleCheck(checkId: string): void {
     const checkIds = new Set(selectedIds);
@@ -68,7 +68,7 @@ export function HistoryList(props: HistoryListProps): ReactNode {
     <GestureDetector gesture={dragGesture} touchAction="pan-y">
       <View collapsable={false} className="w-full max-w-column flex-1 self-center">
         <FlashList
-          ref={listRef}
+          ref={setList}
           data={items}
           renderItem={renderItem}
           keyExtractor={(item) => item.key}

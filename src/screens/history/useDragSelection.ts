@@ -1,6 +1,6 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { selectionAsync } from "expo-haptics";
-import { useEffect, useEffectEvent, useState, type RefObject } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 
 import type { HistoryItem } from "./groupByDay";
@@ -12,7 +12,7 @@ const SCROLL_STEP = 24;
 const SCROLL_INTERVAL_MS = 32;
 
 interface DragSelectionOptions {
-  listRef: RefObject<FlashListRef<HistoryItem> | null>;
+  list: FlashListRef<HistoryItem> | null;
   items: HistoryItem[];
   selectedIds: ReadonlySet<string> | null;
   onSelectionChange: (selectedIds: ReadonlySet<string>) => void;
@@ -45,11 +45,10 @@ export function toggleRange(
 
 /** A long press selects a row, and dragging extends the range. Near an edge the list scrolls. */
 export function useDragSelection(options: DragSelectionOptions): PanGesture {
-  const { listRef, items, selectedIds, onSelectionChange } = options;
+  const { list, items, selectedIds, onSelectionChange } = options;
   const [drag, setDrag] = useState<Drag | null>(null);
 
   function findItemIndex(pointerY: number): number {
-    const list = listRef.current;
     if (!list) return -1;
     const contentY = pointerY + list.getAbsoluteLastScrollOffset();
     return items.findIndex((_, index) => {
@@ -79,7 +78,6 @@ export function useDragSelection(options: DragSelectionOptions): PanGesture {
   }
 
   const scrollNearEdge = useEffectEvent(() => {
-    const list = listRef.current;
     if (!list || !drag) return;
     const isNearTop = drag.pointerY < SCROLL_MARGIN;
     if (!isNearTop && drag.pointerY < list.getWindowSize().height - SCROLL_MARGIN) return;
