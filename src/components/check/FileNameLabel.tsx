@@ -3,15 +3,15 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { CheckSummary } from "../../checks/Check";
-import { formatFileName } from "../../i18n/formatting/fileText";
+import type { Check } from "../../checks/Check";
+import { formatCheckName } from "../../i18n/formatting/fileText";
 import { radii } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
 import { MEDIA_ICONS } from "./mediaIcons";
 
 /** Positions itself in the top left corner of a picture frame. */
-export function FileNameLabel({ check }: { check: CheckSummary }): ReactNode {
+export function FileNameLabel({ check }: { check: Check }): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="absolute left-3.5 top-3 max-w-[85%] overflow-hidden rounded-media">
@@ -25,7 +25,7 @@ export function FileNameLabel({ check }: { check: CheckSummary }): ReactNode {
           ellipsizeMode="middle"
           className="shrink"
         >
-          {formatFileName(t, check.fileName)}
+          {formatCheckName(t, check)}
         </AppText>
       </View>
     </View>

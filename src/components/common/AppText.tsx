@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { createContext, useContext, type ReactNode } from "react";
 import { Text, type TextProps } from "react-native";
 
 import { textVariants, type ColorName, type TextVariant } from "../../styles/tokens";
@@ -7,7 +7,10 @@ import { useTextStyle } from "../../styles/useTextStyle";
 /** The largest size that the system's text setting can give, so that long words still fit a line. */
 const MAX_SCALED_FONT_SIZE = 36;
 
-interface AppTextProps extends TextProps {
+/** False inside a layout of fixed size, where text ignores the system's text setting. */
+export const FontScalingContext = createContext(true);
+
+export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
 }
@@ -16,6 +19,7 @@ export function AppText(props: AppTextProps): ReactNode {
   const { variant = "body", color = "foreground", style, ...textProps } = props;
   return (
     <Text
+      allowFontScaling={useContext(FontScalingContext)}
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / textVariants[variant].fontSize}
       style={[useTextStyle(variant, color), style]}

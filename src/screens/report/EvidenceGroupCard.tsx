@@ -1,43 +1,46 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Evidence } from "../../analysis/Evidence";
 import type { Check } from "../../checks/Check";
-import { listGroupEvidence, type EvidenceGroup } from "../../checks/evidenceGroups";
+import { findPreviewEvidence } from "../../checks/pictureRegions";
 import { EvidenceBadges } from "../../components/check/EvidenceBadges";
 import { AppText } from "../../components/common/AppText";
 import { Card } from "../../components/common/Card";
 import { FactList } from "../../components/common/FactList";
+import { RawValue } from "../../components/common/RawValue";
+import { getFrameHeight } from "../../components/media/frameLayout";
+import { PictureFrame } from "../../components/media/PictureFrame";
 import { listCredentialsFacts } from "../../i18n/descriptions/describeCredentials";
-import { getEvidenceLocation, getEvidenceTitle } from "../../i18n/descriptions/describeEvidence";
+import { describeEvidence } from "../../i18n/descriptions/describeEvidence";
+import { usePictureUri } from "../../store/useCheck";
+import { radii } from "../../styles/tokens";
 import { CredentialsTimeline } from "./CredentialsTimeline";
-import { PixelFigures } from "./PixelFigures";
-import { RawValue } from "./RawValue";
+import { formatEvidenceField, type ReportGroup } from "./reportGroups";
+import { SpectrumFigure } from "./SpectrumFigure";
 
-interface EvidenceGroupCardProps {
+const MAX_FIGURE_HEIGHT = 240;
+
+export function EvidenceGroupCard({
+  check,
+  group,
+}: {
   check: Check;
-  group: EvidenceGroup;
-}
-
-export function EvidenceGroupCard({ check, group }: EvidenceGroupCardProps): ReactNode {
+  group: ReportGroup;
+}): ReactNode {
   const { t } = useTranslation();
-  const groupEvidence = listGroupEvidence(check, group);
-  const credentials = group === "credentials" ? check.credentials : null;
-  const spectrum = group === "pixels" ? check.spectrum : null;
-  if (groupEvidence.length === 0 && !credentials && !spectrum) return null;
-
+  const { name, credentials } = group;
   return (
-    <Card title={t(`report.group.${group}`)}>
-      {spectrum && <PixelFigures check={check} spectrum={spectrum} />}
-      {groupEvidence.map((evidence, index) => (
-        <EvidenceDetail key={index} evidence={evidence} />
+    <Card title={t(`report.group.${name}`)}>
+      {group.evidence.map((evidence, index) => (
+        <EvidenceDetail key={index} check={check} evidence={evidence} />
       ))}
       {credentials && credentials.actions.length > 0 && (
-        <CredentialsTimeline actions={credentials.actions} />
+        <CredentialsTimeline credentials={credentials} />
       )}
       {credentials && <FactList facts={listCredentialsFacts(t, credentials)} />}
-      {group === "pixels" && (
+      {name === "pixels" && (
         <AppText variant="caption" color="foregroundMuted" className="py-3.5">
           {t("report.pixelCaveat")}
         </AppText>
@@ -46,23 +49,49 @@ export function EvidenceGroupCard({ check, group }: EvidenceGroupCardProps): Rea
   );
 }
 
-function EvidenceDetail({ evidence }: { evidence: Evidence }): ReactNode {
+function EvidenceDetail({ check, evidence }: { check: Check; evidence: Evidence }): ReactNode {
   const { t } = useTranslation();
-  const location = getEvidenceLocation(t, evidence);
+  const { title, summary, location } = describeEvidence(t, evidence, check);
+  const spectrum = evidence.finding === "spectrum_peaks" ? check.spectrum : null;
   return (
-    <View className="gap-2.5 py-4">
-      <View accessible className="flex-row flex-wrap items-center justify-between gap-2">
-        <AppText variant="label" className="shrink">
-          {getEvidenceTitle(t, evidence)}
-        </AppText>
-        <EvidenceBadges evidence={evidence} />
-      </View>
-      {location !== null && (
+    <View className="gap-3 py-4">
+      <View accessible className="gap-1.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
+          <AppText variant="label" className="shrink">
+            {title}
+          </AppText>
+          <EvidenceBadges evidence={evidence} />
+        </View>
         <AppText variant="caption" color="foregroundMuted">
-          {location}
+          {[summary, location].filter(Boolean).join("\n")}
         </AppText>
+      </View>
+      {evidence.region && evidence === findPreviewEvidence(check) && <MarkFigure check={check} />}
+      {spectrum && <SpectrumFigure spectrum={spectrum} />}
+      <RawValue
+        field={formatEvidenceField(t, evidence)}
+        value={evidence.value}
+        isTruncated={evidence.isTruncated}
+      />
+    </View>
+  );
+}
+
+function MarkFigure({ check }: { check: Check }): ReactNode {
+  const { t } = useTranslation();
+  const [width, setWidth] = useState(0);
+  if (!usePictureUri(check)) return null;
+  const height = getFrameHeight(check, width, MAX_FIGURE_HEIGHT);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t("report.markLocation")}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      {width > 0 && (
+        <PictureFrame check={check} width={width} height={height} cornerRadius={radii.thumbnail} />
       )}
-      <RawValue field={evidence.field} value={evidence.value} />
     </View>
   );
 }

@@ -4,22 +4,28 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Check } from "../../checks/Check";
-import { EVIDENCE_GROUPS } from "../../checks/evidenceGroups";
 import { CheckLoader } from "../../components/check/CheckLoader";
-import { CheckRow } from "../../components/check/CheckRow";
+import { CredentialsBanner } from "../../components/check/CredentialsBanner";
+import { NoteRow } from "../../components/check/NoteRow";
 import { Card } from "../../components/common/Card";
 import { FactList } from "../../components/common/FactList";
-import { Notice } from "../../components/common/Notice";
+import { RawValue } from "../../components/common/RawValue";
 import { ScreenContent } from "../../components/layout/ScreenContent";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
-import { listCoverageFacts } from "../../i18n/descriptions/describeCoverage";
-import { formatFileSummary } from "../../i18n/formatting/quantities";
+import { FrameStrip } from "../../components/media/FrameStrip";
+import { useBusyAction } from "../../hooks/useBusyAction";
+import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { listUnexaminedParts } from "../../i18n/descriptions/describeCoverage";
 import { useApp, useIsPremium } from "../../store/AppContext";
 import { showFailure } from "../../store/showToast";
-import { buildReportText } from "./buildReportText";
+import { usePictureUri } from "../../store/useCheck";
+import { useResultActions } from "../../store/useResultActions";
 import { EvidenceGroupCard } from "./EvidenceGroupCard";
-import { listFileFacts } from "./listFileFacts";
-import { RawValue } from "./RawValue";
+import { FileDetailsCard } from "./FileDetailsCard";
+import { exportPdf } from "./pdf/exportPdf";
+import { listExaminedFacts, listFileFacts, listOriginFacts } from "./reportFacts";
+import { listReportGroups } from "./reportGroups";
+import { ReportSummary } from "./ReportSummary";
 
 export function ReportScreen(): ReactNode {
   const { t } = useTranslation();
@@ -29,33 +35,22 @@ export function ReportScreen(): ReactNode {
 
 function Report({ check }: { check: Check }): ReactNode {
   const { t } = useTranslation();
-  const { sharing } = useApp().services;
-
-  function shareReport(): void {
-    sharing.shareText(buildReportText(t, check)).catch(showFailure(t("share.failed")));
-  }
+  const { isExample } = useResultActions(check);
+  const originFacts = listOriginFacts(t, check, useCurrentTime());
+  const unexaminedParts = listUnexaminedParts(t, check);
 
   return (
     <>
-      <ScreenHeader
-        title={t("report.title")}
-        action={{ icon: "share-outline", label: t("report.share"), onPress: shareReport }}
-      />
+      <ReportHeader check={check} />
       <ScreenContent>
-        <CheckRow check={check} detail={formatFileSummary(check)} />
-        {check.evidence.length === 0 && (
-          <Card>
-            <Notice
-              icon="information-circle"
-              color="verdictNoTraces"
-              title={t("report.noEvidenceTitle")}
-              body={t("result.notice.caveat.body")}
-            />
-          </Card>
-        )}
-        {EVIDENCE_GROUPS.map((group) => (
-          <EvidenceGroupCard key={group} check={check} group={group} />
+        <ReportSummary check={check} />
+        <CredentialsBanner check={check} />
+        {!isExample && <NoteRow check={check} />}
+        {listReportGroups(check).map((group) => (
+          <EvidenceGroupCard key={group.name} check={check} group={group} />
         ))}
+        <FrameStrip check={check} />
+        <FileDetailsCard check={check} originFacts={originFacts} />
         <Card title={t("report.file")}>
           <FactList facts={listFileFacts(t, check)} />
           <View className="py-4">
@@ -63,9 +58,29 @@ function Report({ check }: { check: Check }): ReactNode {
           </View>
         </Card>
         <Card title={t("coverage.title")}>
-          <FactList facts={listCoverageFacts(t, check)} />
+          <FactList facts={listExaminedFacts(t, check, originFacts)} />
         </Card>
+        {unexaminedParts.length > 0 && (
+          <Card title={t("coverage.notExamined")}>
+            <FactList facts={unexaminedParts} />
+          </Card>
+        )}
       </ScreenContent>
     </>
+  );
+}
+
+function ReportHeader({ check }: { check: Check }): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { services } = useApp();
+  const pictureUri = usePictureUri(check);
+  const [isBusy, onPress] = useBusyAction(() =>
+    exportPdf({ i18n, services, check, pictureUri }).catch(showFailure(t("report.exportFailed"))),
+  );
+  return (
+    <ScreenHeader
+      title={t("report.title")}
+      action={{ icon: "share-outline", label: t("report.exportPdf"), isBusy, onPress }}
+    />
   );
 }

@@ -1,74 +1,118 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { isSignedByCamera } from "../../analysis/c2pa/credentialsState";
 import type { Check } from "../../checks/Check";
 import { EvidenceBadges } from "../../components/check/EvidenceBadges";
-import { FileNameLabel } from "../../components/check/FileNameLabel";
 import { LargeVerdictChip } from "../../components/check/LargeVerdictChip";
-import { MediaPlaceholder } from "../../components/check/MediaPlaceholder";
-import { AppText } from "../../components/common/AppText";
+import { AppText, FontScalingContext } from "../../components/common/AppText";
+import { Icon, type IconName } from "../../components/common/Icon";
 import { Logo } from "../../components/common/Logo";
-import { Picture } from "../../components/common/Picture";
-import { describeReason } from "../../i18n/descriptions/describeReason";
-import { listCaveats } from "../../i18n/descriptions/listCaveats";
+import { ChipSlot } from "../../components/media/ChipSlot";
+import { summarizeUnexaminedParts } from "../../i18n/descriptions/describeCoverage";
+import { describeCredentials } from "../../i18n/descriptions/describeCredentials";
+import { describeResult } from "../../i18n/descriptions/describeResult";
 import { formatDate } from "../../i18n/formatting/dates";
-import { usePictureUri } from "../../store/useCheck";
-import { CardWaveform } from "./CardWaveform";
+import { CARD_SIZES, type CardFormat } from "./cardFormats";
+import { CardMedia } from "./CardMedia";
 
-const MIN_ASPECT_RATIO = 4 / 5;
-const MAX_ASPECT_RATIO = 16 / 9;
+/** Above this many characters of headline and caveat, a post's text would crowd out its picture. */
+const MAX_LARGE_TEXT_LENGTH = 130;
 
 interface ShareCardProps {
   check: Check;
+  format: CardFormat;
   hasWatermark: boolean;
+  isPictureHidden: boolean;
 }
 
-export function ShareCard({ check, hasWatermark }: ShareCardProps): ReactNode {
+/** Has the size of `format`. The media takes the height that the text leaves. */
+export function ShareCard({
+  check,
+  format,
+  hasWatermark,
+  isPictureHidden,
+}: ShareCardProps): ReactNode {
   const { t } = useTranslation();
-  const pictureUri = usePictureUri(check);
-  const [topEvidence] = check.evidence;
-  const caveats = listCaveats(t, check);
-  const { width = 1, height = 1 } = check;
-  const aspectRatio = pictureUri
-    ? Math.min(Math.max(width / height, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO)
-    : MAX_ASPECT_RATIO;
+  const { width, height } = CARD_SIZES[format];
+  const [mediaHeight, setMediaHeight] = useState(height / 2);
 
   return (
-    <View className="bg-surface">
-      <View className="bg-surfaceElevated" style={{ aspectRatio }}>
-        {check.waveform ? (
-          <CardWaveform peaks={check.waveform} />
-        ) : (
-          <Picture uri={pictureUri} fallback={<MediaPlaceholder mediaType={check.mediaType} />} />
-        )}
-        {!pictureUri && <FileNameLabel check={check} />}
-      </View>
-      <View className="-mt-[30px] items-start px-4">
-        <LargeVerdictChip verdict={check.verdict} outlineColor="surface" />
-      </View>
-      <View className="gap-3 px-5 pb-5 pt-2">
-        <AppText variant="reason">{describeReason(t, check)}</AppText>
-        {caveats.length > 0 && (
-          <AppText variant="caption" color="foregroundSecondary">
-            {caveats.join(" ")}
-          </AppText>
-        )}
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          {topEvidence && <EvidenceBadges evidence={topEvidence} />}
-          <AppText variant="caption" color="foregroundMuted">
-            {formatDate(t, check.createdAt)}
-          </AppText>
+    <FontScalingContext value={false}>
+      <View className="bg-surface" style={{ width, height }}>
+        <View
+          className="flex-1 overflow-hidden"
+          onLayout={(event) => setMediaHeight(event.nativeEvent.layout.height)}
+        >
+          <CardMedia
+            check={check}
+            width={width}
+            height={mediaHeight}
+            isPictureHidden={isPictureHidden}
+          />
         </View>
+        <ChipSlot check={check} width={width} height={mediaHeight}>
+          <View className="pl-1.5">
+            <LargeVerdictChip verdict={check.verdict} outlineColor="surface" />
+          </View>
+        </ChipSlot>
+        <CardText check={check} format={format} />
+        {hasWatermark && (
+          <View className="flex-row items-center justify-center gap-1 bg-primary px-5 py-1">
+            <Logo size={28} />
+            <AppText variant="factStrong" color="onPrimary" className="shrink">
+              {t("share.watermark")}
+            </AppText>
+          </View>
+        )}
       </View>
-      {hasWatermark && (
-        <View className="flex-row items-center justify-center gap-1 bg-primary px-5 py-2">
-          <Logo size={28} />
-          <AppText variant="factStrong" color="onPrimary" className="shrink">
-            {t("share.watermark")}
-          </AppText>
-        </View>
+    </FontScalingContext>
+  );
+}
+
+function CardText({ check, format }: Pick<ShareCardProps, "check" | "format">): ReactNode {
+  const { t } = useTranslation();
+  const {
+    credentials,
+    evidence: [topEvidence],
+  } = check;
+  const { headline, caveat } = describeResult(t, check);
+  const unexaminedParts = summarizeUnexaminedParts(t, check);
+  const isStory = format === "story";
+  const hasLargeText = isStory || headline.length + caveat.length <= MAX_LARGE_TEXT_LENGTH;
+
+  return (
+    <View className={`px-5 ${isStory ? "gap-2 pb-8 pt-3" : "gap-1 pb-4 pt-1.5"}`}>
+      <AppText variant={hasLargeText ? "reason" : "heading"} numberOfLines={4}>
+        {headline}
+      </AppText>
+      <AppText variant={isStory ? "body" : "caption"} color="foregroundSecondary">
+        {caveat}
+      </AppText>
+      {credentials && isSignedByCamera(credentials) && (
+        <CardFootnote icon="ribbon-outline" text={describeCredentials(t, credentials).title} />
       )}
+      {unexaminedParts !== null && <CardFootnote icon="eye-off-outline" text={unexaminedParts} />}
+      <View className="flex-row items-center justify-between gap-2 pt-2">
+        {topEvidence && <EvidenceBadges evidence={topEvidence} />}
+        <AppText variant="caption" color="foregroundMuted">
+          {formatDate(t, check.createdAt)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+function CardFootnote({ icon, text }: { icon: IconName; text: string }): ReactNode {
+  return (
+    <View className="flex-row gap-1.5 pt-0.5">
+      <View className="pt-0.5">
+        <Icon name={icon} size={14} color="foregroundMuted" />
+      </View>
+      <AppText variant="caption" color="foregroundMuted" numberOfLines={2} className="flex-1">
+        {text}
+      </AppText>
     </View>
   );
 }

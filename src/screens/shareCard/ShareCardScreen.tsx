@@ -1,56 +1,102 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Check } from "../../checks/Check";
+import { isUncroppedScreenshot } from "../../checks/exportRules";
 import { CheckLoader } from "../../components/check/CheckLoader";
+import { AppText } from "../../components/common/AppText";
 import { Button } from "../../components/common/Button";
+import { ChoiceChip } from "../../components/common/ChoiceChip";
 import { TextButton } from "../../components/common/TextButton";
 import { BottomBar } from "../../components/layout/BottomBar";
 import { ScreenContent } from "../../components/layout/ScreenContent";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { useIsPremium } from "../../store/AppContext";
+import { usePictureUri } from "../../store/useCheck";
 import { CARD_SHADOW } from "../../styles/tokens";
+import { CARD_FORMATS, CARD_SIZES, type CardFormat } from "./cardFormats";
 import { ShareCard } from "./ShareCard";
 import { useCardSharing } from "./useCardSharing";
+
+const MIN_PREVIEW_SCALE = 0.55;
+const MAX_PREVIEW_SCALE = 1.2;
 
 export function ShareCardScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <CheckLoader title={t("result.shareCard")}>
-      {(check) => <ShareCardPreview check={check} />}
+      {(check) => <CardEditor check={check} />}
     </CheckLoader>
   );
 }
 
-function ShareCardPreview({ check }: { check: Check }): ReactNode {
+function CardEditor({ check }: { check: Check }): ReactNode {
   const { t } = useTranslation();
   const isPremium = useIsPremium();
-  const { cardRef, onCardLayout, isSharing, shareCard } = useCardSharing();
+  const [format, setFormat] = useState<CardFormat>("post");
+  const [isScreenshotShown, setIsScreenshotShown] = useState(false);
+  const { cardRef, isSharing, shareCard } = useCardSharing(format);
+  const hasScreenshot = usePictureUri(check) !== null && isUncroppedScreenshot(check);
+  const isPictureHidden = hasScreenshot && !isScreenshotShown;
+  const card = (
+    <ShareCard
+      check={check}
+      format={format}
+      hasWatermark={!isPremium}
+      isPictureHidden={isPictureHidden}
+    />
+  );
 
   return (
     <>
       <ScreenHeader title={t("result.shareCard")} exit="close" />
-      <ScreenContent>
-        <View className="w-full max-w-[400px] grow justify-center gap-3 self-center pt-2">
-          <View className="rounded-media bg-surface" style={{ boxShadow: CARD_SHADOW }}>
-            {/* Only the preview is rounded: chat apps turn transparent corners black. */}
-            <View className="overflow-hidden rounded-media">
-              <View ref={cardRef} collapsable={false} onLayout={onCardLayout}>
-                <ShareCard check={check} hasWatermark={!isPremium} />
-              </View>
-            </View>
+      <View className="flex-1 overflow-hidden">
+        {/* The captured copy lies behind the content. It has the full size, and square corners
+            because chat apps turn transparent ones black. */}
+        <View aria-hidden className="absolute left-0 top-0">
+          <View ref={cardRef} collapsable={false}>
+            {card}
           </View>
-          {!isPremium && (
-            <TextButton
-              icon="diamond"
-              label={t("share.removeWatermark")}
-              onPress={() => router.navigate("/paywall")}
-            />
-          )}
         </View>
-      </ScreenContent>
+        <View className="flex-1 bg-background">
+          <ScreenContent>
+            <CardPreview format={format}>{card}</CardPreview>
+            <View>
+              <View role="radiogroup" className="flex-row flex-wrap justify-center gap-x-2">
+                {CARD_FORMATS.map((option) => (
+                  <ChoiceChip
+                    key={option}
+                    label={t(`share.format.${option}`)}
+                    isSelected={option === format}
+                    onPress={() => setFormat(option)}
+                  />
+                ))}
+              </View>
+              {isPictureHidden && (
+                <AppText variant="caption" color="foregroundMuted" className="pt-2 text-center">
+                  {t("share.pictureHidden")}
+                </AppText>
+              )}
+              {hasScreenshot && (
+                <TextButton
+                  icon={isPictureHidden ? "eye" : "eye-off"}
+                  label={t(isPictureHidden ? "share.showScreenshot" : "share.hideScreenshot")}
+                  onPress={() => setIsScreenshotShown(!isScreenshotShown)}
+                />
+              )}
+              {!isPremium && (
+                <TextButton
+                  icon="diamond"
+                  label={t("share.removeWatermark")}
+                  onPress={() => router.navigate("/paywall")}
+                />
+              )}
+            </View>
+          </ScreenContent>
+        </View>
+      </View>
       <BottomBar>
         <Button
           icon="share-outline"
@@ -60,5 +106,31 @@ function ShareCardPreview({ check }: { check: Check }): ReactNode {
         />
       </BottomBar>
     </>
+  );
+}
+
+/** Scales the card in `children` to the space that the controls leave. */
+function CardPreview({ format, children }: { format: CardFormat; children: ReactNode }): ReactNode {
+  const cardSize = CARD_SIZES[format];
+  const [space, setSpace] = useState({ width: 0, height: 0 });
+  const scale = Math.min(
+    space.width / cardSize.width,
+    space.height / cardSize.height,
+    MAX_PREVIEW_SCALE,
+  );
+
+  return (
+    <View
+      className="mt-2 grow items-center justify-center"
+      style={{ minHeight: cardSize.height * MIN_PREVIEW_SCALE }}
+      onLayout={({ nativeEvent }) => setSpace(nativeEvent.layout)}
+    >
+      <View
+        className="absolute rounded-media bg-surface"
+        style={{ boxShadow: CARD_SHADOW, transform: [{ scale }] }}
+      >
+        <View className="overflow-hidden rounded-media">{children}</View>
+      </View>
+    </View>
   );
 }

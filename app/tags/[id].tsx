@@ -1,0 +1,3 @@
+import { TagsScreen } from "../../src/screens/tags/TagsScreen";
+
+export default TagsScreen;
