@@ -6,7 +6,7 @@ import type { Check } from "../../checks/Check";
 import { VerdictChip } from "../../components/check/VerdictChip";
 import { AppText } from "../../components/common/AppText";
 import { Card } from "../../components/common/Card";
-import { PictureThumbnail } from "../../components/media/PictureThumbnail";
+import { PictureThumbnail } from "../../components/media/PictureFrame";
 import { useIsCompact } from "../../hooks/useIsCompact";
 import { describeResult } from "../../i18n/descriptions/describeResult";
 import { formatZonedTime } from "./reportFacts";
