@@ -12,7 +12,9 @@ interface Evaluation {
 }
 
 async function evaluateFile(file: CorpusFile): Promise<Evaluation> {
-  const result = await analyzePath(file.path);
+  // Skia and ONNX Runtime take about a second to load.
+  const pixelModule = file.isDeep ? await import("../dev/node/createNodePixelPlatform") : null;
+  const result = await analyzePath(file.path, pixelModule?.createNodePixelPlatform(file.path));
   return "error" in result
     ? { file, outcome: result.error, credentials: null }
     : { file, outcome: result.verdict, credentials: result.credentials };

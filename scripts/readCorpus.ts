@@ -10,6 +10,8 @@ export interface CorpusFile {
   path: string;
   mediaType: MediaType;
   allowedVerdicts: (Verdict | "unreadable" | "too_large")[];
+  /** The verdict is that with Deep Detection. */
+  isDeep?: boolean;
   /** Absent for a file without credentials. Null allows any status. */
   expectedSignatureStatus?: SignatureStatus | null;
   expectedBindingStatus?: BindingStatus | null;

@@ -5,12 +5,11 @@ import { describeCoverage } from "./describeCoverage";
 import { describeFileDetails } from "./details/describeFileDetails";
 import { FileRejectedError } from "./errors";
 import type { Evidence } from "./Evidence";
-import type { CredentialsContext, CredentialsExamination } from "./examineCredentials";
+import { examineMetadata } from "./examineMetadata";
 import { readMediaMetadata } from "./formats/readMediaMetadata";
 import { MAX_FILE_BYTES } from "./limits";
 import type { MediaMetadata } from "./MediaMetadata";
 import type { PixelAnalysis } from "./pixels/analyzePixels";
-import { examineFields } from "./rules/examineFields";
 import { findWeakEvidence } from "./rules/findWeakEvidence";
 import { computeVerdict } from "./verdict/computeVerdict";
 import { rankEvidence } from "./verdict/rankEvidence";
@@ -33,66 +32,43 @@ export async function analyzeFile(request: AnalysisRequest): Promise<Analysis> {
   request.onFileDescribed?.(description, metadata.document?.images ?? []);
 
   request.onStageStart?.("credentials");
-  const { hasher } = request;
-  const credentials = await runCredentialsStage(metadata, { source, hasher, checkCancellation });
-  const file = examineFields(metadata.fields, credentials?.manifestFields.get(metadata) ?? []);
-  const pageEvidence = await findPageEvidence(metadata, credentials, checkCancellation);
+  const context = { source, hasher: request.hasher, checkCancellation };
+  const examination = await examineMetadata(metadata, context);
+  if (metadata.isIncomplete) assertConclusive(examination.evidence, size);
 
   const pixels = await runPixelStage(metadata, request, checkCancellation);
   await checkCancellation();
 
   const coverage: Coverage = {
-    ...file.origin,
-    ...describeCoverage(metadata, credentials, pixels),
+    ...examination.origin,
+    ...describeCoverage(metadata, examination.skipped, pixels),
     details: describeFileDetails(metadata),
-    // The adapter infers re-encoding from a file name, and metadata that survived disproves it.
-    isReencoded: request.isReencoded === true && !credentials && file.evidence.length === 0,
+    // The adapter infers re-encoding from a file name, and remaining metadata disproves it.
+    isReencoded:
+      request.isReencoded === true && !metadata.manifestStore && examination.evidence.length === 0,
   };
   const evidence = rankEvidence([
-    ...file.evidence,
-    ...pageEvidence,
+    ...examination.evidence,
     ...(pixels?.evidence ?? []),
     ...findWeakEvidence(description, coverage),
   ]).map(truncateEvidence);
-  const credentialsReport = credentials?.report ?? null;
   return {
     description,
     verdict: computeVerdict(evidence),
     ...selectReason(evidence[0], description.mediaType),
     evidence,
-    credentials: credentialsReport,
+    credentials: examination.credentials,
     coverage,
     spectrum: pixels?.spectrum ?? null,
     bytesRead,
   };
 }
 
-/** Loads the cryptography and the trust anchors only for a file that has credentials. */
-async function runCredentialsStage(
-  metadata: MediaMetadata,
-  context: CredentialsContext,
-): Promise<CredentialsExamination | null> {
-  const assets = [metadata, ...(metadata.document?.images ?? [])];
-  if (!assets.some(({ manifestStore }) => manifestStore)) return null;
-  const { examineCredentials } = await import("./examineCredentials");
-  return examineCredentials(metadata, context);
-}
-
-async function findPageEvidence(
-  metadata: MediaMetadata,
-  credentials: CredentialsExamination | null,
-  checkCancellation: CheckCancellation,
-): Promise<Evidence[]> {
-  const pageEvidence: Evidence[] = [];
-  for (const [imageIndex, image] of (metadata.document?.images ?? []).entries()) {
-    if (image.fields.length === 0 && !image.manifestStore) continue;
-    await checkCancellation();
-    const { evidence } = examineFields(image.fields, credentials?.manifestFields.get(image) ?? []);
-    pageEvidence.push(
-      ...evidence.map((item) => ({ ...item, pageNumber: image.pageNumber, imageIndex })),
-    );
-  }
-  return pageEvidence;
+/** The missing part of a file can hold a label, so only a finding of AI stands without it. */
+function assertConclusive(evidence: Evidence[], size: number): void {
+  const verdict = computeVerdict(rankEvidence(evidence));
+  if (verdict === "likely_ai" || verdict === "ai_generated") return;
+  throw new FileRejectedError("incomplete", `The file ends inside its content, at offset ${size}`);
 }
 
 async function runPixelStage(

@@ -1,20 +1,17 @@
 import type { Coverage } from "./Analysis";
-import type { CredentialsExamination } from "./examineCredentials";
-import type { MediaMetadata, MetadataField } from "./MediaMetadata";
+import type { MediaMetadata, MetadataField, SkippedPart } from "./MediaMetadata";
 import type { PixelAnalysis } from "./pixels/analyzePixels";
 
-/** Lists the parts of the file that the stages examined or skipped. A null stage did not run. */
+/** Lists what the stages examined or skipped. `pixels` is null without Deep Detection. */
 export function describeCoverage(
   { fields, manifestStore, skipped, document }: MediaMetadata,
-  credentials: CredentialsExamination | null,
+  skippedCredentials: SkippedPart[],
   pixels: PixelAnalysis | null,
 ): Pick<Coverage, "hasRemoteCredentials" | "hasTags" | "skipped" | "pages" | "pixels"> {
   return {
     hasRemoteCredentials: !manifestStore && fields.some(isRemoteManifestUrl),
     hasTags: fields.length > 0 || manifestStore !== undefined,
-    skipped: credentials?.hasMalformedStore
-      ? [...skipped, { part: "C2PA", cause: "malformed" }]
-      : skipped,
+    skipped: removeDuplicates([...skipped, ...skippedCredentials]),
     pages: document
       ? {
           totalCount: document.pageCount,
@@ -33,4 +30,8 @@ export function describeCoverage(
 
 function isRemoteManifestUrl({ key, value }: MetadataField): boolean {
   return key === "dcterms:provenance" && /^https?:/i.test(value);
+}
+
+function removeDuplicates(parts: SkippedPart[]): SkippedPart[] {
+  return [...new Map(parts.map((entry) => [`${entry.cause} ${entry.part}`, entry])).values()];
 }

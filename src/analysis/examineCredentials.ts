@@ -1,57 +1,90 @@
-import type { ByteSource } from "./bytes/ByteSource";
+import { type ByteSource, createMemorySource } from "./bytes/ByteSource";
 import { concatBytes } from "./bytes/concatBytes";
 import type { Hasher } from "./bytes/Hasher";
+import type { Asset } from "./c2pa/binding/Asset";
+import { findZeroedLocation } from "./c2pa/binding/findZeroedLocation";
 import { listManifestFields } from "./c2pa/listManifestFields";
-import { readManifestStore } from "./c2pa/readManifestStore";
+import { listSkipCauses, readManifestStore } from "./c2pa/readManifestStore";
 import type { CredentialsReport, ManifestField } from "./c2pa/types";
 import { validateCredentials } from "./c2pa/validateCredentials";
-import type { CheckCancellation } from "./cancellation";
-import type { EmbeddedImage, MediaMetadata } from "./MediaMetadata";
-import { findManifestEvidence } from "./rules/findManifestEvidence";
-import { ignoreFormatError } from "./tryParse";
+import type { ValidationContext } from "./c2pa/ValidationContext";
+import { FileRejectedError, FormatError, type SkipCause } from "./errors";
+import { readMediaMetadata } from "./formats/readMediaMetadata";
+import type { Attachment, EmbeddedImage, MediaMetadata } from "./MediaMetadata";
 
-export interface CredentialsContext {
+export interface CredentialsContext extends ValidationContext {
+  /** The file that `hasher.hashSegments` reads. */
   source: ByteSource;
-  hasher: Hasher;
-  checkCancellation: CheckCancellation;
 }
 
 export interface CredentialsExamination {
-  /** For the file and for each image inside it that has a readable manifest store. */
-  manifestFields: Map<MediaMetadata | EmbeddedImage, ManifestField[]>;
-  /** Of the file's own store, or else of the first embedded image whose store gives evidence. */
+  fields: ManifestField[];
+  /** Null if the store is unreadable. */
   report: CredentialsReport | null;
-  hasMalformedStore: boolean;
+  /** Why the store, or some of its assertions, could not be read. */
+  skipCauses: SkipCause[];
 }
 
+/** Reads and validates the manifest store of the file, or of a picture or attachment inside it. */
 export async function examineCredentials(
-  metadata: MediaMetadata,
+  owner: MediaMetadata | EmbeddedImage | Attachment,
   context: CredentialsContext,
 ): Promise<CredentialsExamination> {
-  const examination: CredentialsExamination = {
-    manifestFields: new Map(),
-    report: null,
-    hasMalformedStore: false,
-  };
-
-  for (const asset of [metadata, ...(metadata.document?.images ?? [])]) {
-    if (!asset.manifestStore) continue;
-    await context.checkCancellation();
-    const { parts, listBoxes } = asset.manifestStore;
-    const store = await readManifestStore(concatBytes(parts)).catch(ignoreFormatError);
-    if (!store) {
-      examination.hasMalformedStore = true;
-      continue;
-    }
-
-    const fields = listManifestFields(store);
-    examination.manifestFields.set(asset, fields);
-    if (asset === metadata) {
-      examination.report = await validateCredentials({ ...context, store, listBoxes });
-    } else if (!examination.report && findManifestEvidence(fields).length > 0) {
-      // An embedded image's hashes address the image's own bytes, so its binding is unchecked.
-      examination.report = await validateCredentials({ ...context, store, source: null });
-    }
+  try {
+    const store = await readManifestStore(concatBytes(owner.manifestStore?.parts ?? []));
+    const asset =
+      "description" in owner
+        ? createAsset(owner, context)
+        : await readEmbeddedAsset(owner, context);
+    return {
+      fields: listManifestFields(store),
+      report: await validateCredentials(store, asset, context),
+      skipCauses: listSkipCauses(store),
+    };
+  } catch (error) {
+    if (!(error instanceof FormatError)) throw error;
+    return { fields: [], report: null, skipCauses: [error.skipCause] };
   }
-  return examination;
+}
+
+function createAsset(metadata: MediaMetadata, context: CredentialsContext): Asset | null {
+  if (!metadata.manifestStore) return null;
+  const { parts, listBoxes } = metadata.manifestStore;
+  return {
+    ...context,
+    listBoxes,
+    storeLength: parts.reduce((sum, part) => sum + part.length, 0),
+    findZeroedLocation: () => findZeroedLocation(context.source, metadata),
+  };
+}
+
+/** A PDF keeps a JPEG byte for byte, so the binding of the store inside it can be checked. */
+async function readEmbeddedAsset(
+  owner: EmbeddedImage | Attachment,
+  { hasher, checkCancellation }: CredentialsContext,
+): Promise<Asset | null> {
+  try {
+    const data = "readImageData" in owner ? await owner.readImageData?.() : undefined;
+    if (data?.encoding !== "jpeg") return null;
+    const source = createMemorySource(data.bytes);
+    const context = { source, hasher: createMemoryHasher(data.bytes, hasher), checkCancellation };
+    return createAsset(await readMediaMetadata(source, checkCancellation), context);
+  } catch (error) {
+    if (error instanceof FormatError || error instanceof FileRejectedError) return null;
+    throw error;
+  }
+}
+
+function createMemoryHasher(bytes: Uint8Array, hasher: Hasher): Hasher {
+  return {
+    hashBytes: (algorithm, message) => hasher.hashBytes(algorithm, message),
+    hashSegments(algorithm, segments) {
+      const parts = segments.map((segment) =>
+        segment instanceof Uint8Array
+          ? segment
+          : bytes.subarray(segment.offset, segment.offset + segment.length),
+      );
+      return hasher.hashBytes(algorithm, concatBytes(parts));
+    },
+  };
 }

@@ -25,6 +25,8 @@ const DEFAULT_SIGNER = buildCertificate();
 
 interface IngredientOptions extends ManifestOptions {
   relationship: "parentOf" | "componentOf" | "inputTo";
+  /** Further fields of the ingredient assertion, such as `validationStatus`. */
+  assertionFields?: object;
 }
 
 export interface ManifestOptions {
@@ -39,6 +41,10 @@ export interface ManifestOptions {
   /** Self-signed by default. */
   signer?: TestCertificate;
   timestamp?: { authority: TestCertificate; time: string; message?: Uint8Array };
+  /** URIs of the assertions of ingredients. */
+  redactedAssertions?: string[];
+  /** Unsigned zeros beside the signature, with which a writer fills the space that it reserved. */
+  paddingLength?: number;
   isUpdate?: boolean;
   isCompressed?: boolean;
 }
@@ -70,6 +76,7 @@ function buildSignature(claim: Uint8Array, options: ManifestOptions): Uint8Array
   const signature = signer.signBytes(encodeToBeSigned("Signature1", claim), "ieee-p1363");
 
   const unprotectedHeader: Record<string, object> = {};
+  if (options.paddingLength) unprotectedHeader.pad = new Uint8Array(options.paddingLength);
   if (timestamp) {
     const payload = claimVersion === 1 ? claim : encodeCbor(signature);
     const message = timestamp.message ?? encodeToBeSigned("CounterSignature", payload);
@@ -82,59 +89,75 @@ function buildSignature(claim: Uint8Array, options: ManifestOptions): Uint8Array
   return joinBytes([COSE_SIGN1_TAG], coseSign1);
 }
 
-function listAssertions(label: string, options: ManifestOptions): [string, object][] {
+interface BuiltManifest {
+  /** The manifests of all ingredients, and then the manifest itself. */
+  boxes: Uint8Array[];
+  manifestReference: object;
+  signatureReference: object;
+}
+
+function buildHashedUri(path: string, superbox: Uint8Array) {
+  return { url: `self#jumbf=${path}`, hash: hashSha256(superbox.subarray(8)) };
+}
+
+function listAssertions(options: ManifestOptions, sources: BuiltManifest[]): [string, object][] {
   const { actions, ingredients = [], assertions = {} } = options;
   const isVersion1 = options.claimVersion === 1;
-  const entries = ingredients.map(({ relationship }, index): [string, object] => {
-    const link = { url: `self#jumbf=/c2pa/${label}-${index}` };
-    const suffix = index === 0 ? "" : `__${index}`;
-    return isVersion1
-      ? [`c2pa.ingredient${suffix}`, { relationship, c2pa_manifest: link }]
-      : [`c2pa.ingredient.v3${suffix}`, { relationship, activeManifest: link }];
+  const entries = sources.map((source, index): [string, object] => {
+    const { relationship, assertionFields } = ingredients[index] ?? {};
+    const references = isVersion1
+      ? { c2pa_manifest: source.manifestReference }
+      : { activeManifest: source.manifestReference, claimSignature: source.signatureReference };
+    const label = `c2pa.ingredient${isVersion1 ? "" : ".v3"}${index === 0 ? "" : `__${index}`}`;
+    return [label, { relationship, ...references, ...assertionFields }];
   });
   if (actions) entries.push([isVersion1 ? "c2pa.actions" : "c2pa.actions.v2", { actions }]);
   return [...entries, ...Object.entries(assertions)];
 }
 
-function buildManifest(label: string, options: ManifestOptions): Uint8Array {
-  const { claimGenerator = "Example Editor", claimVersion = 2 } = options;
-  const assertions = listAssertions(label, options).map(([assertionLabel, value]) => {
+/** The ingredient at index `i` of the manifest `label` has the label `label-i`. */
+function buildManifest(label: string, options: ManifestOptions): BuiltManifest {
+  const { claimGenerator = "Example Editor", claimVersion = 2, redactedAssertions } = options;
+  const sources = (options.ingredients ?? []).map((ingredient, index) =>
+    buildManifest(`${label}-${index}`, ingredient),
+  );
+  const assertions = listAssertions(options, sources).map(([assertionLabel, value]) => {
     const content = value instanceof Uint8Array ? value : buildBox("cbor", encodeCbor(value));
     const box = buildSuperbox("cbor", assertionLabel, content);
-    const url = `self#jumbf=c2pa.assertions/${assertionLabel}`;
-    return { box, reference: { url, hash: hashSha256(box.subarray(8)) } };
+    return { box, reference: buildHashedUri(`c2pa.assertions/${assertionLabel}`, box) };
   });
   const references = assertions.map(({ reference }) => reference);
   const claim = encodeCbor({
     instanceID: label,
     alg: "sha256",
     signature: "self#jumbf=c2pa.signature",
+    ...(redactedAssertions && { redacted_assertions: redactedAssertions }),
     ...(claimVersion === 1
       ? { claim_generator: claimGenerator, assertions: references }
       : { claim_generator_info: { name: claimGenerator }, created_assertions: references }),
   });
   const claimLabel = claimVersion === 1 ? "c2pa.claim" : "c2pa.claim.v2";
+  const coseBox = buildBox("cbor", buildSignature(claim, options));
+  const signature = buildSuperbox("c2cs", "c2pa.signature", coseBox);
   const manifest = buildSuperbox(
     options.isUpdate ? "c2um" : "c2ma",
     label,
     buildSuperbox("c2as", "c2pa.assertions", ...assertions.map(({ box }) => box)),
     buildSuperbox("c2cl", claimLabel, buildBox("cbor", claim)),
-    buildSuperbox("c2cs", "c2pa.signature", buildBox("cbor", buildSignature(claim, options))),
+    signature,
   );
-  if (!options.isCompressed) return manifest;
-  return buildSuperbox("c2cm", label, buildBox("brob", brotliCompressSync(manifest)));
-}
-
-/** The ingredient at index `i` of the manifest `label` has the label `label-i`. */
-function buildManifestTree(label: string, options: ManifestOptions): Uint8Array[] {
-  const ingredientManifests = (options.ingredients ?? []).flatMap((ingredient, index) =>
-    buildManifestTree(`${label}-${index}`, ingredient),
-  );
-  return [...ingredientManifests, buildManifest(label, options)];
+  const box = options.isCompressed
+    ? buildSuperbox("c2cm", label, buildBox("brob", brotliCompressSync(manifest)))
+    : manifest;
+  return {
+    boxes: [...sources.flatMap(({ boxes }) => boxes), box],
+    manifestReference: buildHashedUri(`/c2pa/${label}`, box),
+    signatureReference: buildHashedUri(`/c2pa/${label}/c2pa.signature`, signature),
+  };
 }
 
 /** Builds a signed C2PA manifest store. `options` describe its active manifest. */
 export function buildManifestStore(options: ManifestOptions = {}): Uint8Array {
-  const manifests = buildManifestTree(options.label ?? "urn:c2pa:example", options);
-  return buildSuperbox("c2pa", "c2pa", ...manifests);
+  const { boxes } = buildManifest(options.label ?? "urn:c2pa:example", options);
+  return buildSuperbox("c2pa", "c2pa", ...boxes);
 }

@@ -1,4 +1,5 @@
 import { analyzeBytes } from "../../../test/analyzeBytes";
+import { buildBox } from "../../../test/builders/buildBox";
 import { buildCertificate } from "../../../test/builders/buildCertificate";
 import { CAMERA_EXIF } from "../../../test/builders/buildExif";
 import { buildSourceTypeUri } from "../../../test/builders/buildManifestStore";
@@ -131,4 +132,15 @@ test("does not trust a self-signed certificate that names a known company", asyn
   const analysis = await analyzeBytes(buildSignedPng({ actions: [GENERATION], signer }));
 
   expect(analysis.credentials).toMatchObject({ signerName: "OpenAI", signerStatus: "unknown" });
+});
+
+test("keeps the declaration beside a malformed assertion, and lists the loss", async () => {
+  const assertions = { "org.example.notes": buildBox("cbor", [0xa1]) };
+
+  const analysis = await analyzeBytes(buildSignedPng({ actions: [GENERATION], assertions }));
+
+  expect(analysis).toMatchObject({
+    verdict: "ai_generated",
+    coverage: { skipped: [{ part: "C2PA", cause: "malformed" }] },
+  });
 });

@@ -130,6 +130,6 @@ test("gives a verdict from the other blocks when one is malformed", async () => 
 
   expect(analysis).toMatchObject({
     verdict: "ai_generated",
-    coverage: { malformedBlocks: ["EXIF"] },
+    coverage: { skipped: [{ part: "EXIF", cause: "malformed" }] },
   });
 });

@@ -1,3 +1,5 @@
+import type { SkipCause } from "../errors";
+import type { Box } from "../formats/isobmff/boxes";
 import type { UnknownRecord } from "./encoding/values";
 
 export interface ManifestStore {
@@ -31,6 +33,10 @@ export interface Assertion {
   reference: UnknownRecord;
   /** The bytes that `reference` covers; null if the assertion is missing or redacted. */
   hashedBytes: Uint8Array | null;
-  /** The decoded CBOR or JSON; empty if the content is binary or malformed. */
+  /** The `cbor` or `json` box. Undefined if the content is binary. */
+  contentBox: Box | undefined;
+  /** As much of `contentBox` as could be decoded. */
   content: UnknownRecord;
+  /** Why `content` is incomplete. */
+  skipCause?: SkipCause;
 }

@@ -1,58 +1,102 @@
-import type { ByteSource } from "../bytes/ByteSource";
-import type { NamedBox } from "../MediaMetadata";
-import { findBoundManifest } from "./binding/findBoundManifest";
-import { validateBinding } from "./binding/validateBinding";
+import type { Asset } from "./binding/Asset";
+import { type BindingReport, validateBinding } from "./binding/validateBinding";
 import { listActionHistory, MAX_REPORTED_TEXT_LENGTH } from "./manifest/listActionHistory";
+import { listIngredients } from "./manifest/listIngredients";
 import type { Manifest, ManifestStore } from "./ManifestStore";
-import { readClaimSignature } from "./signature/readClaimSignature";
+import { type ClaimSignature, readClaimSignature } from "./signature/readClaimSignature";
 import { verifyClaimSignature } from "./signature/verifyClaimSignature";
 import { verifyHashedUris } from "./signature/verifyHashedUris";
-import { validateSigner } from "./trust/validateSigner";
-import type { BindingStatus, CredentialsReport } from "./types";
+import { type SignerReport, validateSigner } from "./trust/validateSigner";
+import type { CredentialsReport, SignatureStatus } from "./types";
+import { listConfirmedManifests, verifyIngredientLinks } from "./validateIngredients";
 import type { ValidationContext } from "./ValidationContext";
 
-interface ValidationRequest extends ValidationContext {
-  store: ManifestStore;
-  /** The file that `hasher.hashSegments` reads. If null, the binding is `unchecked`. */
-  source: ByteSource | null;
-  listBoxes?: () => Promise<NamedBox[]>;
+interface SignatureValidation extends SignerReport {
+  signatureStatus: SignatureStatus;
+  /** The manifests whose assertions the active manifest's signature covers. */
+  signedManifests: Set<Manifest>;
+  confirmedManifests: Set<Manifest>;
 }
 
-type SignatureReport = Omit<CredentialsReport, "bindingStatus" | "actions">;
+const UNCHECKED_BINDING: BindingReport = { bindingStatus: "unchecked" };
 
-/** Validates the active manifest offline. Malformed input gives a status, never a rejection. */
-export async function validateCredentials(request: ValidationRequest): Promise<CredentialsReport> {
-  // The file is hashed on a native thread while JavaScript verifies the signatures.
-  const [bindingStatus, signatureReport] = await Promise.all([
-    validateContent(request),
-    validateSignature(request.store.activeManifest, request),
-  ]);
-  return { ...signatureReport, bindingStatus, actions: listActionHistory(request.store) };
-}
-
-async function validateContent(request: ValidationRequest): Promise<BindingStatus> {
-  const { store, source, ...context } = request;
-  if (!source) return "unchecked";
-  const manifest = await findBoundManifest(store, context);
-  if (!manifest) return "unchecked";
-  const hasUpdateManifest = store.activeManifest.isUpdate;
-  return validateBinding(manifest, { ...context, source, hasUpdateManifest });
-}
-
-async function validateSignature(
-  manifest: Manifest,
+/**
+ * Validates `store` offline against `asset`, or without a hard binding if `asset` is null.
+ * Malformed input gives a status, never a rejection.
+ */
+export async function validateCredentials(
+  store: ManifestStore,
+  asset: Asset | null,
   context: ValidationContext,
-): Promise<SignatureReport> {
-  const claimSignature = readClaimSignature(manifest);
+): Promise<CredentialsReport> {
+  const { activeManifest } = store;
+  const claimSignature = readClaimSignature(activeManifest);
+  const boundManifest = findBoundManifest(store);
+  // The file is hashed on a native thread while JavaScript verifies the signatures.
+  const [binding, { signedManifests, confirmedManifests, ...statuses }] = await Promise.all([
+    asset &&
+      validateBinding(boundManifest, { ...asset, hasUpdateManifest: activeManifest.isUpdate }),
+    validateSignatures(store, claimSignature, context),
+  ]);
   const subject = claimSignature?.signer.subject;
-  const signerName =
-    (subject?.organization ?? subject?.commonName)?.slice(0, MAX_REPORTED_TEXT_LENGTH) ?? null;
+  const signerName = subject?.organization ?? subject?.commonName;
+  return {
+    ...statuses,
+    // Anyone can compute the hash of other content, so an unsigned hash says nothing.
+    ...(binding && signedManifests.has(boundManifest) ? binding : UNCHECKED_BINDING),
+    signerName: signerName?.slice(0, MAX_REPORTED_TEXT_LENGTH) ?? null,
+    actions: listActionHistory(store, confirmedManifests),
+    hasIngredients: listIngredients(store, activeManifest).length > 0,
+  };
+}
 
-  const claimStatus = await verifyClaimSignature(claimSignature, context);
-  if (!claimSignature || claimStatus !== "valid") {
-    // Certificates are public, so one that did not sign the claim says nothing about the signer.
-    return { signatureStatus: claimStatus, signerStatus: "unknown", signerName, signedAt: null };
+/** Finds the manifest with the hard binding: the active one, or the parent of an update. */
+function findBoundManifest(store: ManifestStore): Manifest {
+  const updates = new Set<Manifest>();
+  let manifest = store.activeManifest;
+  while (manifest.isUpdate && !updates.has(manifest)) {
+    updates.add(manifest);
+    const parent = listIngredients(store, manifest).find((ingredient) => ingredient.isParent);
+    manifest = parent?.manifest ?? manifest;
   }
-  const signatureStatus = await verifyHashedUris(manifest.assertions, manifest.claim, context);
-  return { signatureStatus, signerName, ...(await validateSigner(claimSignature, context)) };
+  return manifest;
+}
+
+async function validateSignatures(
+  store: ManifestStore,
+  claimSignature: ClaimSignature | null,
+  context: ValidationContext,
+): Promise<SignatureValidation> {
+  const { activeManifest } = store;
+  const claimStatus = await verifyClaimSignature(claimSignature, context);
+  if (!claimSignature || claimStatus === "invalid") return createFailedValidation("invalid");
+  const hashStatus = await verifyHashedUris(
+    activeManifest.assertions,
+    activeManifest.claim,
+    context,
+  );
+  if (hashStatus !== "valid") return createFailedValidation(hashStatus);
+  if (claimStatus !== "valid") return createFailedValidation(claimStatus);
+  const links = await verifyIngredientLinks(store, context);
+  if (!links) return createFailedValidation("invalid");
+
+  const signer = await validateSigner(claimSignature, context);
+  const isTrusted = signer.signerStatus === "trusted";
+  return {
+    signatureStatus: "valid",
+    ...signer,
+    signedManifests: new Set([activeManifest, ...links.keys()]),
+    confirmedManifests: await listConfirmedManifests(activeManifest, isTrusted, links, context),
+  };
+}
+
+/** Certificates are public, so one that did not sign all of the store says nothing about it. */
+function createFailedValidation(signatureStatus: SignatureStatus): SignatureValidation {
+  return {
+    signatureStatus,
+    signerStatus: "unknown",
+    signedAt: null,
+    signedManifests: new Set(),
+    confirmedManifests: new Set(),
+  };
 }

@@ -2,26 +2,26 @@ import type { ManifestField } from "../c2pa/types";
 import type { Evidence } from "../Evidence";
 import type { MetadataField } from "../MediaMetadata";
 import { createEvidence } from "./createEvidence";
-import { describeOrigin, type FileOrigin } from "./describeOrigin";
 import { findManifestEvidence } from "./findManifestEvidence";
 import { findProductName } from "./generatorNames";
-import { matchSignatureRules } from "./matchSignatureRules";
+import { matchSignatureRules, type RuleMatch } from "./matchSignatureRules";
 
 export interface FieldExamination {
   evidence: Evidence[];
-  origin: FileOrigin;
+  matches: RuleMatch[];
 }
 
 /** Applies the signature rules to one file, or to one image inside a PDF. */
 export function examineFields(
   fields: MetadataField[],
   manifestFields: ManifestField[],
+  _mediaType: string,
 ): FieldExamination {
   const matches = matchSignatureRules(fields);
   const evidence = [...findManifestEvidence(manifestFields), ...matches.map(createEvidence)];
   return {
     evidence: nameDeclarations(evidence, fields),
-    origin: describeOrigin([...fields, ...manifestFields], matches),
+    matches,
   };
 }
 

@@ -1,5 +1,7 @@
 import { brotliCompressSync } from "node:zlib";
 
+import { encode as encodeCbor } from "cborg";
+
 import { buildBox } from "../../../../test/builders/buildBox";
 import {
   buildJsonBox,
@@ -9,10 +11,11 @@ import {
 import { joinBytes, uint32BE } from "../../../../test/builders/joinBytes";
 import { FormatError } from "../../errors";
 import { MAX_METADATA_BLOCK_BYTES } from "../../limits";
-import { readManifestStore } from "../readManifestStore";
+import { listSkipCauses, readManifestStore } from "../readManifestStore";
 import { overwriteText } from "./overwriteText";
 
 const NOTE = { text: "Reviewed" };
+const LARGE_CONTENT = { values: new Array(300_000).fill(0) };
 
 async function readContents(bytes: Uint8Array) {
   const { activeManifest } = await readManifestStore(bytes);
@@ -93,9 +96,33 @@ test("rejects a store with more than 1,000 manifests", async () => {
   );
 });
 
-test("rejects a store whose assertions together exceed the entry limit", async () => {
-  const large = { values: new Array(100_000).fill(0) };
-  const bytes = buildManifestStore({ assertions: { first: large, second: large, third: large } });
+test.each([
+  ["CBOR", LARGE_CONTENT],
+  ["JSON", buildJsonBox(LARGE_CONTENT)],
+])("keeps the assertion after a %s one that exceeds the entry limit", async (_, large) => {
+  const store = await readManifestStore(buildManifestStore({ assertions: { large, note: NOTE } }));
 
-  await expect(readManifestStore(bytes)).rejects.toThrow(/Entry count/);
+  expect(store.activeManifest.assertions[1].content).toEqual(NOTE);
+  expect(listSkipCauses(store)).toEqual(["too_many"]);
+});
+
+test("reads a JSON assertion of several mebibytes", async () => {
+  const large = buildJsonBox({ thumbnail: "A".repeat(3 * 2 ** 20), ...NOTE });
+
+  expect(await readContents(buildManifestStore({ assertions: { large } }))).toMatchObject([NOTE]);
+});
+
+test("keeps the values that precede a fault in a CBOR assertion", async () => {
+  const note = buildBox("cbor", encodeCbor({ ...NOTE, truncated: "value" }).subarray(0, -1));
+
+  expect(await readContents(buildManifestStore({ assertions: { note } }))).toEqual([NOTE]);
+});
+
+test("reads the claim from the signed box and not from a JSON box before it", async () => {
+  const claimBoxes = [buildJsonBox({ title: "Forged" }), buildBox("cbor", encodeCbor(NOTE))];
+  const manifest = buildSuperbox("c2ma", "a", buildSuperbox("c2cl", "c2pa.claim", ...claimBoxes));
+
+  const store = await readManifestStore(buildSuperbox("c2pa", "c2pa", manifest));
+
+  expect(store.activeManifest.claim).toEqual(NOTE);
 });

@@ -27,7 +27,16 @@ test("reports the credentials of a signed file", async () => {
     signerStatus: "unknown",
     signerName: "Camera Inc.",
     signedAt: "2025-06-01T12:00:00.000Z",
-    actions: [{ action: "c2pa.created", agentName: "Camera", sourceType: null, time: null }],
+    actions: [
+      {
+        action: "c2pa.created",
+        agentName: "Camera",
+        sourceType: null,
+        time: null,
+        isConfirmed: true,
+      },
+    ],
+    hasIngredients: false,
   });
 });
 

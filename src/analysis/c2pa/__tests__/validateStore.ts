@@ -17,11 +17,13 @@ export async function validateStore(
   { file = "", boxes, checkCancellation = async () => {} }: ValidationOptions = {},
 ) {
   const source = createMemorySource(joinBytes(file));
-  return validateCredentials({
-    store: await readManifestStore(storeBytes),
+  const context = { hasher: createNodeHasher(source), checkCancellation };
+  const asset = {
+    ...context,
     source,
     listBoxes: boxes && (async () => boxes),
-    hasher: createNodeHasher(source),
-    checkCancellation,
-  });
+    storeLength: storeBytes.length,
+    findZeroedLocation: async () => undefined,
+  };
+  return validateCredentials(await readManifestStore(storeBytes), asset, context);
 }

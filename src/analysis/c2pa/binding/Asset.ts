@@ -2,18 +2,22 @@ import { equalBytes } from "@noble/curves/utils.js";
 
 import { createRangeSource, type ByteRange, type ByteSource } from "../../bytes/ByteSource";
 import type { HashSegment } from "../../bytes/Hasher";
-import type { NamedBox } from "../../MediaMetadata";
+import type { EmbeddedManifestStore, NamedBox } from "../../MediaMetadata";
 import { requireBytes, type UnknownRecord } from "../encoding/values";
 import { requireHashAlgorithm } from "../signature/algorithms";
 import type { ValidationContext } from "../ValidationContext";
-import { getEndOffset } from "./ranges";
+import { getEndOffset, isOverlapping } from "./ranges";
 
 /** The content that a hard binding covers: a file, or one part of it. */
 export interface Asset extends ValidationContext {
   source: ByteSource;
-  listBoxes?: () => Promise<NamedBox[]>;
+  listBoxes?: EmbeddedManifestStore["listBoxes"];
+  storeLength: number;
+  findZeroedLocation: () => Promise<ByteRange | undefined>;
   /** The store has grown since the hard binding was signed. */
-  hasUpdateManifest: boolean;
+  hasUpdateManifest?: boolean;
+  /** Bytes that are known to differ. A digest that covers them is not compared. */
+  redactedRange?: ByteRange;
 }
 
 /** Tests the digest of `segments` against the `alg` and `hash` fields of `expected`. */
@@ -24,19 +28,29 @@ export async function matchSegments(
 ): Promise<boolean> {
   const algorithm = requireHashAlgorithm(expected.alg);
   const expectedHash = requireBytes(expected.hash, "hash");
+  const { redactedRange } = asset;
+  if (redactedRange && segments.some((segment) => coversRange(segment, redactedRange))) return true;
   await asset.checkCancellation();
   return equalBytes(await asset.hasher.hashSegments(algorithm, segments), expectedHash);
 }
 
+function coversRange(segment: HashSegment, range: ByteRange): boolean {
+  return !(segment instanceof Uint8Array) && isOverlapping(segment, range);
+}
+
 /** Presents `part` of `asset` as an asset whose offsets start at 0. */
 export function createPartAsset(asset: Asset, part: ByteRange): Asset {
-  const { source, hasher, listBoxes } = asset;
+  const { source, hasher, listBoxes, redactedRange } = asset;
   const toAbsolute = (segment: HashSegment): HashSegment =>
     segment instanceof Uint8Array ? segment : { ...segment, offset: segment.offset + part.offset };
+  const toRelative = <Range extends ByteRange>(range: Range): Range => ({
+    ...range,
+    offset: range.offset - part.offset,
+  });
   const selectPartBoxes = (boxes: NamedBox[]): NamedBox[] =>
     boxes
       .filter((box) => box.offset >= part.offset && getEndOffset(box) <= getEndOffset(part))
-      .map((box) => ({ ...box, offset: box.offset - part.offset }));
+      .map(toRelative);
   return {
     ...asset,
     source: createRangeSource(source, part),
@@ -45,6 +59,9 @@ export function createPartAsset(asset: Asset, part: ByteRange): Asset {
       hashSegments: (algorithm, segments) =>
         hasher.hashSegments(algorithm, segments.map(toAbsolute)),
     },
-    listBoxes: listBoxes && (() => listBoxes().then(selectPartBoxes)),
+    listBoxes:
+      listBoxes &&
+      ((endOffset = part.length) => listBoxes(part.offset + endOffset).then(selectPartBoxes)),
+    redactedRange: redactedRange && toRelative(redactedRange),
   };
 }

@@ -1,49 +1,47 @@
 import { equalBytes } from "@noble/curves/utils.js";
 
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
-import { FormatError } from "../../errors";
 import { listChildren, VERSION_AND_FLAGS_SIZE, type BoxHeader } from "../../formats/isobmff/boxes";
 import { MAX_NESTING_DEPTH } from "../../limits";
-import {
-  requireBytes,
-  requireUint,
-  toRecords,
-  toText,
-  type UnknownRecord,
-} from "../encoding/values";
+import { requireBytes, requireUint, toRecords, type UnknownRecord } from "../encoding/values";
 import type { Asset } from "./Asset";
-import { createRange } from "./ranges";
+import { createRange, listExclusions } from "./ranges";
 
-const MAX_EXCLUSION_COUNT = 100;
 /** A box type with an optional position, from 1, among its siblings of that type: `trak[2]`. */
 const XPATH_STEP_PATTERN = /^(.{4})(?:\[(\d+)\])?$/;
 
-/** Resolves the `exclusions` of a BMFF hash to the excluded ranges of each top-level box. */
+/** A box that an exclusion names. */
+export interface ExcludedBox {
+  xpath: string;
+  /** The top-level box that contains `box`, or `box` itself. */
+  root: BoxHeader;
+  box: BoxHeader;
+  /** The parts of `box` that are not hashed. */
+  ranges: ByteRange[];
+}
+
+/** Resolves the `exclusions` of a BMFF hash to the excluded boxes under each top-level box. */
 export async function listBmffExclusions(
   binding: UnknownRecord,
   rootBoxes: BoxHeader[],
   { source, checkCancellation }: Asset,
-): Promise<Map<BoxHeader, ByteRange[]>> {
-  const exclusions = toRecords(binding.exclusions);
-  if (exclusions.length > MAX_EXCLUSION_COUNT) {
-    throw new FormatError(`Exclusion count ${exclusions.length} exceeds ${MAX_EXCLUSION_COUNT}`);
-  }
-  const rangesByRoot = new Map<BoxHeader, ByteRange[]>();
-  for (const exclusion of exclusions) {
-    const [, rootStep = "", ...steps] =
-      toText(exclusion.xpath)?.split("/", MAX_NESTING_DEPTH) ?? [];
+): Promise<Map<BoxHeader, ExcludedBox[]>> {
+  const boxesByRoot = new Map<BoxHeader, ExcludedBox[]>();
+  for (const exclusion of listExclusions(binding)) {
+    const xpath = typeof exclusion.xpath === "string" ? exclusion.xpath : "";
+    const [, rootStep = "", ...steps] = xpath.split("/", MAX_NESTING_DEPTH);
     for (const root of selectBoxes(rootBoxes, rootStep)) {
       await checkCancellation();
-      const ranges = rangesByRoot.get(root) ?? [];
+      const excludedBoxes = boxesByRoot.get(root) ?? [];
       for (const box of await listDescendants(source, root, steps)) {
         if (await matchConditions(source, box, exclusion)) {
-          ranges.push(...listExcludedRanges(box, exclusion));
+          excludedBoxes.push({ xpath, root, box, ranges: listExcludedRanges(box, exclusion) });
         }
       }
-      rangesByRoot.set(root, ranges);
+      boxesByRoot.set(root, excludedBoxes);
     }
   }
-  return rangesByRoot;
+  return boxesByRoot;
 }
 
 function selectBoxes(siblings: BoxHeader[], step: string): BoxHeader[] {

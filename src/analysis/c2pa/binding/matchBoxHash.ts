@@ -3,9 +3,9 @@ import { FormatError } from "../../errors";
 import type { NamedBox } from "../../MediaMetadata";
 import { requireUint, toArray, toRecords, type UnknownRecord } from "../encoding/values";
 import { matchSegments, type Asset } from "./Asset";
+import { isMetadataBox, STORE_BOX_NAME } from "./excludedRanges";
 import { createRange, getEndOffset, readExclusion, subtractRanges } from "./ranges";
 
-const STORE_BOX_NAME = "C2PA";
 const PNG_SIGNATURE_BOX_NAME = "PNGh";
 const TRAILER_BOX_NAME = "c2pa.after";
 
@@ -16,18 +16,25 @@ export async function matchBoxHash(binding: UnknownRecord, asset: Asset): Promis
   if (names.length === 0) throw new FormatError("The box hash names no box");
   if (!asset.listBoxes) throw new FormatError("The file format has no box hash");
 
-  const boxes = selectHashedBoxes(await asset.listBoxes(), names, asset.source.size);
+  const { size } = asset.source;
+  const boxes = selectHashedBoxes(await asset.listBoxes(size), names, size);
   if (boxes.length !== names.length || boxes.some((box, index) => box.name !== names[index])) {
     return false;
   }
+  const unhashedRuns: NamedBox[][] = [];
   let boxIndex = 0;
   for (const entry of entries) {
     const run = boxes.slice(boxIndex, boxIndex + toArray(entry.names).length);
     boxIndex += run.length;
+    unhashedRuns.push(entry.excluded === true ? run : listPartlyHashedBoxes(run, entry));
     if (entry.excluded === true || run.every((box) => box.name === STORE_BOX_NAME)) continue;
     const expected = { alg: entry.alg ?? binding.alg, hash: entry.hash };
     if (!(await matchSegments(asset, listHashedRanges(run, entry), expected))) return false;
   }
+  const box = unhashedRuns
+    .flat()
+    .find((box) => !isMetadataBox(box) && box.name !== TRAILER_BOX_NAME);
+  if (box) throw new FormatError(`Box ${box.name} at offset ${box.offset} is not hashed`);
   return true;
 }
 
@@ -41,9 +48,17 @@ function selectHashedBoxes(fileBoxes: NamedBox[], names: unknown[], fileSize: nu
   return trailer.length > 0 ? [...boxes, { ...trailer, name: TRAILER_BOX_NAME }] : boxes;
 }
 
+function listPartlyHashedBoxes(run: NamedBox[], entry: UnknownRecord): NamedBox[] {
+  return toRecords(entry.exclusions).map((exclusion) => getExcludedBox(run, exclusion));
+}
+
+function getExcludedBox(run: NamedBox[], exclusion: UnknownRecord): NamedBox {
+  return getBox(run, requireUint(exclusion.boxIndex ?? 0, "boxIndex"));
+}
+
 function listHashedRanges(run: NamedBox[], entry: UnknownRecord): ByteRange[] {
   const exclusions = toRecords(entry.exclusions).map((exclusion) => {
-    const box = getBox(run, requireUint(exclusion.boxIndex ?? 0, "boxIndex"));
+    const box = getExcludedBox(run, exclusion);
     const { offset, length } = readExclusion(exclusion);
     return { offset: box.offset + offset, length };
   });

@@ -4,10 +4,10 @@ import { assertEntryCount } from "../../assertEntryCount";
 import { concatBytes } from "../../bytes/concatBytes";
 import type { HashAlgorithm, HashSegment } from "../../bytes/Hasher";
 import { FormatError } from "../../errors";
+import type { BoxHeader } from "../../formats/isobmff/boxes";
 import { requireBytes, requireUint, toArray, type UnknownRecord } from "../encoding/values";
 import { requireHashAlgorithm } from "../signature/algorithms";
 import { matchSegments, type Asset } from "./Asset";
-import { joinSegments, type HashedBox } from "./listHashedBoxes";
 import { createRange } from "./ranges";
 
 /** The leaves start this far into an `mdat` box, whatever the size of its header. */
@@ -15,15 +15,21 @@ const MEDIA_DATA_LEAF_OFFSET = 16;
 
 type Leaf = HashSegment[];
 
-/** Checks one tree over the fragments of a fragmented file, or else one tree for each `mdat`. */
-export async function matchMerkleTrees(
+export interface HashedBox extends BoxHeader {
+  /** The box's file offset and then its bytes outside the exclusions; empty if all are excluded. */
+  segments: HashSegment[];
+}
+
+export function joinSegments(boxes: HashedBox[]): HashSegment[] {
+  return boxes.flatMap((box) => box.segments);
+}
+
+/** Checks one tree for each `mdat`. */
+export async function matchMediaData(
   trees: UnknownRecord[],
   boxes: HashedBox[],
   asset: Asset,
 ): Promise<boolean> {
-  const [firstTree] = trees;
-  if (firstTree?.initHash) return matchFragments(firstTree, boxes, asset);
-
   const mediaBoxes = boxes.filter((box) => box.type === "mdat");
   for (const [index, tree] of trees.entries()) {
     const box = mediaBoxes[index];
@@ -32,21 +38,24 @@ export async function matchMerkleTrees(
   return mediaBoxes.length === trees.length;
 }
 
-async function matchFragments(
+/** Checks the tree over the fragments of a fragmented file, and the boxes before them. */
+export async function matchFragments(
   tree: UnknownRecord,
   boxes: HashedBox[],
   asset: Asset,
 ): Promise<boolean> {
   const startIndexes = boxes.flatMap((box, index) => (box.type === "moof" ? index : []));
-  if (startIndexes.length === 0) throw new FormatError("The hashed fragments are in other files");
   const initSegments = joinSegments(boxes.slice(0, startIndexes[0]));
+  if (!(await matchSegments(asset, initSegments, { alg: tree.alg, hash: tree.initHash }))) {
+    return false;
+  }
+  if (startIndexes.length === 0) {
+    throw new FormatError(`None of ${boxes.length} boxes is moof: the fragments are other files`);
+  }
   const leaves = startIndexes.map((startIndex, fragmentIndex) =>
     joinSegments(boxes.slice(startIndex, startIndexes[fragmentIndex + 1])),
   );
-  return (
-    (await matchSegments(asset, initSegments, { alg: tree.alg, hash: tree.initHash })) &&
-    matchLeaves(tree, leaves, asset)
-  );
+  return matchLeaves(tree, leaves, asset);
 }
 
 function splitMediaData(box: HashedBox, tree: UnknownRecord): Leaf[] {

@@ -1,5 +1,8 @@
 import type { ByteRange } from "../../bytes/ByteSource";
-import { requireUint, type UnknownRecord } from "../encoding/values";
+import { FormatError } from "../../errors";
+import { requireUint, toRecords, type UnknownRecord } from "../encoding/values";
+
+const MAX_EXCLUSION_COUNT = 100;
 
 export function createRange(offset: number, endOffset: number): ByteRange {
   return { offset, length: endOffset - offset };
@@ -7,6 +10,24 @@ export function createRange(offset: number, endOffset: number): ByteRange {
 
 export function getEndOffset(range: ByteRange): number {
   return range.offset + range.length;
+}
+
+export function containsOffset(range: ByteRange, offset: number): boolean {
+  return range.offset <= offset && offset < getEndOffset(range);
+}
+
+export function isOverlapping(first: ByteRange, second: ByteRange): boolean {
+  return (
+    Math.max(first.offset, second.offset) < Math.min(getEndOffset(first), getEndOffset(second))
+  );
+}
+
+export function listExclusions(binding: UnknownRecord): UnknownRecord[] {
+  const exclusions = toRecords(binding.exclusions);
+  if (exclusions.length > MAX_EXCLUSION_COUNT) {
+    throw new FormatError(`Exclusion count ${exclusions.length} exceeds ${MAX_EXCLUSION_COUNT}`);
+  }
+  return exclusions;
 }
 
 /** Reads an exclusion of a data hash or a box hash. */

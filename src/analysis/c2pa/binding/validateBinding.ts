@@ -4,14 +4,16 @@ import { requireUint, toRecord, toRecords, type UnknownRecord } from "../encodin
 import { getAssertionLabel } from "../manifest/jumbfUri";
 import type { Assertion, Manifest } from "../ManifestStore";
 import { ignoreFormatError } from "../../tryParse";
-import type { BindingStatus } from "../types";
+import type { CredentialsReport } from "../types";
 import { createPartAsset, type Asset } from "./Asset";
 import { matchBmffHash } from "./matchBmffHash";
 import { matchBoxHash } from "./matchBoxHash";
 import { matchDataHash } from "./matchDataHash";
 import { createRange } from "./ranges";
 
-/** Rejects with FormatError if `binding` is malformed or uses an unknown algorithm. */
+export type BindingReport = Pick<CredentialsReport, "bindingStatus" | "isLocationRemoved">;
+
+/** Rejects with FormatError if `binding` is malformed or unsupported, or leaves content out. */
 type BindingMatcher = (binding: UnknownRecord, asset: Asset) => Promise<boolean>;
 type PartLocation = Omit<BoxHeader, "type">;
 
@@ -23,15 +25,35 @@ const MATCHERS_BY_LABEL = new Map<string, BindingMatcher>([
   ["c2pa.hash.bmff.v3", matchBmffHash],
 ]);
 const PART_SUFFIX_PATTERN = /\.part|__\d+$/g;
+const MULTI_ASSET_LABEL = "c2pa.hash.multi-asset";
 const MAX_PART_COUNT = 100;
 
 /** Checks the hard binding of a standard manifest against the content of `asset`. */
-export async function validateBinding(manifest: Manifest, asset: Asset): Promise<BindingStatus> {
+export async function validateBinding(manifest: Manifest, asset: Asset): Promise<BindingReport> {
+  const isMatch = await matchWholeAsset(manifest, asset).catch(ignoreFormatError);
+  if (isMatch === null) return { bindingStatus: "unchecked" };
+  if (isMatch || (await matchParts(manifest, asset).catch(ignoreFormatError))) {
+    return { bindingStatus: "match" };
+  }
+  const isLocationRemoved = await matchWithoutLocation(manifest, asset).catch(ignoreFormatError);
+  return { bindingStatus: "mismatch", ...(isLocationRemoved && { isLocationRemoved }) };
+}
+
+/**
+ * Tests whether a zeroed location can be the only change: it lies in hashed bytes, the layout is
+ * as signed, and every digest that does not cover it matches.
+ */
+async function matchWithoutLocation(manifest: Manifest, asset: Asset): Promise<boolean> {
+  const redactedRange = await asset.findZeroedLocation();
+  if (!redactedRange) return false;
+  const hasParts = manifest.assertions.some(({ label }) => label === MULTI_ASSET_LABEL);
+  const matchAsset = hasParts ? matchParts : matchWholeAsset;
+  return matchAsset(manifest, { ...asset, redactedRange });
+}
+
+function matchWholeAsset(manifest: Manifest, asset: Asset): Promise<boolean> {
   const binding = manifest.assertions.find(({ label }) => MATCHERS_BY_LABEL.has(label));
-  const isMatch = await matchAssertion(binding, manifest, asset).catch(ignoreFormatError);
-  if (isMatch === null) return "unchecked";
-  if (isMatch) return "match";
-  return (await matchParts(manifest, asset).catch(ignoreFormatError)) ? "match" : "mismatch";
+  return matchAssertion(binding, manifest, asset);
 }
 
 async function matchAssertion(
@@ -40,7 +62,8 @@ async function matchAssertion(
   asset: Asset,
 ): Promise<boolean> {
   if (!assertion) throw new FormatError("The hash assertion is missing");
-  const { label, content } = assertion;
+  const { label, content, skipCause } = assertion;
+  if (skipCause) throw new FormatError(`Hash assertion ${label} is ${skipCause}`);
   const matchBinding = MATCHERS_BY_LABEL.get(label.replace(PART_SUFFIX_PATTERN, ""));
   if (!matchBinding) throw new FormatError(`Hash assertion ${label} is not supported`);
   return matchBinding({ ...content, alg: content.alg ?? claim.alg }, asset);
@@ -50,7 +73,7 @@ async function matchAssertion(
 async function matchParts(manifest: Manifest, asset: Asset): Promise<boolean> {
   const findAssertion = (label: string): Assertion | undefined =>
     manifest.assertions.find((assertion) => assertion.label === label);
-  const parts = toRecords(findAssertion("c2pa.hash.multi-asset")?.content.parts);
+  const parts = toRecords(findAssertion(MULTI_ASSET_LABEL)?.content.parts);
 
   let matchedLength = 0;
   for (const part of parts.slice(0, MAX_PART_COUNT)) {

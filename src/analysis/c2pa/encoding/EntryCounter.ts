@@ -13,7 +13,9 @@ export class EntryCounter {
   addEntries(entryCount: number): void {
     this.count += entryCount;
     if (this.count > this.maxCount) {
-      throw new FormatError(`Entry count ${this.count} exceeds maxCount ${this.maxCount}`);
+      throw new FormatError(`Entry count ${this.count} exceeds maxCount ${this.maxCount}`, {
+        skipCause: "too_many",
+      });
     }
   }
 }

@@ -3,14 +3,22 @@ import { Tokenizer, Type, type Token } from "cborg";
 import { FormatError } from "../../errors";
 import { MAX_NESTING_DEPTH } from "../../limits";
 import type { EntryCounter } from "./EntryCounter";
-import type { UnknownRecord } from "./values";
+import type { DecodedPrefix, UnknownRecord } from "./values";
+
+/** Throws FormatError unless the whole value is decoded. */
+export function decodeCbor(bytes: Uint8Array, counter: EntryCounter): unknown {
+  const { value, error } = decodeCborPrefix(bytes, counter);
+  if (error) throw error;
+  return value;
+}
 
 /**
  * Decodes the first CBOR value of `bytes`. Tags are dropped and integer map keys become strings.
  * It builds on cborg's tokenizer because cborg's `decode` has no limits and rejects unknown tags.
  */
-export function decodeCbor(bytes: Uint8Array, counter: EntryCounter): unknown {
+export function decodeCborPrefix(bytes: Uint8Array, counter: EntryCounter): DecodedPrefix {
   const tokenizer = new Tokenizer(bytes, { allowBigInt: true });
+  let firstError: FormatError | undefined;
 
   function readToken(): Token {
     counter.addEntries(1);
@@ -24,10 +32,15 @@ export function decodeCbor(bytes: Uint8Array, counter: EntryCounter): unknown {
   /** `itemCount` is Infinity for an indefinite length, which a break token ends. */
   function readItems(itemCount: number, depth: number): unknown[] {
     const items: unknown[] = [];
-    while (items.length < itemCount) {
-      const token = readToken();
-      if (token.type === Type.break) break;
-      items.push(readValue(token, depth));
+    try {
+      while (!firstError && items.length < itemCount) {
+        const token = readToken();
+        if (token.type === Type.break && itemCount === Infinity) break;
+        items.push(readValue(token, depth));
+      }
+    } catch (error) {
+      if (!(error instanceof FormatError)) throw error;
+      firstError = error;
     }
     return items;
   }
@@ -39,10 +52,14 @@ export function decodeCbor(bytes: Uint8Array, counter: EntryCounter): unknown {
     if (token.type === Type.array) return readItems(token.value, depth + 1);
     if (token.type === Type.map) return buildRecord(readItems(2 * token.value, depth + 1));
     if (token.type === Type.tag) return readValue(readToken(), depth + 1);
+    if (token.type === Type.break) {
+      throw new FormatError(`Unexpected CBOR break at offset ${tokenizer.pos()}`);
+    }
     return token.value;
   }
 
-  return readValue(readToken(), 0);
+  const [value] = readItems(1, 0);
+  return { value, error: firstError };
 }
 
 function buildRecord(keysAndValues: unknown[]): UnknownRecord {

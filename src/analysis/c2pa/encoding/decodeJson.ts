@@ -1,20 +1,21 @@
 import { decodeUtf8 } from "../../bytes/text";
 import { FormatError } from "../../errors";
 import type { EntryCounter } from "./EntryCounter";
+import type { DecodedPrefix } from "./values";
 
-const MAX_JSON_LENGTH = 1024 * 1024;
-/** `JSON.parse` does not count values, so their number is estimated from the length. */
-const BYTES_PER_ENTRY = 16;
-
-export function decodeJson(bytes: Uint8Array, counter: EntryCounter): unknown {
-  if (bytes.length > MAX_JSON_LENGTH) {
-    throw new FormatError(`JSON length ${bytes.length} exceeds ${MAX_JSON_LENGTH}`);
-  }
-  counter.addEntries(Math.ceil(bytes.length / BYTES_PER_ENTRY));
+/** `JSON.parse` yields all of a value or nothing. */
+export function decodeJson(bytes: Uint8Array, counter: EntryCounter): DecodedPrefix {
   const text = decodeUtf8(bytes);
   try {
-    return JSON.parse(text);
+    // `JSON.parse` does not count values, but each one follows one of these characters.
+    const separatorPattern = /[,[{]/g;
+    while (separatorPattern.test(text)) counter.addEntries(1);
+    return { value: JSON.parse(text) };
   } catch (cause) {
-    throw new FormatError(`Malformed JSON of ${bytes.length} bytes`, { cause });
+    const error =
+      cause instanceof FormatError
+        ? cause
+        : new FormatError(`Malformed JSON of ${bytes.length} bytes`, { cause });
+    return { value: undefined, error };
   }
 }

@@ -8,7 +8,9 @@ export async function decompressBox(stream: Uint8Array, maxLength: number): Prom
   const sizeField = await decompressPrefix(stream, SIZE_FIELD_LENGTH);
   const boxSize = new ByteReader(sizeField).readUint32BE();
   if (boxSize < SIZE_FIELD_LENGTH || boxSize > maxLength) {
-    throw new FormatError(`Compressed box size ${boxSize} is invalid for maxLength ${maxLength}`);
+    throw new FormatError(`Compressed box size ${boxSize} is invalid for maxLength ${maxLength}`, {
+      skipCause: boxSize > maxLength ? "too_large" : "malformed",
+    });
   }
   return decompressPrefix(stream, boxSize);
 }

@@ -5,6 +5,12 @@ import { FormatError } from "../../errors";
 
 export type UnknownRecord = Record<string, unknown>;
 
+/** A decoded value. With `error`, it holds only what preceded the fault. */
+export interface DecodedPrefix {
+  value: unknown;
+  error?: FormatError;
+}
+
 export function toRecord(value: unknown): UnknownRecord {
   const isRecord =
     typeof value === "object" &&

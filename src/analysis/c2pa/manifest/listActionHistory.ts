@@ -9,13 +9,18 @@ export const MAX_ACTION_COUNT = 50;
 export const MAX_REPORTED_TEXT_LENGTH = 200;
 
 /** Lists the file's actions, oldest first. A long history keeps its start and its end. */
-export function listActionHistory(store: ManifestStore): CredentialsAction[] {
-  const actions = listProvenance(store).flatMap(({ manifest }) => describeActions(manifest));
+export function listActionHistory(
+  store: ManifestStore,
+  confirmedManifests: Set<Manifest>,
+): CredentialsAction[] {
+  const actions = listProvenance(store).flatMap(({ manifest }) =>
+    describeActions(manifest, confirmedManifests.has(manifest)),
+  );
   if (actions.length <= MAX_ACTION_COUNT) return actions;
   return [...actions.slice(0, MAX_ACTION_COUNT / 2), ...actions.slice(-MAX_ACTION_COUNT / 2)];
 }
 
-function describeActions(manifest: Manifest): CredentialsAction[] {
+function describeActions(manifest: Manifest, isConfirmed: boolean): CredentialsAction[] {
   const [claimGenerator] = listClaimGenerators(manifest);
   return listActions(manifest).map((action) => {
     const agentName = action.softwareAgent ?? claimGenerator;
@@ -29,7 +34,7 @@ function describeActions(manifest: Manifest): CredentialsAction[] {
       ...(action.description && {
         description: action.description.slice(0, MAX_REPORTED_TEXT_LENGTH),
       }),
-      isConfirmed: false,
+      isConfirmed,
     };
   });
 }

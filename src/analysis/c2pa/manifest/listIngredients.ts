@@ -1,13 +1,20 @@
-import { toRecord, toText, type UnknownRecord } from "../encoding/values";
+import { toRecord, toRecords, toText, type UnknownRecord } from "../encoding/values";
 import type { Manifest, ManifestStore } from "../ManifestStore";
 import { getManifestLabel } from "./jumbfUri";
+
+/** Codes of a broken hash or signature. Those about the signer's standing do not match. */
+const FAILURE_CODE_PATTERN = /^(?!timeStamp\.).*\.(?:mismatch|missing)$/;
 
 export interface Ingredient {
   /** An earlier version of the file (`parentOf`), as opposed to a part of it or an input to it. */
   isParent: boolean;
   /** Stated for an ingredient that has no manifest of its own. */
   digitalSourceType: string | null;
+  /** Null for an ingredient that had no credentials. */
+  manifestLabel: string | null;
   manifest: Manifest | undefined;
+  /** The writer found the ingredient's credentials changed or invalid, and said so. */
+  hasRecordedFailure: boolean;
   manifestReference: UnknownRecord;
   signatureReference: UnknownRecord;
 }
@@ -33,8 +40,20 @@ function readIngredient(
   return {
     isParent: isSoleSource || content.relationship === "parentOf",
     digitalSourceType: toText(content.digitalSourceType),
+    manifestLabel,
     manifest: manifestLabel ? store.manifestsByLabel.get(manifestLabel) : undefined,
+    hasRecordedFailure: listRecordedCodes(content).some((code) => FAILURE_CODE_PATTERN.test(code)),
     manifestReference,
     signatureReference: toRecord(content.claimSignature),
   };
+}
+
+/** Versions 1 and 2 have `validationStatus`; version 3 has `validationResults`. */
+function listRecordedCodes({ validationStatus, validationResults }: UnknownRecord): string[] {
+  const { activeManifest, ingredientDeltas } = toRecord(validationResults);
+  const deltas = toRecords(ingredientDeltas).map((delta) => delta.validationDeltas);
+  const failures = [activeManifest, ...deltas].map((results) => toRecord(results).failure);
+  return [validationStatus, ...failures]
+    .flatMap(toRecords)
+    .flatMap(({ code }) => toText(code) ?? []);
 }

@@ -1,4 +1,3 @@
-import { MAX_NESTING_DEPTH } from "../../limits";
 import type { Manifest, ManifestStore } from "../ManifestStore";
 import { listIngredients } from "./listIngredients";
 
@@ -13,16 +12,17 @@ export function listProvenance(store: ManifestStore): ProvenanceEntry[] {
   const entries: ProvenanceEntry[] = [];
   const visitedManifests = new Set<Manifest>();
 
-  function visitManifest(manifest: Manifest, isComponent: boolean, depth: number): void {
-    if (visitedManifests.has(manifest) || depth > MAX_NESTING_DEPTH) return;
+  // The store's limit on manifests bounds the depth.
+  function visitManifest(manifest: Manifest, isComponent: boolean): void {
+    if (visitedManifests.has(manifest)) return;
     visitedManifests.add(manifest);
     for (const ingredient of listIngredients(store, manifest)) {
       if (!ingredient.manifest) continue;
-      visitManifest(ingredient.manifest, isComponent || !ingredient.isParent, depth + 1);
+      visitManifest(ingredient.manifest, isComponent || !ingredient.isParent);
     }
     entries.push({ manifest, isComponent });
   }
 
-  visitManifest(store.activeManifest, false, 0);
+  visitManifest(store.activeManifest, false);
   return entries;
 }

@@ -1,5 +1,5 @@
 import { findBox } from "../../formats/isobmff/boxes";
-import { decodeCbor } from "../encoding/decodeCbor";
+import { decodeCbor, decodeCborPrefix } from "../encoding/decodeCbor";
 import { decodeJson } from "../encoding/decodeJson";
 import type { EntryCounter } from "../encoding/EntryCounter";
 import { parseSuperboxes, type Superbox } from "../encoding/parseSuperboxes";
@@ -10,18 +10,19 @@ import { getAssertionLabel } from "./jumbfUri";
 
 /** `c2tm` is the timestamp manifest of C2PA 2.1, which behaves as an update manifest. */
 const UPDATE_MANIFEST_TYPES = ["c2um", "c2tm"];
+const CONTENT_TYPES = ["cbor", "json"];
 const LABEL_SUFFIX_PATTERN = /(\.v\d{1,4})?(__\d{1,6})?$/;
 
-/** Reads a manifest superbox. A missing or malformed part is left empty. */
+/** Reads a manifest superbox, short of `decodeAssertions`. A faulty part is left empty. */
 export function readManifest(
   box: Superbox,
   hashedBytes: Uint8Array,
   counter: EntryCounter,
 ): Manifest {
   const parts = parseSuperboxes(box.children, counter);
-  const claimBox = findBox(parts, "c2cl");
+  const claimBytes = getCborBytes(findBox(parts, "c2cl"));
   const signatureBox = findBox(parts, "c2cs");
-  const claim = decodeContent(claimBox, counter);
+  const claim = toRecord(tryParse(() => decodeCbor(claimBytes, counter)));
   const assertionBoxes = parseSuperboxes(findBox(parts, "c2as")?.children ?? [], counter);
   const assertions = readAssertions(claim, assertionBoxes, counter);
   return {
@@ -31,10 +32,27 @@ export function readManifest(
     hashedBytes,
     hashedSignatureBytes: signatureBox?.data ?? new Uint8Array(),
     claim,
-    claimBytes: getCborBytes(claimBox),
+    claimBytes,
     signatureBytes: getCborBytes(signatureBox),
     assertions,
   };
+}
+
+/** Fills in `content`, the smallest first, so that only the largest can exceed `counter`. */
+export function decodeAssertions(assertions: Assertion[], counter: EntryCounter): void {
+  const getLength = ({ contentBox }: Assertion): number => contentBox?.data.length ?? 0;
+  const sortedAssertions = [...assertions].sort(
+    (first, second) => getLength(first) - getLength(second),
+  );
+  for (const assertion of sortedAssertions) {
+    if (!assertion.contentBox) continue;
+    const decode = assertion.contentBox.type === "cbor" ? decodeCborPrefix : decodeJson;
+    const { value, error } = decode(assertion.contentBox.data, counter);
+    // In 2023 Bing Image Creator wrote its actions as a bare array.
+    const isBareActions = assertion.label === "actions" && Array.isArray(value);
+    assertion.content = isBareActions ? { actions: value } : toRecord(value);
+    assertion.skipCause = error?.skipCause;
+  }
 }
 
 export function isHashAssertion({ label }: Assertion): boolean {
@@ -59,19 +77,11 @@ function readAssertions(
     baseLabel: label.replace(LABEL_SUFFIX_PATTERN, ""),
     reference: referencesByLabel.get(label) ?? {},
     hashedBytes: boxesByLabel.get(label)?.data ?? null,
-    content: decodeContent(boxesByLabel.get(label), counter),
+    contentBox: boxesByLabel.get(label)?.children.find(({ type }) => CONTENT_TYPES.includes(type)),
+    content: {},
   }));
 }
 
 function getCborBytes(box: Superbox | undefined): Uint8Array {
   return findBox(box?.children ?? [], "cbor")?.data ?? new Uint8Array();
-}
-
-function decodeContent(box: Superbox | undefined, counter: EntryCounter): UnknownRecord {
-  const content = box?.children.find(({ type }) => type === "cbor" || type === "json");
-  if (!content) return {};
-  const decode = content.type === "cbor" ? decodeCbor : decodeJson;
-  const value = tryParse(() => decode(content.data, counter));
-  // In 2023 Bing Image Creator wrote its actions as a bare array.
-  return box?.label === "actions" && Array.isArray(value) ? { actions: value } : toRecord(value);
 }

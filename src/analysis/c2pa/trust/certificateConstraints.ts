@@ -14,6 +14,8 @@ const ExtensionOid = {
 const DIGITAL_SIGNATURE_BIT = 0x80;
 const CERTIFICATE_SIGNING_BIT = 0x04;
 const ALL_KEY_USAGE_BITS = 0xff;
+/** The C2PA certificate profile forbids it in an end-entity certificate. */
+const ANY_EXTENDED_KEY_USAGE = "2.5.29.37.0";
 const EXTENDED_KEY_USAGES: Record<CertificatePurpose, string[]> = {
   claimSigning: [
     "1.3.6.1.4.1.62558.2.1", // C2PA claim signing
@@ -39,6 +41,7 @@ export function canSign(certificate: Certificate, purpose: CertificatePurpose): 
     constraints !== null &&
     !constraints.isAuthority &&
     (constraints.keyUsageBits & DIGITAL_SIGNATURE_BIT) !== 0 &&
+    !constraints.extendedKeyUsages.includes(ANY_EXTENDED_KEY_USAGE) &&
     constraints.extendedKeyUsages.some((usage) => EXTENDED_KEY_USAGES[purpose].includes(usage))
   );
 }

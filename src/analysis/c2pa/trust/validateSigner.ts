@@ -4,19 +4,17 @@ import type { CredentialsReport } from "../types";
 import type { ValidationContext } from "../ValidationContext";
 import { isChainValidAt } from "./certificateConstraints";
 import { findTrustedChain } from "./findTrustedChain";
-import { readCertificates } from "./readCertificate";
+import { type Certificate, readCertificates } from "./readCertificate";
 import { verifyTimestamp, type Timestamp } from "./verifyTimestamp";
 
-type SignerReport = Pick<CredentialsReport, "signerStatus" | "signedAt">;
+export type SignerReport = Pick<CredentialsReport, "signerStatus" | "signedAt">;
 
 /** Validates the certificate chain and the timestamp of a claim signature that has verified. */
 export async function validateSigner(
   claimSignature: ClaimSignature,
   context: ValidationContext,
 ): Promise<SignerReport> {
-  const { signer, issuerCertificates } = claimSignature;
-  const issuers = readCertificates(issuerCertificates);
-  const trustedChain = await findTrustedChain(signer, issuers, "claimSigning", context);
+  const trustedChain = await findSignerChain(claimSignature, context);
 
   let timestamp = await verifyTimestamp(claimSignature, context).catch(ignoreFormatError);
   // Anyone can replace a timestamp, so a listed signer needs one from a listed authority. All that
@@ -30,8 +28,28 @@ export async function validateSigner(
   if (trustedChain && isChainValidAt(trustedChain, validationTime)) {
     return { signerStatus: "trusted", signedAt };
   }
-  const isExpired = (trustedChain ?? [signer]).some(({ notAfter }) => notAfter < validationTime);
+  const isExpired = (trustedChain ?? [claimSignature.signer]).some(
+    ({ notAfter }) => notAfter < validationTime,
+  );
   return { signerStatus: isExpired ? "expired" : "unknown", signedAt };
+}
+
+/** Tests only for `trusted`, which needs the timestamp only once a certificate has expired. */
+export async function isSignerTrusted(
+  claimSignature: ClaimSignature,
+  context: ValidationContext,
+): Promise<boolean> {
+  const trustedChain = await findSignerChain(claimSignature, context);
+  if (!trustedChain) return false;
+  if (isChainValidAt(trustedChain, Date.now())) return true;
+  return (await validateSigner(claimSignature, context)).signerStatus === "trusted";
+}
+
+function findSignerChain(
+  { signer, issuerCertificates }: ClaimSignature,
+  context: ValidationContext,
+): Promise<Certificate[] | null> {
+  return findTrustedChain(signer, readCertificates(issuerCertificates), "claimSigning", context);
 }
 
 async function isTimestampTrusted(

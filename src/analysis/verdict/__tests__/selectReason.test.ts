@@ -14,23 +14,17 @@ test.each([
   [{ source: "visible_watermark" }, "visible_watermark"],
   [{ source: "frequency" }, "pixel_statistics"],
   [{ source: "dimensions" }, "generator_size"],
+  [{ source: "dimensions", finding: "generator_length" }, "generator_length"],
+  [{ source: "c2pa", finding: "credentials_changed", pageNumber: 2 }, "credentials_changed"],
+  [{ kind: "proof", attachmentName: "photo.png" }, "document_contains"],
 ])("%j gives the reason %s", (properties, expectedReasonKey) => {
-  const { reasonKey } = selectReason(buildEvidence(properties), "image", null);
+  const { reasonKey } = selectReason(buildEvidence(properties), "image");
 
   expect(reasonKey).toBe(expectedReasonKey);
 });
 
-test.each([
-  ["invalid", "match", true],
-  ["valid", "mismatch", true],
-  ["unchecked", "unchecked", undefined],
-])(
-  "signature %s and binding %s set isUnconfirmed to %s",
-  (signatureStatus, bindingStatus, expected) => {
-    const declaration = buildEvidence({ source: "c2pa", kind: "proof" });
+test.each([{ pageNumber: 2 }, { attachmentName: "photo.png" }])("passes on %j", (location) => {
+  const { reasonParams } = selectReason(buildEvidence(location), "pdf");
 
-    const { reasonParams } = selectReason(declaration, "video", { signatureStatus, bindingStatus });
-
-    expect(reasonParams).toEqual({ mediaType: "video", isUnconfirmed: expected });
-  },
-);
+  expect(reasonParams).toEqual({ mediaType: "pdf", ...location });
+});

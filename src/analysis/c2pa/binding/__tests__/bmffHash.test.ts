@@ -1,5 +1,10 @@
 import { buildBox, buildFullBox } from "../../../../../test/builders/buildBox";
-import { joinBytes, uint32BE, type BytesLike } from "../../../../../test/builders/joinBytes";
+import {
+  joinBytes,
+  uint16BE,
+  uint32BE,
+  type BytesLike,
+} from "../../../../../test/builders/joinBytes";
 import { checkBinding, hashParts } from "./checkBinding";
 
 const FILE_TYPE = buildBox("ftyp", "isom");
@@ -66,18 +71,49 @@ describe("an exclusion", () => {
   });
 
   test("covers a subset of a box", async () => {
-    const exclusions = [{ xpath: "/mdat", subset: [{ offset: 8, length: 0 }] }];
-    const hash = hashParts(encodeOffset(0), MEDIA.subarray(0, 8));
+    const exclusions = [{ xpath: "/uuid", subset: [{ offset: 8, length: 0 }] }];
+    const hash = hashParts(encodeOffset(0), box.subarray(0, 8));
 
-    expect(await checkBmff({ exclusions, hash }, MEDIA)).toBe("match");
+    expect(await checkBmff({ exclusions, hash }, box)).toBe("match");
   });
 
-  test("finds a child behind the version and flags of a meta box", async () => {
-    const locations = buildBox("iloc", "offsets");
-    const meta = buildFullBox("meta", locations);
-    const hash = hashParts(encodeOffset(0), meta.subarray(0, -locations.length));
+  test.each(["mdat", "moov"])("of %s leaves the binding unchecked", async (type) => {
+    const binding = { exclusions: [{ xpath: `/${type}` }], hash: hashParts() };
 
-    expect(await checkBmff({ exclusions: [{ xpath: "/meta/iloc" }], hash }, meta)).toBe("match");
+    expect(await checkBmff(binding, buildBox(type, "content"))).toBe("unchecked");
+  });
+});
+
+describe("an excluded offset table", () => {
+  const MEDIA_OFFSET = 8;
+
+  /** The file ends with an unhashed box, in which other media could lie. */
+  function checkTable(parentType: string, tableType: string, table: Uint8Array) {
+    const parent = (parentType === "meta" ? buildFullBox : buildBox)(parentType, table);
+    const exclusions = [{ xpath: `/${parentType}/${tableType}` }, { xpath: "/free" }];
+    const hashedParent = parent.subarray(0, -table.length);
+    const hash = hashParts(encodeOffset(0), MEDIA, encodeOffset(MEDIA.length), hashedParent);
+    return checkBmff({ exclusions, hash }, MEDIA, parent, buildBox("free", new Uint8Array(100)));
+  }
+
+  test.each([
+    [MEDIA_OFFSET, "match"],
+    [100, "unchecked"],
+  ])("with an item at offset %i gives %s", async (offset, expectedStatus) => {
+    const header = [0x4400, 1, 1, 0, 1].flatMap(uint16BE);
+    const table = buildFullBox("iloc", header, uint32BE(offset), uint32BE(7));
+
+    expect(await checkTable("meta", "iloc", table)).toBe(expectedStatus);
+  });
+
+  test.each([
+    [[MEDIA_OFFSET, MEDIA_OFFSET + 3], "match"],
+    [[MEDIA_OFFSET + 3, MEDIA_OFFSET], "unchecked"],
+    [[MEDIA_OFFSET, 100], "unchecked"],
+  ])("with the chunk offsets %j gives %s", async (offsets, expectedStatus) => {
+    const table = buildFullBox("stco", [offsets.length, ...offsets].flatMap(uint32BE));
+
+    expect(await checkTable("moov", "stco", table)).toBe(expectedStatus);
   });
 });
 
@@ -85,23 +121,33 @@ describe("a Merkle tree", () => {
   const leafHashes = [hashParts("aa"), hashParts("bb"), hashParts("c")];
   const rootHash = hashParts(hashParts(leafHashes[0], leafHashes[1]), leafHashes[2]);
   const buildMedia = (leaves: string) => buildBox("mdat", new Uint8Array(8), leaves);
+  const fileHash = {
+    exclusions: [{ xpath: "/mdat", subset: [{ offset: 16, length: 0 }] }],
+    hash: hashParts(encodeOffset(0), buildMedia("aabbc").subarray(0, 16)),
+  };
 
   test("matches by its root", async () => {
     const merkle = [{ count: 3, fixedBlockSize: 2, hashes: [rootHash] }];
 
-    expect(await checkBmff({ merkle }, buildMedia("aabbc"))).toBe("match");
+    expect(await checkBmff({ ...fileHash, merkle }, buildMedia("aabbc"))).toBe("match");
   });
 
   test("matches by leaves of variable size", async () => {
     const merkle = [{ count: 3, variableBlockSizes: [2, 2, 1], hashes: leafHashes }];
 
-    expect(await checkBmff({ merkle }, buildMedia("aabbc"))).toBe("match");
+    expect(await checkBmff({ ...fileHash, merkle }, buildMedia("aabbc"))).toBe("match");
   });
 
   test("does not match a changed leaf", async () => {
     const merkle = [{ count: 3, fixedBlockSize: 2, hashes: [rootHash] }];
 
-    expect(await checkBmff({ merkle }, buildMedia("aaBBc"))).toBe("mismatch");
+    expect(await checkBmff({ ...fileHash, merkle }, buildMedia("aaBBc"))).toBe("mismatch");
+  });
+
+  test("is unchecked without a hash of the other boxes", async () => {
+    const merkle = [{ count: 3, fixedBlockSize: 2, hashes: [rootHash] }];
+
+    expect(await checkBmff({ merkle }, buildMedia("aabbc"))).toBe("unchecked");
   });
 
   test("matches the fragments of a fragmented file", async () => {

@@ -42,17 +42,25 @@ test("matches a trailer that is listed as c2pa.after", async () => {
   expect(await checkBoxes(entries, BOXES, "video")).toBe("match");
 });
 
-test("skips an excluded box", async () => {
-  const entries = [{ ...HEADER_ENTRY, excluded: true }, STORE_ENTRY, IMAGE_ENTRY];
+test("skips an excluded metadata box", async () => {
+  const entries = [...ENTRIES, { names: ["tEXt"], excluded: true }];
 
-  expect(await checkBoxes(entries, { ...BOXES, IHDR: "other" })).toBe("match");
+  expect(await checkBoxes(entries, { ...BOXES, tEXt: "other" })).toBe("match");
+});
+
+test("is unchecked if the picture is excluded", async () => {
+  const entries = [HEADER_ENTRY, STORE_ENTRY, { ...IMAGE_ENTRY, excluded: true }];
+
+  expect(await checkBoxes(entries, BOXES)).toBe("unchecked");
 });
 
 test("measures an exclusion from the start of the box at boxIndex", async () => {
   const exclusions = [{ boxIndex: 1, start: 1, length: 1 }];
-  const imageEntry = { ...IMAGE_ENTRY, exclusions, hash: hashParts("pixels", "ed") };
+  const entry = { names: ["tEXt", "eXIf"], exclusions, hash: hashParts("text", "gs") };
 
-  expect(await checkBoxes([HEADER_ENTRY, STORE_ENTRY, imageEntry], BOXES)).toBe("match");
+  expect(await checkBoxes([...ENTRIES, entry], { ...BOXES, tEXt: "text", eXIf: "gps" })).toBe(
+    "match",
+  );
 });
 
 test("is unchecked for a format that has no boxes", async () => {

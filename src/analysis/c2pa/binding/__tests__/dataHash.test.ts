@@ -36,3 +36,46 @@ test.each([
 test("is unchecked without a hard binding", async () => {
   expect(await checkBinding({}, FILE)).toBe("unchecked");
 });
+
+test("is unchecked if far more than the store is excluded in a format without boxes", async () => {
+  const file = new Uint8Array(10_000);
+  const binding = { exclusions: [{ start: 0, length: file.length }], hash: hashParts() };
+
+  expect(await checkBinding({ "c2pa.hash.data": binding }, file)).toBe("unchecked");
+});
+
+describe("the excluded range of the store", () => {
+  const STORE = { name: "C2PA", offset: 4, length: 3 };
+
+  test.each([
+    ["zero padding", "\0\0\0\0", [STORE], "match"],
+    ["bytes outside any box", "data", [STORE], "mismatch"],
+    ["image data", "data", [STORE, { name: "IDAT", offset: 7, length: 4 }], "mismatch"],
+    ["a store that hides what follows", "data", [{ ...STORE, length: 11 }], "mismatch"],
+    ["other metadata", "data", [STORE, { name: "eXIf", offset: 7, length: 4 }], "unchecked"],
+  ])("with %s", async (_, content, boxes, expectedStatus) => {
+    const status = await checkBinding(
+      { "c2pa.hash.data": BINDING },
+      `head[s]${content}tail`,
+      boxes,
+    );
+
+    expect(status).toBe(expectedStatus);
+  });
+
+  test("may hold other metadata if it starts with the file", async () => {
+    const binding = { exclusions: [{ start: 0, length: 7 }], hash: hashParts("tail") };
+    const boxes = [{ name: "APP1", offset: 0, length: 4 }, STORE];
+
+    expect(await checkBinding({ "c2pa.hash.data": binding }, "head[s]tail", boxes)).toBe("match");
+  });
+});
+
+test.each([
+  ["APP1", "match"],
+  ["SOS", "unchecked"],
+])("a further exclusion inside %s gives %s", async (name, expectedStatus) => {
+  const boxes = [{ name, offset: 0, length: FILE.length }];
+
+  expect(await checkBinding({ "c2pa.hash.data": BINDING }, FILE, boxes)).toBe(expectedStatus);
+});

@@ -29,6 +29,7 @@ async function buildUpdate(assertions = {}) {
   };
   return buildManifestStore({
     isUpdate: true,
+    redactedAssertions: ["self#jumbf=/c2pa/parent/c2pa.assertions/note"],
     assertions: { "c2pa.ingredient.v3": ingredient, ...assertions },
   });
 }
@@ -43,19 +44,29 @@ test("checks the parent's binding around the enlarged store", async () => {
 });
 
 test("checks the binding of a parent with a redacted assertion", async () => {
-  const redactedParent = overwriteText(parent, "Private", "\0".repeat(7));
+  const redactedParent = overwriteText(parent, "\xa1dtextgPrivate", "\0".repeat(14));
 
   expect(await checkStores(redactedParent, await buildUpdate())).toBe("match");
 });
 
-test("is unchecked if the parent's binding was changed", async () => {
-  const changedParent = overwriteText(parent, "Original", "Modified");
+test.each([
+  ["has another binding", overwriteText(parent, "Original", "Modified")],
+  ["has other content in a redacted assertion", overwriteText(parent, "Private", "Falsely")],
+  ["is missing", new Uint8Array()],
+])("is invalid if the parent %s", async (_, changedParent) => {
+  const stores = joinBytes(changedParent, await buildUpdate());
 
-  expect(await checkStores(changedParent, await buildUpdate())).toBe("unchecked");
+  const report = await validateStore(stores, { file: UPDATED_FILE, boxes: BOXES });
+
+  expect(report).toMatchObject({ signatureStatus: "invalid", bindingStatus: "unchecked" });
 });
 
-test("is unchecked if the parent is missing", async () => {
-  expect(await checkStores(await buildUpdate())).toBe("unchecked");
+test("does not match if the store has moved", async () => {
+  const asset = { file: `+${UPDATED_FILE}`, boxes: [{ ...BOXES[0], offset: 5 }] };
+
+  const report = await validateStore(joinBytes(parent, await buildUpdate()), asset);
+
+  expect(report.bindingStatus).toBe("mismatch");
 });
 
 test("prefers a manifest's own binding to its unsigned box type", async () => {

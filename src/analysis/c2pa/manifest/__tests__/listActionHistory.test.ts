@@ -7,7 +7,7 @@ import { readManifestStore } from "../../readManifestStore";
 import { listActionHistory, MAX_ACTION_COUNT } from "../listActionHistory";
 
 async function readHistory(options: ManifestOptions) {
-  return listActionHistory(await readManifestStore(buildManifestStore(options)));
+  return listActionHistory(await readManifestStore(buildManifestStore(options)), new Set());
 }
 
 test("lists an ingredient's actions before those of the active manifest", async () => {
@@ -17,6 +17,12 @@ test("lists an ingredient's actions before those of the active manifest", async 
   });
 
   expect(history).toMatchObject([{ action: "c2pa.created" }, { action: "c2pa.cropped" }]);
+});
+
+test("reports an action's own description", async () => {
+  const actions = [{ action: "c2pa.edited", description: "Applied a watermark." }];
+
+  expect(await readHistory({ actions })).toMatchObject(actions);
 });
 
 test("resolves softwareAgentIndex", async () => {

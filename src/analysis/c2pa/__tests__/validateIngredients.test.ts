@@ -1,0 +1,87 @@
+import { buildCertificate } from "../../../../test/builders/buildCertificate";
+import { buildManifestStore } from "../../../../test/builders/buildManifestStore";
+import { joinBytes } from "../../../../test/builders/joinBytes";
+import { mockTrustAnchor } from "../trust/__tests__/mockTrustAnchor";
+import { overwriteText } from "./overwriteText";
+import { validateStore } from "./validateStore";
+
+jest.mock("../trust/loadTrustAnchors");
+
+const root = buildCertificate({ commonName: "Root", isAuthority: true });
+const listedSigner = buildCertificate({ issuer: root });
+const unlistedSigner = buildCertificate();
+
+beforeEach(() => mockTrustAnchor(root));
+
+function buildEdit(parentOptions = {}, options = {}) {
+  const actions = [{ action: "c2pa.created", softwareAgent: "Generator" }];
+  return buildManifestStore({
+    label: "edit",
+    actions: [{ action: "c2pa.cropped" }],
+    ingredients: [{ relationship: "parentOf", actions, ...parentOptions }],
+    ...options,
+  });
+}
+
+async function listConfirmedActions(store) {
+  const { actions } = await validateStore(store);
+  return actions.filter(({ isConfirmed }) => isConfirmed).map(({ action }) => action);
+}
+
+test.each([
+  ["listed", listedSigner],
+  ["unlisted", unlistedSigner],
+])("confirms an ingredient if both signers are %s", async (_, signer) => {
+  const store = buildEdit({ signer }, { signer });
+
+  expect(await listConfirmedActions(store)).toEqual(["c2pa.created", "c2pa.cropped"]);
+});
+
+test("confirms an ingredient whose recorded status is only about trust", async () => {
+  const assertionFields = { validationStatus: [{ code: "signingCredential.untrusted" }] };
+
+  expect(await listConfirmedActions(buildEdit({ assertionFields }))).toContain("c2pa.created");
+});
+
+const faultySigner = { ...unlistedSigner, signBytes: () => new Uint8Array(64) };
+const failure = [{ code: "assertion.dataHash.mismatch" }];
+
+test.each([
+  ["whose own signature fails", { signer: faultySigner }, {}],
+  ["that is self-signed under a listed signer", {}, { signer: listedSigner }],
+  ["that is listed under a self-signed manifest", { signer: listedSigner }, {}],
+  ["with a recorded failure", { assertionFields: { validationStatus: failure } }, {}],
+  [
+    "with a recorded failure of version 3",
+    { assertionFields: { validationResults: { activeManifest: { failure } } } },
+    {},
+  ],
+])("does not confirm an ingredient %s", async (_, parentOptions, options) => {
+  expect(await listConfirmedActions(buildEdit(parentOptions, options))).toEqual(["c2pa.cropped"]);
+});
+
+test("does not confirm a valid manifest behind an unconfirmed one", async () => {
+  const ingredients = [{ relationship: "parentOf", actions: [{ action: "c2pa.resized" }] }];
+
+  const store = buildEdit({ signer: faultySigner, ingredients });
+
+  expect(await listConfirmedActions(store)).toEqual(["c2pa.cropped"]);
+});
+
+const storeWithoutParent = overwriteText(buildEdit(), "edit-0", "edit-9");
+
+test.each([
+  ["edited", overwriteText(buildEdit(), "Generator", "My camera")],
+  ["removed", storeWithoutParent],
+  ["replaced", joinBytes(buildManifestStore({ label: "edit-0" }), storeWithoutParent)],
+])("is invalid if an ingredient was %s after signing", async (_, store) => {
+  expect((await validateStore(store)).signatureStatus).toBe("invalid");
+});
+
+test("is invalid if the actions of an ingredient are redacted", async () => {
+  const redactedAssertions = ["self#jumbf=/c2pa/edit-0/c2pa.assertions/c2pa.actions.v2"];
+
+  const store = overwriteText(buildEdit({}, { redactedAssertions }), "c2pa.actions", "xxxx");
+
+  expect((await validateStore(store)).signatureStatus).toBe("invalid");
+});
