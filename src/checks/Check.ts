@@ -63,7 +63,3 @@ export function summarizeCheck(check: Check): CheckSummary {
     cameraName: check.coverage.cameraName,
   };
 }
-
-export function findVisibleMark({ evidence }: Pick<Check, "evidence">): Evidence | undefined {
-  return evidence.find((item) => item.region !== undefined);
-}

@@ -1,5 +1,12 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
@@ -30,7 +37,8 @@ export function HistoryList(props: HistoryListProps): ReactNode {
   const items = useMemo(() => groupByDay(pages.checks), [pages.checks]);
   const dragGesture = useDragSelection({ list, items, selectedIds, onSelectionChange });
 
-  useEffect(() => list?.scrollToTop({ animated: false }), [list, pages.filter]);
+  const scrollToTop = useEffectEvent(() => list?.scrollToTop({ animated: false }));
+  useEffect(() => scrollToTop(), [pages.filter]);
 
   function toggleCheck(checkId: string): void {
     const checkIds = new Set(selectedIds);
