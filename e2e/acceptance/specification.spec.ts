@@ -24,7 +24,7 @@ test("1: a camera photo gives No traces and uses one check", async ({ app }) => 
   await app.checkFile(SAMPLES.cameraPhoto, "source.photos");
 
   await expect(app.findControl("verdict.no_traces", "heading")).toBeVisible();
-  await expect(app.findText(app.t("result.notice.caveat.body"))).toBeVisible();
+  await expect(app.findText(app.t("caveat.noTraces"))).toBeVisible();
   await app.press("result.checkAnother");
   await expect(app.findText("1 of 2 free checks left")).toBeVisible();
 });
@@ -104,7 +104,7 @@ test("9: only a free user's card has the watermark band", async ({ app }) => {
 
   const freeCard = await app.readSharedFile("share.share");
   await app.grantPremium();
-  await expect(app.findText("Checked with Traceglass")).toBeHidden();
+  await expect(app.findText("Checked with Traceglass")).toHaveCount(0);
   const premiumCard = await app.readSharedFile("share.share");
 
   expect(await sharp(freeCard).metadata()).toMatchObject({ width: 1080 });

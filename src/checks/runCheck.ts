@@ -1,5 +1,3 @@
-import { randomUUID } from "expo-crypto";
-
 import type { AnalysisStage } from "../analysis/Analysis";
 import { analyzeFile } from "../analysis/analyzeFile";
 import type { EmbeddedImage, FileDescription } from "../analysis/MediaMetadata";
@@ -15,12 +13,14 @@ import { listGroupEvidence } from "./evidenceGroups";
 import { getThumbnailPaths } from "./getThumbnailPaths";
 
 export interface CheckRequest {
+  /** The id of a new check. */
+  checkId: string;
   file: InputFile;
   isDeep: boolean;
   /** Skips the search for an earlier check of the same bytes. */
   isRepeat?: boolean;
   /** The check that this run replaces. `file` must have its SHA-256. */
-  updatedCheck?: Check;
+  checkToReplace?: Check;
 }
 
 export interface CheckProgress {
@@ -34,7 +34,7 @@ export interface CheckProgress {
 export type CheckOutcome =
   | { status: "completed"; check: Check }
   | { status: "duplicate"; previousCheck: CheckSummary }
-  | { status: "different_file"; updatedCheck: Check };
+  | { status: "different_file" };
 
 interface CheckContext {
   services: Services;
@@ -48,15 +48,15 @@ export async function runCheck(
   request: CheckRequest,
   context: CheckContext,
 ): Promise<CheckOutcome> {
-  const { file, isRepeat, updatedCheck } = request;
+  const { file, isRepeat, checkToReplace } = request;
   const openedFile = await context.services.files.openFile(file.uri, context.signal);
   try {
     const sha256 = await openedFile.computeSha256((hashedFraction) =>
       context.onProgress({ hashedFraction }),
     );
 
-    if (updatedCheck) {
-      if (updatedCheck.sha256 !== sha256) return { status: "different_file", updatedCheck };
+    if (checkToReplace) {
+      if (checkToReplace.sha256 !== sha256) return { status: "different_file" };
     } else if (!isRepeat) {
       const previousCheck = await context.repository
         .findLatestCheck(sha256)
@@ -73,7 +73,7 @@ export async function runCheck(
 async function createCheck(
   { source, hasher }: OpenedFile,
   sha256: string,
-  { file, isDeep, updatedCheck }: CheckRequest,
+  { checkId, file, isDeep, checkToReplace }: CheckRequest,
   { services, signal, onProgress }: CheckContext,
 ): Promise<Check> {
   const fileUri = file.uri;
@@ -106,11 +106,11 @@ async function createCheck(
   const check: Check = {
     ...description,
     ...analysis,
-    id: updatedCheck?.id ?? randomUUID(),
+    id: checkToReplace?.id ?? checkId,
     createdAt: new Date().toISOString(),
-    fileName: updatedCheck?.fileName ?? file.name,
-    source: updatedCheck?.source ?? file.source,
-    note: updatedCheck?.note ?? null,
+    fileName: checkToReplace?.fileName ?? file.name,
+    source: checkToReplace?.source ?? file.source,
+    note: checkToReplace?.note ?? null,
     sizeBytes: source.size,
     sha256,
     deepRun: analysis.coverage.pixels.status === "completed",

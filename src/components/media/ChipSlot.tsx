@@ -31,7 +31,11 @@ export function ChipSlot({ check, width, height, children }: ChipSlotProps): Rea
       className="flex-row"
       style={{ marginTop, paddingHorizontal: CHIP_INSET, pointerEvents: "box-none" }}
     >
-      <View className="shrink" onLayout={(event) => setChipWidth(event.nativeEvent.layout.width)}>
+      <View
+        testID="verdict-chip"
+        className="shrink"
+        onLayout={(event) => setChipWidth(event.nativeEvent.layout.width)}
+      >
         {children}
       </View>
     </View>

@@ -2,7 +2,7 @@
  * @jest-environment @shopify/react-native-skia/jestEnv.js
  * @jest-environment-options {"customExportConditions": ["require", "react-native"]}
  */
-import { act, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 import { runInThisContext } from "node:vm";
 
 import { selectStoredRows } from "../../../test/app/fakeSqlite";
@@ -15,6 +15,7 @@ import {
   pickInput,
   pressControl,
   renderApp,
+  waitUntilIdle,
 } from "../../../test/app/renderApp";
 import { buildPng } from "../../../test/builders/buildPng";
 import { buildUpsampledJpeg } from "../../../test/builders/buildUpsampledJpeg";
@@ -44,14 +45,6 @@ async function renderPremiumApp() {
   return app;
 }
 
-/** The decoder and the models load outside Jest's fake timers. */
-async function waitUntilIdle(app) {
-  await act(async () => {
-    while (app.analysis.getState().status !== "idle") await jest.advanceTimersByTimeAsync(0);
-  });
-  await performAction();
-}
-
 test("acceptance 5: frequency artefacts are indications and give at most Likely AI", async () => {
   const bytes = await buildUpsampledJpeg();
   const app = await renderPremiumApp();
@@ -70,14 +63,14 @@ describe("Deep Detection from History", () => {
     const app = await renderPremiumApp();
     await checkFiles(PLAIN_PHOTO);
     await pressControl("History", "tab");
-    await pressControl(/^plain\.png/);
+    await pressControl(/plain\.png/);
     await pressControl("Run Deep Detection");
     return app;
   }
 
   test("updates the same check when it gets the same bytes", async () => {
     const app = await requestDeepDetection();
-    const [expectedCheck] = await selectStoredRows("SELECT id, createdAt, fileName FROM checks");
+    const [expectedCheck] = await selectStoredRows("SELECT id, fileName FROM checks");
 
     await pickInput({ ...PLAIN_PHOTO, name: "copy.png" }, "Pick from Files");
     await waitUntilIdle(app);

@@ -1,117 +1,122 @@
 import { buildCheck, buildEvidence } from "../../../../test/builders/buildCheck";
+import { summarizeCheck } from "../../../checks/Check";
 import { getTranslator } from "../../__tests__/getTranslator";
-import { getEvidenceLocation, getEvidenceSummary, getEvidenceTitle } from "../describeEvidence";
+import { describeEvidence, describeTopFinding } from "../describeEvidence";
 import { buildCredentials } from "./buildCredentials";
 
 const t = getTranslator("en");
 
-describe("getEvidenceTitle", () => {
+const DECLARATION = { source: "c2pa", finding: "ai_declaration" };
+const MARK = { kind: "indication", finding: "visible_mark", detectorName: "Gemini" };
+const CAPTURE = { action: "c2pa.created", sourceType: "digitalCapture", isConfirmed: true };
+
+/** `items` are overrides of buildEvidence. */
+function describeItems(items, overrides) {
+  const check = buildCheck({ evidence: items.map(buildEvidence), ...overrides });
+  return check.evidence.map((evidence) => describeEvidence(t, evidence, check));
+}
+
+function describeItem(item, overrides) {
+  return describeItems([item], overrides)[0];
+}
+
+describe("the title", () => {
   test.each([
-    [undefined, "Made with Gemini"],
-    ["edited", "Edited with Gemini"],
-    ["contains", "Contains work by Gemini"],
-  ])("titles a proof with involvement %s as %j", (involvement, expectedTitle) => {
-    const evidence = buildEvidence({ kind: "proof", detectorName: "Gemini", involvement });
-
-    expect(getEvidenceTitle(t, evidence)).toBe(expectedTitle);
+    [{}, "Made with Midjourney"],
+    [{ involvement: "edited" }, "Edited with Midjourney"],
+    [{ kind: "indication" }, "Points to Midjourney"],
+    [MARK, "Gemini’s mark"],
+    [{ finding: "watermark_pattern", detectorName: "Google AI" }, "Google’s hidden pattern"],
+    [{ finding: "generator_size" }, "A size AI generators use"],
+    [{ ...DECLARATION, detectorName: null }, "Declared as AI"],
+    [{ ...DECLARATION, detectorName: null, kind: "indication" }, "A tag that hints at AI"],
+    [{ detectorName: "Example\nTool\u202e" }, "Made with Example Tool\ufffd"],
+  ])("of %j is %j", (item, expectedTitle) => {
+    expect(describeItem(item).title).toBe(expectedTitle);
   });
 
-  test.each([
-    ["xmp", "Points to Gemini"],
-    ["visible_watermark", "Gemini mark"],
-    ["invisible_watermark", "Matches the Gemini pattern"],
-  ])("does not state an indication from %s as the origin", (source, expectedTitle) => {
-    const evidence = buildEvidence({ kind: "indication", detectorName: "Gemini", source });
+  test("differs between items that state the same", () => {
+    const edit = { finding: "ai_declaration", involvement: "edited", detectorName: "Google AI" };
 
-    expect(getEvidenceTitle(t, evidence)).toBe(expectedTitle);
-  });
+    const titles = describeItems([edit, edit, edit, edit]).map(({ title }) => title);
 
-  test.each([
-    ["dimensions", "generator_size", "A size AI generators use"],
-    ["frequency", "spectrum_peaks", "Repeating grid"],
-  ])("names no generator for an indication from %s", (source, finding, expectedTitle) => {
-    const evidence = buildEvidence({ kind: "indication", detectorName: "Gemini", source, finding });
-
-    expect(getEvidenceTitle(t, evidence)).toBe(expectedTitle);
-  });
-
-  test("names the finding if detectorName is null", () => {
-    const evidence = buildEvidence({ detectorName: null, finding: "ai_declaration" });
-
-    expect(getEvidenceTitle(t, evidence)).toBe("Declared as AI");
-  });
-
-  test("renders detectorName as one line of plain text", () => {
-    const evidence = buildEvidence({ detectorName: "{{tool}}\n$t(kind.proof)\u202e" });
-
-    expect(getEvidenceTitle(t, evidence)).toBe("Made with {{tool}} $t(kind.proof)\ufffd");
+    expect(titles).toEqual([
+      "Edited with Google AI",
+      "Declared as AI",
+      "Declared as AI (EXIF)",
+      "Declared as AI (4)",
+    ]);
   });
 });
 
-describe("getEvidenceSummary", () => {
-  const credentialsEvidence = buildEvidence({ source: "c2pa", finding: "ai_declaration" });
-
-  function summarizeCredentials(overrides) {
-    const check = buildCheck({ credentials: buildCredentials(overrides) });
-    return getEvidenceSummary(t, credentialsEvidence, check);
-  }
-
-  test("names a trusted signer of an unchanged file", () => {
-    expect(summarizeCredentials({ signerStatus: "trusted", bindingStatus: "match" })).toBe(
-      "Signed by Example Inc, unchanged since",
-    );
-  });
-
-  test("does not report the file as unchanged if the binding is unchecked", () => {
-    expect(summarizeCredentials({ bindingStatus: "unchecked" })).toBe("Signed by Example Inc");
-  });
-
-  test.each(["unknown", "expired"])("omits the name of an %s signer", (signerStatus) => {
-    expect(summarizeCredentials({ signerStatus })).toBe("Signed, but the signer is not verified");
-  });
-
+describe("the summary", () => {
   test.each([
-    { signatureStatus: "invalid" },
-    { signatureStatus: "unchecked" },
-    { bindingStatus: "mismatch" },
-  ])("reports credentials with %j as unconfirmed", (overrides) => {
-    expect(summarizeCredentials(overrides)).toBe("The credentials could not be confirmed");
+    [{}, "Signed by Example Inc, unchanged since"],
+    [{ signerStatus: "unknown" }, "Signed, but the signer is not verified"],
+    [{ signatureStatus: "invalid" }, "From credentials that we couldn’t confirm"],
+    [{ bindingStatus: "mismatch" }, "From credentials that we couldn’t confirm"],
+    [{ bindingStatus: "unchecked" }, "From credentials that we couldn’t confirm"],
+  ])("of a declaration in credentials with %j is %j", (statuses, expectedSummary) => {
+    const credentials = buildCredentials(statuses);
+
+    expect(describeItem(DECLARATION, { credentials }).summary).toBe(expectedSummary);
   });
 
-  test("renders signerName as one line of plain text", () => {
-    expect(summarizeCredentials({ signerName: '"A&B"\n$t(kind.proof)' })).toBe(
-      'Signed by "A&B" $t(kind.proof), unchanged since',
+  test("does not give a PDF's image the signer of the document", () => {
+    const { summary } = describeItem(
+      { ...DECLARATION, pageNumber: 2 },
+      { credentials: buildCredentials() },
     );
-  });
-
-  test("does not attribute an image in a PDF to the signer of the document", () => {
-    const check = buildCheck({ mediaType: "pdf", credentials: buildCredentials() });
-
-    const summary = getEvidenceSummary(t, { ...credentialsEvidence, pageNumber: 2 }, check);
 
     expect(summary).toBe("The file states that AI was used");
   });
 
-  test("shows the dimensions for a generator size", () => {
-    const evidence = buildEvidence({ source: "dimensions", finding: "generator_size" });
-    const check = buildCheck({ width: 1536, height: 1024 });
+  test("names a mark's corner within the picture, not within the screenshot", () => {
+    const pictureRegion = { x: 0, y: 0, width: 1, height: 0.4 };
+    const region = { x: 0.9, y: 0.36, width: 0.05, height: 0.02 };
 
-    expect(getEvidenceSummary(t, evidence, check)).toBe("1536 × 1024");
+    expect(describeItem({ ...MARK, region, pictureRegion }).summary).toBe("Bottom right corner");
+  });
+
+  test("gives a clip's length and frame rate", () => {
+    const item = { finding: "generator_length", videoTiming: { frameCount: 192, frameRate: 24 } };
+
+    expect(describeItem(item).summary).toBe("8\u00a0s at 24 frames a second");
   });
 });
 
-describe("getEvidenceLocation", () => {
-  test("names the PDF page", () => {
-    expect(getEvidenceLocation(t, buildEvidence({ pageNumber: 4 }))).toBe("Page 4");
+test.each([
+  [{}, null],
+  [{ pageNumber: 4 }, "Page 4"],
+  [{ attachmentName: "a\n.png" }, "Attachment “a .png”"],
+  [{ frameTimesSec: [2.5] }, "At 2.5\u00a0s"],
+  [{ frameTimesSec: [0.5, 2.5], isMirrored: true }, "In 2 of 3 frames · Mirror image"],
+])("the location of %j is %j", (item, expectedLocation) => {
+  const coverage = { pixels: { frameTimesSec: [0.5, 1.5, 2.5] } };
+
+  expect(describeItem(item, { coverage }).location).toBe(expectedLocation);
+});
+
+describe("describeTopFinding", () => {
+  function describeCameraPhoto(credentials) {
+    const check = buildCheck({ evidence: [], credentials, coverage: { cameraName: "X100" } });
+    return describeTopFinding(t, summarizeCheck(check));
+  }
+
+  test("gives the title of the top item", () => {
+    expect(describeTopFinding(t, summarizeCheck(buildCheck()))).toBe("Made with Midjourney");
   });
 
-  test("lists the times of video frames", () => {
-    expect(getEvidenceLocation(t, buildEvidence({ frameTimesSec: [0.5, 3] }))).toBe(
-      "At 0.5\u00a0s · 3\u00a0s",
-    );
+  test("names the camera of a photo without evidence", () => {
+    expect(describeCameraPhoto(null)).toBe("X100");
   });
 
-  test("returns null for evidence about the whole file", () => {
-    expect(getEvidenceLocation(t, buildEvidence())).toBeNull();
+  test.each([
+    ["trusted", "Signed by the camera"],
+    ["unknown", "X100 (unconfirmed)"],
+  ])("calls a capture with a %s signer %j", (signerStatus, expectedTitle) => {
+    const credentials = buildCredentials({ signerStatus, actions: [CAPTURE] });
+
+    expect(describeCameraPhoto(credentials)).toBe(expectedTitle);
   });
 });

@@ -1,5 +1,11 @@
 import { getTranslator } from "../../__tests__/getTranslator";
-import { formatFileName, formatSingleLine, revealControlCharacters } from "../fileText";
+import {
+  formatCheckName,
+  formatFileName,
+  formatSingleLine,
+  formatSoftwareName,
+  revealControlCharacters,
+} from "../fileText";
 
 const t = getTranslator("en");
 
@@ -28,7 +34,21 @@ test("formatSingleLine replaces each run of line breaks and tabs with one space"
 });
 
 test("formatFileName substitutes a label for a blank name", () => {
-  expect(formatFileName(t, " \n")).toBe("Untitled");
+  expect(formatFileName(t, " \n")).toBe("File without a name");
+});
+
+test("formatCheckName names a paste after its time", () => {
+  const paste = { fileName: "", source: "clipboard", createdAt: "2027-01-09T14:02:00" };
+
+  expect(formatCheckName(getTranslator("en-GB"), paste)).toBe("Pasted 9 Jan, 14:02");
+});
+
+test.each([
+  ["Lavf59.27.100", "FFmpeg, a converter"],
+  ["(unspecified)", null],
+  ["Lavender Studio 2", "Lavender Studio 2"],
+])("formatSoftwareName turns %j into %j", (softwareName, expectedName) => {
+  expect(formatSoftwareName(t, softwareName)).toBe(expectedName);
 });
 
 test.each([

@@ -6,7 +6,8 @@ const MEGABYTE = 1024 * 1024;
 describe("formatFileSize", () => {
   test.each([
     [0, "0 B"],
-    [1023, "1,023 B"],
+    [1023, "1 KB"],
+    [MEGABYTE - 1, "1 MB"],
     [1024, "1 KB"],
     [1536, "2 KB"],
     [MEGABYTE, "1 MB"],
