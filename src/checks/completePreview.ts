@@ -55,8 +55,8 @@ export function recordFrames(
 
   return {
     ...platform,
-    async decodeVideoFrame(timeSec) {
-      const image = await platform.decodeVideoFrame(timeSec);
+    async decodeVideoFrame(timeSec, sampleTimesSec) {
+      const image = await platform.decodeVideoFrame(timeSec, sampleTimesSec);
       await recordFrame(image, timeSec).catch(logFailure(`Encoding the frame at ${timeSec} s`));
       return image;
     },

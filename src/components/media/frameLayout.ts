@@ -66,17 +66,17 @@ export function getCloseUpSize(check: Check, maxSize: PixelSize): PixelSize {
 
 /** Positions the close-up above or below `outline`, on the side that has more room. */
 export function getCloseUpRect(check: Check, outline: PixelRect, frame: PixelSize): PixelRect {
+  const outlineBottom = outline.y + outline.height;
+  const isAbove = outline.y > frame.height - outlineBottom;
+  const availableHeight = isAbove ? outline.y : frame.height - outlineBottom;
   const { width, height } = getCloseUpSize(check, {
     width: frame.width * 0.6,
-    height: Math.min(frame.height * 0.4, CLOSE_UP_MAX_HEIGHT),
+    height: Math.min(frame.height * 0.4, availableHeight - 2 * CLOSE_UP_GAP, CLOSE_UP_MAX_HEIGHT),
   });
   const centeredX = outline.x + (outline.width - width) / 2;
-  const isMarkInLowerHalf = outline.y + outline.height / 2 > frame.height / 2;
   return {
     x: clamp(centeredX, CLOSE_UP_INSET, frame.width - width - CLOSE_UP_INSET),
-    y: isMarkInLowerHalf
-      ? outline.y - CLOSE_UP_GAP - height
-      : outline.y + outline.height + CLOSE_UP_GAP,
+    y: isAbove ? outline.y - CLOSE_UP_GAP - height : outlineBottom + CLOSE_UP_GAP,
     width,
     height,
   };

@@ -4,6 +4,7 @@ import { getCredentialsState } from "../../analysis/c2pa/credentialsState";
 import type { CredentialsReport } from "../../analysis/c2pa/types";
 import type { EvidenceSource } from "../../analysis/Evidence";
 import { MAX_PDF_PAGE_COUNT } from "../../analysis/limits";
+import type { SkipCause } from "../../analysis/MediaMetadata";
 import type { PixelCoverage } from "../../analysis/pixels/types";
 import type { Check } from "../../checks/Check";
 import { getCopyKind } from "../../checks/copyKinds";
@@ -49,7 +50,7 @@ export function summarizeUnexaminedParts(t: TFunction, check: Check): string | n
 /** The metadata blocks and the pages that the parsers skipped. */
 export function listUnreadParts(t: TFunction, { coverage }: Check): Fact[] {
   const parts = buildFacts(
-    coverage.skipped.map(({ part, cause }) => [part, t(`coverage.cause.${cause}`)]),
+    coverage.skipped.map(({ part, cause }) => [part, describeSkipCause(t, cause)]),
   );
   const { checkedCount = 0, totalCount = 0 } = coverage.pages ?? {};
   if (checkedCount >= totalCount) return parts;
@@ -60,7 +61,7 @@ export function listUnreadParts(t: TFunction, { coverage }: Check): Fact[] {
       ? t("evidence.page", { pageNumber: firstPage })
       : t("coverage.pageRange", { firstPage, lastPage: totalCount });
   const cause = checkedCount < MAX_PDF_PAGE_COUNT ? "malformed" : "too_many";
-  return [...parts, { label, value: t(`coverage.cause.${cause}`) }];
+  return [...parts, { label, value: describeSkipCause(t, cause) }];
 }
 
 /** Deep Detection completed, but without some images or some detectors. */
@@ -78,6 +79,11 @@ export function describeCamera(
   const text = formatSingleLine(cameraName);
   const isUnconfirmed = credentials && getCredentialsState(credentials) !== "verified";
   return isUnconfirmed ? t("credentials.unconfirmed", { text }) : text;
+}
+
+function describeSkipCause(t: TFunction, cause: SkipCause): string {
+  // i18next reserves the suffix `_many` for plural forms.
+  return t(`coverage.cause.${cause === "too_many" ? "over_limit" : cause}`);
 }
 
 function hasLostMetadata(check: Check): boolean {
