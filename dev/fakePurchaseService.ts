@@ -1,6 +1,7 @@
 import { createJSONStorage, persist } from "zustand/middleware";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { canBuyPlan } from "../src/purchases/entitlementRules";
 import { NO_ENTITLEMENT, PurchaseError } from "../src/purchases/PurchaseService";
 import type { Entitlement, Plan, PlanId, PurchaseService } from "../src/purchases/PurchaseService";
 import { keyValueStorage } from "../src/store/keyValueStorage";
@@ -10,9 +11,9 @@ const REPLY_DELAY_MS = 3000;
 const PERIOD_DAYS = { weekly: 7, yearly: 365 };
 
 const PLANS: Plan[] = [
-  { id: "weekly", displayPrice: "$2.99", price: 2.99, currencyCode: "USD" },
-  { id: "yearly", displayPrice: "$19.99", price: 19.99, currencyCode: "USD" },
-  { id: "lifetime", displayPrice: "$39.99", price: 39.99, currencyCode: "USD" },
+  { id: "weekly", displayPrice: "$2.99", price: 2.99 },
+  { id: "yearly", displayPrice: "$19.99", price: 19.99 },
+  { id: "lifetime", displayPrice: "$39.99", price: 39.99 },
 ];
 
 export const FAKE_STORE_MODES = ["success", "cancel", "pending", "failure", "offline"] as const;
@@ -28,7 +29,10 @@ export interface FakePurchaseService extends PurchaseService {
   state: StoreApi<FakeStoreState>;
   /** Completes a purchase outside the app, as an approval or a promo code does. */
   grantPlan(plan: PlanId): void;
+  /** Ends every purchase, as an expiry, a refund or a declined payment does. */
   revokeEntitlement(): void;
+  /** Puts a subscription on hold, as a failed renewal on Google Play does. */
+  suspendPlan(plan: PlanId): void;
 }
 
 export function createFakePurchaseService(): FakePurchaseService {
@@ -45,6 +49,9 @@ export function createFakePurchaseService(): FakePurchaseService {
       await new Promise((resolve) => setTimeout(resolve, REPLY_DELAY_MS));
     }
     if (state.getState().mode === "offline") throw new PurchaseError("offline", "mode is offline");
+    const { expiresAt } = state.getState().entitlement;
+    if (expiresAt && Date.parse(expiresAt) <= Date.now())
+      state.setState({ entitlement: NO_ENTITLEMENT });
     return state.getState();
   }
 
@@ -61,8 +68,10 @@ export function createFakePurchaseService(): FakePurchaseService {
     state,
     getEntitlement,
     restore: getEntitlement,
-    grantPlan: (plan) => publishEntitlement(createEntitlement(plan)),
+    grantPlan: (plan) => publishEntitlement(addPlan(state.getState().entitlement, plan)),
     revokeEntitlement: () => publishEntitlement(NO_ENTITLEMENT),
+    suspendPlan: (plan) =>
+      publishEntitlement({ ...NO_ENTITLEMENT, suspendedPlan: plan, renewingPlan: plan }),
 
     async getPlans() {
       await requestState();
@@ -70,13 +79,14 @@ export function createFakePurchaseService(): FakePurchaseService {
     },
 
     async buy(plan) {
-      const { mode } = await requestState();
+      const { mode, entitlement: previous } = await requestState();
+      if (!canBuyPlan(previous, plan)) return { status: "redundant", entitlement: previous };
       if (mode === "failure") throw new PurchaseError("failed", "mode is failure");
       if (mode === "cancel") return { status: "cancelled" };
-      if (mode === "pending") return { status: "pending" };
-      const entitlement = createEntitlement(plan);
+      const isPending = mode === "pending";
+      const entitlement = isPending ? { ...previous, pendingPlan: plan } : addPlan(previous, plan);
       state.setState({ entitlement });
-      return { status: "purchased", entitlement };
+      return { status: isPending ? "pending" : "purchased", entitlement };
     },
 
     async openManagement() {
@@ -90,8 +100,11 @@ export function createFakePurchaseService(): FakePurchaseService {
   };
 }
 
-function createEntitlement(plan: PlanId): Entitlement {
-  const expiresAt =
-    plan === "lifetime" ? null : new Date(Date.now() + PERIOD_DAYS[plan] * DAY_MS).toISOString();
-  return { isPremium: true, plan, expiresAt };
+function addPlan(entitlement: Entitlement, plan: PlanId): Entitlement {
+  const pendingPlan = entitlement.pendingPlan === plan ? undefined : entitlement.pendingPlan;
+  if (plan === "lifetime")
+    return { ...entitlement, isPremium: true, plan, expiresAt: null, pendingPlan };
+  if (entitlement.plan === "lifetime") return { ...entitlement, pendingPlan, renewingPlan: plan };
+  const expiresAt = new Date(Date.now() + PERIOD_DAYS[plan] * DAY_MS).toISOString();
+  return { isPremium: true, plan, expiresAt, pendingPlan, renewingPlan: plan };
 }

@@ -12,7 +12,8 @@ import { resetFreeChecks } from "./resetFreeChecks";
 /** Sets the fake store's switches and resets the free-check counter. */
 export function DevPanel({ purchases }: { purchases: FakePurchaseService }): ReactNode {
   const app = useApp();
-  const { mode: selectedMode, isDelayed } = useStore(purchases.state);
+  const { mode: selectedMode, isDelayed, entitlement } = useStore(purchases.state);
+  const { pendingPlan } = entitlement;
 
   return (
     <View className="items-start p-5">
@@ -32,6 +33,16 @@ export function DevPanel({ purchases }: { purchases: FakePurchaseService }): Rea
         onPress={() => purchases.state.setState({ isDelayed: !isDelayed })}
       />
       <TextButton label="Grant Yearly" onPress={() => purchases.grantPlan("yearly")} />
+      {pendingPlan && (
+        <>
+          <TextButton
+            label="Approve the payment"
+            onPress={() => purchases.grantPlan(pendingPlan)}
+          />
+          <TextButton label="Decline the payment" onPress={purchases.revokeEntitlement} />
+        </>
+      )}
+      <TextButton label="Put Yearly on hold" onPress={() => purchases.suspendPlan("yearly")} />
       <TextButton label="Expire or refund" onPress={purchases.revokeEntitlement} />
       <TextButton label="Reset free checks" onPress={() => resetFreeChecks(app)} />
     </View>

@@ -5,8 +5,6 @@ export interface Plan {
   /** Formatted by the store, in the currency of the user's storefront. */
   displayPrice: string;
   price: number;
-  /** ISO 4217. */
-  currencyCode: string;
 }
 
 export interface Entitlement {
@@ -14,14 +12,22 @@ export interface Entitlement {
   plan: PlanId | "none";
   /** ISO 8601. Null for Lifetime and for no plan. */
   expiresAt: string | null;
+  /** Google Play only: a purchase whose payment is outstanding. */
+  pendingPlan?: PlanId;
+  /** Google Play only: a subscription that is on hold or paused. It can resume. */
+  suspendedPlan?: PlanId;
+  /** A subscription that the store will bill again, even if `plan` is Lifetime. */
+  renewingPlan?: PlanId;
 }
 
 export const NO_ENTITLEMENT: Entitlement = { isPremium: false, plan: "none", expiresAt: null };
 
 export type PurchaseOutcome =
   | { status: "purchased"; entitlement: Entitlement }
-  /** Awaiting approval or a deferred payment. The result arrives through the subscription. */
-  | { status: "pending" }
+  /** Awaiting approval or a deferred payment. The result arrives through `subscribeToEntitlement`. */
+  | { status: "pending"; entitlement: Entitlement }
+  /** No payment was requested, because the account has an active, pending or suspended purchase. */
+  | { status: "redundant"; entitlement: Entitlement }
   | { status: "cancelled" };
 
 export type PurchaseErrorCode = "offline" | "failed";
@@ -40,7 +46,21 @@ export function getPurchaseErrorCode(error: unknown): PurchaseErrorCode {
   return error instanceof PurchaseError ? error.code : "failed";
 }
 
-/** The store's billing. Each method rejects with PurchaseError if the store gives no answer. */
+/** Rejects with PurchaseError unless `request` settles within `timeoutMs`. */
+export function withTimeout<Value>(request: Promise<Value>, timeoutMs = 15_000): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const timeoutId = setTimeout(
+      () => reject(new PurchaseError("failed", `The store gave no reply in ${timeoutMs} ms`)),
+      timeoutMs,
+    );
+    void request.then(resolve, reject).finally(() => clearTimeout(timeoutId));
+  });
+}
+
+/**
+ * The store's billing. Each method rejects with PurchaseError if the store gives no answer. Each
+ * reported entitlement is at least as recent as those reported before it.
+ */
 export interface PurchaseService {
   getPlans(): Promise<Plan[]>;
   buy(plan: PlanId): Promise<PurchaseOutcome>;

@@ -9,8 +9,13 @@ export interface StoreTransaction {
   /** StoreKit's transaction id, or Google Play's purchase token. */
   transactionId: string;
   productId: string;
+  /** On Google Play, a renewal does not change it. */
+  purchaseTimeMs: number;
+  isAutoRenewing?: boolean;
   /** Google Play only: the payment is outstanding. */
   isPending?: boolean;
+  /** Google Play only: the subscription is on hold or paused. */
+  isSuspended?: boolean;
   /** StoreKit subscriptions only. */
   expirationTimeMs?: number;
   /** StoreKit only: a renewal failed, and access continues until this time. */

@@ -2,34 +2,54 @@ import { type Entitlement, NO_ENTITLEMENT, type PlanId } from "./PurchaseService
 import type { StoreTransaction } from "./storeBilling";
 import { findPlanId } from "./storeProducts";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const PERIODS_MS: Record<PlanId, number> = {
-  weekly: 7 * DAY_MS,
-  yearly: 365 * DAY_MS,
-  lifetime: Infinity,
-};
+type PlanTransaction = StoreTransaction & { plan: PlanId };
 
-function getAccessEndMs(transaction: StoreTransaction, planId: PlanId, nowMs: number): number {
-  const { expirationTimeMs, gracePeriodExpirationTimeMs = 0 } = transaction;
-  // Google Play lists a subscription only while it is active, and reports no expiry date.
-  if (expirationTimeMs === undefined) return nowMs + PERIODS_MS[planId];
+function computeNextRenewalMs({ plan, purchaseTimeMs }: PlanTransaction, nowMs: number): number {
+  const renewal = new Date(purchaseTimeMs);
+  do {
+    if (plan === "weekly") renewal.setUTCDate(renewal.getUTCDate() + 7);
+    else renewal.setUTCFullYear(renewal.getUTCFullYear() + 1);
+  } while (renewal.getTime() <= nowMs);
+  return renewal.getTime();
+}
+
+function getAccessEndMs(transaction: PlanTransaction, nowMs: number): number {
+  const { plan, expirationTimeMs, gracePeriodExpirationTimeMs = 0 } = transaction;
+  if (plan === "lifetime") return Infinity;
+  // Google Play reports no expiry date, and stops listing a subscription when it ends.
+  if (expirationTimeMs === undefined) return computeNextRenewalMs(transaction, nowMs);
   return Math.max(expirationTimeMs, gracePeriodExpirationTimeMs);
 }
 
 /** Returns the entitlement of the paid transaction whose access ends last. */
-export function computeEntitlement(transactions: StoreTransaction[], nowMs: number): Entitlement {
+function findLongestEntitlement(transactions: PlanTransaction[], nowMs: number): Entitlement {
   let entitlement = NO_ENTITLEMENT;
   let latestEndMs = nowMs;
 
   for (const transaction of transactions) {
-    const plan = findPlanId(transaction.productId);
-    if (!plan || transaction.isPending) continue;
-    const endMs = getAccessEndMs(transaction, plan, nowMs);
-    if (endMs <= latestEndMs) continue;
+    const endMs = getAccessEndMs(transaction, nowMs);
+    if (transaction.isPending || transaction.isSuspended || endMs <= latestEndMs) continue;
 
     latestEndMs = endMs;
-    const expiresAt = plan === "lifetime" ? null : new Date(endMs).toISOString();
-    entitlement = { isPremium: true, plan, expiresAt };
+    const expiresAt = transaction.plan === "lifetime" ? null : new Date(endMs).toISOString();
+    entitlement = { isPremium: true, plan: transaction.plan, expiresAt };
   }
   return entitlement;
+}
+
+export function computeEntitlement(transactions: StoreTransaction[], nowMs: number): Entitlement {
+  const planTransactions = transactions.flatMap((transaction) => {
+    const plan = findPlanId(transaction.productId);
+    return plan ? [{ ...transaction, plan }] : [];
+  });
+  const pendingPlans = planTransactions
+    .filter(({ isPending }) => isPending)
+    .map(({ plan }) => plan);
+
+  return {
+    ...findLongestEntitlement(planTransactions, nowMs),
+    pendingPlan: pendingPlans.includes("lifetime") ? "lifetime" : pendingPlans[0],
+    suspendedPlan: planTransactions.find(({ isSuspended }) => isSuspended)?.plan,
+    renewingPlan: planTransactions.find(({ isAutoRenewing }) => isAutoRenewing)?.plan,
+  };
 }

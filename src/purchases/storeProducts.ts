@@ -1,4 +1,4 @@
-import { type Plan, type PlanId, PurchaseError } from "./PurchaseService";
+import type { Plan, PlanId } from "./PurchaseService";
 import type { StoreBilling, StoreProductType } from "./storeBilling";
 
 interface ProductDefinition {
@@ -19,7 +19,7 @@ export function findPlanId(productId: string): PlanId | undefined {
   return PLAN_IDS.find((planId) => STORE_PRODUCTS[planId].productId === productId);
 }
 
-/** Omits a plan that the store does not offer, and rejects if it offers none. */
+/** Omits a plan that the store does not offer. */
 export async function fetchPlans(billing: StoreBilling): Promise<Plan[]> {
   const planLists = await Promise.all(
     PLAN_IDS.map(async (id) => {
@@ -28,7 +28,5 @@ export async function fetchPlans(billing: StoreBilling): Promise<Plan[]> {
       return product ? [{ id, ...product }] : [];
     }),
   );
-  const plans = planLists.flat();
-  if (plans.length === 0) throw new PurchaseError("failed", "The store offers no known product");
-  return plans;
+  return planLists.flat();
 }

@@ -1,3 +1,5 @@
+import { logFailure } from "../services/logFailure";
+import { canBuyPlan } from "./entitlementRules";
 import {
   type Entitlement,
   type Plan,
@@ -5,44 +7,74 @@ import {
   PurchaseError,
   type PurchaseOutcome,
   type PurchaseService,
+  withTimeout,
 } from "./PurchaseService";
 import type { StoreBilling } from "./storeBilling";
-import { computeEntitlement } from "./storeEntitlement";
 import { classifyStoreError, throwPurchaseError } from "./storeErrors";
-import { fetchPlans } from "./storeProducts";
-import { runPurchaseFlow } from "./storePurchaseFlow";
-import { readOwnedTransactions } from "./storeTransactions";
+import { fetchPlans, STORE_PRODUCTS } from "./storeProducts";
+import { TransactionCache } from "./TransactionCache";
 
 export function createStorePurchaseService(
   billing: StoreBilling,
   checkIsOnline: () => Promise<boolean>,
 ): PurchaseService {
+  const cache = new TransactionCache(billing);
+
   async function assertOnline(): Promise<void> {
     if (!(await checkIsOnline())) throw new PurchaseError("offline", "The device has no network");
   }
 
-  async function getPlans(): Promise<Plan[]> {
+  async function requestPlans(): Promise<Plan[]> {
     await assertOnline();
-    return fetchPlans(billing);
+    return withTimeout(fetchPlans(billing));
+  }
+
+  async function getPlans(): Promise<Plan[]> {
+    const plans = await requestPlans();
+    if (plans.length === 0) throw new PurchaseError("failed", "The store offers no known product");
+    return plans;
+  }
+
+  async function requestPayment(planId: PlanId): Promise<PurchaseOutcome> {
+    const { productId, productType } = STORE_PRODUCTS[planId];
+    const transactions = await billing.purchaseProduct(productId, productType);
+    const entitlement = cache.addPurchase(transactions);
+    // An approval can overtake the reply that reports the purchase as pending.
+    if (entitlement.plan === planId) return { status: "purchased", entitlement };
+    if (transactions.every(({ isPending }) => isPending)) return { status: "pending", entitlement };
+    if (entitlement.isPremium) return { status: "purchased", entitlement };
+    throw new PurchaseError("failed", `The transaction for ${productId} grants no entitlement`);
+  }
+
+  async function detectRedundantPurchase(planId: PlanId): Promise<PurchaseOutcome | null> {
+    const entitlement = await cache.fetchEntitlement();
+    return canBuyPlan(entitlement, planId) ? null : { status: "redundant", entitlement };
   }
 
   async function buyPlan(planId: PlanId): Promise<PurchaseOutcome> {
     await assertOnline();
-    return runPurchaseFlow(billing, planId);
-  }
-
-  async function readEntitlement(): Promise<Entitlement> {
-    return computeEntitlement(await readOwnedTransactions(billing), Date.now());
+    try {
+      return (await detectRedundantPurchase(planId)) ?? (await requestPayment(planId));
+    } catch (error) {
+      const errorKind = classifyStoreError(error);
+      if (errorKind === "cancelled") return { status: "cancelled" };
+      if (errorKind === "already_owned") {
+        // Google Play refreshes its cache of purchases when it reports this error.
+        const outcome = await detectRedundantPurchase(planId);
+        if (outcome) return outcome;
+      }
+      throw error;
+    }
   }
 
   async function getEntitlement(): Promise<Entitlement> {
-    const entitlement = await readEntitlement();
-    if (entitlement.isPremium) return entitlement;
-    // An unreachable store answers from a cache that can lack a renewal. A missing entitlement
-    // therefore counts only if a product request reaches the store.
-    await getPlans();
+    const entitlement = await cache.fetchEntitlement();
+    if (entitlement.plan === "lifetime") return entitlement;
+    // An unreachable store answers from a cache that can lack a renewal or an expiry, so the answer
+    // counts only if a product request succeeds. A subscription may outlast the sale of its product.
+    await (entitlement.isPremium ? requestPlans() : getPlans());
     // A purchase can complete during that request.
-    return readEntitlement();
+    return cache.fetchEntitlement();
   }
 
   async function restorePurchases(): Promise<Entitlement> {
@@ -63,11 +95,10 @@ export function createStorePurchaseService(
     getEntitlement: () => getEntitlement().catch(throwPurchaseError),
     openManagement: () => billing.openSubscriptionManagement().catch(throwPurchaseError),
     subscribeToEntitlement(listener) {
-      const subscription = billing.addListener("onTransactionsChanged", async () => {
+      const subscription = billing.addListener("onTransactionsChanged", () =>
         // After a store error, the next verification reports the change.
-        const entitlement = await getEntitlement().catch(() => null);
-        if (entitlement) listener(entitlement);
-      });
+        getEntitlement().then(listener, logFailure("Reading a changed entitlement")),
+      );
       return () => subscription.remove();
     },
   };

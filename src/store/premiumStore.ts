@@ -1,77 +1,79 @@
+import { AppState } from "react-native";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { isEntitlementActive } from "../purchases/entitlementRules";
-import { NO_ENTITLEMENT } from "../purchases/PurchaseService";
-import type {
-  Entitlement,
-  PlanId,
-  PurchaseOutcome,
-  PurchaseService,
-} from "../purchases/PurchaseService";
-import { logFailure } from "../services/logFailure";
+import type { PurchaseService } from "../purchases/PurchaseService";
+import type { App } from "./createApp";
 import { keyValueStorage } from "./keyValueStorage";
+import { type CheckoutSlice, createCheckoutSlice } from "./purchases/checkoutSlice";
+import { createEntitlementSlice, selectEntitlement } from "./purchases/entitlementSlice";
+import type { EntitlementSlice, StoredEntitlement } from "./purchases/entitlementSlice";
 
-export interface PremiumState {
-  /** The store's last answer. */
-  entitlement: Entitlement;
-  lastVerifiedAt: string | null;
-  /** Null until the first connectivity report. */
-  isOnline: boolean | null;
-  setEntitlement(entitlement: Entitlement): void;
-  /** Asks the store, if online. A store error leaves the cached entitlement in place. */
-  verifyEntitlement(): Promise<void>;
-  buyPlan(plan: PlanId): Promise<PurchaseOutcome["status"]>;
-  /** Resolves to whether the account has Premium. */
-  restorePurchases(): Promise<boolean>;
+const REFRESH_INTERVAL_MS = 60_000;
+
+export type PremiumState = EntitlementSlice & CheckoutSlice;
+
+type StoredEntitlementV1 = Pick<StoredEntitlement, "entitlement" | "lastVerifiedAt">;
+
+function migrateFromVersion1(state: StoredEntitlementV1): StoredEntitlement {
+  const latestTimeMs = state.lastVerifiedAt ? Date.parse(state.lastVerifiedAt) : 0;
+  return { ...state, approvalRequest: null, latestTimeMs };
 }
 
 export function selectIsPremium(state: PremiumState): boolean {
-  return isEntitlementActive(state.entitlement, new Date());
+  return selectEntitlement(state).isPremium;
 }
 
 export function createPremiumStore(purchases: PurchaseService): StoreApi<PremiumState> {
   return createStore<PremiumState>()(
     persist(
-      (set, get) => ({
-        entitlement: NO_ENTITLEMENT,
-        lastVerifiedAt: null,
-        isOnline: null,
-
-        setEntitlement: (entitlement) =>
-          set({ entitlement, lastVerifiedAt: new Date().toISOString() }),
-
-        async verifyEntitlement() {
-          // Notifies subscribers, because selectIsPremium also depends on the current time.
-          set({});
-          if (!get().isOnline) return;
-          const cachedEntitlement = get().entitlement;
-          const entitlement = await purchases
-            .getEntitlement()
-            .catch(logFailure("Verifying the entitlement"));
-          // A purchase that completed during the request is newer than this answer.
-          if (entitlement && get().entitlement === cachedEntitlement) {
-            get().setEntitlement(entitlement);
-          }
-        },
-
-        async buyPlan(plan) {
-          const outcome = await purchases.buy(plan);
-          if (outcome.status === "purchased") get().setEntitlement(outcome.entitlement);
-          return outcome.status;
-        },
-
-        async restorePurchases() {
-          get().setEntitlement(await purchases.restore());
-          return selectIsPremium(get());
-        },
+      (_setState, _getState, store) => ({
+        ...createEntitlementSlice(store, purchases),
+        ...createCheckoutSlice(store, purchases),
       }),
       {
         name: "entitlement",
-        version: 1,
+        version: 2,
         storage: createJSONStorage(() => keyValueStorage),
-        partialize: ({ entitlement, lastVerifiedAt }) => ({ entitlement, lastVerifiedAt }),
+        migrate: (state) => migrateFromVersion1(state as StoredEntitlementV1),
+        partialize: ({ entitlement, lastVerifiedAt, approvalRequest, latestTimeMs }) => ({
+          entitlement,
+          lastVerifiedAt,
+          approvalRequest,
+          latestTimeMs,
+        }),
       },
     ),
   );
+}
+
+/** Keeps the entitlement in step with the store and the clock. Returns the stop function. */
+export function startPremiumSync({
+  premium,
+  services,
+}: Pick<App, "premium" | "services">): () => void {
+  const { recordCurrentTime, setEntitlement, verifyEntitlement } = premium.getState();
+
+  const unsubscribeFromEntitlement = services.purchases.subscribeToEntitlement(setEntitlement);
+  const unsubscribeFromConnectivity = services.network.subscribeToConnectivity((isOnline) => {
+    premium.setState({ isOnline });
+    void verifyEntitlement();
+  });
+  const appStateSubscription = AppState.addEventListener("change", (appState) => {
+    if (appState === "active") void verifyEntitlement();
+    else recordCurrentTime();
+  });
+  const intervalId = setInterval(() => {
+    // Google Play sends no event for a renewal or for a declined payment.
+    const { isRenewalUnconfirmed, pendingPlan } = selectEntitlement(premium.getState());
+    if (isRenewalUnconfirmed || pendingPlan) void verifyEntitlement();
+    else recordCurrentTime();
+  }, REFRESH_INTERVAL_MS);
+
+  return () => {
+    unsubscribeFromEntitlement();
+    unsubscribeFromConnectivity();
+    appStateSubscription.remove();
+    clearInterval(intervalId);
+  };
 }

@@ -12,9 +12,12 @@ interface ScreenHeaderProps {
   title?: string;
   exit?: keyof typeof EXIT_ICONS | "none";
   action?: IconButtonProps;
+  /** Shown in the centre, instead of a title. */
+  children?: ReactNode;
 }
 
-export function ScreenHeader({ title, exit = "back", action }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader(props: ScreenHeaderProps): ReactNode {
+  const { title, exit = "back", action, children } = props;
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   return (
@@ -29,6 +32,7 @@ export function ScreenHeader({ title, exit = "back", action }: ScreenHeaderProps
           {title}
         </AppText>
       )}
+      {children}
       <View className="w-touchTarget">{action && <IconButton {...action} />}</View>
     </View>
   );

@@ -1,13 +1,18 @@
 import { useEffect } from "react";
 import { create } from "zustand";
 
+import { blockSecondTap } from "./DoubleTapGuard";
+
 const useOpenSheetCount = create(() => 0);
 
 /** Counts a sheet as open while the calling component is mounted. */
 export function useSheetRegistration(): void {
   useEffect(() => {
     useOpenSheetCount.setState((count) => count + 1);
-    return () => useOpenSheetCount.setState((count) => count - 1);
+    return () => {
+      useOpenSheetCount.setState((count) => count - 1);
+      blockSecondTap();
+    };
   }, []);
 }
 

@@ -1,8 +1,12 @@
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
+
+import { router } from "expo-router";
+import { FullWindowOverlay } from "react-native-screens";
 
 import { phone } from "../../../test/app/phone";
 import { getPathname, performAction, pressControl, renderApp } from "../../../test/app/renderApp";
 import { buildCheck } from "../../../test/builders/buildCheck";
+import { KNOWN_GENERATOR_NAMES } from "../../analysis/pixels/knownGenerators";
 
 const CHECK = buildCheck({ id: "saved" });
 const RESULT_PATH = "/result/saved";
@@ -23,6 +27,52 @@ test("a purchase returns to the screen that opened the Paywall, with Premium", a
   expect(getPathname()).toBe(RESULT_PATH);
   await pressControl("See full report");
   expect(getPathname()).toBe("/report/saved");
+});
+
+test("every price is the store's own text, whatever the app's language", async () => {
+  const app = await renderApp({ url: "/paywall" });
+
+  await performAction(() => app.settings.setState({ locale: "de" }));
+
+  const priceTexts = screen.getAllByText(/\$/).map((element) => element.children.join(""));
+  expect(priceTexts).toEqual(["$2.99", "$19.99", "$39.99", expect.stringContaining("$19.99")]);
+});
+
+test("Yearly states its saving over Weekly", async () => {
+  await renderApp({ url: "/paywall" });
+
+  expect(screen.getByText("87% less than paying weekly")).toBeOnTheScreen();
+});
+
+test("the Deep Detection benefit opens the list of every known generator", async () => {
+  await renderApp({ url: "/paywall" });
+
+  await pressControl(/^Deep Detection/);
+
+  for (const name of KNOWN_GENERATOR_NAMES) expect(screen.getByText(name)).toBeOnTheScreen();
+});
+
+test("a toast does not use the overlay that hides the screen from VoiceOver", async () => {
+  await renderApp({ url: "/paywall" });
+
+  await pressControl("Restore");
+
+  expect(screen.getByText("No purchases to restore")).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryByType(FullWindowOverlay)).toBeNull();
+});
+
+test("two presses of Close before the next render close only the Paywall", async () => {
+  await renderApp();
+  await performAction(() => router.push("/terms"));
+  await performAction(() => router.push("/paywall"));
+  const closeButton = screen.getByRole("button", { name: "Close" });
+
+  await performAction(() => {
+    fireEvent.press(closeButton);
+    fireEvent.press(closeButton);
+  });
+
+  expect(getPathname()).toBe("/terms");
 });
 
 test("a slow purchase shows a busy button and is not assumed", async () => {

@@ -10,7 +10,8 @@ import { Icon } from "../../components/common/Icon";
 import { Logo } from "../../components/common/Logo";
 import { Touchable } from "../../components/common/Touchable";
 import { Column } from "../../components/layout/Column";
-import { useApp, useIsPremium } from "../../store/AppContext";
+import { useEntitlement } from "../../hooks/useEntitlement";
+import { useApp } from "../../store/AppContext";
 
 export function HomeHeader(): ReactNode {
   return (
@@ -28,12 +29,13 @@ export function HomeHeader(): ReactNode {
 
 function PlanBadge(): ReactNode {
   const { t } = useTranslation();
-  const isPremium = useIsPremium();
+  const { isPremium, isRenewalUnconfirmed } = useEntitlement();
   const { remainingFreeChecks } = useStore(useApp().usage);
   if (remainingFreeChecks === null) return null;
 
+  const premiumLabel = t(isRenewalUnconfirmed ? "settings.unconfirmedBadge" : "common.premium");
   const label = isPremium
-    ? t("common.premium")
+    ? premiumLabel
     : t("home.freeChecksLeft", { count: remainingFreeChecks, limit: FREE_CHECK_LIMIT });
 
   return (
@@ -44,7 +46,7 @@ function PlanBadge(): ReactNode {
     >
       <View className="flex-row items-center gap-1.5 rounded-full border border-divider bg-surface px-2.5 py-[9px]">
         {isPremium ? (
-          <Icon name="diamond" size={14} color="link" />
+          <Icon name={isRenewalUnconfirmed ? "cloud-offline" : "diamond"} size={14} color="link" />
         ) : (
           <View className="flex-row gap-[3px]">
             {Array.from({ length: FREE_CHECK_LIMIT }, (_, index) => (

@@ -1,82 +1,91 @@
 import { router, useIsFocused } from "expo-router";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useStore } from "zustand";
 
 import { AppText } from "../../components/common/AppText";
-import { IconTile } from "../../components/common/IconTile";
 import { Logo } from "../../components/common/Logo";
-import { TextBlock } from "../../components/common/TextBlock";
 import { TextButton } from "../../components/common/TextButton";
-import { goBack } from "../../components/layout/goBack";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenContent } from "../../components/layout/ScreenContent";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
-import { useRestorePurchases } from "../../hooks/useRestorePurchases";
-import { useIsPremium } from "../../store/AppContext";
-import { PlanOffer } from "./PlanOffer";
-
-const BENEFITS = [
-  { key: "unlimited", icon: "infinite-outline" },
-  { key: "deep", icon: "aperture-outline" },
-  { key: "report", icon: "reader-outline" },
-  { key: "cards", icon: "share-outline" },
-] as const;
+import { useCloseScreen } from "../../components/layout/useCloseScreen";
+import { useEntitlement } from "../../hooks/useEntitlement";
+import { useApp } from "../../store/AppContext";
+import { AccountNotice } from "./AccountNotice";
+import { BenefitList } from "./BenefitList";
+import { findSelectedPlan } from "./planSelection";
+import { PlanList } from "./PlanList";
+import { PurchaseBar } from "./PurchaseBar";
 
 export function PaywallScreen(): ReactNode {
   const { t } = useTranslation();
-  const isPremium = useIsPremium();
-  const isFocused = useIsFocused();
-  const [isRestoring, restorePurchases] = useRestorePurchases();
+  const { isOnline, planLookup, selectedPlanId, dismissFailure, loadPlans } = useStore(
+    useApp().premium,
+  );
+  const entitlement = useEntitlement();
+  const plans = planLookup.status === "loaded" ? planLookup.plans : [];
+  const selectedPlan = findSelectedPlan(plans, selectedPlanId, entitlement);
+  const isOffline = isOnline === false;
 
-  // A purchase, a restore and a late approval all end here.
-  useEffect(() => {
-    if (isPremium && isFocused) goBack();
-  }, [isPremium, isFocused]);
+  useCloseAfterPurchase();
+  useEffect(() => void loadPlans(), [isOffline, loadPlans]);
+  useEffect(() => dismissFailure, [dismissFailure]);
 
   return (
     <Screen>
-      <ScreenHeader exit="close" />
+      <ScreenHeader exit="close">
+        <Logo size={48} />
+      </ScreenHeader>
       <ScreenContent>
-        <View className="items-center gap-3">
-          <Logo size={64} />
-          <AppText role="heading" variant="title" className="text-center">
-            {t("common.premiumName")}
-          </AppText>
-        </View>
-        <View className="gap-2.5">
-          {BENEFITS.map(({ key, icon }) => (
-            <View key={key} accessible className="flex-row items-center gap-3">
-              <IconTile icon={icon} color="link" />
-              <TextBlock
-                title={t(`paywall.benefit.${key}.title`)}
-                body={t(`paywall.benefit.${key}.body`)}
-              />
-            </View>
-          ))}
-        </View>
+        <AppText role="heading" variant="title" className="text-center">
+          {t("common.premiumName")}
+        </AppText>
+        <AccountNotice />
+        <BenefitList />
         <View>
-          <PlanOffer />
-          <AppText variant="caption" color="foregroundMuted" className="text-center">
-            {t("paywall.deepLimit")}
-          </AppText>
-          <View className="flex-row flex-wrap justify-center gap-x-6">
-            <TextButton
-              label={t("paywall.restore")}
-              isBusy={isRestoring}
-              onPress={restorePurchases}
-            />
-            {(["terms", "privacy"] as const).map((page) => (
-              <TextButton
-                key={page}
-                color="foregroundMuted"
-                label={t(`${page}.title`)}
-                onPress={() => router.navigate(`/${page}`)}
-              />
-            ))}
-          </View>
+          <PlanList selectedPlanId={selectedPlan?.id} />
+          <FooterLinks />
         </View>
       </ScreenContent>
+      {selectedPlan && <PurchaseBar plan={selectedPlan} />}
     </Screen>
+  );
+}
+
+/** A purchase, a restore and a late approval all end here. A subscriber stays to buy Lifetime. */
+function useCloseAfterPurchase(): void {
+  const { isPremium, plan } = useEntitlement();
+  const [initialPlan] = useState(plan);
+  const isFocused = useIsFocused();
+  const closeScreen = useCloseScreen();
+  const isComplete = plan === "lifetime" || (isPremium && plan !== initialPlan);
+
+  useEffect(() => {
+    if (isComplete && isFocused) closeScreen();
+  }, [closeScreen, isComplete, isFocused]);
+}
+
+function FooterLinks(): ReactNode {
+  const { t } = useTranslation();
+  const { restoreStatus, restorePurchases } = useStore(useApp().premium);
+
+  return (
+    <View className="flex-row flex-wrap justify-center gap-x-6">
+      <TextButton
+        label={t(restoreStatus === "failed" ? "paywall.retryRestore" : "paywall.restore")}
+        isBusy={restoreStatus === "running"}
+        onPress={restorePurchases}
+      />
+      {(["terms", "privacy"] as const).map((page) => (
+        <TextButton
+          key={page}
+          color="foregroundMuted"
+          label={t(`${page}.title`)}
+          onPress={() => router.navigate(`/${page}`)}
+        />
+      ))}
+    </View>
   );
 }

@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,22 +8,29 @@ import { Icon } from "../../components/common/Icon";
 import { Touchable } from "../../components/common/Touchable";
 import type { Plan } from "../../purchases/PurchaseService";
 
-const WEEKS_PER_YEAR = 52;
-
 interface PlanOptionProps {
   plan: Plan;
+  /** Relative to Weekly. */
+  savingPercent: number;
+  isCurrent: boolean;
   isSelected: boolean;
   isDisabled: boolean;
   onPress: () => void;
 }
 
-export function PlanOption({ plan, isSelected, isDisabled, onPress }: PlanOptionProps): ReactNode {
+function describePlan(t: TFunction, { plan, savingPercent, isCurrent }: PlanOptionProps): string {
+  if (isCurrent) return t("paywall.planDetail.current");
+  if (savingPercent > 0) return t("paywall.planDetail.saving", { percent: savingPercent });
+  return t(`paywall.planDetail.${plan.id}`);
+}
+
+export function PlanOption(props: PlanOptionProps): ReactNode {
+  const { plan, savingPercent, isSelected, isDisabled, onPress } = props;
   const { t } = useTranslation();
   const name = t(`paywall.plan.${plan.id}`);
-  const detail = t(`paywall.planDetail.${plan.id}`, {
-    weeklyPrice: plan.price / WEEKS_PER_YEAR,
-    currency: plan.currencyCode,
-  });
+  const detail = describePlan(t, props);
+  const textColor = isDisabled && !isSelected ? "foregroundMuted" : "foreground";
+  const unselectedClassName = isDisabled ? "border-divider" : "border-surface bg-surface";
 
   return (
     <Touchable
@@ -31,7 +39,7 @@ export function PlanOption({ plan, isSelected, isDisabled, onPress }: PlanOption
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      className={`flex-row items-center gap-3 rounded-2xl border-2 bg-surface px-3.5 py-2.5 ${isSelected ? "border-primary" : "border-surface"}`}
+      className={`flex-row items-center gap-3 rounded-2xl border-2 px-3.5 py-2.5 ${isSelected ? "border-primary bg-surface" : unselectedClassName}`}
     >
       <Icon
         name={isSelected ? "checkmark-circle" : "ellipse-outline"}
@@ -40,8 +48,10 @@ export function PlanOption({ plan, isSelected, isDisabled, onPress }: PlanOption
       />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <AppText variant="label">{name}</AppText>
-          {plan.id === "yearly" && (
+          <AppText variant="label" color={textColor}>
+            {name}
+          </AppText>
+          {savingPercent > 0 && (
             <View className="rounded-badge bg-primary px-2 py-0.5">
               <AppText variant="badge" color="onPrimary">
                 {t("paywall.bestValue")}
@@ -53,7 +63,9 @@ export function PlanOption({ plan, isSelected, isDisabled, onPress }: PlanOption
           {detail}
         </AppText>
       </View>
-      <AppText variant="button">{plan.displayPrice}</AppText>
+      <AppText variant="button" color={textColor}>
+        {plan.displayPrice}
+      </AppText>
     </Touchable>
   );
 }

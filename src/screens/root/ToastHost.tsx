@@ -5,19 +5,24 @@ import { Toaster } from "sonner-native";
 import { Icon } from "../../components/common/Icon";
 import { useTextStyle } from "../../styles/useTextStyle";
 import { useTheme } from "../../styles/useTheme";
+import { usePurchaseToasts } from "../paywall/usePurchaseToasts";
 
-const BOTTOM_BAR_CLEARANCE = 88;
+/** A toast sits below the header, because the height of a bottom bar varies with its text. */
+const HEADER_CLEARANCE = 60;
 
 export function ToastHost(): ReactNode {
   const { scheme, colors } = useTheme();
   const titleStyle = useTextStyle("factStrong", "background");
   const insets = useSafeAreaInsets();
+  usePurchaseToasts();
 
   return (
     <Toaster
-      position="bottom-center"
+      position="top-center"
       theme={scheme}
-      offset={insets.bottom + BOTTOM_BAR_CLEARANCE}
+      offset={insets.top + HEADER_CLEARANCE}
+      // The overlay is modal, so it would hide the screen from VoiceOver.
+      fullWindowOverlay={false}
       visibleToasts={1}
       icons={{
         success: <Icon name="checkmark-circle" color="background" />,

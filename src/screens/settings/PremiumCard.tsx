@@ -6,50 +6,77 @@ import { Platform, View } from "react-native";
 import { useStore } from "zustand";
 
 import { FREE_CHECK_LIMIT } from "../../checks/freeCheckCounter";
+import { AppText } from "../../components/common/AppText";
+import { Card } from "../../components/common/Card";
 import { Icon } from "../../components/common/Icon";
 import { Logo } from "../../components/common/Logo";
 import { TextBlock } from "../../components/common/TextBlock";
 import { Touchable } from "../../components/common/Touchable";
+import { useEntitlement } from "../../hooks/useEntitlement";
 import { formatDate } from "../../i18n/formatting/dates";
-import type { Entitlement } from "../../purchases/PurchaseService";
-import { useApp, useIsPremium } from "../../store/AppContext";
+import { getGracePeriodEnd } from "../../purchases/entitlementRules";
+import { useApp } from "../../store/AppContext";
+import type { CurrentEntitlement } from "../../store/purchases/entitlementSlice";
 
-const CARD_CLASS_NAME = "flex-row items-center gap-3 rounded-card bg-surface p-4";
+function openPaywall(): void {
+  router.navigate("/paywall");
+}
 
 export function PremiumCard(): ReactNode {
   const { t } = useTranslation();
-  const { premium, usage } = useApp();
-  const { entitlement } = useStore(premium);
-  const count = useStore(usage, (state) => state.remainingFreeChecks ?? FREE_CHECK_LIMIT);
+  const entitlement = useEntitlement();
+  const count = useStore(useApp().usage, (state) => state.remainingFreeChecks ?? FREE_CHECK_LIMIT);
+  const chevron = <Icon name="chevron-forward" size={18} color="foregroundMuted" />;
 
-  if (useIsPremium()) {
+  if (!entitlement.isPremium) {
     return (
-      <View accessible className={CARD_CLASS_NAME}>
+      <Touchable
+        label={t("settings.freeTitle")}
+        onPress={openPaywall}
+        className="flex-row items-center gap-3 rounded-card bg-surface p-4"
+      >
         <Logo size={44} />
-        <TextBlock title={t("common.premiumName")} body={describeEntitlement(t, entitlement)} />
-      </View>
+        <TextBlock
+          title={t("settings.freeTitle")}
+          body={t("home.freeChecksLeft", { count, limit: FREE_CHECK_LIMIT })}
+        />
+        {chevron}
+      </Touchable>
     );
   }
 
   return (
-    <Touchable
-      label={t("settings.freeTitle")}
-      onPress={() => router.navigate("/paywall")}
-      className={CARD_CLASS_NAME}
-    >
-      <Logo size={44} />
-      <TextBlock
-        title={t("settings.freeTitle")}
-        body={t("home.freeChecksLeft", { count, limit: FREE_CHECK_LIMIT })}
-      />
-      <Icon name="chevron-forward" size={18} color="foregroundMuted" />
-    </Touchable>
+    <Card>
+      <View accessible className="flex-row items-center gap-3 py-4">
+        <Logo size={44} />
+        <TextBlock title={t("common.premiumName")} body={describeEntitlement(t, entitlement)} />
+      </View>
+      {entitlement.plan !== "lifetime" && (
+        <Touchable
+          label={t("settings.upgrade")}
+          onPress={openPaywall}
+          className="flex-row items-center gap-2 py-3"
+        >
+          <AppText variant="label" color="link" className="flex-1">
+            {t("settings.upgrade")}
+          </AppText>
+          {chevron}
+        </Touchable>
+      )}
+    </Card>
   );
 }
 
-function describeEntitlement(t: TFunction, { plan, expiresAt }: Entitlement): string {
-  if (plan === "none" || expiresAt === null) return t("settings.lifetimeActive");
-  const values = { plan: t(`paywall.plan.${plan}`), date: formatDate(t, expiresAt) };
-  // Google Play reports no expiry date, so `expiresAt` is only an upper bound on Android.
-  return t(Platform.OS === "android" ? "settings.active" : "settings.activeUntil", values);
+function describeEntitlement(t: TFunction, entitlement: CurrentEntitlement): string {
+  const { expiresAt, isRenewalUnconfirmed } = entitlement;
+  if (entitlement.plan === "none" || expiresAt === null) return t("settings.lifetimeActive");
+
+  const plan = t(`paywall.plan.${entitlement.plan}`);
+  if (isRenewalUnconfirmed) {
+    const date = formatDate(t, getGracePeriodEnd(expiresAt).toISOString());
+    return t("settings.gracePeriod", { plan, date });
+  }
+  // Google Play reports no expiry date, so `expiresAt` is an estimate on Android.
+  if (Platform.OS === "android") return t("settings.active", { plan });
+  return t("settings.activeUntil", { plan, date: formatDate(t, expiresAt) });
 }

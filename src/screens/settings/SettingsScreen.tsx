@@ -11,10 +11,9 @@ import { Spinner } from "../../components/common/Spinner";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenContent } from "../../components/layout/ScreenContent";
 import { TabHeader } from "../../components/layout/TabHeader";
-import { useRestorePurchases } from "../../hooks/useRestorePurchases";
 import { LANGUAGES } from "../../i18n/languages";
 import { useApp } from "../../store/AppContext";
-import { showFailure } from "../../store/showToast";
+import { AccountNotice } from "../paywall/AccountNotice";
 import { LanguageSheet } from "./LanguageSheet";
 import { PremiumCard } from "./PremiumCard";
 import { SettingsRow } from "./SettingsRow";
@@ -30,21 +29,18 @@ const PAGES = [
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { services, settings } = useApp();
+  const { premium, settings } = useApp();
   const { locale } = useStore(settings);
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
-  const [isRestoring, restorePurchases] = useRestorePurchases();
+  const { restoreStatus, restorePurchases, openManagement } = useStore(premium);
   const chevron = <Icon name="chevron-forward" size={18} color="foregroundMuted" />;
-
-  function openManagement(): void {
-    services.purchases.openManagement().catch(showFailure(t("paywall.error.failed.title")));
-  }
 
   return (
     <Screen>
       <TabHeader title={t("tabs.settings")} />
       <ScreenContent>
         <PremiumCard />
+        <AccountNotice onManage={openManagement} />
         <DividedList>
           <ThemePicker />
           <SettingsRow label={t("settings.language")} onPress={() => setIsChoosingLanguage(true)}>
@@ -55,7 +51,12 @@ export function SettingsScreen(): ReactNode {
           </SettingsRow>
           <ThumbnailSwitch />
           <SettingsRow label={t("settings.restore")} onPress={restorePurchases}>
-            {isRestoring && <Spinner />}
+            {restoreStatus === "running" && <Spinner />}
+            {restoreStatus === "failed" && (
+              <AppText variant="label" color="link">
+                {t("common.tryAgain")}
+              </AppText>
+            )}
           </SettingsRow>
           <SettingsRow role="link" label={t("settings.manage")} onPress={openManagement}>
             <Icon name="open-outline" size={18} color="foregroundMuted" />

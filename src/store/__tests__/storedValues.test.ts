@@ -3,7 +3,7 @@ import { launchStores } from "../../../test/app/launchStores";
 import { pauseOperations } from "../../../test/app/operations";
 import { phone } from "../../../test/app/phone";
 
-// These strings are what version 1 wrote to users' phones. Never edit them: add a migration.
+// These strings are what each version wrote to users' phones. Never edit them: add a migration.
 
 test("reads the settings of version 1", async () => {
   phone.storage.keyValuesById.state = {
@@ -31,6 +31,31 @@ test("reads the entitlement of version 1", async () => {
   expect(app.premium.getState()).toMatchObject({
     entitlement: { isPremium: true, plan: "yearly", expiresAt: "2028-01-09T10:00:00.000Z" },
     lastVerifiedAt: "2027-01-09T10:00:00.000Z",
+  });
+});
+
+test("takes the verification time of version 1 as the latest time seen", async () => {
+  phone.isOnline = false;
+  phone.storage.keyValuesById.state = {
+    entitlement: `{"state":{"entitlement":{"isPremium":true,"plan":"weekly","expiresAt":"2030-01-08T10:00:00.000Z"},"lastVerifiedAt":"2030-01-01T10:00:00.000Z"},"version":1}`,
+  };
+
+  const app = await launchStores();
+
+  expect(app.premium.getState().latestTimeMs).toBe(Date.parse("2030-01-01T10:00:00.000Z"));
+});
+
+test("reads the approval request of entitlement version 2", async () => {
+  phone.isOnline = false;
+  phone.storage.keyValuesById.state = {
+    entitlement: `{"state":{"entitlement":{"isPremium":false,"plan":"none","expiresAt":null},"lastVerifiedAt":"2027-01-09T10:00:00.000Z","approvalRequest":{"plan":"weekly","expiresAtMs":1799575200000},"latestTimeMs":1799488800000},"version":2}`,
+  };
+
+  const app = await launchStores();
+
+  expect(app.premium.getState().approvalRequest).toEqual({
+    plan: "weekly",
+    expiresAtMs: 1799575200000,
   });
 });
 
