@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
@@ -11,6 +11,7 @@ import { MediaPlaceholder } from "../../components/check/MediaPlaceholder";
 import { AppText } from "../../components/common/AppText";
 import { Picture } from "../../components/common/Picture";
 import { getPositionStyle, projectRegion } from "../../components/media/frameLayout";
+import { useDeletionOnUnmount } from "../../hooks/useDeletionOnUnmount";
 import { logFailure } from "../../services/logFailure";
 import { THUMBNAIL_MAX_SIDE } from "../../services/ThumbnailService";
 import { useApp } from "../../store/AppContext";
@@ -117,24 +118,23 @@ function Outline({ rect, margin, transform, label }: OutlineProps): ReactNode {
 
 /** While the app has the file, draws an image at a size that stays sharp under zoom. */
 function useLargePreview({ id, mediaType, width = 0, height = 0 }: Check): string | null {
-  const { files, thumbnails } = useApp().services;
+  const { thumbnails } = useApp().services;
+  const deleteOnUnmount = useDeletionOnUnmount();
   const fileUri = useOpenResult(id)?.file.uri;
   const [largeUri, setLargeUri] = useState<string | null>(null);
   const hasMoreDetail = mediaType === "image" && Math.max(width, height) > THUMBNAIL_MAX_SIDE;
 
+  const showPreview = useEffectEvent((uri: string) => {
+    deleteOnUnmount(uri);
+    setLargeUri(uri);
+  });
+
   useEffect(() => {
     if (!fileUri || !hasMoreDetail) return;
-    const pendingUri = thumbnails
+    thumbnails
       .createImagePreview(fileUri, LARGE_PREVIEW_MAX_SIDE)
-      .catch(logFailure("Creating the large preview"));
-    void pendingUri.then(setLargeUri);
-
-    async function deletePreview(): Promise<void> {
-      const uri = await pendingUri;
-      if (uri) await files.deleteTemporaryFile(uri);
-    }
-    return () => void deletePreview().catch(logFailure("Deleting the large preview"));
-  }, [fileUri, files, hasMoreDetail, thumbnails]);
+      .then((uri) => showPreview(uri), logFailure("Creating the large preview"));
+  }, [fileUri, hasMoreDetail, thumbnails]);
 
   return largeUri;
 }
