@@ -19,9 +19,12 @@ export class TransactionCache {
     this.billing = billing;
   }
 
-  /** Also finishes what is outstanding: Google Play refunds a purchase unacknowledged for 3 days. */
+  /**
+   * First finishes what is outstanding. Google Play refunds a purchase that is unacknowledged for
+   * 3 days, and StoreKit can return an unfinished transaction in place of a new purchase.
+   */
   async fetchEntitlement(): Promise<Entitlement> {
-    this.finishTransactions(await withTimeout(this.billing.listUnfinishedTransactions()));
+    await this.finishTransactions(await withTimeout(this.billing.listUnfinishedTransactions()));
 
     const requestNumber = ++this.requestCount;
     const transactions = await withTimeout(this.billing.listOwnedTransactions());
@@ -36,7 +39,7 @@ export class TransactionCache {
   addPurchase(transactions: StoreTransaction[]): Entitlement {
     const expiresAtMs = Date.now() + MAX_LISTING_DELAY_MS;
     this.recentPurchases.push(...transactions.map((transaction) => ({ transaction, expiresAtMs })));
-    this.finishTransactions(transactions);
+    void this.finishTransactions(transactions);
     return this.getEntitlement();
   }
 
@@ -50,11 +53,11 @@ export class TransactionCache {
     return computeEntitlement([...this.listedTransactions, ...unlistedTransactions], Date.now());
   }
 
-  /** The user has paid either way, so nothing waits for this. The next fetch retries a failure. */
-  private finishTransactions(transactions: StoreTransaction[]): void {
-    for (const { transactionId, productId, isPending } of transactions) {
-      if (isPending || !findPlanId(productId)) continue;
-      this.billing.finishTransaction(transactionId).catch(logFailure(`Finishing ${productId}`));
-    }
+  /** Never rejects, because the user has paid either way. The next fetch retries a failure. */
+  private async finishTransactions(transactions: StoreTransaction[]): Promise<void> {
+    const requests = transactions
+      .filter(({ productId, isPending }) => findPlanId(productId) && !isPending)
+      .map(({ transactionId }) => this.billing.finishTransaction(transactionId));
+    await withTimeout(Promise.all(requests)).catch(logFailure("Finishing transactions"));
   }
 }
