@@ -15,10 +15,14 @@ export interface Scene {
   sun: { x: number; y: number; color: string };
   /** Selects the shape of the ridges. */
   seed: number;
+  /** SVG that is drawn behind the ridges. */
+  skyMarkup?: string;
+  /** SVG that is drawn last. It can refer to everything behind it as `#landscape`. */
+  foregroundMarkup?: string;
 }
 
 export function drawLandscape(scene: Scene, width: number, height: number): Sharp {
-  const { skyColors, ridgeColors, sun } = scene;
+  const { skyColors, ridgeColors, sun, skyMarkup = "", foregroundMarkup = "" } = scene;
   const stops = skyColors.map(
     (color, index) =>
       `<stop offset="${(0.62 * index) / (skyColors.length - 1)}" stop-color="${color}"/>`,
@@ -27,12 +31,16 @@ export function drawLandscape(scene: Scene, width: number, height: number): Shar
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"
       viewBox="0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}" preserveAspectRatio="xMidYMid slice">
     <linearGradient id="sky" x2="0" y2="1">${stops.join("")}</linearGradient>
+    <g id="landscape">
     <rect width="${VIEW_WIDTH}" height="${VIEW_HEIGHT}" fill="url(#sky)"/>
     <circle ${sunCircle} r="215" opacity="0.08"/>
     <circle ${sunCircle} r="155" opacity="0.14"/>
     <circle ${sunCircle} r="104"/>
+    ${skyMarkup}
     ${ridgeColors.map((color, index) => `<path fill="${color}" d="${buildRidgePath(scene, index)}"/>`).join("")}
     <path fill="${ridgeColors.at(-1)}" d="${buildForestPath(scene)}"/>
+    </g>
+    ${foregroundMarkup}
   </svg>`;
   return sharp(Buffer.from(svg)).removeAlpha();
 }

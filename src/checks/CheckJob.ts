@@ -52,7 +52,7 @@ export class CheckJob {
     this.onChange = onChange;
     this.isRepeat = state.kind === "example";
     this.files = new JobFiles(context.services.files);
-    this.files.addFile(selectedFile.uri);
+    if (selectedFile.uri) this.files.addFile(selectedFile.uri);
   }
 
   /** Leaves the `waiting` status synchronously, and never rejects. */

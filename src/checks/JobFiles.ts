@@ -1,9 +1,9 @@
 import type { FileService } from "../services/FileService";
 import { logFailure } from "../services/logFailure";
 
-export function deleteTemporaryFiles(fileService: FileService, uris: string[]): void {
+export function deleteTemporaryFiles(fileService: FileService, uris: (string | null)[]): void {
   for (const uri of uris) {
-    fileService.deleteTemporaryFile(uri).catch(logFailure("Deleting a temporary file"));
+    if (uri) fileService.deleteTemporaryFile(uri).catch(logFailure("Deleting a temporary file"));
   }
 }
 

@@ -17,8 +17,8 @@ export interface InputFile {
 
 /** A file that the user has chosen, and that the app may not have copied yet. */
 export interface SelectedFile {
-  /** To discard the file, pass this to `FileService.deleteTemporaryFile`. */
-  uri: string;
+  /** `FileService.deleteTemporaryFile` discards the file at it. Null for a bundled file. */
+  uri: string | null;
   name: string;
   /** Call it once. Rejects with FileRejectedError above MAX_FILE_BYTES, or if the copy fails. */
   importFile(): Promise<InputFile>;

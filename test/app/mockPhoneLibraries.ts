@@ -21,3 +21,8 @@ jest.mock("react-native-view-shot", () => jest.requireActual("./fakeViewShot"));
 jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
   jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
 );
+
+// Metro turns these into asset ids. Here each is its own path.
+jest.mock("../../assets/examples/aurora.bin", () => "assets/examples/aurora.bin");
+jest.mock("../../assets/examples/balloons.bin", () => "assets/examples/balloons.bin");
+jest.mock("../../assets/examples/mountain-lake.bin", () => "assets/examples/mountain-lake.bin");

@@ -1,4 +1,4 @@
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 
 import { router } from "expo-router";
 import { DeviceEventEmitter } from "react-native";
@@ -41,6 +41,20 @@ test("Android's back button cancels an analysis", async () => {
 
   expect(screen.getByText("2 of 2 free checks left")).toBeOnTheScreen();
   expect(await selectStoredRows("SELECT id FROM checks")).toEqual([]);
+});
+
+test("a double tap on Cancel during Deep Detection closes only Analysing", async () => {
+  await renderApp({ plan: "yearly" });
+  await pressControl("Deep Detection", "switch");
+  await pickInput(STRIPPED_PHOTO);
+  const resultPath = getPathname();
+  pauseOperations(/createImagePreview/);
+  await pressControl("Run Deep Detection");
+  const cancelButton = screen.getByRole("button", { name: "Cancel" });
+
+  await performAction(() => [fireEvent.press(cancelButton), fireEvent.press(cancelButton)]);
+
+  expect(getPathname()).toBe(resultPath);
 });
 
 test("Android's back button closes a sheet before it acts on the screen beneath", async () => {

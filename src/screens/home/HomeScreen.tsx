@@ -4,12 +4,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
+import { HISTORY_INDEX_LENGTH } from "../../checks/historyIndex";
 import { Card } from "../../components/common/Card";
 import { Notice } from "../../components/common/Notice";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenContent } from "../../components/layout/ScreenContent";
 import { useApp, useIsPremium } from "../../store/AppContext";
 import { DeepDetectionSwitch } from "./DeepDetectionSwitch";
+import { ExampleChecks } from "./ExampleChecks";
 import { HomeHeader } from "./HomeHeader";
 import { InputPanel } from "./InputPanel";
 import { LockedFilesCard } from "./LockedFilesCard";
@@ -18,9 +20,10 @@ import { RecentChecks } from "./RecentChecks";
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const isPremium = useIsPremium();
-  const { input, usage } = useApp();
+  const { history, input, usage } = useApp();
   const { remainingFreeChecks } = useStore(usage);
   const hasLockedFiles = useStore(input, (state) => state.lockedFiles.length > 0);
+  const recentCount = useStore(history, (state) => state.recentChecks?.length);
 
   return (
     <Screen>
@@ -41,7 +44,9 @@ export function HomeScreen(): ReactNode {
           )}
           <DeepDetectionSwitch />
         </View>
+        {recentCount === 0 && <ExampleChecks />}
         <RecentChecks />
+        {!!recentCount && recentCount < HISTORY_INDEX_LENGTH && <ExampleChecks />}
       </ScreenContent>
     </Screen>
   );
