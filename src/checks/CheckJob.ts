@@ -152,7 +152,6 @@ export class CheckJob {
       isDeep: options.isDeep,
       isRepeat: this.isRepeat,
       checkToReplace,
-      updatedCheck: checkToReplace,
     };
     const outcome = await runCheck(request, { ...this.context, signal, onProgress });
     if (signal.aborted) return;

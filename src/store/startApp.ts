@@ -4,35 +4,28 @@ import { AppState } from "react-native";
 import { logFailure } from "../services/logFailure";
 import { applySettings } from "./applySettings";
 import type { App } from "./createApp";
+import { startPremiumSync } from "./premiumStore";
 
 /** Runs the launch tasks and subscribes to the platform's events. Returns the stop function. */
 export function startApp(app: App): () => void {
-  const { network, purchases } = app.services;
-  const { setEntitlement, verifyEntitlement } = app.premium.getState();
   const launch = runLaunchTasks(app);
 
   function receivePendingInput(): void {
     void launch.then(app.input.getState().receivePendingInput);
   }
 
-  const unsubscribeFromEntitlement = purchases.subscribeToEntitlement(setEntitlement);
-  const unsubscribeFromConnectivity = network.subscribeToConnectivity((isOnline) => {
-    app.premium.setState({ isOnline });
-    void verifyEntitlement();
-  });
+  const stopPremiumSync = startPremiumSync(app);
   const linkSubscription = addLinkListener("url", receivePendingInput);
   const appStateSubscription = AppState.addEventListener("change", (appState) => {
     // VACUUM blocks other queries, so it runs while the user is away.
     if (appState !== "active") return void vacuumDatabase(app);
     // Android changes the device language without restarting the app.
     applySettings(app.settings.getState());
-    void verifyEntitlement();
     receivePendingInput();
   });
 
   return () => {
-    unsubscribeFromEntitlement();
-    unsubscribeFromConnectivity();
+    stopPremiumSync();
     linkSubscription.remove();
     appStateSubscription.remove();
   };

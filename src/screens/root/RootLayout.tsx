@@ -6,6 +6,7 @@ import { useEffect, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useStore } from "zustand";
 
+import { DoubleTapGuard } from "../../components/layout/DoubleTapGuard";
 import { useApp } from "../../store/AppContext";
 import { startApp } from "../../store/startApp";
 import { PromptHost } from "../prompts/PromptHost";
@@ -35,6 +36,7 @@ export function RootLayout(): ReactNode {
           <RootStack />
           <PromptHost />
         </BottomSheetModalProvider>
+        <DoubleTapGuard />
         <ToastHost />
       </ThemeScope>
     </GestureHandlerRootView>

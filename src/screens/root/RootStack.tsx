@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { blockSecondTap } from "../../components/layout/DoubleTapGuard";
 import { useHasOpenSheet } from "../../components/layout/openSheets";
 import { useTheme } from "../../styles/useTheme";
 
@@ -11,6 +12,7 @@ export function RootStack(): ReactNode {
   return (
     <View collapsable={false} aria-hidden={hasOpenSheet} className="flex-1">
       <Stack
+        screenListeners={{ beforeRemove: blockSecondTap }}
         screenOptions={{
           headerShown: false,
           contentStyle: { backgroundColor: colors.background },

@@ -72,7 +72,9 @@ test("a full disk does not turn a completed purchase into a failed one", async (
   app.services.purchases.buy = async () => ({ status: "purchased", entitlement });
   failOperations(DISK_WRITES);
 
-  expect(await app.premium.getState().buyPlan("lifetime")).toBe("purchased");
+  await app.premium.getState().buyPlan("lifetime");
+
+  expect(app.premium.getState().lastEvent.type).toBe("purchased");
 });
 
 test("a failed save of Deep Detection keeps the earlier result and its thumbnail", async () => {
