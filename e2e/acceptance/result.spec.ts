@@ -67,7 +67,7 @@ test.describe("Look for the source", () => {
   });
 
   test("shares only the picture inside a free user's screenshot", async ({ app }) => {
-    await openResult(app, RESULT_CASES.screenshot);
+    await openResult(app, { ...RESULT_CASES.screenshot, isFree: true });
 
     const { width, height } = await sharp(
       await app.readSharedFile("steps.findSource.title"),

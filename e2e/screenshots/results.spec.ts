@@ -1,20 +1,25 @@
 import { readFileSync } from "node:fs";
 
 import { SAMPLES } from "../support/files";
-import { openResult, RESULT_CASES } from "../support/resultCases";
+import { openResult, RESULT_CASE_GROUPS, RESULT_CASES } from "../support/resultCases";
 import { describeVariants, test } from "./describeVariants";
 
 /** The cases whose lower half differs from the others'. */
 const SCROLLED_CASE_NAMES = ["proof", "credentials-invalid", "pdf-partly-read", "deep-partial"];
 
 describeVariants(() => {
-  for (const [name, resultCase] of Object.entries(RESULT_CASES)) {
-    test(`result: ${name}`, async ({ app, capture }) => {
-      await openResult(app, resultCase);
-
-      await capture(`result-${name}`);
-      if (SCROLLED_CASE_NAMES.includes(name))
-        await capture(`result-${name}-scrolled`, "coverage.pixels");
+  for (const [groupName, resultCases] of Object.entries(RESULT_CASE_GROUPS)) {
+    test(`result: ${groupName}`, async ({ app, capture }) => {
+      for (const [name, resultCase] of Object.entries(resultCases)) {
+        await openResult(app, resultCase);
+        await capture(`result-${name}`);
+        if (SCROLLED_CASE_NAMES.includes(name)) {
+          await capture(`result-${name}-scrolled`, "coverage.pixels");
+        }
+        await app.press("result.checkAnother");
+        // Several cases use the same file, which would count as a duplicate.
+        await app.runInApp(({ history }) => history.getState().deleteAllChecks());
+      }
     });
   }
 

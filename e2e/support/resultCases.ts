@@ -21,7 +21,7 @@ const AI_EDIT = {
 };
 
 async function buildSignedPhoto(action = CAPTURE, width = 800, height = 600) {
-  const png = await sharp(SAMPLES.cameraPhoto).resize(width, height).png().toBuffer();
+  const png = await sharp(SAMPLES.cameraPhoto).resize(width, height).keepExif().png().toBuffer();
   const [header, body] = [png.subarray(0, PNG_HEADER_LENGTH), png.subarray(PNG_HEADER_LENGTH)];
   return buildSignedFile((store) => joinBytes(header, buildPngChunk("caBX", store), body), {
     claimGenerator: "Example Camera",
@@ -85,7 +85,8 @@ function buildLongDocument() {
  * that only this state shows. `credentials` and `stored` change the saved check, for states that no
  * file of our own can reach, and open it from Home's recent checks.
  */
-export const RESULT_CASES = {
+const METADATA_CASES = {
+  "chat-copy": { file: SAMPLES.strippedImage, isFree: true, textKey: "headline.copy" },
   proof: { file: SAMPLES.aiImage, textKey: "caveat.credentialsSay" },
   edited: { build: () => buildSignedPhoto(AI_EDIT), textKey: "caveat.edited" },
   "proof-unconfirmed": {
@@ -94,7 +95,6 @@ export const RESULT_CASES = {
   },
   "likely-from-tags": { file: SAMPLES.likelyAiImage, textKey: "evidence.hint.summary" },
   "no-traces": { file: SAMPLES.cameraPhoto, textKey: "caveat.noTraces" },
-  "chat-copy": { file: SAMPLES.strippedImage, textKey: "headline.copy" },
   screenshot: {
     name: "Screenshot 0412.png",
     build: async () => buildFeedScreenshot((await buildMarkedImage()).bytes),
@@ -106,7 +106,9 @@ export const RESULT_CASES = {
     stored: { thumbnailPath: null },
     textKey: "caveat.noTraces",
   },
+};
 
+const CREDENTIALS_CASES = {
   "credentials-verified": {
     build: buildSignedPhoto,
     credentials: { signerStatus: "trusted", signedAt: "2025-12-16T12:00:00Z" },
@@ -128,7 +130,9 @@ export const RESULT_CASES = {
     credentials: { bindingStatus: "unchecked" },
     textKey: "credentials.state.unchecked.title",
   },
+};
 
+const MEDIA_CASES = {
   audio: { file: SAMPLES.aiAudio, textKey: "kind.proof" },
   "voice-note": {
     name: "PTT-20270109-WA0003.wav",
@@ -159,7 +163,9 @@ export const RESULT_CASES = {
     isDeep: true,
     textKey: "deep.outcome.unsupported.title",
   },
+};
 
+const PIXEL_CASES = {
   mark: {
     name: "IMG-WA0007.jpg",
     build: async () => (await buildMarkedImage()).bytes,
@@ -206,10 +212,29 @@ export const RESULT_CASES = {
   },
 };
 
-/** Checks the case's file as a free user, or with Premium if `isDeep`, and asserts its state. */
+export const RESULT_CASE_GROUPS = {
+  metadata: METADATA_CASES,
+  credentials: CREDENTIALS_CASES,
+  media: MEDIA_CASES,
+  pixels: PIXEL_CASES,
+};
+export const RESULT_CASES = Object.assign({}, ...Object.values(RESULT_CASE_GROUPS));
+
+/** Checks the case's file, with Premium unless `isFree`, and asserts its state. */
 export async function openResult(app, resultCase) {
-  const { file, name = "IMG_2040.png", build, isDeep, credentials, stored, textKey } = resultCase;
-  if (isDeep) await app.grantPremium();
+  const {
+    file,
+    name = "IMG_2040.png",
+    build,
+    isDeep = false,
+    credentials,
+    stored,
+    textKey,
+  } = resultCase;
+  if (!resultCase.isFree) await app.grantPremium();
+  await app.runInApp(({ settings }, state) => settings.setState(state), {
+    isDeepDetectionEnabled: isDeep,
+  });
   await app.checkFile(file ?? { name, bytes: await build() });
 
   if (credentials || stored) {

@@ -169,7 +169,7 @@ function PictureCrop({ region, rect, ...pictureProps }: PictureCropProps): React
   return (
     <View className="overflow-hidden" style={getPositionStyle(rect)}>
       <View style={getPositionStyle(imageRect)}>
-        <Picture {...pictureProps} />
+        <Picture contentFit="fill" {...pictureProps} />
       </View>
     </View>
   );

@@ -11,7 +11,7 @@ import {
 } from "../../checks/pictureRegions";
 
 /** Keeps the verdict chip off a panorama, and leaves room for a close-up. */
-const MIN_FRAME_HEIGHT = 160;
+const MIN_FRAME_HEIGHT = 140;
 const OUTLINE_MARGIN = 5;
 const CLOSE_UP_MAX_HEIGHT = 92;
 const CLOSE_UP_INSET = 14;

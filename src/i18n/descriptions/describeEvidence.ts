@@ -20,7 +20,7 @@ const STATEMENTS = {
   credentials_invalid: "invalid",
   generator_size: "size",
   generator_length: "length",
-  missing_camera: "copy",
+  missing_camera: "noCamera",
   visible_mark: "mark",
   watermark_pattern: "pattern",
   watermark_payload: "payload",
@@ -158,7 +158,7 @@ function getCornerName(t: TFunction, evidence: Evidence): string | null {
 
 function getLocation(t: TFunction, evidence: Evidence, check: Check): string | null {
   const { pageNumber, attachmentName, frameTimesSec = [] } = evidence;
-  if (pageNumber) return t("evidence.page", { pageNumber });
+  if (pageNumber) return t("evidence.pagePicture", { pageNumber });
   if (attachmentName) return t("evidence.attachment", { name: formatSingleLine(attachmentName) });
   if (frameTimesSec.length === 0) return null;
   if (frameTimesSec.length === 1) {

@@ -3,7 +3,7 @@ import type { TFunction } from "i18next";
 import { getCredentialsState } from "../../analysis/c2pa/credentialsState";
 import type { Evidence, Finding } from "../../analysis/Evidence";
 import type { Check } from "../../checks/Check";
-import { findChatAppName, getCopyKind, isVoiceNote } from "../../checks/copyKinds";
+import { findChatAppName, getCopyKind, isScreenshot, isVoiceNote } from "../../checks/copyKinds";
 import { listUnreadParts } from "./describeCoverage";
 import { describeDocumentPart } from "./describeCredentials";
 import { findDeclaringCredentials, getStatement, getToolName } from "./describeEvidence";
@@ -18,7 +18,9 @@ export interface ResultDescription {
 
 export function describeResult(t: TFunction, check: Check): ResultDescription {
   const evidence = findLeadingEvidence(check);
-  if (!evidence || evidence.finding === "missing_camera") return describeAbsence(t, check);
+  if (!evidence) return describeNoTraces(t, check);
+  if (evidence.finding === "missing_camera" && getCopyKind(check))
+    return describeStrippedCopy(t, check);
 
   const { headline, caveat } = describeFinding(t, evidence, check);
   const isAudio = check.mediaType === "audio";
@@ -75,8 +77,7 @@ function getIndicationCaveat(t: TFunction, evidence: Evidence, check: Check, too
     : joinSentences(t, strength, t("caveat.alsoReal"));
 }
 
-/** Words a check that found nothing, or only that camera data is missing. */
-function describeAbsence(t: TFunction, check: Check): ResultDescription {
+function describeNoTraces(t: TFunction, check: Check): ResultDescription {
   const copyKind = getCopyKind(check);
   const isPartlyRead = listUnreadParts(t, check).length > 0;
 
@@ -94,11 +95,16 @@ function describeAbsence(t: TFunction, check: Check): ResultDescription {
     };
   }
 
-  if (check.verdict === "no_traces") {
-    const headline = t(isPartlyRead ? "headline.noTracesInPart" : "headline.noTraces");
-    return { headline, caveat: t("caveat.noTraces") };
-  }
+  const headline = t(isPartlyRead ? "headline.noTracesInPart" : "headline.noTraces");
+  return { headline, caveat: t("caveat.noTraces") };
+}
 
+/** Missing camera data makes a copy Suspicious, although copies of real photos lack it too. */
+function describeStrippedCopy(t: TFunction, check: Check): ResultDescription {
+  if (isScreenshot(check)) {
+    const caveat = joinSentences(t, t("caveat.screenshot"), t("caveat.realScreenshots"));
+    return { headline: t("headline.screenshot"), caveat };
+  }
   const appName = findChatAppName(check);
   const caveat = appName ? t("caveat.chat", { appName }) : t("caveat.stripped");
   return { headline: t("headline.copy"), caveat };

@@ -10,7 +10,7 @@ const INVISIBLE_CONTROLS =
 const PLACEHOLDER_NAME = /^\W*(?:unspecified|unknown|untitled|anonymous|none|null|n\/a)\W*$/i;
 /** Libraries that write an identifier, such as `Lavf59.27.100`, instead of a name. */
 const CONVERTER_PATTERNS = {
-  FFmpeg: /^Lav[fc](?:\d|\s|$)/,
+  FFmpeg: /^(?:Lav[fc]|ffmpeg)(?:\d|\s|$)/,
   LAME: /^LAME\s?\d/,
   x264: /^x264\b/,
   x265: /^x265\b/,

@@ -52,12 +52,12 @@ test("acceptance 2: a C2PA declaration gives AI-generated with a strong proof ro
 test("acceptance 3: Photos opens the Paywall when no free check is left", async () => {
   const app = await renderApp();
   await checkFiles(CAMERA_PHOTO, STRIPPED_PHOTO);
-  const pickPhoto = jest.spyOn(app.services.inputs, "pickPhoto");
+  const pickPhotos = jest.spyOn(app.services.inputs, "pickPhotos");
 
   await pickInput(GENERATED_IMAGE);
 
   expect(getPathname()).toBe("/paywall");
-  expect(pickPhoto).not.toHaveBeenCalled();
+  expect(pickPhotos).not.toHaveBeenCalled();
   expect(await selectStoredRows("SELECT id FROM checks")).toHaveLength(2);
 });
 

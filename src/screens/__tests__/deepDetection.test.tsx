@@ -26,7 +26,7 @@ import { nativeSkiaDecoder } from "../../native/pixels/nativeSkiaDecoder";
 // ONNX Runtime rejects a Float32Array from Jest's own realm.
 globalThis.Float32Array = runInThisContext("Float32Array");
 
-const PLAIN_PHOTO = { name: "plain.png", bytes: buildPng({ width: 320, height: 240 }) };
+const PLAIN_PHOTO = { name: "plain.png", bytes: buildPng({ width: 640, height: 480 }) };
 
 const pixels = {
   createPixelPlatform: (uri) =>

@@ -1,6 +1,6 @@
 import { screen } from "expo-router/testing-library";
 
-import { CAMERA_PHOTO, HOSTILE_TEXT } from "../../../test/app/inputs";
+import { CAMERA_PHOTO, HOSTILE_TEXT, STRIPPED_PHOTO } from "../../../test/app/inputs";
 import { failOperations, pauseOperations } from "../../../test/app/operations";
 import { listTemporaryFiles, phone } from "../../../test/app/phone";
 import {

@@ -27,7 +27,7 @@ import { useZoom } from "./useZoom";
 import { ZoomablePicture } from "./ZoomablePicture";
 
 /** The part of the viewport that a selected mark spans. */
-const MARK_VIEWPORT_FRACTION = 0.3;
+const MARK_VIEWPORT_FRACTION = 0.4;
 const ZOOM_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 export function PictureScreen(): ReactNode {

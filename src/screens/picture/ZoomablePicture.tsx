@@ -20,6 +20,8 @@ import type { ZoomTransform } from "./useZoom";
 
 /** A bitmap of at most 38 MB. */
 const LARGE_PREVIEW_MAX_SIDE = 3072;
+/** By default expo-image decodes only as many pixels as scale 1 shows. */
+const PICTURE_PROPS = { allowDownscaling: false, contentFit: "fill" } as const;
 const MARK_MARGIN = 5;
 const LABEL_HEIGHT = 24;
 
@@ -49,18 +51,18 @@ export function ZoomablePicture(props: ZoomablePictureProps): ReactNode {
 
   return (
     <>
-      <Animated.View style={[StyleSheet.absoluteFill, { transformOrigin: "top left" }, zoomStyle]}>
+      <Animated.View style={[StyleSheet.absoluteFill, { transformOrigin: "left top" }, zoomStyle]}>
         <View testID="zoomed-picture" style={getPositionStyle(contentRect)}>
           <Picture
             uri={usePictureUri(check)}
-            allowDownscaling={false}
+            {...PICTURE_PROPS}
             fallback={<MediaPlaceholder mediaType={check.mediaType} />}
           />
-          <Picture uri={largeUri} allowDownscaling={false} />
+          <Picture uri={largeUri} {...PICTURE_PROPS} />
         </View>
         {closeUpRegion && !largeUri && (
           <View style={getPositionStyle(projectRegion(closeUpRegion, contentRect))}>
-            <Picture uri={check.previewDetails?.closeUpUri ?? null} allowDownscaling={false} />
+            <Picture uri={check.previewDetails?.closeUpUri ?? null} {...PICTURE_PROPS} />
           </View>
         )}
       </Animated.View>

@@ -25,7 +25,7 @@ export interface Zoom {
 }
 
 /** The offsets at which the content covers one axis of the viewport, or else is centred on it. */
-export function getOffsetRange(
+function getOffsetRange(
   viewportLength: number,
   contentLength: number,
   scale: number,

@@ -4,7 +4,7 @@ import { getCloseUpRect, getFrameHeight, getMarkOutline, hasOverlap } from "../f
 test.each([
   ["a landscape photo", 1400, 1000, 250],
   ["a portrait photo", 1000, 1400, 310],
-  ["a panorama", 9000, 1000, 160],
+  ["a panorama", 9000, 1000, 140],
 ])("the frame of %s (%i × %i) is %i high", (_, width, height, expectedHeight) => {
   expect(getFrameHeight(buildCheck({ width, height }), 350, 310)).toBe(expectedHeight);
 });
@@ -14,7 +14,7 @@ describe.each([
   ["centre", 0.48, 0.48],
   ["bottom right", 0.95, 0.95],
 ])("the close-up of a mark at the %s", (_, x, y) => {
-  const frame = { width: 280, height: 160 };
+  const frame = { width: 280, height: 140 };
   const region = { x, y, width: 0.05, height: 0.05 };
   const check = buildCheck({ evidence: [buildEvidence({ source: "visible_watermark", region })] });
   const outline = getMarkOutline(check, frame);

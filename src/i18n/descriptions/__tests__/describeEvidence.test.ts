@@ -87,7 +87,7 @@ describe("the summary", () => {
 
 test.each([
   [{}, null],
-  [{ pageNumber: 4 }, "Page 4"],
+  [{ pageNumber: 4 }, "Picture on page 4"],
   [{ attachmentName: "a\n.png" }, "Attachment “a .png”"],
   [{ frameTimesSec: [2.5] }, "At 2.5\u00a0s"],
   [{ frameTimesSec: [0.5, 2.5], isMirrored: true }, "In 2 of 3 frames · Mirror image"],

@@ -80,6 +80,14 @@ test.each([
   });
 });
 
+test("a signed picture without camera data is not called a copy", () => {
+  const { headline } = describeCheck("suspicious", [MISSING_CAMERA], {
+    credentials: buildCredentials(),
+  });
+
+  expect(headline).toBe("This picture has no camera details.");
+});
+
 describe.each([
   ["a camera photo", { coverage: { cameraName: "X100" } }, "We found no traces of AI."],
   ["a paste", { coverage: { isReencoded: true } }, "This copy can’t tell us much."],
