@@ -3,6 +3,7 @@ import { createBufferedSource } from "../src/analysis/bytes/createBufferedSource
 import { createCancellationCheck } from "../src/analysis/cancellation";
 import { readMediaMetadata } from "../src/analysis/formats/readMediaMetadata";
 import type { MetadataField } from "../src/analysis/MediaMetadata";
+import { MetadataCollector } from "../src/analysis/metadata/MetadataCollector";
 
 /** Runs the container parsers without the rules. */
 export async function parseBytes(bytes: Uint8Array, signal?: AbortSignal) {
@@ -10,6 +11,17 @@ export async function parseBytes(bytes: Uint8Array, signal?: AbortSignal) {
   const source = createBufferedSource(createMemorySource(bytes), checkCancellation);
   const metadata = await readMediaMetadata(source, checkCancellation);
   return { ...metadata, values: getValuesByKey(metadata.fields), bytesRead: source.bytesRead };
+}
+
+/** Runs the parser of one metadata block. */
+export function parseBlock(
+  collectBlock: (bytes: Uint8Array, collector: MetadataCollector) => void,
+  bytes: Uint8Array,
+) {
+  const collector = new MetadataCollector();
+  collectBlock(bytes, collector);
+  const { fields, skipped } = collector;
+  return { fields, skipped, values: getValuesByKey(fields) };
 }
 
 export function getValuesByKey(fields: MetadataField[]) {

@@ -18,6 +18,8 @@ export interface FileDescription {
   /** As displayed, after rotation. */
   width?: number;
   height?: number;
+  /** The EXIF orientation, from 2 to 8, of a PNG or WebP file that is not stored upright. */
+  orientation?: number;
   durationSec?: number;
 }
 
@@ -117,8 +119,6 @@ export interface VideoTiming {
 export interface MediaMetadata {
   description: FileDescription;
   fields: MetadataField[];
-  /** Names of the metadata blocks that were skipped as malformed. */
-  malformedBlocks: string[];
   skipped: SkippedPart[];
   /** The file ends before the content that it declares. `skipped` then lists it too. */
   isIncomplete: boolean;

@@ -5,6 +5,8 @@ export const MAX_FILE_BYTES = 500 * MEBIBYTE;
 export const MAX_METADATA_BLOCK_BYTES = 32 * MEBIBYTE;
 /** All decompressed metadata of one file. */
 export const MAX_METADATA_TOTAL_BYTES = 3 * MAX_METADATA_BLOCK_BYTES;
+/** The field text and the embedded manifest stores that are kept from one file. */
+export const MAX_RETAINED_METADATA_LENGTH = 2 * MAX_METADATA_BLOCK_BYTES;
 /** Boxes, IFDs, XML elements, CBOR values, ingredients and PDF objects. */
 export const MAX_NESTING_DEPTH = 64;
 /** Entries of one table, list or directory. */

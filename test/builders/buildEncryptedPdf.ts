@@ -9,22 +9,29 @@ import {
 } from "./buildPdf";
 import { buildPdfFile } from "./buildPdfFile";
 import { type BytesLike, joinBytes, uint32LE } from "./joinBytes";
+import { padBytes } from "./padBytes";
 
 const PASSWORD_PADDING = Buffer.from(
   "28bf4e5e4e758a4164004e56fffa01082e2e00b6d0683e802f0ca9fe6453697a",
   "hex",
 );
 const FILE_ID = new Uint8Array(16).fill(1);
-const OWNER_HASH = new Uint8Array(32).fill(7);
 const PERMISSIONS = -44;
 const INITIALIZATION_VECTOR = new Uint8Array(16).fill(3);
 
 /** 2: 40-bit RC4. 3: 128-bit RC4. 4: AES-128. 6: AES-256. */
 type Revision = 2 | 3 | 4 | 6;
 
-export function buildEncryptedPdf(options: PdfOptions, revision: Revision, userPassword = "") {
+export function buildEncryptedPdf(
+  options: PdfOptions,
+  revision: Revision,
+  userPassword = "",
+  ownerPassword = "owner",
+) {
   const { entries, encrypt } =
-    revision === 6 ? createSha2Handler(userPassword) : createMd5Handler(revision, userPassword);
+    revision === 6
+      ? createSha2Handler(userPassword, ownerPassword)
+      : createMd5Handler(revision, userPassword, ownerPassword);
   const objects = buildPdfObjects(options);
   for (const [number, object] of Object.entries(objects)) {
     if (typeof object !== "string") object.data = encrypt(joinBytes(object.data), Number(number));
@@ -39,21 +46,29 @@ export function buildEncryptedPdf(options: PdfOptions, revision: Revision, userP
   return buildPdfFile(objects, { trailerEntries });
 }
 
-function createMd5Handler(revision: 2 | 3 | 4, userPassword: string) {
-  const password = joinBytes(userPassword, PASSWORD_PADDING).subarray(0, 32);
-  let fileKey = computeHash("md5", password, OWNER_HASH, uint32LE(PERMISSIONS), FILE_ID);
-  let userHash = computeHash("md5", PASSWORD_PADDING, FILE_ID);
-  if (revision === 2) {
-    fileKey = fileKey.subarray(0, 5);
-    userHash = applyRc4(fileKey, joinBytes(PASSWORD_PADDING));
-  } else {
-    for (let round = 0; round < 50; round++) fileKey = computeHash("md5", fileKey);
-    for (let round = 0; round < 20; round++) {
-      const roundKey = fileKey.map((byte) => byte ^ round);
-      userHash = applyRc4(roundKey, userHash);
-    }
-    userHash = joinBytes(userHash, new Uint8Array(16));
+function createMd5Handler(revision: 2 | 3 | 4, userPassword: string, ownerPassword: string) {
+  function deriveKey(...parts: BytesLike[]) {
+    let key = computeHash("md5", ...parts);
+    if (revision === 2) return key.subarray(0, 5);
+    for (let round = 0; round < 50; round++) key = computeHash("md5", key);
+    return key;
   }
+
+  function encryptInRounds(key: Uint8Array, plaintext: Uint8Array) {
+    const roundKeys = Array.from({ length: revision === 2 ? 1 : 20 }, (_, round) =>
+      key.map((byte) => byte ^ round),
+    );
+    return roundKeys.reduce<Uint8Array>((bytes, roundKey) => applyRc4(roundKey, bytes), plaintext);
+  }
+
+  const ownerHash = encryptInRounds(
+    deriveKey(padPassword(ownerPassword)),
+    padPassword(userPassword),
+  );
+  const fileKey = deriveKey(padPassword(userPassword), ownerHash, uint32LE(PERMISSIONS), FILE_ID);
+  const userInput =
+    revision === 2 ? padPassword("") : padBytes(computeHash("md5", PASSWORD_PADDING, FILE_ID), 32);
+  const userHash = encryptInRounds(fileKey, userInput);
 
   function encrypt(bytes: Uint8Array, objectNumber: number) {
     const hash = computeHash(
@@ -68,28 +83,35 @@ function createMd5Handler(revision: 2 | 3 | 4, userPassword: string) {
   }
 
   const version = { 2: "/V 1", 3: "/V 2 /Length 128", 4: `/V 4 ${getFilterEntries("AESV2")}` };
-  const entries = `${version[revision]} /O ${toHexString(OWNER_HASH)} /U ${toHexString(userHash)}`;
+  const entries = `${version[revision]} /O ${toHexString(ownerHash)} /U ${toHexString(userHash)}`;
   return { entries, encrypt };
 }
 
-function createSha2Handler(userPassword: string) {
+function padPassword(password: string): Uint8Array {
+  return joinBytes(password, PASSWORD_PADDING).subarray(0, 32);
+}
+
+function createSha2Handler(userPassword: string, ownerPassword: string) {
   const fileKey = new Uint8Array(32).fill(9);
-  const userHash = joinBytes(hashPassword(userPassword, "validate"), "validate", "key salt");
-  const wrappedKey = encryptCbc(
-    hashPassword(userPassword, "key salt"),
-    new Uint8Array(16),
-    fileKey,
-  );
+
+  function wrapFileKey(name: "U" | "O", password: string, suffix: BytesLike) {
+    const hash = joinBytes(hashPassword(password, "validate", suffix), "validate", "key salt");
+    const key = encryptCbc(hashPassword(password, "key salt", suffix), new Uint8Array(16), fileKey);
+    return { hash, entries: `/${name} ${toHexString(hash)} /${name}E ${toHexString(key)}` };
+  }
+
+  const user = wrapFileKey("U", userPassword, []);
+  const owner = wrapFileKey("O", ownerPassword, user.hash);
   return {
-    entries: `/V 5 ${getFilterEntries("AESV3")} /U ${toHexString(userHash)} /UE ${toHexString(wrappedKey)}`,
+    entries: `/V 5 ${getFilterEntries("AESV3")} ${user.entries} ${owner.entries}`,
     encrypt: (bytes: Uint8Array) => encryptAes(fileKey, bytes),
   };
 }
 
-function hashPassword(password: string, salt: string): Uint8Array {
-  let hash = computeHash("sha256", password, salt);
+function hashPassword(password: string, salt: string, suffix: BytesLike): Uint8Array {
+  let hash = computeHash("sha256", password, salt, suffix);
   for (let roundCount = 1; ; roundCount++) {
-    const input = joinBytes(...new Array(64).fill(joinBytes(password, hash)));
+    const input = joinBytes(...new Array(64).fill(joinBytes(password, hash, suffix)));
     const ciphertext = encryptCbc(hash.subarray(0, 16), hash.subarray(16, 32), input);
     const remainder = BigInt(`0x${ciphertext.toString("hex", 0, 16)}`) % 3n;
     hash = computeHash(["sha256", "sha384", "sha512"][Number(remainder)]!, ciphertext);

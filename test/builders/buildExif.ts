@@ -3,11 +3,14 @@ import { encodeUtf8, joinBytes, uint16BE, uint16LE, uint32BE, uint32LE } from ".
 const TAG_NUMBERS = {
   ImageWidth: 0x0100,
   ImageLength: 0x0101,
+  PhotometricInterpretation: 0x0106,
   DocumentName: 0x010d,
   ImageDescription: 0x010e,
   Make: 0x010f,
   Model: 0x0110,
+  StripOffsets: 0x0111,
   Orientation: 0x0112,
+  StripByteCounts: 0x0117,
   Software: 0x0131,
   DateTime: 0x0132,
   Artist: 0x013b,
@@ -19,6 +22,8 @@ const TAG_NUMBERS = {
   UserComment: 0x9286,
   XPTitle: 0x9c9b,
   XPComment: 0x9c9c,
+  PixelXDimension: 0xa002,
+  PixelYDimension: 0xa003,
   DNGVersion: 0xc612,
   C2PA: 0xcd41,
 };

@@ -1,7 +1,9 @@
+import { computeCrc8 } from "../../src/analysis/formats/flac/lacksLastFrame";
 import { buildVorbisComments } from "./buildVorbisComments";
-import { joinBytes, uint32BE } from "./joinBytes";
+import { joinBytes, uint16BE, uint32BE } from "./joinBytes";
 
 const SAMPLE_RATE = 48000;
+const BLOCK_SIZE = SAMPLE_RATE;
 const BLOCK_TYPES = { streamInfo: 0, vorbisComment: 4, picture: 6 };
 const LAST_BLOCK_FLAG = 0x80;
 
@@ -11,25 +13,34 @@ export interface FlacOptions {
   picture?: Uint8Array;
 }
 
-/** The metadata blocks of a two-second file. */
+/** A two-second file whose two frames have headers but no samples. */
 export function buildFlac({ comments = {}, vendor, picture }: FlacOptions = {}): Uint8Array {
   return joinBytes(
     buildFlacHeader(),
     picture ? buildBlock(BLOCK_TYPES.picture, picture) : [],
     buildBlock(BLOCK_TYPES.vorbisComment | LAST_BLOCK_FLAG, buildVorbisComments(comments, vendor)),
+    buildFlacFrame(0),
+    buildFlacFrame(1),
   );
 }
 
 /** The signature and the STREAMINFO block. */
 export function buildFlacHeader(): Uint8Array {
-  const [frameSizes, checksum] = [new Uint8Array(10), new Uint8Array(16)];
+  const [frameSizes, checksum] = [new Uint8Array(6), new Uint8Array(16)];
   const data = joinBytes(
+    uint16BE(BLOCK_SIZE),
+    uint16BE(BLOCK_SIZE),
     frameSizes,
     uint32BE(SAMPLE_RATE << 12),
     uint32BE(2 * SAMPLE_RATE),
     checksum,
   );
   return joinBytes("fLaC", buildBlock(BLOCK_TYPES.streamInfo, data));
+}
+
+export function buildFlacFrame(frameIndex: number): Uint8Array {
+  const header = joinBytes([0xff, 0xf8, 0x70, 0, frameIndex], uint16BE(BLOCK_SIZE - 1));
+  return joinBytes(header, [computeCrc8(header)], new Uint8Array(100));
 }
 
 function buildBlock(type: number, data: Uint8Array): Uint8Array {

@@ -15,6 +15,7 @@ const IDS = {
   Tracks: "1654ae6b",
   TrackEntry: "ae",
   TrackNumber: "d7",
+  DefaultDuration: "23e383",
   TrackType: "83",
   CodecID: "86",
   CodecPrivate: "63a2",
@@ -39,6 +40,7 @@ export interface MatroskaOptions {
   docType?: "webm" | "matroska";
   /** The video track has 640 × 360 pixels. */
   hasVideo?: boolean;
+  frameRate?: number;
   writingApp?: string;
   /** Stored after the clusters. */
   tags?: Record<string, string>;
@@ -87,8 +89,9 @@ function buildSeekHead(tagsPosition: number): Uint8Array {
   return buildElement("SeekHead", buildElement("Seek", id, position));
 }
 
-function buildTracks({ hasVideo = true }: MatroskaOptions): Uint8Array {
+function buildTracks({ hasVideo = true, frameRate }: MatroskaOptions): Uint8Array {
   const videoElements = joinBytes(
+    frameRate ? buildElement("DefaultDuration", uint32BE(1e9 / frameRate)) : [],
     buildElement("CodecID", "V_MPEG4/ISO/AVC"),
     buildElement("CodecPrivate", VIDEO_CODECS["H.264"].configuration),
     buildElement(

@@ -10,19 +10,23 @@ import { buildXmp, type XmpProperties } from "./buildXmp";
 import { type BytesLike, joinBytes, uint16BE, uint32BE } from "./joinBytes";
 import { padBytes } from "./padBytes";
 
-const TIMESCALE = 1000;
+const TIMESCALE = 24_000;
 const TRACK_ID = 1;
 
 export interface Mp4Options {
   /** Null omits `ftyp`. */
   brand?: string | null;
-  handlerType?: "vide" | "soun" | "text";
+  handlerType?: "vide" | "pict" | "soun" | "text";
   codecName?: VideoCodecName;
   width?: number;
   height?: number;
   isQuarterTurned?: boolean;
   /** The default is 2 seconds. */
   durationSec?: number;
+  /** The default is 1. Every sample after the first is empty. */
+  frameCount?: number;
+  /** Seconds since 1904. */
+  creationTime?: number;
   /** Moves the samples into this many fragments of one second. */
   fragmentCount?: number;
   /** iTunes items, such as `©too`. */
@@ -58,11 +62,13 @@ export function buildMp4(options: Mp4Options = {}): Uint8Array {
 /** Without `sample`, the sample table is empty and the movie declares fragments. */
 export function buildMovieBox(options: Mp4Options, sample?: { offset: number; length: number }) {
   const { handlerType = "vide", durationSec = 2, tags, keys, movieBoxes = [] } = options;
-  const timing = encodeIntegers(0, 0, TIMESCALE, durationSec * TIMESCALE);
+  const { frameCount = 1, creationTime = 0 } = options;
+  const timing = encodeIntegers(creationTime, 0, TIMESCALE, Math.round(durationSec * TIMESCALE));
+  const sampleSizes = sample ? [sample.length, ...new Array(frameCount - 1).fill(0)] : [];
   const sampleTable = buildBox(
     "stbl",
     buildFullBox("stsd", uint32BE(1), buildSampleEntry(options)),
-    buildFullBox("stsz", sample ? encodeIntegers(0, 1, sample.length) : encodeIntegers(0, 0)),
+    buildFullBox("stsz", encodeIntegers(0, sampleSizes.length, ...sampleSizes)),
     buildFullBox("stco", sample ? encodeIntegers(1, sample.offset) : encodeIntegers(0)),
   );
   const media = buildBox(

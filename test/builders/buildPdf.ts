@@ -14,6 +14,8 @@ export interface PdfOptions {
   xmp?: XmpProperties;
   manifestStore?: Uint8Array;
   pages?: PdfPage[];
+  /** By file name. */
+  attachments?: Record<string, Uint8Array | PdfStreamSource>;
   isCompressed?: boolean;
 }
 
@@ -29,7 +31,8 @@ export function buildPdf(options: PdfOptions = {}): Uint8Array {
   });
 }
 
-export function buildPdfObjects({ info = {}, xmp, manifestStore, pages = [{}] }: PdfOptions) {
+export function buildPdfObjects(options: PdfOptions) {
+  const { info = {}, xmp, manifestStore, pages = [{}], attachments } = options;
   const objects: PdfObjects = {};
   const imageEntries: string[] = [];
   let lastNumber = INFO_OBJECT_NUMBER;
@@ -52,6 +55,12 @@ export function buildPdfObjects({ info = {}, xmp, manifestStore, pages = [{}] }:
     );
   }
 
+  function addAttachment([name, file]: [string, Uint8Array | PdfStreamSource]) {
+    const { entries, data } = file instanceof Uint8Array ? { entries: "", data: file } : file;
+    const stream = addObject({ entries: `/Type /EmbeddedFile ${entries}`, data });
+    return `(${name}) << /F (${name}) /EF << /F ${stream} >> >>`;
+  }
+
   let catalogEntries = "/Type /Catalog /Pages 2 0 R";
   if (xmp) {
     catalogEntries += ` /Metadata ${addObject({ entries: "/Type /Metadata", data: buildXmp(xmp) })}`;
@@ -59,6 +68,10 @@ export function buildPdfObjects({ info = {}, xmp, manifestStore, pages = [{}] }:
   if (manifestStore) {
     const stream = addObject({ entries: "/Type /EmbeddedFile", data: manifestStore });
     catalogEntries += ` /AF [<< /AFRelationship /C2PA_Manifest /EF << /F ${stream} >> >>]`;
+  }
+  if (attachments) {
+    const names = Object.entries(attachments).map(addAttachment).join(" ");
+    catalogEntries += ` /Names << /EmbeddedFiles << /Kids [<< /Names [${names}] >>] >> >>`;
   }
   const pageReferences = pages.map(addPage);
   const infoEntries = Object.entries(info).map(([key, value]) => `/${key} (${value})`);

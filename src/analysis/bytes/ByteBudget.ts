@@ -32,7 +32,7 @@ export class ByteBudget {
     return hasCapacity;
   }
 
-  assertNotExceeded(): void {
+  private assertNotExceeded(): void {
     if (this.totalLength > this.maxLength) {
       throw new FormatError(`Total length ${this.totalLength} exceeds limit ${this.maxLength}`, {
         skipCause: "too_large",

@@ -38,7 +38,6 @@ function* inflateInSteps(
   budget: ByteBudget,
   isComplete: boolean,
 ): Generator<Uint8Array> {
-  budget.assertNotExceeded();
   const pendingParts: Uint8Array[] = [];
   stream.ondata = (part) => pendingParts.push(part);
 

@@ -1,15 +1,28 @@
 import type { ByteSource } from "../bytes/ByteSource";
+import { hasSignature } from "../bytes/hasSignature";
 import type { CheckCancellation } from "../cancellation";
 import { FileRejectedError, FormatError } from "../errors";
 import type { FileDescription, MediaMetadata } from "../MediaMetadata";
+import { MetadataCollector } from "../metadata/MetadataCollector";
+import { readAacMetadata } from "./aac/readAacMetadata";
+import { readAiffMetadata } from "./aiff/readAiffMetadata";
+import { readAmrMetadata } from "./amr/readAmrMetadata";
 import { readAviMetadata } from "./avi/readAviMetadata";
 import { readBmpMetadata } from "./bmp/readBmpMetadata";
-import { type ContainerFormat, detectFormat, DETECTION_HEADER_SIZE } from "./detectFormat";
+import { readCafMetadata } from "./caf/readCafMetadata";
+import {
+  type ContainerFormat,
+  detectFormat,
+  detectFormatByContent,
+  DETECTION_HEADER_SIZE,
+} from "./detectFormat";
 import { readFlacMetadata } from "./flac/readFlacMetadata";
 import { readGifMetadata } from "./gif/readGifMetadata";
 import { readIsobmffMetadata } from "./isobmff/readIsobmffMetadata";
 import { readJpegMetadata } from "./jpeg/readJpegMetadata";
+import { readJxlMetadata } from "./jxl/readJxlMetadata";
 import { readMatroskaMetadata } from "./matroska/readMatroskaMetadata";
+import { collectLeadingTags } from "./mp3/collectLeadingTags";
 import { readMp3Metadata } from "./mp3/readMp3Metadata";
 import { readOggMetadata } from "./ogg/readOggMetadata";
 import { readPdfMetadata } from "./pdf/readPdfMetadata";
@@ -18,42 +31,80 @@ import { readTiffMetadata } from "./tiff/readTiffMetadata";
 import { readWavMetadata } from "./wav/readWavMetadata";
 import { readWebpMetadata } from "./webp/readWebpMetadata";
 
-type ReadMetadata = (
-  source: ByteSource,
-  checkCancellation: CheckCancellation,
-) => Promise<MediaMetadata>;
+type ReadMetadata = (source: ByteSource, collector: MetadataCollector) => Promise<MediaMetadata>;
 
-const PARSERS: Record<ContainerFormat, ReadMetadata> = {
+const MEDIA_PARSERS: Record<Exclude<ContainerFormat, "pdf">, ReadMetadata> = {
+  aac: readAacMetadata,
+  aiff: readAiffMetadata,
+  amr: readAmrMetadata,
   avi: readAviMetadata,
   bmp: readBmpMetadata,
-  flac: (source) => readFlacMetadata(source),
+  caf: readCafMetadata,
+  flac: readFlacMetadata,
   gif: readGifMetadata,
   isobmff: readIsobmffMetadata,
   jpeg: readJpegMetadata,
+  jxl: readJxlMetadata,
   matroska: readMatroskaMetadata,
   mp3: readMp3Metadata,
   ogg: readOggMetadata,
-  pdf: readPdfMetadata,
   png: readPngMetadata,
   tiff: readTiffMetadata,
   wav: readWavMetadata,
   webp: readWebpMetadata,
 };
 
-/** Rejects with FileRejectedError if `source` is not a readable file of a supported format. */
+/**
+ * Rejects with FileRejectedError if `source` is not a readable file of a supported format.
+ * `documentCollector` is set if the file is attached to a document, whose limits it then shares.
+ */
 export async function readMediaMetadata(
   source: ByteSource,
   checkCancellation: CheckCancellation,
+  documentCollector?: MetadataCollector,
 ): Promise<MediaMetadata> {
-  const format = detectFormat(await source.readRange(0, DETECTION_HEADER_SIZE));
+  const collector = new MetadataCollector(documentCollector);
+
+  async function readAttachment(attachment: ByteSource): Promise<MediaMetadata> {
+    if (!documentCollector)
+      return await readMediaMetadata(attachment, checkCancellation, collector);
+    throw new FormatError("Attachment depth 2 exceeds limit 1", { skipCause: "unsupported" });
+  }
+
   try {
-    const metadata = await PARSERS[format](source, checkCancellation);
-    assertImageHasSize(metadata.description);
+    const { format, content } = await openContent(source, collector);
+    const metadata =
+      format === "pdf"
+        ? await readPdfMetadata(content, collector, checkCancellation, readAttachment)
+        : await MEDIA_PARSERS[format](content, collector);
+    if (!metadata.isIncomplete) assertImageHasSize(metadata.description);
     return metadata;
   } catch (error) {
     if (!(error instanceof FormatError)) throw error;
-    throw new FileRejectedError("unreadable", `Not readable as ${format}: ${error.message}`);
+    throw new FileRejectedError(
+      collector.isIncomplete ? "incomplete" : "unreadable",
+      error.message,
+    );
   }
+}
+
+/**
+ * Skips and collects ID3v2 tags, which can precede any format: FLAC keeps its C2PA manifest in one,
+ * and taggers prepend one to any download that is named `.mp3`.
+ */
+async function openContent(
+  source: ByteSource,
+  collector: MetadataCollector,
+): Promise<{ format: ContainerFormat; content: ByteSource }> {
+  let content = source;
+  let header = await content.readRange(0, DETECTION_HEADER_SIZE);
+  if (hasSignature(header, "ID3")) {
+    content = await collectLeadingTags(source, collector);
+    header = await content.readRange(0, DETECTION_HEADER_SIZE);
+  }
+  const isTagged = content.size < source.size;
+  const format = detectFormat(header) ?? (await detectFormatByContent(content, header, isTagged));
+  return { format, content };
 }
 
 function assertImageHasSize({ mediaType, width = 0, height = 0 }: FileDescription): void {

@@ -10,8 +10,8 @@ test.each([
   ["matroska", "\x1a\x45\xdf\xa3"],
   ["ogg", "OggS"],
   ["flac", "fLaC"],
-  ["mp3", "\xff\xfb\x90\x00"],
-  ["pdf", "\r\n%PDF-1.7"],
+  ["aiff", "FORM\0\0\0\0AIFC"],
+  ["pdf", "%PDF-1.7"],
 ])("detects %s", (format, header) => {
   expect(detectFormat(joinBytes(header))).toBe(format);
 });

@@ -2,11 +2,12 @@ import type { ByteSource } from "../../bytes/ByteSource";
 import { readPrefix } from "../../bytes/readPrefix";
 import { FormatError } from "../../errors";
 import type { FileDescription, MediaMetadata } from "../../MediaMetadata";
-import { MetadataCollector } from "../../metadata/MetadataCollector";
-import { computeDuration } from "../computeDuration";
+import type { MetadataCollector } from "../../metadata/MetadataCollector";
+import { computeDuration } from "../timing";
 import { type Chunk, findChunk, LIST_HEADER_SIZE, listChunks, listSubchunks } from "../riff/chunks";
 import { collectChunkMetadata } from "../riff/collectChunkMetadata";
 import { collectManifestChunk } from "../riff/collectManifestChunk";
+import { examineFormEnd } from "../riff/examineFormEnd";
 
 const STREAM_CHUNK_NAMES = ["avih", "idx1", "RIFF"];
 const MAIN_HEADER_WIDTH_OFFSET = 32;
@@ -17,13 +18,17 @@ interface AviStream {
   durationSec: number | undefined;
 }
 
-export async function readAviMetadata(source: ByteSource): Promise<MediaMetadata> {
+export async function readAviMetadata(
+  source: ByteSource,
+  collector: MetadataCollector,
+): Promise<MediaMetadata> {
   const chunks = await listChunks(source, LIST_HEADER_SIZE, source.size);
+  await examineFormEnd(source, chunks, collector);
+  collector.isIncomplete ||= !findChunk(chunks, "movi")?.data.length;
   const headerList = findChunk(chunks, "hdrl");
   const headerChunks = headerList ? await listSubchunks(source, headerList) : [];
   const description = await readDescription(source, headerChunks);
 
-  const collector = new MetadataCollector();
   // Cameras put the INFO list inside the header list.
   for (const chunk of [...headerChunks, ...chunks]) {
     if (STREAM_CHUNK_NAMES.includes(chunk.name)) continue;

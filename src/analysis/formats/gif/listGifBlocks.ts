@@ -2,7 +2,9 @@ import type { ByteSource } from "../../bytes/ByteSource";
 import { hasSignature } from "../../bytes/hasSignature";
 import { MAX_ENTRY_COUNT } from "../../limits";
 import type { NamedBox } from "../../MediaMetadata";
-import { skipSubBlocks } from "./subBlocks";
+import type { MetadataCollector } from "../../metadata/MetadataCollector";
+import { recordUnlistedData } from "../recordUnlistedData";
+import { skipSubBlocks, TRAILER } from "./subBlocks";
 
 export const SIGNATURE_SIZE = 6;
 /** The introducer and the label. */
@@ -14,7 +16,6 @@ const IMAGE_DESCRIPTOR_SIZE = 10;
 const IMAGE_FLAGS_INDEX = 9;
 const EXTENSION_INTRODUCER = 0x21;
 const IMAGE_INTRODUCER = 0x2c;
-const TRAILER = 0x3b;
 
 /** Lists the complete blocks that start before `maxOffset`, under their C2PA box names. */
 export async function listGifBlocks(source: ByteSource, maxOffset: number): Promise<NamedBox[]> {
@@ -33,18 +34,39 @@ export async function listGifBlocks(source: ByteSource, maxOffset: number): Prom
   while (offset < Math.min(maxOffset, source.size) && blocks.length < MAX_ENTRY_COUNT) {
     const header = await source.readRange(offset, C2PA_EXTENSION_HEADER.length);
     if (header[0] === EXTENSION_INTRODUCER) {
-      const endOffset = await skipSubBlocks(source, offset + EXTENSION_HEADER_SIZE, source.size);
+      const endOffset = await skipSubBlocks(source, offset + EXTENSION_HEADER_SIZE);
       addBlock(getExtensionName(header), endOffset);
     } else if (header[0] === IMAGE_INTRODUCER) {
       addBlock("2C", offset + IMAGE_DESCRIPTOR_SIZE + getColorTableSize(header[IMAGE_FLAGS_INDEX]));
       // The LZW code size precedes the sub-blocks.
-      addBlock("TBID", await skipSubBlocks(source, offset + 1, source.size));
+      addBlock("TBID", await skipSubBlocks(source, offset + 1));
     } else {
       if (header[0] === TRAILER) addBlock("3B", offset + 1);
       break;
     }
   }
   return blocks;
+}
+
+/** Records why `blocks` do not reach the trailer, unless the file lacks only that byte. */
+export async function recordMissingTrailer(
+  source: ByteSource,
+  blocks: NamedBox[],
+  collector: MetadataCollector,
+): Promise<void> {
+  const offset = blocks.reduce((sum, block) => sum + block.length, 0);
+  const [introducer] = await source.readRange(offset, 1);
+  const startsBlock = introducer === EXTENSION_INTRODUCER || introducer === IMAGE_INTRODUCER;
+  const lastImageBlock = blocks.filter(({ name }) => name === "2C" || name === "TBID").pop();
+  const lacksImageData = lastImageBlock ? lastImageBlock.name === "2C" : offset === source.size;
+  const lacksScreen = !blocks.some(({ name }) => name === "LSD");
+
+  if (blocks.length < MAX_ENTRY_COUNT && (startsBlock || lacksImageData || lacksScreen)) {
+    collector.isIncomplete = true;
+  } else {
+    const remainder = { offset, length: source.size - offset };
+    await recordUnlistedData("GIF", source, { remainder, entryCount: blocks.length }, collector);
+  }
 }
 
 function getColorTableSize(flags = 0): number {

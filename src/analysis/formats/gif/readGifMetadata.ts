@@ -5,36 +5,38 @@ import { readMetadataBlock } from "../../bytes/readMetadataBlock";
 import { decodeUtf8 } from "../../bytes/text";
 import type { MediaMetadata, MetadataField, NamedBox } from "../../MediaMetadata";
 import { createTextFields } from "../../metadata/createTextFields";
-import { MetadataCollector } from "../../metadata/MetadataCollector";
-import { readXmpFields } from "../../metadata/xmp/readXmpFields";
+import type { MetadataCollector } from "../../metadata/MetadataCollector";
+import { collectXmpRange } from "../../metadata/xmp/collectXmp";
 import {
   C2PA_EXTENSION_HEADER,
   EXTENSION_HEADER_SIZE,
   listGifBlocks,
+  recordMissingTrailer,
   SIGNATURE_SIZE,
 } from "./listGifBlocks";
 import { joinSubBlocks } from "./subBlocks";
 
-/**
- * A frame does not state its length, so reaching an extension means reading every frame before it.
- * C2PA precedes the first frame; XMP and comments usually do.
- */
-const MAX_SEARCH_OFFSET = 4 * 1024 * 1024;
 const XMP_EXTENSION_HEADER = "\x21\xff\x0bXMP DataXMP";
 /** XMP is not split into sub-blocks. This trailer leads any sub-block walk to a terminator. */
 const XMP_TRAILER_SIZE = 258;
 
-export async function readGifMetadata(source: ByteSource): Promise<MediaMetadata> {
+/** A frame does not state its length, so this steps through every frame to reach the extensions. */
+export async function readGifMetadata(
+  source: ByteSource,
+  collector: MetadataCollector,
+): Promise<MediaMetadata> {
+  const blocks = await listGifBlocks(source, source.size);
+  if (blocks[blocks.length - 1]?.name !== "3B")
+    await recordMissingTrailer(source, blocks, collector);
   const reader = new ByteReader(await source.readRange(SIGNATURE_SIZE, 4));
   const width = reader.readUint16LE();
   const height = reader.readUint16LE();
 
-  const collector = new MetadataCollector();
-  for (const block of await listGifBlocks(source, MAX_SEARCH_OFFSET)) {
+  for (const block of blocks) {
     if (block.name === "21FE") {
-      await collector.addFields("GIF comment", () => readCommentFields(source, block));
+      await collector.tryAddFields("GIF comment", () => readCommentFields(source, block));
     } else if (block.name === "21FF") {
-      await collector.addFields("XMP", () => readApplicationFields(source, block));
+      await collectApplicationExtension(source, block, collector);
     } else if (block.name === "C2PA") {
       collector.manifestStore ??= await collector.tryReadBlock("C2PA", async () => ({
         parts: [await readExtensionData(source, block, C2PA_EXTENSION_HEADER.length)],
@@ -56,13 +58,15 @@ async function readCommentFields(source: ByteSource, block: NamedBox): Promise<M
   return createTextFields({ source: "exif", block: "GIF", key: "Comment", role: "comment" }, text);
 }
 
-async function readApplicationFields(
+async function collectApplicationExtension(
   source: ByteSource,
   block: NamedBox,
-): Promise<MetadataField[]> {
-  const bytes = await readMetadataBlock(source, block);
-  if (!hasSignature(bytes, XMP_EXTENSION_HEADER)) return [];
-  return readXmpFields(bytes.subarray(XMP_EXTENSION_HEADER.length, -XMP_TRAILER_SIZE));
+  collector: MetadataCollector,
+): Promise<void> {
+  const header = await source.readRange(block.offset, XMP_EXTENSION_HEADER.length);
+  if (!hasSignature(header, XMP_EXTENSION_HEADER)) return;
+  const length = block.length - header.length - XMP_TRAILER_SIZE;
+  await collectXmpRange(source, { offset: block.offset + header.length, length }, collector);
 }
 
 async function readExtensionData(

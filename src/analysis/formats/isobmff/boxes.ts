@@ -5,6 +5,7 @@ import { FormatError } from "../../errors";
 
 /** A full box starts its data with a version byte and 24 bits of flags. */
 export const VERSION_AND_FLAGS_SIZE = 4;
+export const BOX_SIZE_LENGTH = 4;
 const HEADER_SIZE = 8;
 const LARGE_HEADER_SIZE = 16;
 const SIZE_TO_PARENT_END = 0;
@@ -35,7 +36,9 @@ interface BoxSize {
 function readBoxSize(reader: ByteReader, availableLength: number): BoxSize {
   const size = reader.readUint32BE();
   const type = reader.readAscii(4);
-  if (size === SIZE_IS_64_BIT && availableLength >= LARGE_HEADER_SIZE) {
+  if (size === SIZE_IS_64_BIT) {
+    if (availableLength < LARGE_HEADER_SIZE)
+      return { type, headerSize: HEADER_SIZE, size: Infinity };
     return { type, headerSize: LARGE_HEADER_SIZE, size: reader.readUint64BE() };
   }
   return {
@@ -53,14 +56,20 @@ export async function readBoxHeader(
   source: ByteSource,
   offset: number,
   parentEndOffset: number,
-): Promise<BoxHeader | null> {
+): Promise<(BoxHeader & { isTruncated: boolean }) | null> {
   const availableLength = parentEndOffset - offset;
   if (availableLength < HEADER_SIZE) return null;
   const reader = new ByteReader(await source.readRange(offset, LARGE_HEADER_SIZE));
   const { type, headerSize, size } = readBoxSize(reader, availableLength);
   if (size < headerSize) return null;
   const endOffset = offset + Math.min(size, availableLength);
-  return { type, offset, dataOffset: offset + headerSize, endOffset };
+  return {
+    type,
+    offset,
+    dataOffset: offset + headerSize,
+    endOffset,
+    isTruncated: size > availableLength,
+  };
 }
 
 /** Lists the sibling boxes from `startOffset` to `endOffset` without reading their data. */
@@ -105,13 +114,14 @@ export function requireBox<T extends { type: string }>(boxes: T[], type: string)
 }
 
 export async function listChildren(source: ByteSource, parent: BoxHeader): Promise<BoxHeader[]> {
-  let startOffset = parent.dataOffset;
-  // `meta` is a full box in MP4, but starts directly with its first child in QuickTime.
-  if (parent.type === "meta") {
-    const prefix = await source.readRange(startOffset, VERSION_AND_FLAGS_SIZE);
-    if (prefix.every((byte) => byte === 0)) startOffset += VERSION_AND_FLAGS_SIZE;
-  }
-  return await listBoxHeaders(source, startOffset, parent.endOffset);
+  return await listBoxHeaders(source, await locateFirstChild(source, parent), parent.endOffset);
+}
+
+/** `meta` is a full box in MP4, but starts directly with its first child in QuickTime. */
+export async function locateFirstChild(source: ByteSource, parent: BoxHeader): Promise<number> {
+  if (parent.type !== "meta") return parent.dataOffset;
+  const prefix = await source.readRange(parent.dataOffset, VERSION_AND_FLAGS_SIZE);
+  return parent.dataOffset + (prefix.every((byte) => byte === 0) ? VERSION_AND_FLAGS_SIZE : 0);
 }
 
 export function getDataRange(box: BoxHeader): ByteRange {

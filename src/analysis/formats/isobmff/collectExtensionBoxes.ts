@@ -6,8 +6,8 @@ import { readPrefix } from "../../bytes/readPrefix";
 import { decodeLatin1 } from "../../bytes/text";
 import { FormatError } from "../../errors";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
-import { readSamsungFields, SAMSUNG_BLOCK_NAME } from "../../metadata/samsung/readSamsungFields";
-import { readXmpFields } from "../../metadata/xmp/readXmpFields";
+import { collectSamsungTrailer } from "../../metadata/samsung/collectSamsungTrailer";
+import { collectXmpRange } from "../../metadata/xmp/collectXmp";
 import { type BoxHeader, findBox, readBoxHeader, VERSION_AND_FLAGS_SIZE } from "./boxes";
 
 const UUID_SIZE = 16;
@@ -30,21 +30,15 @@ export async function collectExtensionBoxes(
     const uuid = toHex(await source.readRange(box.dataOffset, UUID_SIZE));
     const payload = { offset, length: box.endOffset - offset };
     if (uuid === C2PA_UUID) c2paPayloads.push(payload);
-    if (uuid === XMP_UUID) {
-      await collector.addFields("XMP", async () =>
-        readXmpFields(await readMetadataBlock(source, payload)),
-      );
-    }
+    if (uuid === XMP_UUID) await collectXmpRange(source, payload, collector);
   }
 
   const stores = await collector.tryReadBlock("C2PA", () => readStores(source, c2paPayloads));
-  if (stores?.length) collector.manifestStore = { parts: stores };
+  if (stores?.length) collector.manifestStore ??= { parts: stores };
 
   // The trailer is wrapped in a `sefd` box, or simply follows the last box.
   const length = findBox(boxes, "sefd")?.endOffset ?? source.size;
-  await collector.addFields(SAMSUNG_BLOCK_NAME, () =>
-    readSamsungFields(createRangeSource(source, { offset: 0, length })),
-  );
+  await collectSamsungTrailer(createRangeSource(source, { offset: 0, length }), collector);
 }
 
 async function readStores(source: ByteSource, payloads: ByteRange[]): Promise<Uint8Array[]> {

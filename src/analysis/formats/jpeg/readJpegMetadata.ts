@@ -2,41 +2,70 @@ import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
 import { FormatError } from "../../errors";
 import type { MediaMetadata } from "../../MediaMetadata";
-import { applyOrientation } from "../../metadata/exif/orientation";
-import { MetadataCollector } from "../../metadata/MetadataCollector";
-import { readSamsungFields, SAMSUNG_BLOCK_NAME } from "../../metadata/samsung/readSamsungFields";
+import { applyOrientation, findOrientation } from "../../metadata/exif/orientation";
+import type { MetadataCollector } from "../../metadata/MetadataCollector";
+import { collectSamsungTrailer } from "../../metadata/samsung/collectSamsungTrailer";
 import type { PixelSize } from "../../pixels/types";
 import { collectJpegFields } from "./collectJpegFields";
 import { listJpegBoxes } from "./listJpegBoxes";
 import { findManifestSegments, readManifestParts } from "./manifestSegments";
+import { isImageDataIncomplete } from "./scans/isImageDataIncomplete";
 import { type JpegSegment, listSegments } from "./segments";
 
 /** The most that a wrong segment length can leave unaccounted for. */
 const MAX_STRAY_BYTES = 64 * 1024;
 
-export async function readJpegMetadata(source: ByteSource): Promise<MediaMetadata> {
-  const segments = await listSegments(source, 0, "SOS", MAX_STRAY_BYTES);
-  const storedSize = getFrameSize(segments);
-  const collector = new MetadataCollector();
-  await collectJpegFields(source, segments, collector);
+export async function readJpegMetadata(
+  source: ByteSource,
+  collector: MetadataCollector,
+): Promise<MediaMetadata> {
+  const segments = await listHeaderSegments(source);
+  await collectJpegMetadata(source, segments, collector);
 
-  const manifestSegments = findManifestSegments(segments);
-  if (manifestSegments.length > 0) {
-    collector.manifestStore = await collector.tryReadBlock("C2PA", async () => ({
-      parts: await readManifestParts(source, manifestSegments),
-      listBoxes: (endOffset?: number) => listJpegBoxes(source, segments, endOffset),
-    }));
+  const lastSegment = segments[segments.length - 1];
+  const headerLength = lastSegment?.endOffset ?? 0;
+  if (hasScanHeader(segments)) {
+    await collector.tryReadBlock("JPEG", async () => {
+      collector.isIncomplete = await isImageDataIncomplete(source, headerLength);
+    });
+  } else if (lastSegment?.name !== "EOI" && source.size - headerLength < MAX_STRAY_BYTES) {
+    collector.isIncomplete = true;
+  } else {
+    collector.skipPart("JPEG", "malformed");
   }
-  await collector.addFields(SAMSUNG_BLOCK_NAME, () => readSamsungFields(source));
 
-  const { width, height } = applyOrientation(storedSize, collector.fields);
+  const size = await collector.readRequiredBlock(() => getFrameSize(segments));
   return collector.toMetadata({
     format: "jpeg",
     mediaType: "image",
     mimeType: "image/jpeg",
-    width,
-    height,
+    ...(size && applyOrientation(size, findOrientation(collector.fields))),
   });
+}
+
+/** Lists the segments through the header of the first scan. */
+export function listHeaderSegments(source: ByteSource): Promise<JpegSegment[]> {
+  return listSegments(source, 0, "SOS", MAX_STRAY_BYTES);
+}
+
+export function hasScanHeader(headerSegments: JpegSegment[]): boolean {
+  return headerSegments[headerSegments.length - 1]?.name === "SOS";
+}
+
+export async function collectJpegMetadata(
+  source: ByteSource,
+  headerSegments: JpegSegment[],
+  collector: MetadataCollector,
+): Promise<void> {
+  await collectJpegFields(source, headerSegments, collector);
+  const manifestSegments = findManifestSegments(headerSegments);
+  if (manifestSegments.length > 0) {
+    collector.manifestStore ??= await collector.tryReadBlock("C2PA", async () => ({
+      parts: await readManifestParts(source, manifestSegments),
+      listBoxes: (endOffset?: number) => listJpegBoxes(source, headerSegments, endOffset),
+    }));
+  }
+  await collectSamsungTrailer(source, collector);
 }
 
 function getFrameSize(segments: JpegSegment[]): PixelSize {

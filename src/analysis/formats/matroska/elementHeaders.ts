@@ -4,6 +4,7 @@ import { ELEMENT_IDS } from "./elementIds";
 
 const MAX_ID_LENGTH = 4;
 const MAX_SIZE_LENGTH = 8;
+export const MAX_HEADER_SIZE = MAX_ID_LENGTH + MAX_SIZE_LENGTH;
 
 export interface ElementHeader {
   id: number;
@@ -44,10 +45,7 @@ export async function readElementHeader(
   offset: number,
 ): Promise<ElementHeader | null> {
   if (offset >= source.size) return null;
-  const header = parseElementHeader(
-    await source.readRange(offset, MAX_ID_LENGTH + MAX_SIZE_LENGTH),
-    0,
-  );
+  const header = parseElementHeader(await source.readRange(offset, MAX_HEADER_SIZE), 0);
   if (header) header.data.offset += offset;
   return header;
 }

@@ -1,5 +1,5 @@
 import type { PixelSize } from "../../pixels/types";
-import type { NalStream } from "../../metadata/sei/readSeiFields";
+import type { NalStream } from "../../metadata/sei/collectSeiUserData";
 import { ELEMENT_IDS } from "./elementIds";
 import type { MasterElement } from "./MasterElement";
 
@@ -11,6 +11,9 @@ const NAL_CODEC_NAMES = new Map<string, NalStream["codecName"]>([
 
 interface VideoTrack {
   trackNumber: number;
+  trackUid: number;
+  /** 0 if the frame rate varies. */
+  frameDurationNs: number;
   size: PixelSize;
   nalStream: NalStream | undefined;
 }
@@ -24,6 +27,8 @@ export function findVideoTrack(tracks: MasterElement): VideoTrack | null {
   const codecName = NAL_CODEC_NAMES.get(entry.getText(ELEMENT_IDS.codecId));
   return {
     trackNumber: entry.getUnsigned(ELEMENT_IDS.trackNumber),
+    trackUid: entry.getUnsigned(ELEMENT_IDS.trackUid),
+    frameDurationNs: entry.getUnsigned(ELEMENT_IDS.defaultDuration),
     size: getDisplayedSize(entry.getMaster(ELEMENT_IDS.video)),
     nalStream: codecName && { codecName, configuration: entry.getBytes(ELEMENT_IDS.codecPrivate) },
   };

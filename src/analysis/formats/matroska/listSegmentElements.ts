@@ -4,12 +4,14 @@ import {
   type ElementHeader,
   findLastElement,
   getEndOffset,
+  MAX_HEADER_SIZE,
   readElementHeader,
 } from "./elementHeaders";
 import { ELEMENT_IDS } from "./elementIds";
 import { MasterElement } from "./MasterElement";
+import { MATROSKA_BLOCK } from "./tagFields";
 
-const MAX_ELEMENT_COUNT = 64;
+const MAX_ELEMENT_COUNT = 256;
 const TAGS_TAIL_LENGTH = 256 * 1024;
 const SEEK_TARGET_IDS = [
   ELEMENT_IDS.seekHead,
@@ -29,16 +31,17 @@ export async function listSegmentElements(
 ): Promise<ElementHeader[]> {
   const elements: ElementHeader[] = [];
   function addElement(element: ElementHeader | null): void {
-    if (!element || elements.length === MAX_ELEMENT_COUNT) return;
+    if (!element || elements.length > MAX_ELEMENT_COUNT) return;
     if (elements.every(({ data }) => data.offset !== element.data.offset)) elements.push(element);
   }
 
   let element = await readElementHeader(source, segment.data.offset);
-  while (element && elements.length < MAX_ELEMENT_COUNT) {
+  while (element && elements.length <= MAX_ELEMENT_COUNT) {
     elements.push(element);
     if (element.id === ELEMENT_IDS.cluster) break;
     element = await readElementHeader(source, getEndOffset(element));
   }
+  collector.isIncomplete = isSegmentIncomplete(segment, elements[elements.length - 1], source.size);
 
   // A seek head can point to a second one, which this loop reaches after `addElement`.
   let hasIndexedTags = false;
@@ -47,7 +50,11 @@ export async function listSegmentElements(
     const positions = await collector.tryReadBlock("Matroska SeekHead", () =>
       readSeekPositions(source, seekHead),
     );
-    for (const position of positions ?? []) {
+    for (const position of collector.limitEntries(
+      MATROSKA_BLOCK,
+      positions ?? [],
+      MAX_ELEMENT_COUNT,
+    )) {
       const target = await readElementHeader(source, segment.data.offset + position);
       hasIndexedTags ||= target?.id === ELEMENT_IDS.tags;
       addElement(target);
@@ -57,7 +64,18 @@ export async function listSegmentElements(
   if (!hasIndexedTags) {
     addElement(await findLastElement(source, TAGS_TAIL_LENGTH, ELEMENT_IDS.tags, ELEMENT_IDS.tag));
   }
-  return elements;
+  return collector.limitEntries(MATROSKA_BLOCK, elements, MAX_ELEMENT_COUNT);
+}
+
+/** A live recording declares no size, so it is incomplete only if it ends before its first cluster. */
+function isSegmentIncomplete(
+  segment: ElementHeader,
+  lastLeadingElement: ElementHeader | undefined,
+  fileSize: number,
+): boolean {
+  if (Number.isFinite(segment.data.length)) return getEndOffset(segment) > fileSize;
+  if (lastLeadingElement?.id === ELEMENT_IDS.cluster) return false;
+  return !lastLeadingElement || getEndOffset(lastLeadingElement) + MAX_HEADER_SIZE > fileSize;
 }
 
 async function readSeekPositions(source: ByteSource, header: ElementHeader): Promise<number[]> {
@@ -65,6 +83,5 @@ async function readSeekPositions(source: ByteSource, header: ElementHeader): Pro
   return seekHead
     .listMasters(ELEMENT_IDS.seek)
     .filter((seek) => SEEK_TARGET_IDS.includes(seek.getUnsigned(ELEMENT_IDS.seekId)))
-    .slice(0, MAX_ELEMENT_COUNT)
     .map((seek) => seek.getUnsigned(ELEMENT_IDS.seekPosition));
 }

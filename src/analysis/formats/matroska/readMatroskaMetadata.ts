@@ -1,30 +1,40 @@
 import type { ByteSource } from "../../bytes/ByteSource";
 import { FormatError } from "../../errors";
 import type { MediaMetadata } from "../../MediaMetadata";
-import { MetadataCollector } from "../../metadata/MetadataCollector";
-import { readSeiFields } from "../../metadata/sei/readSeiFields";
-import { computeDuration } from "../computeDuration";
+import type { MetadataCollector } from "../../metadata/MetadataCollector";
+import { collectSeiUserData, SEI_BLOCK } from "../../metadata/sei/collectSeiUserData";
+import { computeDuration, computeVideoTiming, formatCreationTime } from "../timing";
 import { locateFirstFrame, readLastTimestamp } from "./clusters";
-import { type ElementHeader, getEndOffset, readElementHeader } from "./elementHeaders";
+import {
+  type ElementHeader,
+  getEndOffset,
+  MAX_HEADER_SIZE,
+  readElementHeader,
+} from "./elementHeaders";
 import { ELEMENT_IDS } from "./elementIds";
 import { findVideoTrack } from "./findVideoTrack";
 import { listSegmentElements } from "./listSegmentElements";
 import { MasterElement } from "./MasterElement";
-import { listInfoFields, listTagFields, MATROSKA_BLOCK } from "./tagFields";
+import { collectTags, findTrackDuration, listInfoFields, MATROSKA_BLOCK } from "./tagFields";
 
 const NANOSECONDS_PER_SECOND = 1e9;
 const DEFAULT_TIMESTAMP_SCALE = 1e6;
+const EPOCH_MS = Date.UTC(2001, 0, 1);
 
 /** Reads a Matroska or WebM file. */
-export async function readMatroskaMetadata(source: ByteSource): Promise<MediaMetadata> {
+export async function readMatroskaMetadata(
+  source: ByteSource,
+  collector: MetadataCollector,
+): Promise<MediaMetadata> {
   const ebmlHeader = await readElementHeader(source, 0);
   const segment = ebmlHeader && (await readElementHeader(source, getEndOffset(ebmlHeader)));
   if (!ebmlHeader || segment?.id !== ELEMENT_IDS.segment) {
-    throw new FormatError("No Segment follows the EBML header");
+    collector.isIncomplete =
+      !ebmlHeader || getEndOffset(ebmlHeader) + MAX_HEADER_SIZE > source.size;
+    throw new FormatError(`Element ${segment?.id} after the EBML header is not a Segment`);
   }
   const docType = (await MasterElement.read(source, ebmlHeader)).getText(ELEMENT_IDS.docType);
 
-  const collector = new MetadataCollector();
   const elements = await listSegmentElements(source, segment, collector);
   const tracks = elements.find(({ id }) => id === ELEMENT_IDS.tracks);
   if (!tracks) throw new FormatError("Segment lacks a Tracks element");
@@ -34,18 +44,25 @@ export async function readMatroskaMetadata(source: ByteSource): Promise<MediaMet
   const durationSec =
     info &&
     (await collector.tryReadBlock(MATROSKA_BLOCK, () => collectInfo(source, info, collector)));
-  for (const tags of elements.filter(({ id }) => id === ELEMENT_IDS.tags)) {
-    await collector.addFields(MATROSKA_BLOCK, async () =>
-      listTagFields(await MasterElement.read(source, tags)),
-    );
+  let videoDurationSec: number | undefined;
+  for (const header of elements.filter(({ id }) => id === ELEMENT_IDS.tags)) {
+    await collector.tryReadBlock(MATROSKA_BLOCK, async () => {
+      const tags = await MasterElement.read(source, header);
+      collectTags(tags, collector);
+      if (videoTrack) videoDurationSec ??= findTrackDuration(tags, videoTrack.trackUid);
+    });
+  }
+  if (videoTrack) {
+    const frameRate = NANOSECONDS_PER_SECOND / videoTrack.frameDurationNs;
+    collector.videoTiming = computeVideoTiming(videoDurationSec ?? durationSec ?? 0, frameRate);
   }
 
   const cluster = elements.find(({ id }) => id === ELEMENT_IDS.cluster);
   if (cluster && videoTrack?.nalStream) {
     const { trackNumber, nalStream } = videoTrack;
-    await collector.addFields("SEI", async () => {
+    await collector.tryReadBlock(SEI_BLOCK, async () => {
       const frame = await locateFirstFrame(source, cluster, trackNumber);
-      return frame ? readSeiFields(source, frame, nalStream) : [];
+      if (frame) await collectSeiUserData(source, frame, nalStream, collector);
     });
   }
 
@@ -66,7 +83,9 @@ async function collectInfo(
   collector: MetadataCollector,
 ): Promise<number | undefined> {
   const info = await MasterElement.read(source, header);
-  collector.fields.push(...listInfoFields(info));
+  collector.addFields(MATROSKA_BLOCK, listInfoFields(info));
+  const creationTimeSec = info.getUnsigned(ELEMENT_IDS.dateUtc) / NANOSECONDS_PER_SECOND;
+  collector.creationTime = formatCreationTime(EPOCH_MS, creationTimeSec);
   const timestampScale = info.getUnsigned(ELEMENT_IDS.timestampScale) || DEFAULT_TIMESTAMP_SCALE;
   // A live recorder cannot seek back to store the duration.
   const tickCount = info.getFloat(ELEMENT_IDS.duration) || (await readLastTimestamp(source));

@@ -1,8 +1,8 @@
 import { assertEntryCount } from "../../assertEntryCount";
-import { FormatError } from "../../errors";
 import { MAX_NESTING_DEPTH } from "../../limits";
 import type { MetadataField } from "../../MediaMetadata";
 import { createTagFields } from "../../metadata/mediaTags/createTagFields";
+import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { ELEMENT_IDS } from "./elementIds";
 import { MasterElement } from "./MasterElement";
 
@@ -16,24 +16,35 @@ export function listInfoFields(info: MasterElement): MetadataField[] {
   ];
 }
 
-export function listTagFields(tags: MasterElement): MetadataField[] {
-  const fields: MetadataField[] = [];
+export function collectTags(tags: MasterElement, collector: MetadataCollector): void {
   let simpleTagCount = 0;
 
-  function addSimpleTags(parent: MasterElement, depth: number): void {
-    if (depth > MAX_NESTING_DEPTH) {
-      throw new FormatError(`SimpleTag depth ${depth} exceeds limit ${MAX_NESTING_DEPTH}`);
-    }
+  function collectSimpleTags(parent: MasterElement, depth: number): void {
+    if (depth > MAX_NESTING_DEPTH) return collector.skipPart(MATROSKA_BLOCK, "too_many");
     for (const bytes of parent.listBytes(ELEMENT_IDS.simpleTag)) {
       assertEntryCount(++simpleTagCount, "SimpleTag");
       const simpleTag = new MasterElement(bytes);
       const name = simpleTag.getText(ELEMENT_IDS.tagName);
       const text = simpleTag.getText(ELEMENT_IDS.tagString);
-      fields.push(...createTagFields(MATROSKA_BLOCK, name, text));
-      addSimpleTags(simpleTag, depth + 1);
+      collector.addFields(MATROSKA_BLOCK, createTagFields(MATROSKA_BLOCK, name, text));
+      collectSimpleTags(simpleTag, depth + 1);
     }
   }
 
-  for (const bytes of tags.listBytes(ELEMENT_IDS.tag)) addSimpleTags(new MasterElement(bytes), 0);
-  return fields;
+  for (const bytes of tags.listBytes(ELEMENT_IDS.tag)) {
+    collectSimpleTags(new MasterElement(bytes), 0);
+  }
+}
+
+/** Returns the seconds of the `DURATION` tag that muxers write for each track. */
+export function findTrackDuration(tags: MasterElement, trackUid: number): number | undefined {
+  const text = tags
+    .listMasters(ELEMENT_IDS.tag)
+    .filter(
+      (tag) => tag.getMaster(ELEMENT_IDS.targets).getUnsigned(ELEMENT_IDS.tagTrackUid) === trackUid,
+    )
+    .flatMap((tag) => tag.listMasters(ELEMENT_IDS.simpleTag))
+    .find((simpleTag) => simpleTag.getText(ELEMENT_IDS.tagName) === "DURATION")
+    ?.getText(ELEMENT_IDS.tagString);
+  return text?.split(":", 3).reduce((durationSec, part) => durationSec * 60 + Number(part), 0);
 }

@@ -1,5 +1,4 @@
 import { type ByteSource, createRangeSource } from "../../bytes/ByteSource";
-import { FormatError } from "../../errors";
 import { collectId3v2Tags } from "../../metadata/id3/collectId3v2Tags";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 
@@ -9,6 +8,5 @@ export async function collectLeadingTags(
   collector: MetadataCollector,
 ): Promise<ByteSource> {
   const offset = await collectId3v2Tags(source, 0, collector);
-  if (offset >= source.size) throw new FormatError(`No audio data follows offset ${offset}`);
-  return createRangeSource(source, { offset, length: source.size - offset });
+  return createRangeSource(source, { offset, length: Math.max(0, source.size - offset) });
 }

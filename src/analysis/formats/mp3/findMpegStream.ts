@@ -1,11 +1,12 @@
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
 import { hasSignature } from "../../bytes/hasSignature";
-import { computeDuration } from "../computeDuration";
-import { findFirstFrame, FRAME_HEADER_SIZE, getSideInfoSize, type MpegFrame } from "./mpegFrames";
+import { findFrameStream } from "../frameStreams";
+import { computeDuration } from "../timing";
+import { FRAME_HEADER_SIZE, getSideInfoSize, type MpegFrame, parseFrame } from "./mpegFrames";
 
-/** The first length holds three frames; the second allows for padding or junk before them. */
-const SEARCH_LENGTHS = [4 * 1024, 256 * 1024];
+/** Covers the frame header, the side information and a summary with its seek table. */
+const SUMMARY_LENGTH = 256;
 const XING_FRAME_COUNT_FLAG = 0x1;
 const XING_BYTE_COUNT_FLAG = 0x2;
 const XING_SEEK_TABLE_FLAG = 0x4;
@@ -32,20 +33,17 @@ export async function findMpegStream(
   source: ByteSource,
   endOffset: number,
 ): Promise<MpegStream | null> {
-  for (const searchLength of SEARCH_LENGTHS) {
-    const bytes = await source.readRange(0, searchLength);
-    const frame = findFirstFrame(bytes);
-    if (!frame) continue;
+  const offset = (await findFrameStream(source, [parseFrame], true))?.offset ?? source.size;
+  const bytes = await source.readRange(offset, SUMMARY_LENGTH);
+  const frame = parseFrame(bytes, 0);
+  if (!frame) return null;
 
-    const { offset } = frame;
-    const frames = { offset, length: Math.max(0, endOffset - offset) };
-    const { frameCount, seekTable } = parseSummary(bytes.subarray(offset), frame, frames.length);
-    const durationSec =
-      computeDuration(frameCount * frame.sampleCount, frame.sampleRate) ??
-      computeDuration(frames.length, frame.bytesPerSecond);
-    return { frames, isLayer3: frame.isLayer3, durationSec, seekTable };
-  }
-  return null;
+  const frames = { offset, length: Math.max(0, endOffset - offset) };
+  const { frameCount, seekTable } = parseSummary(bytes, frame, frames.length);
+  const durationSec =
+    computeDuration(frameCount * frame.sampleCount, frame.sampleRate) ??
+    computeDuration(frames.length, frame.bytesPerSecond);
+  return { frames, isLayer3: frame.isLayer3, durationSec, seekTable };
 }
 
 /** Encoders describe a stream in a silent first frame: `Xing` or `VBRI` if VBR, `Info` if CBR. */

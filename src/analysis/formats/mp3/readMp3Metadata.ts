@@ -1,41 +1,22 @@
 import type { ByteSource } from "../../bytes/ByteSource";
-import { FormatError } from "../../errors";
 import type { MediaMetadata } from "../../MediaMetadata";
-import { MetadataCollector } from "../../metadata/MetadataCollector";
-import { type ContainerFormat, detectFormat, DETECTION_HEADER_SIZE } from "../detectFormat";
-import { readFlacMetadata } from "../flac/readFlacMetadata";
-import { readIsobmffMetadata } from "../isobmff/readIsobmffMetadata";
-import { readMatroskaMetadata } from "../matroska/readMatroskaMetadata";
-import { readOggMetadata } from "../ogg/readOggMetadata";
-import { readWavMetadata } from "../wav/readWavMetadata";
-import { collectLeadingTags } from "./collectLeadingTags";
+import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { collectTrailingTags } from "./collectTrailingTags";
 import { findMpegStream } from "./findMpegStream";
+import { parseFrame } from "./mpegFrames";
 
-/**
- * Formats that can follow an ID3v2 tag: FLAC keeps its C2PA manifest in one, and taggers prepend
- * one to any download that is named `.mp3`.
- */
-const TAGGED_FORMAT_PARSERS: Partial<Record<ContainerFormat, typeof readMp3Metadata>> = {
-  flac: readFlacMetadata,
-  isobmff: readIsobmffMetadata,
-  matroska: readMatroskaMetadata,
-  ogg: readOggMetadata,
-  wav: readWavMetadata,
-};
+/** Exceeds the length of any one frame. */
+const MAX_FRAME_LENGTH = 2048;
 
-/** MP3 has no file signature. Throws FormatError unless the file has frames or an ID3v2 tag. */
-export async function readMp3Metadata(source: ByteSource): Promise<MediaMetadata> {
-  const collector = new MetadataCollector();
-  const audio = await collectLeadingTags(source, collector);
-  const format = detectFormat(await audio.readRange(0, DETECTION_HEADER_SIZE));
-  const readTaggedFormat = TAGGED_FORMAT_PARSERS[format];
-  if (readTaggedFormat) return prependTags(collector, await readTaggedFormat(audio));
-
-  const stream = await findMpegStream(audio, await collectTrailingTags(audio, collector));
-  const hasLeadingTag = audio.size < source.size;
-  if (!stream && !hasLeadingTag) {
-    throw new FormatError("File has no known signature and no MPEG audio frames");
+/** A stream of frames has no end of its own, so it is incomplete only without a whole frame. */
+export async function readMp3Metadata(
+  source: ByteSource,
+  collector: MetadataCollector,
+): Promise<MediaMetadata> {
+  const stream = await findMpegStream(source, await collectTrailingTags(source, collector));
+  if (!stream && source.size < MAX_FRAME_LENGTH) {
+    const frame = parseFrame(await source.readRange(0, source.size), 0);
+    collector.isIncomplete = !frame || frame.length > source.size;
   }
   return collector.toMetadata({
     format: "mp3",
@@ -43,15 +24,4 @@ export async function readMp3Metadata(source: ByteSource): Promise<MediaMetadata
     mimeType: "audio/mpeg",
     durationSec: stream?.durationSec,
   });
-}
-
-function prependTags(tagCollector: MetadataCollector, metadata: MediaMetadata): MediaMetadata {
-  const tags = tagCollector.toMetadata(metadata.description);
-  return {
-    ...metadata,
-    skipped: tags.skipped.concat(metadata.skipped),
-    fields: tags.fields.concat(metadata.fields),
-    malformedBlocks: tags.malformedBlocks.concat(metadata.malformedBlocks),
-    manifestStore: tags.manifestStore ?? metadata.manifestStore,
-  };
 }

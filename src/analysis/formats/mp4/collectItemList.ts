@@ -2,6 +2,7 @@ import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
 import { readMetadataBlock } from "../../bytes/readMetadataBlock";
 import { decodeUtf16, decodeUtf8 } from "../../bytes/text";
+import { MAX_ENTRY_COUNT } from "../../limits";
 import type { MetadataField } from "../../MediaMetadata";
 import { createTagFields } from "../../metadata/mediaTags/createTagFields";
 import { isText } from "../../metadata/mediaTags/readUntypedFields";
@@ -11,14 +12,15 @@ import {
   type BoxHeader,
   findBox,
   getDataRange,
-  listChildren,
+  locateFirstChild,
   parseBoxes,
+  readBoxHeader,
   VERSION_AND_FLAGS_SIZE,
 } from "../isobmff/boxes";
+import { recordUnlistedData } from "../recordUnlistedData";
 
 export const MP4_BLOCK = "MP4";
 const KEYS_HEADER_SIZE = 8;
-const MAX_ITEM_VALUE_COUNT = 64;
 const UTF8_DATA_TYPE = 1;
 const UTF16_DATA_TYPE = 2;
 const IMPLICIT_DATA_TYPE = 0;
@@ -30,19 +32,44 @@ export async function collectItemList(
   metaBox: BoxHeader,
   collector: MetadataCollector,
 ): Promise<void> {
-  const boxes = await listChildren(source, metaBox);
+  const boxes = await listReadableChildren(source, metaBox, collector);
   const keysBox = findBox(boxes, "keys");
   const listBox = findBox(boxes, "ilst");
   if (!listBox) return;
 
   const keyNames = keysBox ? await readKeyNames(source, keysBox) : [];
-  for (const item of await listChildren(source, listBox)) {
+  for (const item of await listReadableChildren(source, listBox, collector)) {
     const key = resolveKey(item.type, keyNames);
     if (ARTWORK_KEYS.includes(key)) continue;
-    await collector.addFields(MP4_BLOCK, async () =>
+    await collector.tryAddFields(MP4_BLOCK, async () =>
       parseItem(key, parseBoxes(await readMetadataBlock(source, getDataRange(item)))),
     );
   }
+}
+
+/** Lists the children of `parent` up to a fault or the entry limit, which `collector` records. */
+export async function listReadableChildren(
+  source: ByteSource,
+  parent: BoxHeader,
+  collector: MetadataCollector,
+): Promise<BoxHeader[]> {
+  const children: BoxHeader[] = [];
+  let offset = await locateFirstChild(source, parent);
+  while (children.length < MAX_ENTRY_COUNT) {
+    const child = await readBoxHeader(source, offset, parent.endOffset);
+    if (!child) break;
+    if (child.isTruncated) collector.skipPart(MP4_BLOCK, "incomplete");
+    children.push(child);
+    offset = child.endOffset;
+  }
+  const remainder = { offset, length: parent.endOffset - offset };
+  await recordUnlistedData(
+    MP4_BLOCK,
+    source,
+    { remainder, entryCount: children.length },
+    collector,
+  );
+  return children;
 }
 
 /** Each entry has the syntax of a box whose type is the namespace. */
@@ -65,7 +92,6 @@ export function parseItem(itemKey: string, boxes: Box[]): MetadataField[] {
   const key = nameBox ? decodeUtf8(nameBox.data.subarray(VERSION_AND_FLAGS_SIZE)) : itemKey;
   return boxes
     .filter((box) => box.type === "data")
-    .slice(0, MAX_ITEM_VALUE_COUNT)
     .flatMap((box) => createTagFields(MP4_BLOCK, key, decodeValue(box.data)));
 }
 

@@ -1,57 +1,81 @@
 import type { ByteSource } from "../../bytes/ByteSource";
+import { decodeUintBE } from "../../bytes/decodeUintBE";
 import { FormatError } from "../../errors";
-import type { FileDescription } from "../../MediaMetadata";
+import type { FileDescription, MediaType } from "../../MediaMetadata";
 import { createTagFields } from "../../metadata/mediaTags/createTagFields";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
-import type { BoxHeader } from "../isobmff/boxes";
+import { collectHeifImage, HEIF_BLOCK } from "../heif/collectHeifImage";
+import { BOX_SIZE_LENGTH, type BoxHeader, findBox } from "../isobmff/boxes";
 import { MP4_BLOCK } from "./collectItemList";
 import { collectMovieTags } from "./collectMovieTags";
+import { collectMovieTiming } from "./collectMovieTiming";
 import { collectVideoTrack } from "./collectVideoTrack";
-import { readMovie, TRACK_BLOCK } from "./readMovie";
-import { readMovieDuration } from "./readMovieDuration";
+import { readMovie, type Track, TRACK_BLOCK } from "./readMovie";
+import { listSampleTableBoxes, readLastChunkOffset } from "./sampleTable";
 
-const QUICKTIME_BRAND = "qt  ";
-/** Canon stores a raw photo in video tracks. */
-const CANON_RAW_BRAND = "crx ";
+/** By handler type, in the order in which tracks decide what a file is. */
+const MEDIA_TYPES = new Map<string, MediaType>([
+  ["vide", "video"],
+  ["pict", "image"],
+  ["soun", "audio"],
+]);
 
-/** Collects the tags of an MP4, M4A, 3GP or QuickTime file and describes it by its tracks. */
+export type MovieContent = Omit<FileDescription, "format" | "mimeType">;
+
+/** Collects the tags of a movie, an audio file or an image sequence, and describes its main track. */
 export async function collectMovie(
   source: ByteSource,
   topLevelBoxes: BoxHeader[],
-  majorBrand: string | undefined,
   collector: MetadataCollector,
-): Promise<FileDescription> {
-  if (majorBrand === CANON_RAW_BRAND) throw new FormatError(`Brand ${majorBrand} is unsupported`);
+): Promise<MovieContent> {
   const movie = await readMovie(source, topLevelBoxes, collector);
-  const videoTrack = movie.tracks.find((track) => track.handlerType === "vide");
-  if (!videoTrack && !movie.tracks.some((track) => track.handlerType === "soun")) {
-    throw new FormatError(`None of ${movie.tracks.length} tracks is video or audio`);
+  await collectMovieTags(source, [...movie.boxes, ...topLevelBoxes], collector);
+  for (const { trackBoxes, handlerType, handlerName } of movie.tracks) {
+    await collectMovieTags(source, trackBoxes, collector);
+    collector.addFields(MP4_BLOCK, createTagFields(MP4_BLOCK, "HandlerName", handlerName));
+    const metaBox = findBox(trackBoxes, "meta");
+    if (metaBox && handlerType === "pict") {
+      await collector.tryReadBlock(HEIF_BLOCK, () => collectHeifImage(source, metaBox, collector));
+    }
   }
 
-  await collectMovieTags(source, [...movie.boxes, ...topLevelBoxes], collector);
-  for (const track of movie.tracks) {
-    await collectMovieTags(source, track.trackBoxes, collector);
-    collector.fields.push(...createTagFields(MP4_BLOCK, "HandlerName", track.handlerName));
-  }
+  const { track, mediaType } = selectMainTrack(movie.tracks);
+  const tableBoxes = await collector.tryReadBlock(TRACK_BLOCK, async () => {
+    const boxes = await listSampleTableBoxes(source, track);
+    collector.isIncomplete ||= await lacksMediaData(source, topLevelBoxes, boxes);
+    return boxes;
+  });
+
+  const videoTrack = tableBoxes && mediaType !== "audio" ? { ...track, tableBoxes } : undefined;
   const size =
     videoTrack &&
     (await collector.tryReadBlock(TRACK_BLOCK, () =>
       collectVideoTrack(source, videoTrack, movie.fragmentBoxes, collector),
     ));
+  if (mediaType === "image") return { mediaType, ...size };
   const durationSec = await collector.tryReadBlock(TRACK_BLOCK, () =>
-    readMovieDuration(source, movie),
+    collectMovieTiming(source, movie, videoTrack, collector),
   );
-  return {
-    ...describeType(majorBrand ?? QUICKTIME_BRAND, videoTrack ? "video" : "audio"),
-    ...size,
-    durationSec,
-  };
+  return { mediaType, ...size, durationSec };
 }
 
-function describeType(majorBrand: string, mediaType: "video" | "audio"): FileDescription {
-  if (majorBrand.startsWith("3g"))
-    return { format: "3gp", mediaType, mimeType: `${mediaType}/3gpp` };
-  if (majorBrand === QUICKTIME_BRAND)
-    return { format: "mov", mediaType, mimeType: "video/quicktime" };
-  return { format: mediaType === "video" ? "mp4" : "m4a", mediaType, mimeType: `${mediaType}/mp4` };
+function selectMainTrack(tracks: Track[]): { track: Track; mediaType: MediaType } {
+  for (const [handlerType, mediaType] of MEDIA_TYPES) {
+    const track = tracks.find((candidate) => candidate.handlerType === handlerType);
+    if (track) return { track, mediaType };
+  }
+  throw new FormatError(`None of ${tracks.length} tracks is video, images or audio`);
+}
+
+/** Finds the truncations that leave no box cut short. */
+async function lacksMediaData(
+  source: ByteSource,
+  topLevelBoxes: BoxHeader[],
+  tableBoxes: BoxHeader[],
+): Promise<boolean> {
+  // Each movie fragment is followed by its own media data.
+  const lastBox = topLevelBoxes.filter(({ type }) => type === "moof" || type === "mdat").pop();
+  if (lastBox?.type !== "mdat") return true;
+  const isStreamed = decodeUintBE(await source.readRange(lastBox.offset, BOX_SIZE_LENGTH)) === 0;
+  return isStreamed && (await readLastChunkOffset(source, tableBoxes)) >= source.size;
 }

@@ -7,13 +7,14 @@ import type { MetadataField } from "../../MediaMetadata";
 import { createTagFields } from "../../metadata/mediaTags/createTagFields";
 import { readUntypedFields } from "../../metadata/mediaTags/readUntypedFields";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
-import { readXmpFields } from "../../metadata/xmp/readXmpFields";
-import { type BoxHeader, getDataRange, listChildren, parseBoxes } from "../isobmff/boxes";
-import { collectItemList, MP4_BLOCK, parseItem } from "./collectItemList";
+import { collectXmpRange } from "../../metadata/xmp/collectXmp";
+import { type BoxHeader, getDataRange, parseBoxes } from "../isobmff/boxes";
+import { collectItemList, listReadableChildren, MP4_BLOCK, parseItem } from "./collectItemList";
 
 const ASSET_BOX_TYPES = ["titl", "dscp", "auth", "perf", "cprt", "albm"];
 /** Version, flags and language. */
 const ASSET_HEADER_SIZE = 6;
+const MAX_UINT16 = 0xffff;
 
 /** Collects the `meta` and `udta` boxes among the `children` of a movie or a track. */
 export async function collectMovieTags(
@@ -35,15 +36,13 @@ async function collectUserData(
   userDataBox: BoxHeader,
   collector: MetadataCollector,
 ): Promise<void> {
-  for (const box of await listChildren(source, userDataBox)) {
+  for (const box of await listReadableChildren(source, userDataBox, collector)) {
     if (box.type === "meta") {
       await collector.tryReadBlock(MP4_BLOCK, () => collectItemList(source, box, collector));
     } else if (box.type === "XMP_") {
-      await collector.addFields("XMP", async () =>
-        readXmpFields(await readMetadataBlock(source, getDataRange(box))),
-      );
+      await collectXmpRange(source, getDataRange(box), collector);
     } else {
-      await collector.addFields(MP4_BLOCK, () => readUserDataFields(source, box));
+      await collector.tryAddFields(MP4_BLOCK, () => readUserDataFields(source, box));
     }
   }
 }
@@ -65,11 +64,10 @@ function parseQuickTimeText(key: string, data: Uint8Array): MetadataField[] {
   const reader = new ByteReader(data);
   const length = reader.readUint16BE();
   reader.skipBytes(2); // language
-  return createTagFields(
-    MP4_BLOCK,
-    key,
-    decodeUtf8(reader.readRemainingBytes().subarray(0, length)),
-  );
+  const bytes = reader.readRemainingBytes();
+  // FFmpeg writes all of a text whose length overflows the field.
+  const textBytes = bytes.length > MAX_UINT16 ? bytes : bytes.subarray(0, length);
+  return createTagFields(MP4_BLOCK, key, decodeUtf8(textBytes));
 }
 
 function parse3gppAsset(key: string, data: Uint8Array): MetadataField[] {

@@ -1,10 +1,10 @@
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
 import type { PixelSize } from "../../pixels/types";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
-import { readSeiFields } from "../../metadata/sei/readSeiFields";
-import { type BoxHeader, listChildren, requireBox } from "../isobmff/boxes";
+import { collectSeiUserData, SEI_BLOCK } from "../../metadata/sei/collectSeiUserData";
+import { type BoxHeader, requireBox } from "../isobmff/boxes";
 import { readTrackHeader } from "./headerBoxes";
-import type { Track } from "./readMovie";
+import type { VideoTrack } from "./readMovie";
 import { readTrackFragments } from "./readTrackFragments";
 import { locateFirstSample, readVisualSampleEntry } from "./sampleTable";
 
@@ -14,21 +14,20 @@ const MAX_SEARCHED_FRAGMENT_COUNT = 8;
 /** Collects the SEI user data of the track's first sample and returns its displayed size. */
 export async function collectVideoTrack(
   source: ByteSource,
-  track: Track,
+  track: VideoTrack,
   fragmentBoxes: BoxHeader[],
   collector: MetadataCollector,
 ): Promise<PixelSize> {
   const header = await readTrackHeader(source, requireBox(track.trackBoxes, "tkhd"));
-  const informationBoxes = await listChildren(source, requireBox(track.mediaBoxes, "minf"));
-  const tableBoxes = await listChildren(source, requireBox(informationBoxes, "stbl"));
+  const { tableBoxes } = track;
   const { nalStream, ...codedSize } = await readVisualSampleEntry(source, tableBoxes);
 
   if (nalStream) {
-    await collector.addFields("SEI", async () => {
+    await collector.tryReadBlock(SEI_BLOCK, async () => {
       const sample =
         (await locateFirstSample(source, tableBoxes)) ??
         (await locateFirstFragmentSample(source, fragmentBoxes, header.trackId));
-      return sample ? readSeiFields(source, sample, nalStream) : [];
+      if (sample) await collectSeiUserData(source, sample, nalStream, collector);
     });
   }
 

@@ -14,6 +14,8 @@ interface FullBox {
 }
 
 export interface Timing {
+  /** Since 1904. */
+  creationTimeSec: number;
   /** Units per second. */
   timescale: number;
   /** 0 if unknown. */
@@ -40,11 +42,15 @@ export function readTime({ reader, version }: FullBox): number {
 /** Reads an `mvhd` or `mdhd` box. */
 export async function readTiming(source: ByteSource, header: BoxHeader): Promise<Timing> {
   const box = await readFullBox(source, header);
-  readTime(box); // creation
+  const creationTimeSec = readTime(box);
   readTime(box); // modification
   const timescale = box.reader.readUint32BE();
   const duration = readTime(box);
-  return { timescale, duration: UNKNOWN_DURATIONS.includes(duration) ? 0 : duration };
+  return {
+    creationTimeSec,
+    timescale,
+    duration: UNKNOWN_DURATIONS.includes(duration) ? 0 : duration,
+  };
 }
 
 /** Reads a `tkhd` box. */

@@ -2,9 +2,10 @@ import type { ByteSource } from "../../bytes/ByteSource";
 import { decodeUtf8 } from "../../bytes/text";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { type BoxHeader, listChildren, requireBox } from "../isobmff/boxes";
+import { listReadableChildren } from "./collectItemList";
 import { readFullBox } from "./headerBoxes";
 
-export const TRACK_BLOCK = "MP4 track";
+export const TRACK_BLOCK = "MP4 trak";
 const MAX_TRACK_COUNT = 128;
 
 export interface Track {
@@ -13,6 +14,11 @@ export interface Track {
   handlerName: string;
   trackBoxes: BoxHeader[];
   mediaBoxes: BoxHeader[];
+}
+
+export interface VideoTrack extends Track {
+  /** The children of `stbl`. */
+  tableBoxes: BoxHeader[];
 }
 
 export interface Movie {
@@ -29,9 +35,10 @@ export async function readMovie(
   topLevelBoxes: BoxHeader[],
   collector: MetadataCollector,
 ): Promise<Movie> {
-  const boxes = await listChildren(source, requireBox(topLevelBoxes, "moov"));
+  const boxes = await listReadableChildren(source, requireBox(topLevelBoxes, "moov"), collector);
   const tracks: Track[] = [];
-  for (const box of boxes.filter(({ type }) => type === "trak").slice(0, MAX_TRACK_COUNT)) {
+  const trackBoxes = boxes.filter(({ type }) => type === "trak");
+  for (const box of collector.limitEntries(TRACK_BLOCK, trackBoxes, MAX_TRACK_COUNT)) {
     const track = await collector.tryReadBlock(TRACK_BLOCK, () => readTrack(source, box));
     if (track) tracks.push(track);
   }

@@ -20,10 +20,13 @@ export interface TrackFragment {
   trackId: number;
   /** In units of the track's timescale. Undefined if the fragment does not state its start. */
   endTime: number | undefined;
+  duration: number;
+  sampleCount: number;
   firstSample: ByteRange | undefined;
 }
 
 interface SampleRun {
+  sampleCount: number;
   duration: number;
   firstSample: ByteRange | undefined;
 }
@@ -53,6 +56,8 @@ export async function readTrackFragments(
       return {
         trackId: header.trackId,
         endTime: decodeTimeBox && parseStartTime(decodeTimeBox) + duration,
+        duration,
+        sampleCount: runs.reduce((sum, run) => sum + run.sampleCount, 0),
         firstSample: runs[0]?.firstSample,
       };
     });
@@ -85,7 +90,8 @@ function parseRun(box: Box, header: FragmentHeader): SampleRun {
   const sampleCount = reader.readUint32BE();
   const offset = header.baseOffset + (flags & TRUN_FLAGS.dataOffset ? reader.readInt32BE() : 0);
   if (flags & TRUN_FLAGS.firstSampleFlags) reader.skipBytes(4);
-  if (sampleCount === 0 || offset < 0) return { duration: 0, firstSample: undefined };
+  if (sampleCount === 0 || offset < 0)
+    return { sampleCount: 0, duration: 0, firstSample: undefined };
 
   // Each sample's record starts with its optional duration, then its optional size.
   const hasDurations = (flags & TRUN_FLAGS.duration) !== 0;
@@ -94,7 +100,7 @@ function parseRun(box: Box, header: FragmentHeader): SampleRun {
   const duration = hasDurations
     ? sumDurations(reader, sampleCount)
     : sampleCount * header.sampleDuration;
-  return { duration, firstSample: { offset, length } };
+  return { sampleCount, duration, firstSample: { offset, length } };
 }
 
 function sumDurations(records: ByteReader, sampleCount: number): number {

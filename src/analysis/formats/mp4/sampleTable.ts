@@ -1,19 +1,22 @@
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
+import { decodeUintBE } from "../../bytes/decodeUintBE";
 import { readPrefix } from "../../bytes/readPrefix";
 import { FormatError } from "../../errors";
-import type { NalStream } from "../../metadata/sei/readSeiFields";
+import type { NalStream } from "../../metadata/sei/collectSeiUserData";
 import {
   type BoxHeader,
   findBox,
   getDataRange,
   listBoxHeaders,
+  listChildren,
   readBoxHeader,
   requireBox,
 } from "../isobmff/boxes";
 import { readFullBox } from "./headerBoxes";
+import type { Track } from "./readMovie";
 
 /** Version, flags and entry count. */
-const DESCRIPTION_HEADER_SIZE = 8;
+const TABLE_HEADER_SIZE = 8;
 const VISUAL_ENTRY_WIDTH_OFFSET = 24;
 const VISUAL_ENTRY_FIELDS_SIZE = 78;
 
@@ -24,13 +27,18 @@ interface VisualSampleEntry {
   nalStream?: NalStream;
 }
 
+export async function listSampleTableBoxes(source: ByteSource, track: Track): Promise<BoxHeader[]> {
+  const informationBoxes = await listChildren(source, requireBox(track.mediaBoxes, "minf"));
+  return await listChildren(source, requireBox(informationBoxes, "stbl"));
+}
+
 /** Reads the first sample description among the children of a video track's `stbl`. */
 export async function readVisualSampleEntry(
   source: ByteSource,
   tableBoxes: BoxHeader[],
 ): Promise<VisualSampleEntry> {
   const { dataOffset, endOffset } = requireBox(tableBoxes, "stsd");
-  const entry = await readBoxHeader(source, dataOffset + DESCRIPTION_HEADER_SIZE, endOffset);
+  const entry = await readBoxHeader(source, dataOffset + TABLE_HEADER_SIZE, endOffset);
   if (!entry) throw new FormatError(`stsd data at offset ${dataOffset} has no entry`);
   const reader = await readPrefix(source, getDataRange(entry));
   reader.skipBytes(VISUAL_ENTRY_WIDTH_OFFSET);
@@ -60,12 +68,46 @@ export async function locateFirstSample(
   const constantSize = sizes.readUint32BE();
   const sampleCount = sizes.readUint32BE();
   if (sampleCount === 0) return null;
-
-  const offsetBox = findBox(tableBoxes, "co64") ?? requireBox(tableBoxes, "stco");
-  const { reader: offsets } = await readFullBox(source, offsetBox);
-  offsets.skipBytes(4); // entry count
   return {
-    offset: offsetBox.type === "co64" ? offsets.readUint64BE() : offsets.readUint32BE(),
+    offset: await readChunkOffset(source, getOffsetBox(tableBoxes), 0),
     length: constantSize || sizes.readUint32BE(),
   };
+}
+
+export async function readSampleCount(
+  source: ByteSource,
+  tableBoxes: BoxHeader[],
+): Promise<number> {
+  const sizeBox = findBox(tableBoxes, "stsz") ?? findBox(tableBoxes, "stz2");
+  if (!sizeBox) return 0;
+  const { reader } = await readFullBox(source, sizeBox);
+  reader.skipBytes(4); // constant size
+  return reader.readUint32BE();
+}
+
+/** Returns 0 if all samples are in fragments. */
+export async function readLastChunkOffset(
+  source: ByteSource,
+  tableBoxes: BoxHeader[],
+): Promise<number> {
+  const offsetBox = getOffsetBox(tableBoxes);
+  const chunkCount = (await readFullBox(source, offsetBox)).reader.readUint32BE();
+  return chunkCount === 0 ? 0 : await readChunkOffset(source, offsetBox, chunkCount - 1);
+}
+
+function getOffsetBox(tableBoxes: BoxHeader[]): BoxHeader {
+  return findBox(tableBoxes, "co64") ?? requireBox(tableBoxes, "stco");
+}
+
+async function readChunkOffset(
+  source: ByteSource,
+  offsetBox: BoxHeader,
+  chunkIndex: number,
+): Promise<number> {
+  const entrySize = offsetBox.type === "co64" ? 8 : 4;
+  const offset = offsetBox.dataOffset + TABLE_HEADER_SIZE + chunkIndex * entrySize;
+  if (offset + entrySize > offsetBox.endOffset) {
+    throw new FormatError(`Box ${offsetBox.type} has no entry ${chunkIndex}`);
+  }
+  return decodeUintBE(await source.readRange(offset, entrySize));
 }

@@ -1,7 +1,8 @@
 import { assertEntryCount } from "../../assertEntryCount";
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
 import { FormatError } from "../../errors";
-import { readPage } from "./pages";
+import type { MetadataCollector } from "../../metadata/MetadataCollector";
+import { MAX_PAGE_SIZE, readPage } from "./pages";
 
 const MAX_STREAM_COUNT = 64;
 /** The identification header and the comment header. */
@@ -16,9 +17,21 @@ export interface LogicalStream {
 }
 
 /** Locates the header packets of every logical stream without reading them. */
-export async function listLogicalStreams(source: ByteSource): Promise<LogicalStream[]> {
+export async function listLogicalStreams(
+  source: ByteSource,
+  collector: MetadataCollector,
+): Promise<LogicalStream[]> {
   const streams: LogicalStream[] = [];
-  let page = await readPage(source, 0);
+  await collector.tryReadBlock("Ogg", async () => {
+    collector.isIncomplete = !(await addHeaderPages(source, streams));
+  });
+  return streams;
+}
+
+/** Returns false if the file ends before the first page of media data. */
+async function addHeaderPages(source: ByteSource, streams: LogicalStream[]): Promise<boolean> {
+  let offset = 0;
+  let page = await readPage(source, offset);
   for (let pageCount = 1; page; pageCount++) {
     assertEntryCount(pageCount, "Ogg header page");
     const stream = findOrAddStream(streams, page.serialNumber);
@@ -26,23 +39,27 @@ export async function listLogicalStreams(source: ByteSource): Promise<LogicalStr
     const hasHeaders =
       stream.packets.length === HEADER_PACKET_COUNT &&
       streams.every(({ packets }) => packets.length > 0);
-    if (page.hasGranulePosition && hasHeaders) break;
+    if (page.hasGranulePosition && hasHeaders) return true;
 
     for (const part of page.parts) {
       if (stream.packets.length === HEADER_PACKET_COUNT) break;
       stream.pendingParts.push(part);
       if (part.endsPacket) stream.packets.push(stream.pendingParts.splice(0));
     }
-    page = await readPage(source, page.endOffset);
+    offset = page.endOffset;
+    page = await readPage(source, offset);
   }
-  return streams;
+  if (source.size - offset > MAX_PAGE_SIZE) throw new FormatError(`No page at offset ${offset}`);
+  return false;
 }
 
 function findOrAddStream(streams: LogicalStream[], serialNumber: number): LogicalStream {
   const knownStream = streams.find((stream) => stream.serialNumber === serialNumber);
   if (knownStream) return knownStream;
   if (streams.length === MAX_STREAM_COUNT) {
-    throw new FormatError(`Ogg stream count exceeds limit ${MAX_STREAM_COUNT}`);
+    throw new FormatError(`Ogg stream count exceeds limit ${MAX_STREAM_COUNT}`, {
+      skipCause: "too_many",
+    });
   }
   const stream = { serialNumber, packets: [], pendingParts: [] };
   streams.push(stream);

@@ -10,8 +10,8 @@ const MAX_SEGMENT_COUNT = 255;
 /** A shorter segment ends its packet. */
 const MAX_SEGMENT_LENGTH = 255;
 const GRANULE_POSITION_OFFSET = 6;
-/** Holds two pages of the maximum size. */
-const TAIL_LENGTH = 128 * 1024;
+export const MAX_PAGE_SIZE = HEADER_SIZE + MAX_SEGMENT_COUNT * (1 + MAX_SEGMENT_LENGTH);
+const TAIL_LENGTH = 2 * MAX_PAGE_SIZE;
 
 /** The part of a packet that one page holds. */
 interface PacketPart extends ByteRange {

@@ -4,7 +4,7 @@ import type { ByteSource } from "../../bytes/ByteSource";
 import type { CheckCancellation } from "../../cancellation";
 import { FormatError } from "../../errors";
 import { MAX_METADATA_TOTAL_BYTES, MAX_NESTING_DEPTH } from "../../limits";
-import { decryptStrings } from "./encryption/decryptStrings";
+import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import type { Decryptor, PdfFile } from "./PdfFile";
 import { type ObjectStream, readObjectStream } from "./streams/readObjectStream";
 import { type PdfObject, PdfReference } from "./syntax/objects";
@@ -20,6 +20,7 @@ export class ObjectStore implements PdfFile {
   readonly streamBudget = new ByteBudget(MAX_METADATA_TOTAL_BYTES);
   decryptor?: Decryptor;
   private readonly crossReference: CrossReference;
+  private readonly collector: MetadataCollector;
   private rebuiltCrossReference?: Promise<CrossReference>;
   private readonly objects = new Map<number, Promise<PdfObject>>();
   private readonly objectStreams = new Map<number, ObjectStream>();
@@ -28,10 +29,12 @@ export class ObjectStore implements PdfFile {
   constructor(
     source: ByteSource,
     crossReference: CrossReference,
+    collector: MetadataCollector,
     checkCancellation: CheckCancellation,
   ) {
     this.source = source;
     this.crossReference = crossReference;
+    this.collector = collector;
     this.checkCancellation = checkCancellation;
   }
 
@@ -69,13 +72,21 @@ export class ObjectStore implements PdfFile {
 
     const object = await readIndirectObject(this.source, location.offset);
     if (object?.reference.objectNumber === objectNumber) {
-      return this.decryptor ? decryptStrings(object, this.decryptor) : object.value;
+      return this.decryptStrings(object.value, object.reference);
     }
     if (crossReference !== this.crossReference) {
       throw new FormatError(`Object ${objectNumber} is not at offset ${location.offset}`);
     }
-    this.rebuiltCrossReference ??= rebuildCrossReference(this.source);
+    this.rebuiltCrossReference ??= rebuildCrossReference(this.source, this.collector);
     return await this.readObject(objectNumber, await this.rebuiltCrossReference);
+  }
+
+  private decryptStrings(object: PdfObject, owner: PdfReference): PdfObject {
+    if (!this.decryptor) return object;
+    if (object instanceof Uint8Array) return this.decryptor.decryptString(object, owner);
+    if (Array.isArray(object)) return object.map((item) => this.decryptStrings(item, owner));
+    if (!(object instanceof Map)) return object;
+    return new Map(Array.from(object, ([key, item]) => [key, this.decryptStrings(item, owner)]));
   }
 
   private async readCompressedObject(

@@ -1,6 +1,7 @@
 import type { EmbeddedManifestStore } from "../../MediaMetadata";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
-import { readXmpFields } from "../../metadata/xmp/readXmpFields";
+import { collectXmp } from "../../metadata/xmp/collectXmp";
+import { findEmbeddedStream, isManifestSpecification } from "./attachments/listEmbeddedFiles";
 import type { PdfFile } from "./PdfFile";
 import { readStream } from "./streams/readStream";
 import { type PdfDictionary, PdfStream, toArray, toDictionary } from "./syntax/objects";
@@ -11,9 +12,9 @@ export async function collectAttachedMetadata(
   owner: PdfDictionary,
   collector: MetadataCollector,
 ): Promise<void> {
-  await collector.addFields("XMP", async () => {
+  await collector.tryReadBlock("XMP", async () => {
     const stream = await file.resolve(owner.get("Metadata"));
-    return stream instanceof PdfStream ? readXmpFields(await readStream(file, stream)) : [];
+    if (stream instanceof PdfStream) collectXmp(await readStream(file, stream), collector);
   });
   collector.manifestStore = await collector.tryReadBlock("C2PA", () =>
     readAssociatedManifest(file, owner),
@@ -28,10 +29,9 @@ async function readAssociatedManifest(
   const associatedFiles = toArray(await file.resolve(owner.get("AF")));
   for (const associatedFile of [...associatedFiles].reverse()) {
     const specification = toDictionary(await file.resolve(associatedFile));
-    if (specification.get("AFRelationship") !== "C2PA_Manifest") continue;
-    const streams = toDictionary(await file.resolve(specification.get("EF")));
-    const stream = await file.resolve(streams.get("F") ?? streams.get("UF"));
-    if (stream instanceof PdfStream) return { parts: [await readStream(file, stream)] };
+    if (!isManifestSpecification(specification)) continue;
+    const stream = await findEmbeddedStream(file, specification);
+    if (stream) return { parts: [await readStream(file, stream)] };
   }
   return undefined;
 }

@@ -4,7 +4,7 @@ import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import type { PdfFile } from "./PdfFile";
 import { type PdfDictionary, type PdfObject, toArray, toUnsignedInteger } from "./syntax/objects";
 
-export const PAGES_BLOCK_NAME = "PDF pages";
+export const PAGES_BLOCK_NAME = "PDF Pages";
 
 /** What a page, a form or a tiling pattern draws. Both members may be references. */
 export interface Drawing {
@@ -12,10 +12,14 @@ export interface Drawing {
   resources: PdfObject;
 }
 
+export interface Page extends Drawing {
+  dictionary: PdfDictionary;
+}
+
 interface PageTree {
   pageCount: number;
   /** The pages up to the limit, or up to the first damaged node. */
-  firstPages: Drawing[];
+  firstPages: Page[];
 }
 
 export async function readPageTree(
@@ -23,7 +27,7 @@ export async function readPageTree(
   catalog: PdfDictionary,
   collector: MetadataCollector,
 ): Promise<PageTree> {
-  const firstPages: Drawing[] = [];
+  const firstPages: Page[] = [];
   const visitedBranches = new Set<PdfDictionary>();
   let declaredPageCount = 0;
 
@@ -38,7 +42,7 @@ export async function readPageTree(
     }
     const resources = node.get("Resources") ?? parentResources;
     if (!node.has("Kids")) {
-      firstPages.push({ contents: node.get("Contents"), resources });
+      firstPages.push({ dictionary: node, contents: node.get("Contents"), resources });
       return;
     }
 

@@ -1,34 +1,34 @@
-import { ByteBudget } from "../../bytes/ByteBudget";
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
 import { readMetadataBlock } from "../../bytes/readMetadataBlock";
 import { FormatError } from "../../errors";
 import type { MediaMetadata } from "../../MediaMetadata";
-import { applyOrientation } from "../../metadata/exif/orientation";
-import { readExifFields } from "../../metadata/exif/readExifFields";
-import { MetadataCollector } from "../../metadata/MetadataCollector";
-import { readSamsungFields, SAMSUNG_BLOCK_NAME } from "../../metadata/samsung/readSamsungFields";
+import { collectExifRange } from "../../metadata/exif/collectExif";
+import { applyOrientation, findOrientation } from "../../metadata/exif/orientation";
+import type { MetadataCollector } from "../../metadata/MetadataCollector";
+import { collectSamsungTrailer } from "../../metadata/samsung/collectSamsungTrailer";
 import type { PixelSize } from "../../pixels/types";
 import type { PngChunk } from "./chunks";
-import { listNonImageChunks } from "./listNonImageChunks";
+import { collectTextChunk, TEXT_CHUNK_TYPES } from "./collectTextChunk";
+import { listChunks, recordMissingEnd } from "./listChunks";
 import { listPngBoxes } from "./listPngBoxes";
-import { readTextChunkFields, TEXT_CHUNK_TYPES } from "./readTextChunkFields";
 
-export async function readPngMetadata(source: ByteSource): Promise<MediaMetadata> {
-  const chunks = await listNonImageChunks(source);
+export async function readPngMetadata(
+  source: ByteSource,
+  collector: MetadataCollector,
+): Promise<MediaMetadata> {
+  const chunks = await listChunks(source);
+  if (!chunks.some(({ type }) => type === "IEND"))
+    await recordMissingEnd(source, chunks, collector);
   const storedSize = await readImageSize(source, chunks);
-  const collector = new MetadataCollector();
-  const inflateBudget = new ByteBudget();
 
   for (const { type, data } of chunks) {
     if (TEXT_CHUNK_TYPES.includes(type)) {
-      await collector.addFields(`PNG ${type}`, async () =>
-        readTextChunkFields(type, await readMetadataBlock(source, data), inflateBudget),
+      await collector.tryReadBlock(`PNG ${type}`, async () =>
+        collectTextChunk(type, await readMetadataBlock(source, data), collector),
       );
     } else if (type === "eXIf") {
-      await collector.addFields("EXIF", async () =>
-        readExifFields(await readMetadataBlock(source, data)),
-      );
+      await collectExifRange(source, data, collector);
     } else if (type === "caBX") {
       collector.manifestStore ??= await collector.tryReadBlock("C2PA", async () => ({
         parts: [await readMetadataBlock(source, data)],
@@ -36,15 +36,15 @@ export async function readPngMetadata(source: ByteSource): Promise<MediaMetadata
       }));
     }
   }
-  await collector.addFields(SAMSUNG_BLOCK_NAME, () => readSamsungFields(source));
+  await collectSamsungTrailer(source, collector);
 
-  const { width, height } = applyOrientation(storedSize, collector.fields);
+  const orientation = findOrientation(collector.fields);
   return collector.toMetadata({
     format: "png",
     mediaType: "image",
     mimeType: "image/png",
-    width,
-    height,
+    ...applyOrientation(storedSize, orientation),
+    orientation,
   });
 }
 

@@ -6,8 +6,9 @@ import { collectId3v2Tags } from "../../metadata/id3/collectId3v2Tags";
 import { createTagFields } from "../../metadata/mediaTags/createTagFields";
 import { readUntypedFields } from "../../metadata/mediaTags/readUntypedFields";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
-import { readXmpFields } from "../../metadata/xmp/readXmpFields";
-import { type Chunk, listSubchunks } from "./chunks";
+import { collectXmpRange } from "../../metadata/xmp/collectXmp";
+import { recordUnlistedData } from "../recordUnlistedData";
+import { type Chunk, getDataEndOffset, listSubchunks } from "./chunks";
 
 const INFO_BLOCK = "RIFF INFO";
 
@@ -27,15 +28,14 @@ export async function collectChunkMetadata(
       break;
     case "XMP ":
     case "_PMX":
-      await collector.addFields("XMP", async () =>
-        readXmpFields(await readMetadataBlock(source, chunk.data)),
-      );
+      await collectXmpRange(source, chunk.data, collector);
       break;
     case "C2PA":
     case "JUNK":
       break;
     default:
-      if (!chunk.isList) await collector.addFields("RIFF", () => readVendorFields(source, chunk));
+      if (!chunk.isList)
+        await collector.tryAddFields("RIFF", () => readVendorFields(source, chunk));
   }
 }
 
@@ -55,9 +55,15 @@ async function collectInfoList(
   list: Chunk,
   collector: MetadataCollector,
 ): Promise<void> {
-  for (const { name, data } of await listSubchunks(source, list)) {
-    await collector.addFields(INFO_BLOCK, async () =>
+  const chunks = await listSubchunks(source, list);
+  for (const { name, data, isTruncated } of chunks) {
+    if (isTruncated) return collector.skipPart(INFO_BLOCK, "incomplete");
+    await collector.tryAddFields(INFO_BLOCK, async () =>
       createTagFields(INFO_BLOCK, name, decodeUtf8(await readMetadataBlock(source, data))),
     );
   }
+  const lastChunk = chunks[chunks.length - 1];
+  const offset = lastChunk ? getDataEndOffset(lastChunk) : list.data.offset;
+  const remainder = { offset, length: getDataEndOffset(list) - offset };
+  await recordUnlistedData(INFO_BLOCK, source, { remainder, entryCount: chunks.length }, collector);
 }

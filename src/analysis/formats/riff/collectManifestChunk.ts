@@ -13,7 +13,7 @@ export async function collectManifestChunk(
 ): Promise<void> {
   const chunk = findChunk(chunks, "C2PA");
   if (!chunk) return;
-  collector.manifestStore = await collector.tryReadBlock("C2PA", async () => ({
+  collector.manifestStore ??= await collector.tryReadBlock("C2PA", async () => ({
     parts: [await readMetadataBlock(source, chunk.data)],
     // A box hash counts the file header as a box that is named after the form type.
     listBoxes: async () => [

@@ -30,4 +30,10 @@ export class TiffReader {
     const bytes = await this.source.readRange(entry.offset, length);
     return this.decoder.decodeIntegers(bytes, entry.type).slice(0, maxCount);
   }
+
+  async readLastInteger(entry: IfdEntry): Promise<number> {
+    const length = Math.min(entry.length, MAX_INTEGER_SIZE);
+    const bytes = await this.source.readRange(entry.offset + entry.length - length, length);
+    return this.decoder.decodeIntegers(bytes, entry.type).pop() ?? 0;
+  }
 }

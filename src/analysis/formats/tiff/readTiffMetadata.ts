@@ -1,93 +1,138 @@
+import { assertEntryCount } from "../../assertEntryCount";
 import type { ByteSource } from "../../bytes/ByteSource";
-import { readMetadataBlock } from "../../bytes/readMetadataBlock";
-import { MAX_ENTRY_COUNT } from "../../limits";
-import type { MediaMetadata, MetadataField } from "../../MediaMetadata";
-import { listEmbeddedBlocks } from "../../metadata/exif/listEmbeddedBlocks";
-import { applyOrientation, listOrientationFields } from "../../metadata/exif/orientation";
+import { MAX_FILE_BYTES, MAX_METADATA_BLOCK_BYTES } from "../../limits";
+import type { MediaMetadata } from "../../MediaMetadata";
 import {
-  decodeTextFields,
+  collectEntryValue,
   findExifIfdOffset,
-  listTextEntries,
-} from "../../metadata/exif/textEntries";
+  listValueEntries,
+} from "../../metadata/exif/collectExif";
+import {
+  applyOrientation,
+  findOrientation,
+  listOrientationFields,
+} from "../../metadata/exif/orientation";
 import { findEntry, type Ifd, type IfdEntry } from "../../metadata/exif/TiffDecoder";
-import { MetadataCollector } from "../../metadata/MetadataCollector";
-import type { PixelSize } from "../../pixels/types";
+import type { MetadataCollector } from "../../metadata/MetadataCollector";
+import {
+  describeTiffImage,
+  getImageSize,
+  hasVendorSignature,
+  SIGNATURE_LENGTH,
+} from "./describeTiffImage";
 import { TiffReader } from "./TiffReader";
 
-const WIDTH_TAG = 0x0100;
-const HEIGHT_TAG = 0x0101;
 const SUB_IFDS_TAG = 0x014a;
-const DNG_VERSION_TAG = 0xc612;
 const C2PA_TAG = 0xcd41;
 const MAX_SUB_IFD_COUNT = 8;
+/** Four samples of 64 bits. */
+const MAX_PIXEL_SIZE = 32;
+/** The tags of the offsets and the lengths of strips, then of tiles. */
+const IMAGE_DATA_TAGS = [
+  { offsetsTag: 0x0111, lengthsTag: 0x0117 },
+  { offsetsTag: 0x0144, lengthsTag: 0x0145 },
+];
 
-export async function readTiffMetadata(source: ByteSource): Promise<MediaMetadata> {
+/** Reads a TIFF file, or a camera's raw file that has the same structure. */
+export async function readTiffMetadata(
+  source: ByteSource,
+  collector: MetadataCollector,
+): Promise<MediaMetadata> {
   const reader = await TiffReader.open(source);
   const firstIfd = await reader.readIfd(reader.firstIfdOffset);
-  const collector = new MetadataCollector();
+  const exifIfd = await collectTags(source, reader, firstIfd, collector);
 
-  await collector.addFields("EXIF", () => readTagFields(source, reader, firstIfd));
-  for (const { name, range, readFields } of listEmbeddedBlocks(firstIfd)) {
-    await collector.addFields(name, async () => readFields(await readMetadataBlock(source, range)));
+  const pageIfds = await listPageIfds(reader, firstIfd, collector);
+  const [manifestEntry] = pageIfds.flatMap((ifd) => findEntry(ifd, C2PA_TAG) ?? []);
+  const store = manifestEntry && (await collector.tryReadRange("C2PA", source, manifestEntry));
+  collector.manifestStore = store && { parts: [store] };
+
+  const signature = await source.readRange(0, SIGNATURE_LENGTH);
+  const subIfds = (await collector.tryReadBlock("TIFF", () => listSubIfds(reader, firstIfd))) ?? [];
+  for (const ifd of new Set([firstIfd, ...pageIfds.slice(-1), ...subIfds, exifIfd ?? firstIfd])) {
+    collector.isIncomplete ||=
+      ifd.isTruncated ||
+      ifd.outOfRangeEntries.some((entry) => containsEndOfFile(entry, source.size)) ||
+      // The vendors' own variants state the length that the image data has after decompression.
+      (!hasVendorSignature(signature) && (await readImageEndOffset(reader, ifd)) > source.size);
   }
-  collector.manifestStore = await collector.tryReadBlock("C2PA", async () => {
-    const entry = await findManifestEntry(reader, firstIfd);
-    return entry && { parts: [await readMetadataBlock(source, entry)] };
-  });
 
-  const isDng = findEntry(firstIfd, DNG_VERSION_TAG) !== undefined;
+  const { size, ...type } = describeTiffImage(signature, [firstIfd, ...subIfds], exifIfd);
   return collector.toMetadata({
-    format: isDng ? "dng" : "tiff",
-    mediaType: "image",
-    mimeType: isDng ? "image/x-adobe-dng" : "image/tiff",
-    ...applyOrientation(await readLargestImageSize(reader, firstIfd), collector.fields),
+    ...type,
+    ...applyOrientation(size, findOrientation(collector.fields)),
   });
 }
 
-async function readTagFields(
+/** Collects the tags of the first directory and of its EXIF directory, which it returns. */
+async function collectTags(
   source: ByteSource,
   reader: TiffReader,
   firstIfd: Ifd,
-): Promise<MetadataField[]> {
-  const ifds = [firstIfd];
+  collector: MetadataCollector,
+): Promise<Ifd | undefined> {
+  collector.exifSource = source;
+  collector.exifOffset = 0;
+  collector.addFields("EXIF", listOrientationFields(firstIfd));
   const exifIfdOffset = findExifIfdOffset(firstIfd, reader.firstIfdOffset);
-  if (exifIfdOffset) ifds.push(await reader.readIfd(exifIfdOffset));
-
-  const fields = listOrientationFields(firstIfd);
-  for (const { range, textTag } of listTextEntries(ifds)) {
-    fields.push(...decodeTextFields(textTag, await readMetadataBlock(source, range)));
+  const exifIfd = exifIfdOffset
+    ? await collector.tryReadBlock("EXIF", () => reader.readIfd(exifIfdOffset))
+    : undefined;
+  for (const entry of listValueEntries(exifIfd ? [firstIfd, exifIfd] : [firstIfd], collector)) {
+    const value = await collector.tryReadRange("EXIF", source, entry);
+    if (value) collectEntryValue(entry, value, collector);
   }
-  return fields;
+  return exifIfd;
 }
 
-/** The manifest store is in the last directory of the chain, which has one for each page. */
-async function findManifestEntry(reader: TiffReader, firstIfd: Ifd): Promise<IfdEntry | undefined> {
-  const visitedOffsets = new Set([reader.firstIfdOffset]);
-  let ifd = firstIfd;
-  let entryCount = 0;
-  while (ifd.nextOffset !== 0 && !findEntry(ifd, C2PA_TAG)) {
-    if (visitedOffsets.has(ifd.nextOffset) || entryCount > MAX_ENTRY_COUNT) return undefined;
-    visitedOffsets.add(ifd.nextOffset);
-    ifd = await reader.readIfd(ifd.nextOffset);
-    entryCount += Math.max(1, ifd.entryCount);
-  }
-  return findEntry(ifd, C2PA_TAG);
+/** Follows the chain of directories, which has one for each page. */
+async function listPageIfds(
+  reader: TiffReader,
+  firstIfd: Ifd,
+  collector: MetadataCollector,
+): Promise<Ifd[]> {
+  const ifdByOffset = new Map([[reader.firstIfdOffset, firstIfd]]);
+  await collector.tryReadBlock("TIFF", async () => {
+    let entryCount = 0;
+    let offset = firstIfd.nextOffset;
+    // Some writers leave other data in the position of the last pointer.
+    while (offset !== 0 && offset <= MAX_FILE_BYTES && !ifdByOffset.has(offset)) {
+      const ifd = await reader.readIfd(offset);
+      ifdByOffset.set(offset, ifd);
+      entryCount += 1 + ifd.entries.length + ifd.outOfRangeEntries.length;
+      assertEntryCount(entryCount, "IFD entry");
+      offset = ifd.nextOffset;
+    }
+  });
+  return [...ifdByOffset.values()];
 }
 
-/** In a raw file, the first directory describes a preview and a SubIFD describes the photo. */
-async function readLargestImageSize(reader: TiffReader, firstIfd: Ifd): Promise<PixelSize> {
-  let largestSize = getImageSize(firstIfd);
+async function listSubIfds(reader: TiffReader, firstIfd: Ifd): Promise<Ifd[]> {
   const entry = findEntry(firstIfd, SUB_IFDS_TAG);
+  const subIfds: Ifd[] = [];
   for (const offset of entry ? await reader.readIntegers(entry, MAX_SUB_IFD_COUNT) : []) {
-    const size = getImageSize(await reader.readIfd(offset));
-    if (size.width * size.height > largestSize.width * largestSize.height) largestSize = size;
+    if (offset > 0) subIfds.push(await reader.readIfd(offset));
   }
-  return largestSize;
+  return subIfds;
 }
 
-function getImageSize(ifd: Ifd): PixelSize {
-  return {
-    width: findEntry(ifd, WIDTH_TAG)?.integerValue ?? 0,
-    height: findEntry(ifd, HEIGHT_TAG)?.integerValue ?? 0,
-  };
+/** Values are stored back to back, so truncation splits one. A wrong offset rarely does. */
+function containsEndOfFile({ offset, length }: IfdEntry, fileSize: number): boolean {
+  const paddingLength = fileSize % 2;
+  return offset <= fileSize + paddingLength && length <= MAX_METADATA_BLOCK_BYTES;
+}
+
+/** Returns the offset after the last strip or tile, or 0 if `ifd` locates none. */
+async function readImageEndOffset(reader: TiffReader, ifd: Ifd): Promise<number> {
+  for (const { offsetsTag, lengthsTag } of IMAGE_DATA_TAGS) {
+    const offsets = findEntry(ifd, offsetsTag);
+    const lengths = findEntry(ifd, lengthsTag);
+    if (!offsets || !lengths) continue;
+    const length = await reader.readLastInteger(lengths);
+    // Decoders ignore a length that no image of this size can have.
+    const { width, height } = getImageSize(ifd);
+    const isPlausible = length <= width * height * MAX_PIXEL_SIZE || width === 0;
+    return (await reader.readLastInteger(offsets)) + (isPlausible ? length : 0);
+  }
+  return 0;
 }

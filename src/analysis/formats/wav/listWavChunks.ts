@@ -1,8 +1,8 @@
-import { assertEntryCount } from "../../assertEntryCount";
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
 import { findInTail } from "../../bytes/findInTail";
 import { readPrefix } from "../../bytes/readPrefix";
+import { MAX_ENTRY_COUNT } from "../../limits";
 import {
   type Chunk,
   CHUNK_HEADER_SIZE,
@@ -20,13 +20,12 @@ export async function listWavChunks(source: ByteSource): Promise<Chunk[]> {
   const chunks: Chunk[] = [];
   let hasSamples = false;
   let chunk = await readChunkHeader(source, LIST_HEADER_SIZE, source.size);
-  while (chunk) {
+  while (chunk && chunks.length < MAX_ENTRY_COUNT) {
     if (chunk.name === "data" && !hasSamples) {
       chunk.data.length = await resolveDataLength(source, chunk, findChunk(chunks, "ds64"));
       hasSamples = true;
     }
     chunks.push(chunk);
-    assertEntryCount(chunks.length, "RIFF chunk");
     chunk = await readNextChunkHeader(source, chunk, source.size);
   }
   return chunks;

@@ -1,12 +1,13 @@
 import type { ByteSource } from "../../bytes/ByteSource";
 import { readMetadataBlock } from "../../bytes/readMetadataBlock";
 import type { MediaMetadata } from "../../MediaMetadata";
-import { collectId3v2Tags } from "../../metadata/id3/collectId3v2Tags";
 import { readFixedWidthFields } from "../../metadata/mediaTags/readFixedWidthFields";
-import { MetadataCollector } from "../../metadata/MetadataCollector";
-import { computeDuration } from "../computeDuration";
+import type { MetadataCollector } from "../../metadata/MetadataCollector";
+import { computeDuration } from "../timing";
+import { findChunk } from "../riff/chunks";
 import { collectChunkMetadata } from "../riff/collectChunkMetadata";
 import { collectManifestChunk } from "../riff/collectManifestChunk";
+import { examineFormEnd } from "../riff/examineFormEnd";
 import { listWavChunks } from "./listWavChunks";
 import { readWavStream } from "./readWavStream";
 
@@ -18,16 +19,14 @@ const BROADCAST_EXTENSION_LAYOUT = {
   CodingHistory: { offset: 602, length: Infinity },
 };
 
-export async function readWavMetadata(source: ByteSource): Promise<MediaMetadata> {
+export async function readWavMetadata(
+  source: ByteSource,
+  collector: MetadataCollector,
+): Promise<MediaMetadata> {
   const chunks = await listWavChunks(source);
-  const stream = await readWavStream(source, chunks);
-
-  const collector = new MetadataCollector();
-  let endOffset = 0;
   for (const chunk of chunks) {
-    endOffset = chunk.data.offset + chunk.data.length;
     if (chunk.name === "bext") {
-      await collector.addFields("bext", async () => {
+      await collector.tryAddFields("bext", async () => {
         const bytes = await readMetadataBlock(source, chunk.data);
         return readFixedWidthFields(bytes, "bext", BROADCAST_EXTENSION_LAYOUT);
       });
@@ -36,13 +35,14 @@ export async function readWavMetadata(source: ByteSource): Promise<MediaMetadata
     }
   }
   await collectManifestChunk(source, "WAVE", chunks, collector);
-  // Some taggers append an ID3v2 tag without wrapping it in a chunk.
-  await collectId3v2Tags(source, endOffset, collector);
+  await examineFormEnd(source, chunks, collector);
+  collector.isIncomplete ||= !findChunk(chunks, "data")?.data.length;
 
+  const stream = await collector.readRequiredBlock(() => readWavStream(source, chunks));
   return collector.toMetadata({
     format: "wav",
     mediaType: "audio",
     mimeType: "audio/wav",
-    durationSec: computeDuration(stream.samples.length, stream.bytesPerSecond),
+    durationSec: stream && computeDuration(stream.samples.length, stream.bytesPerSecond),
   });
 }

@@ -1,5 +1,5 @@
 import { FormatError } from "../../errors";
-import { MAX_METADATA_BLOCK_BYTES } from "../../limits";
+import { MAX_ENTRY_COUNT, MAX_RETAINED_METADATA_LENGTH } from "../../limits";
 import { MetadataCollector } from "../MetadataCollector";
 
 const DESCRIPTION = { format: "png", mediaType: "image", mimeType: "image/png" } as const;
@@ -14,28 +14,41 @@ const FIELD = {
 test("records a malformed block and keeps the others", async () => {
   const collector = new MetadataCollector();
 
-  await collector.addFields("XMP", () => Promise.reject(new FormatError("Truncated")));
-  await collector.addFields("EXIF", () => [FIELD]);
+  await collector.tryAddFields("XMP", () => Promise.reject(new FormatError("Truncated")));
+  collector.addFields("EXIF", [FIELD]);
 
   expect(collector.toMetadata(DESCRIPTION)).toMatchObject({
     fields: [FIELD],
-    malformedBlocks: ["XMP"],
+    skipped: [{ part: "XMP", cause: "malformed" }],
   });
 });
 
 test("does not hide a programming error", async () => {
-  const result = new MetadataCollector().addFields("XMP", () => Promise.reject(new TypeError()));
+  const result = new MetadataCollector().tryAddFields("XMP", () => Promise.reject(new TypeError()));
 
   await expect(result).rejects.toThrow(TypeError);
 });
 
-test("skips further blocks once the fields reach the size limit", async () => {
+test("keeps a field after one that exceeds the size limit", () => {
   const collector = new MetadataCollector();
-  await collector.addFields("XMP", () => [
-    { ...FIELD, value: "x".repeat(MAX_METADATA_BLOCK_BYTES - FIELD.key.length) },
+
+  collector.addFields("EXIF", [
+    { ...FIELD, value: "x".repeat(MAX_RETAINED_METADATA_LENGTH) },
+    FIELD,
   ]);
 
-  await collector.addFields("EXIF", () => [FIELD]);
+  expect(collector).toMatchObject({
+    fields: [FIELD],
+    skipped: [{ part: "EXIF", cause: "too_large" }],
+  });
+});
 
-  expect(collector.toMetadata(DESCRIPTION).malformedBlocks).toEqual(["EXIF"]);
+test("keeps the fields of a block after one that has too many", () => {
+  const collector = new MetadataCollector();
+  collector.addFields("XMP", new Array(MAX_ENTRY_COUNT + 1).fill({ ...FIELD, block: "XMP" }));
+
+  collector.addFields("EXIF", [FIELD]);
+
+  expect(collector.fields.at(-1)).toEqual(FIELD);
+  expect(collector.skipped).toEqual([{ part: "XMP", cause: "too_many" }]);
 });

@@ -49,16 +49,16 @@ async function collectItems(
   itemCount: number,
   collector: MetadataCollector,
 ): Promise<void> {
-  assertEntryCount(itemCount, "APE item");
   let offset = 0;
   for (let itemIndex = 0; itemIndex < itemCount; itemIndex++) {
+    assertEntryCount(itemIndex + 1, "APE item");
     const reader = new ByteReader(await items.readRange(offset, MAX_ITEM_HEADER_SIZE));
     const length = reader.readUint32LE();
     const flags = reader.readUint32LE();
     const key = decodeLatin1(reader.readNullTerminatedBytes());
     const value = { offset: offset + reader.offset, length };
     if (!(flags & BINARY_ITEM_FLAG)) {
-      await collector.addFields(BLOCK, async () =>
+      await collector.tryAddFields(BLOCK, async () =>
         createTagFields(BLOCK, key, decodeUtf8(await readMetadataBlock(items, value))),
       );
     }

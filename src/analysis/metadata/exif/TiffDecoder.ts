@@ -1,7 +1,7 @@
+import { assertEntryCount } from "../../assertEntryCount";
 import type { ByteRange } from "../../bytes/ByteSource";
 import { hasSignature } from "../../bytes/hasSignature";
 import { FormatError } from "../../errors";
-import { MAX_ENTRY_COUNT } from "../../limits";
 
 const BIG_TIFF_VERSION = 43;
 /** The size in bytes of one value, indexed by field type. */
@@ -18,8 +18,10 @@ export interface IfdEntry extends ByteRange {
 /** An image file directory. */
 export interface Ifd {
   entries: IfdEntry[];
-  /** As declared, which includes the omitted entries. */
-  entryCount: number;
+  /** Entries whose values end after the TIFF data, as editors that truncate EXIF leave them. */
+  outOfRangeEntries: IfdEntry[];
+  /** The TIFF data ends before the directory's last entry. */
+  isTruncated: boolean;
   /** 0 at the end of the chain. */
   nextOffset: number;
 }
@@ -42,7 +44,7 @@ export class TiffDecoder {
     this.tiffSize = tiffSize;
     this.isLittleEndian = hasSignature(header, "II");
     if (!this.isLittleEndian && !hasSignature(header, "MM")) {
-      throw new FormatError("TIFF header has no byte order mark");
+      throw new FormatError(`TIFF byte order mark [${header.subarray(0, 2)}] is not II or MM`);
     }
     const isBigTiff = this.decodeUint(header, 2, 2) === BIG_TIFF_VERSION;
     this.offsetSize = isBigTiff ? 8 : 4;
@@ -56,21 +58,25 @@ export class TiffDecoder {
     return this.countSize + this.decodeEntryCount(bytes) * this.entrySize + this.offsetSize;
   }
 
-  /**
-   * `bytes` starts at `ifdOffset`. Omits entries that point outside the TIFF data, as editors that
-   * truncate EXIF leave them.
-   */
+  /** `bytes` starts at `ifdOffset`. */
   decodeIfd(bytes: Uint8Array, ifdOffset: number): Ifd {
     const { countSize, entrySize } = this;
     const entryCount = this.decodeEntryCount(bytes);
     const endIndex = countSize + entryCount * entrySize;
     const lastIndex = Math.min(endIndex, bytes.length) - entrySize;
     const entries: IfdEntry[] = [];
+    const outOfRangeEntries: IfdEntry[] = [];
     for (let index = countSize; index <= lastIndex; index += entrySize) {
       const entry = this.decodeEntry(bytes, index, ifdOffset);
       if (entry.offset + entry.length <= this.tiffSize) entries.push(entry);
+      else outOfRangeEntries.push(entry);
     }
-    return { entries, entryCount, nextOffset: this.decodeUint(bytes, endIndex, this.offsetSize) };
+    return {
+      entries,
+      outOfRangeEntries,
+      isTruncated: endIndex > bytes.length,
+      nextOffset: this.decodeUint(bytes, endIndex, this.offsetSize),
+    };
   }
 
   decodeIntegers(bytes: Uint8Array, type: number): number[] {
@@ -82,9 +88,7 @@ export class TiffDecoder {
 
   private decodeEntryCount(bytes: Uint8Array): number {
     const entryCount = this.decodeUint(bytes, 0, this.countSize);
-    if (entryCount > MAX_ENTRY_COUNT) {
-      throw new FormatError(`IFD entry count ${entryCount} exceeds limit ${MAX_ENTRY_COUNT}`);
-    }
+    assertEntryCount(entryCount, "IFD entry");
     return entryCount;
   }
 

@@ -4,8 +4,8 @@ const CHARACTER_CODE_SIZE = 8;
 const UNICODE_CODE_PATTERN = /^UNICODE[\0 ]$/i;
 const SINGLE_BYTE_CODE_PATTERN = /^(ASCII|JIS)?[\0 ]+$/;
 const BYTE_ORDER_SAMPLE_SIZE = 4096;
-/** An excess of this many zero bytes at even or at odd indexes settles the byte order. */
-const DECISIVE_ZERO_COUNT = 16;
+/** Five ASCII characters, from the low byte of the first. The second and third differ. */
+const ASCII_RUN_PATTERN = /[ -~]\0([ -~])\0(?!\1)[ -~]\0[ -~]\0[ -~]/;
 
 export function decodeUserComment(bytes: Uint8Array): string {
   const characterCode = decodeLatin1(bytes.subarray(0, CHARACTER_CODE_SIZE));
@@ -17,18 +17,21 @@ export function decodeUserComment(bytes: Uint8Array): string {
   return decodeUtf8(SINGLE_BYTE_CODE_PATTERN.test(characterCode) ? textBytes : bytes);
 }
 
-/** Writers ignore the TIFF byte order, so infer it from the zero high bytes of Latin characters. */
+/**
+ * Writers ignore the TIFF byte order. Only the right order gives runs of ASCII; single zero bytes
+ * also occur in characters such as U+4E00. In other text, a script's high bytes take few values.
+ */
 function isUtf16LittleEndian(bytes: Uint8Array): boolean {
   if (bytes[0] === 0xff && bytes[1] === 0xfe) return true;
   if (bytes[0] === 0xfe && bytes[1] === 0xff) return false;
 
-  let evenZeroCount = 0;
-  let oddZeroCount = 0;
-  const sampleLength = Math.min(bytes.length, BYTE_ORDER_SAMPLE_SIZE);
-  for (let index = 0; index < sampleLength; index += 2) {
-    if (bytes[index] === 0) evenZeroCount++;
-    if (bytes[index + 1] === 0) oddZeroCount++;
-    if (Math.abs(oddZeroCount - evenZeroCount) >= DECISIVE_ZERO_COUNT) break;
-  }
-  return oddZeroCount > evenZeroCount;
+  const asciiRun = ASCII_RUN_PATTERN.exec(decodeLatin1(bytes));
+  if (asciiRun) return asciiRun.index % 2 === 0;
+  return countDistinctBytes(bytes, 1) < countDistinctBytes(bytes, 0);
+}
+
+/** Counts the values other than 0 among every second byte from `startIndex`. */
+function countDistinctBytes(bytes: Uint8Array, startIndex: number): number {
+  const sample = bytes.subarray(0, BYTE_ORDER_SAMPLE_SIZE);
+  return new Set(sample.filter((byte, index) => byte !== 0 && index % 2 === startIndex)).size;
 }

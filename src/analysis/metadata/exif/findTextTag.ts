@@ -24,6 +24,8 @@ const TEXT_TAGS = new Map<number, TextTag>([
   [0x013b, { key: "Artist", role: "creator", decodeValue: decodeString }],
   [0x013c, { key: "HostComputer", role: "other", decodeValue: decodeString }],
   [0x8298, { key: "Copyright", role: "credit", decodeValue: decodeUtf8 }],
+  [0x9003, { key: "DateTimeOriginal", role: "other", decodeValue: decodeString }],
+  [0x9011, { key: "OffsetTimeOriginal", role: "other", decodeValue: decodeString }],
   [0x9286, { key: "UserComment", role: "comment", decodeValue: decodeUserComment }],
   [0x9c9b, { key: "XPTitle", role: "title", decodeValue: decodeWindowsString }],
   [0x9c9c, { key: "XPComment", role: "comment", decodeValue: decodeWindowsString }],

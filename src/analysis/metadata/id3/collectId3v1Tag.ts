@@ -20,6 +20,6 @@ export async function collectId3v1Tag(
   if (endOffset < TAG_SIZE) return 0;
   const bytes = await source.readRange(endOffset - TAG_SIZE, TAG_SIZE);
   if (!hasSignature(bytes, "TAG")) return 0;
-  collector.fields.push(...readFixedWidthFields(bytes, "ID3v1", TAG_LAYOUT));
+  collector.addFields("ID3v1", readFixedWidthFields(bytes, "ID3v1", TAG_LAYOUT));
   return TAG_SIZE;
 }

@@ -3,7 +3,7 @@ import { ByteReader } from "../../bytes/ByteReader";
 import { type ByteSource, createMemorySource, createRangeSource } from "../../bytes/ByteSource";
 import { readMetadataBlock } from "../../bytes/readMetadataBlock";
 import type { MetadataCollector } from "../MetadataCollector";
-import { extractManifestStore, getFrameParser } from "./frameContents";
+import { collectPrivateFrame, extractManifestStore, getFrameParser } from "./frameContents";
 import { type Id3v2Frame, readFrameContent, readFrameHeader } from "./id3v2Frames";
 import {
   decodeSyncsafe,
@@ -12,7 +12,7 @@ import {
   readId3v2Header,
 } from "./id3v2Header";
 
-const MAX_TAG_COUNT = 16;
+const MAX_TAG_COUNT = 1000;
 const EXTENDED_HEADER_SIZE_LENGTH = 4;
 
 /**
@@ -27,10 +27,11 @@ export async function collectId3v2Tags(
   let offset = startOffset;
   for (let tagCount = 0; tagCount < MAX_TAG_COUNT; tagCount++) {
     const header = await readId3v2Header(source, offset);
-    if (!header) break;
+    if (!header) return offset;
     await collector.tryReadBlock(getBlockName(header), () => collectTag(source, header, collector));
     offset = header.endOffset;
   }
+  collector.skipPart("ID3v2", "too_many");
   return offset;
 }
 
@@ -72,13 +73,24 @@ async function collectFrame(
 ): Promise<void> {
   const block = getBlockName(header);
   const parseFrame = getFrameParser(frame.frameId);
+
+  async function readContent(): Promise<ByteReader> {
+    return new ByteReader(
+      await readFrameContent(body, frame, header, collector.decompressionBudget),
+    );
+  }
+
   if (parseFrame) {
-    await collector.addFields(block, async () =>
-      parseFrame(new ByteReader(await readFrameContent(body, frame, header)), block, frame.frameId),
+    await collector.tryAddFields(block, async () =>
+      parseFrame(await readContent(), block, frame.frameId),
+    );
+  } else if (frame.frameId === "PRIV") {
+    await collector.tryReadBlock(block, async () =>
+      collectPrivateFrame(await readContent(), block, collector),
     );
   } else if (frame.frameId === "GEOB") {
     const bytes = await collector.tryReadBlock(block, async () =>
-      extractManifestStore(new ByteReader(await readFrameContent(body, frame, header))),
+      extractManifestStore(await readContent()),
     );
     if (bytes) collector.manifestStore ??= { parts: [bytes] };
   }

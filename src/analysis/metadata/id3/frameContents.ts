@@ -3,7 +3,8 @@ import { decodeLatin1, decodeUtf8 } from "../../bytes/text";
 import type { MetadataField } from "../../MediaMetadata";
 import { createTagFields } from "../mediaTags/createTagFields";
 import { isText } from "../mediaTags/readUntypedFields";
-import { readXmpFields } from "../xmp/readXmpFields";
+import type { MetadataCollector } from "../MetadataCollector";
+import { collectXmp } from "../xmp/collectXmp";
 import { decodeId3Text, readTerminatedText } from "./id3Text";
 
 const LANGUAGE_CODE_LENGTH = 3;
@@ -25,8 +26,6 @@ export function getFrameParser(frameId: string): FrameParser | null {
     case "USLT":
     case "ULT":
       return parseCommentFrame;
-    case "PRIV":
-      return parsePrivateFrame;
     default:
       if (frameId.startsWith("T")) return parseTextFrame;
       return frameId.startsWith("W") ? parseUrlFrame : null;
@@ -71,9 +70,16 @@ function parseCommentFrame(reader: ByteReader, block: string, frameId: string): 
   return createTagFields(block, frameId, text);
 }
 
-function parsePrivateFrame(reader: ByteReader, block: string): MetadataField[] {
+export function collectPrivateFrame(
+  reader: ByteReader,
+  block: string,
+  collector: MetadataCollector,
+): void {
   const owner = decodeLatin1(reader.readNullTerminatedBytes());
   const data = reader.readRemainingBytes();
-  if (owner === "XMP") return readXmpFields(data);
-  return isText(data) ? createTagFields(block, owner, decodeUtf8(data), "other") : [];
+  if (owner === "XMP") {
+    collectXmp(data, collector);
+  } else if (isText(data)) {
+    collector.addFields(block, createTagFields(block, owner, decodeUtf8(data), "other"));
+  }
 }

@@ -1,19 +1,16 @@
-import { ByteBudget } from "../../bytes/ByteBudget";
+import type { ByteBudget } from "../../bytes/ByteBudget";
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
 import { inflateZlib } from "../../bytes/inflate";
 import { readMetadataBlock } from "../../bytes/readMetadataBlock";
 import { decodeLatin1 } from "../../bytes/text";
 import { FormatError } from "../../errors";
-import { MAX_METADATA_BLOCK_BYTES } from "../../limits";
 import { decodeSyncsafe, type Id3v2Header, removeUnsynchronisation } from "./id3v2Header";
 
 const V22_FRAME_HEADER_SIZE = 6;
 const FRAME_HEADER_SIZE = 10;
 const FRAME_ID_LENGTH = 4;
 const DATA_LENGTH_SIZE = 4;
-/** Bounds the total that the many frames of one tag can inflate to. */
-const MAX_COMPRESSION_RATIO = 100;
 const NON_SYNCSAFE_BITS = 0x80808080;
 /** Converters pad the three-character ids of ID3v2.2 with a space or NUL. */
 const FRAME_ID_PATTERN = /^[A-Z0-9]{3}[A-Z0-9 \0]?$/;
@@ -50,7 +47,10 @@ export async function readFrameHeader(
   const reader = new ByteReader(await body.readRange(offset, headerSize));
   if (reader.remainingLength < headerSize) return null;
   const frameId = reader.readAscii(version === 2 ? 3 : FRAME_ID_LENGTH);
-  if (!FRAME_ID_PATTERN.test(frameId)) return null;
+  if (frameId.startsWith("\0")) return null;
+  if (!FRAME_ID_PATTERN.test(frameId)) {
+    throw new FormatError(`ID3v2 frame id ${frameId} at offset ${offset} is invalid`);
+  }
 
   const dataOffset = offset + headerSize;
   if (version === 2) {
@@ -86,10 +86,13 @@ export async function readFrameContent(
   body: ByteSource,
   frame: Id3v2Frame,
   header: Id3v2Header,
+  decompressionBudget: ByteBudget,
 ): Promise<Uint8Array> {
   const isV24 = header.version === 4;
   const masks = isV24 ? V24_FLAGS : V23_FLAGS;
-  if (frame.flags & masks.encrypted) throw new FormatError(`Frame ${frame.frameId} is encrypted`);
+  if (frame.flags & masks.encrypted) {
+    throw new FormatError(`Frame ${frame.frameId} is encrypted`, { skipCause: "encrypted" });
+  }
 
   let bytes = await readMetadataBlock(body, frame.data);
   if (frame.flags & masks.unsynchronised || (isV24 && header.isUnsynchronised)) {
@@ -98,6 +101,5 @@ export async function readFrameContent(
   if (frame.flags & masks.grouped) bytes = bytes.subarray(1);
   if (frame.flags & masks.hasDataLength) bytes = bytes.subarray(DATA_LENGTH_SIZE);
   if (!(frame.flags & masks.compressed)) return bytes;
-  const maxLength = Math.min(bytes.length * MAX_COMPRESSION_RATIO, MAX_METADATA_BLOCK_BYTES);
-  return inflateZlib(bytes, new ByteBudget(maxLength));
+  return inflateZlib(bytes, decompressionBudget.createBlockBudget());
 }

@@ -55,8 +55,18 @@ const ROLE_BY_TAG_NAME = new Map(
   ),
 );
 
+const SOURCE_TYPE_NAME_PATTERN = /digital[ _-]?source[ _-]?type$/i;
+
+/** Writers copy the IPTC property into tags, with or without a prefix and word separators. */
+export function isSourceTypeName(tagName: string): boolean {
+  return SOURCE_TYPE_NAME_PATTERN.test(tagName);
+}
+
 /** A reverse-DNS name, such as `com.apple.quicktime.software`, has the role of its last part. */
 export function getTagRole(tagName: string): FieldRole {
   const localName = tagName.slice(tagName.lastIndexOf(".") + 1);
-  return ROLE_BY_TAG_NAME.get(localName.toLowerCase()) ?? "other";
+  return (
+    ROLE_BY_TAG_NAME.get(localName.toLowerCase()) ??
+    (isSourceTypeName(tagName) ? "sourceType" : "other")
+  );
 }

@@ -20,15 +20,15 @@ export async function collectVorbisComments(
 ): Promise<void> {
   await collector.tryReadBlock(BLOCK, async () => {
     const vendor = { offset: LENGTH_SIZE, length: await readLength(comments, 0) };
-    await collector.addFields(BLOCK, () => readValueFields(comments, "Vendor", vendor));
+    await collector.tryAddFields(BLOCK, () => readValueFields(comments, "Vendor", vendor));
 
     const countOffset = vendor.offset + vendor.length;
     const commentCount = await readLength(comments, countOffset);
-    assertEntryCount(commentCount, BLOCK);
     let offset = countOffset + LENGTH_SIZE;
     for (let commentIndex = 0; commentIndex < commentCount; commentIndex++) {
+      assertEntryCount(commentIndex + 1, BLOCK);
       const comment = { offset: offset + LENGTH_SIZE, length: await readLength(comments, offset) };
-      await collector.addFields(BLOCK, () => readCommentFields(comments, comment));
+      await collector.tryAddFields(BLOCK, () => readCommentFields(comments, comment));
       offset = comment.offset + comment.length;
     }
   });

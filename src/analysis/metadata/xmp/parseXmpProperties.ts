@@ -1,8 +1,7 @@
 import { SaxesParser, type SaxesTagPlain } from "saxes";
 
 import { assertEntryCount } from "../../assertEntryCount";
-import { FormatError } from "../../errors";
-import { MAX_NESTING_DEPTH } from "../../limits";
+import { FormatError, type SkipCause } from "../../errors";
 import { isDeclaration, NamespaceResolver } from "./NamespaceResolver";
 
 /** Names that belong to the packet wrapper or to the XML and RDF syntax, not to a property. */
@@ -10,6 +9,8 @@ const SYNTAX_NAME_PATTERN = /^(rdf|x|xml):|:x[am]pmeta$/;
 const VALUE_ATTRIBUTES = ["rdf:resource", "rdf:value"];
 const MAX_ERROR_COUNT = 1000;
 const MAX_PATH_LENGTH = 512;
+/** Keeps one long array, such as the edit history, from using up the property limit. */
+export const MAX_VALUE_COUNT_PER_PATH = 10_000;
 
 interface XmpProperty {
   /** Canonical names from the top-level property to the struct member, joined by `/`. */
@@ -17,9 +18,13 @@ interface XmpProperty {
   value: string;
 }
 
-/** Flattens RDF/XML. The items of an array share one path. Entities of a DTD are not expanded. */
-export function parseXmpProperties(xml: string): XmpProperty[] {
+/**
+ * Flattens RDF/XML. The items of an array share one path, which lists each value once. Entities of
+ * a DTD are not expanded. `onSkip` receives the cause of each omission.
+ */
+export function parseXmpProperties(xml: string, onSkip: (cause: SkipCause) => void): XmpProperty[] {
   const properties: XmpProperty[] = [];
+  const valuesByPath = new Map<string, Set<string>>();
   const namespaces = new NamespaceResolver();
   const parentPaths: string[] = [];
   let path = "";
@@ -29,15 +34,18 @@ export function parseXmpProperties(xml: string): XmpProperty[] {
   function addProperty(propertyPath: string, rawValue: string): void {
     const value = rawValue.trim();
     if (!propertyPath || !value) return;
-    assertEntryCount(properties.length, "XMP property");
+    if (propertyPath.length > MAX_PATH_LENGTH) return onSkip("too_large");
+    const values = valuesByPath.get(propertyPath) ?? new Set();
+    if (values.has(value)) return;
+    if (values.size === MAX_VALUE_COUNT_PER_PATH) return onSkip("too_many");
+    assertEntryCount(properties.length + 1, "XMP property");
+    valuesByPath.set(propertyPath, values.add(value));
     properties.push({ path: propertyPath, value });
   }
 
   function openElement(tag: SaxesTagPlain): void {
-    if (parentPaths.length >= MAX_NESTING_DEPTH) {
-      throw new FormatError(`XML element depth exceeds limit ${MAX_NESTING_DEPTH}`);
-    }
     parentPaths.push(path);
+    assertEntryCount(parentPaths.length, "Open XML element");
     namespaces.addDeclarations(tag.attributes);
     const name = namespaces.getCanonicalName(tag.name);
     if (!SYNTAX_NAME_PATTERN.test(name)) path = joinPath(path, name);
@@ -70,18 +78,18 @@ export function parseXmpProperties(xml: string): XmpProperty[] {
     errorCount++;
     if (errorCount > MAX_ERROR_COUNT) throw new FormatError(`XMP is not XML: ${error.message}`);
   });
-  parser.write(xml).close();
-
-  if (errorCount > 0 && properties.length === 0) {
-    throw new FormatError(`XMP has ${errorCount} XML errors and no readable property`);
+  try {
+    parser.write(xml).close();
+    if (path !== "" || (errorCount > 0 && properties.length === 0)) onSkip("malformed");
+  } catch (error) {
+    if (!(error instanceof FormatError)) throw error;
+    onSkip(error.skipCause);
   }
   return properties;
 }
 
+/** A path stops growing once it exceeds the limit. */
 function joinPath(parentPath: string, name: string): string {
-  const path = parentPath ? `${parentPath}/${name}` : name;
-  if (path.length > MAX_PATH_LENGTH) {
-    throw new FormatError(`XMP path length ${path.length} exceeds limit ${MAX_PATH_LENGTH}`);
-  }
-  return path;
+  if (parentPath.length > MAX_PATH_LENGTH) return parentPath;
+  return parentPath ? `${parentPath}/${name}` : name;
 }

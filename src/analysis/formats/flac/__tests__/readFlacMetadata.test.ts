@@ -38,11 +38,14 @@ test("reads a file whose manifest store is in a leading ID3v2 tag", async () => 
 });
 
 test("keeps the comments before a truncated one", async () => {
-  const flac = buildFlac({ comments: { ARTIST: "Ada", TITLE: "Morning" } }).subarray(0, -2);
+  const flac = buildFlac({ comments: { ARTIST: "Ada", TITLE: "Morning" } });
 
-  expect(await parseMedia(flac)).toMatchObject({
+  expect(await parseMedia(flac.subarray(0, Buffer.from(flac).indexOf("Morning")))).toMatchObject({
     values: { ARTIST: "Ada" },
-    malformedBlocks: ["Vorbis comment"],
+    skipped: [
+      { part: "Vorbis comment", cause: "incomplete" },
+      { part: "FLAC", cause: "incomplete" },
+    ],
   });
 });
 

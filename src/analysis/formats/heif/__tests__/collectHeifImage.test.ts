@@ -64,7 +64,10 @@ test("reads an EXIF item that lacks the TIFF header offset", async () => {
 test("loses only a malformed item", async () => {
   const heif = buildHeif({ items: [{ type: "Exif", data: joinBytes("not TIFF") }], xmp: XMP });
 
-  expect(await parseMedia(heif)).toMatchObject({ values: XMP, malformedBlocks: ["EXIF"] });
+  expect(await parseMedia(heif)).toMatchObject({
+    values: XMP,
+    skipped: [{ part: "EXIF", cause: "malformed" }],
+  });
 });
 
 test("survives corruption", async () => {

@@ -85,7 +85,7 @@ test("keeps the other blocks if EXIF is malformed", async () => {
 
   expect(await parseBytes(jpeg)).toMatchObject({
     values: { Comment: "Harbour" },
-    malformedBlocks: ["EXIF"],
+    skipped: [{ part: "EXIF", cause: "malformed" }],
   });
 });
 

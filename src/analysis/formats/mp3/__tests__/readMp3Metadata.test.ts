@@ -97,7 +97,9 @@ test.each([
     Buffer.from(`\ufeff${"text ".repeat(500)}`, "utf16le"),
   ],
   ["a single frame header", joinBytes(buildMpegFrames(1), "text ".repeat(100))],
-  ["a tag without audio", buildId3v2Tag({ frames: { TPE1: "Ada" } })],
+  ["a tag before other data", joinBytes(buildId3v2Tag({}), "text ".repeat(1000))],
+  ["frames after an unknown header", joinBytes("header ".repeat(500), buildMpegFrames(125))],
+  ["frames in packets", joinBytes(...new Array(50).fill(joinBytes("packet", buildMpegFrames(10))))],
 ])("rejects %s", async (_, bytes) => {
   await expect(parseMedia(bytes)).rejects.toThrow(FileRejectedError);
 });

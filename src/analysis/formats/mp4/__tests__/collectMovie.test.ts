@@ -51,7 +51,10 @@ test.each([3, 100])("times a movie of %i fragments by its last one", async (frag
 test("loses only a malformed track", async () => {
   const mp4 = buildMp4({ tags: TAGS, movieBoxes: [buildBox("trak")] });
 
-  expect(await parseMedia(mp4)).toMatchObject({ values: TAGS, malformedBlocks: ["MP4 track"] });
+  expect(await parseMedia(mp4)).toMatchObject({
+    values: TAGS,
+    skipped: [{ part: "MP4 trak", cause: "malformed" }],
+  });
 });
 
 test("skips 500 MB of media data with a 64-bit size", async () => {

@@ -74,7 +74,10 @@ test("loses only a malformed item", async () => {
 
   const media = await parseMedia(buildMp4({ movieBoxes: [list] }));
 
-  expect(media).toMatchObject({ values: { "©ART": "Ada" }, malformedBlocks: ["MP4"] });
+  expect(media).toMatchObject({
+    values: { "©ART": "Ada" },
+    skipped: [{ part: "MP4", cause: "malformed" }],
+  });
 });
 
 test("skips cover art without reading it", async () => {

@@ -109,10 +109,10 @@ test("uses the page's resources if its content cannot be decoded", async () => {
 test("keeps the other images if one is malformed", async () => {
   const pdf = buildPdf({ pages: [{ images: [joinBytes("junk"), JPEG] }] });
 
-  const { document, malformedBlocks } = await parseBytes(pdf);
+  const { document, skipped } = await parseBytes(pdf);
 
   expect(document.images[1].fields).toMatchObject([{ value: "Editor" }]);
-  expect(malformedBlocks).toEqual(["PDF image"]);
+  expect(skipped).toEqual([{ part: "PDF XObject", cause: "malformed" }]);
 });
 
 test("does not read pixel data", async () => {

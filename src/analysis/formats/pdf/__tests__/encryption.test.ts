@@ -1,6 +1,8 @@
 import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
 import { buildEncryptedPdf } from "../../../../../test/builders/buildEncryptedPdf";
 import { buildJpeg } from "../../../../../test/builders/buildJpeg";
+import { buildPdfObjects, INFO_TRAILER_ENTRY } from "../../../../../test/builders/buildPdf";
+import { buildPdfFile } from "../../../../../test/builders/buildPdfFile";
 import { joinBytes } from "../../../../../test/builders/joinBytes";
 import { parseBytes } from "../../../../../test/parseBytes";
 import { applyRc4 } from "../encryption/ciphers";
@@ -32,10 +34,44 @@ describe.each([
     expect(bytesRead).toBeLessThan(100_000);
   });
 
+  test("decrypts a document whose owner password is empty", async () => {
+    const { values } = await parseBytes(
+      buildEncryptedPdf({ info: OPTIONS.info }, revision, "secret", ""),
+    );
+
+    expect(values).toEqual({ Title: "Report" });
+  });
+
   test("rejects a document that needs a user password", async () => {
     const result = parseBytes(buildEncryptedPdf({}, revision, "secret"));
 
     await expect(result).rejects.toMatchObject({ rejectionCause: "password_protected" });
+  });
+});
+
+test("decrypts an attachment", async () => {
+  const attachments = { "photo.jpg": buildJpeg({ exif: { Software: "Editor" } }) };
+
+  const { document } = await parseBytes(buildEncryptedPdf({ attachments }, 4));
+
+  expect(document.attachments).toMatchObject([{ fields: [{ value: "Editor" }] }]);
+});
+
+test.each([
+  ["the document's EFF entry", "/EFF /StdCF", ""],
+  ["their own Crypt filter", "", "/Filter /Crypt /DecodeParms << /Name /StdCF >>"],
+])("reads a document whose attachments alone need a password, by %s", async (_, entry, entries) => {
+  const hash = `<${"07".repeat(32)}>`;
+  const trailerEntries = `${INFO_TRAILER_ENTRY} /Encrypt << /Filter /Standard /V 4 /R 4 /P -4
+    /CF << /StdCF << /CFM /AESV2 >> >> /StmF /Identity /StrF /Identity /O ${hash} /U ${hash} ${entry} >>`;
+  const attachments = { "photo.jpg": { entries, data: new Uint8Array(64) } };
+  const pdf = buildPdfFile(buildPdfObjects({ info: OPTIONS.info, attachments }), {
+    trailerEntries,
+  });
+
+  expect(await parseBytes(pdf)).toMatchObject({
+    values: { Title: "Report" },
+    skipped: [{ part: "photo.jpg", cause: "encrypted" }],
   });
 });
 

@@ -59,14 +59,14 @@ test("keeps the other blocks if Info refers to itself", async () => {
 
   expect(metadata).toMatchObject({
     values: { "dc:title": "Report" },
-    malformedBlocks: ["PDF Info"],
+    skipped: [{ part: "PDF Info", cause: "malformed" }],
   });
 });
 
 test("reports a cyclic page tree as malformed", async () => {
   const pdf = buildPdfFile({ 1: "<< /Pages 2 0 R >>", 2: "<< /Count 1 /Kids [2 0 R] >>" });
 
-  expect((await parseBytes(pdf)).malformedBlocks).toEqual(["PDF pages"]);
+  expect((await parseBytes(pdf)).skipped).toEqual([{ part: "PDF Pages", cause: "malformed" }]);
 });
 
 test.each([false, true])("survives corruption (compressed: %s)", async (isCompressed) => {

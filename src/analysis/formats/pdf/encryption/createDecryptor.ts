@@ -18,25 +18,34 @@ const AES_KEY_SALT = [0x73, 0x41, 0x6c, 0x54];
 
 type Decrypt = (bytes: Uint8Array, owner: PdfReference) => Uint8Array;
 
-/** A document with only an owner password opens with the empty one. Any other is rejected. */
+/** A document opens if its user or owner password is empty, or if only attachments need one. */
 export async function createDecryptor(file: PdfFile, trailer: PdfDictionary): Promise<Decryptor> {
   const encryption = await file.resolve(trailer.get("Encrypt"));
-  if (!(encryption instanceof Map))
+  if (!(encryption instanceof Map)) {
     throw new FormatError("The trailer's Encrypt is not a dictionary");
+  }
   const fileKey = await deriveFileKey(file, trailer, encryption);
-  if (!fileKey) {
-    throw new FileRejectedError("password_protected", "The empty user password is not valid");
+  const getCipherName = await readCipherNames(file, encryption);
+  const streamFilter = encryption.get("StmF");
+  const stringCipherName = getCipherName(encryption.get("StrF"));
+  if (!fileKey && (stringCipherName !== "None" || getCipherName(streamFilter) !== "None")) {
+    throw new FileRejectedError(
+      "password_protected",
+      "Neither the user nor the owner password is empty",
+    );
   }
 
-  const decryptData = createCipher(await readCipherName(file, encryption, "StmF"), fileKey);
+  const filtersByStreamType = new Map<PdfObject, PdfObject>([
+    ["EmbeddedFile", encryption.get("EFF")],
+    ["Metadata", encryption.get("EncryptMetadata") === false ? "Identity" : undefined],
+  ]);
   return {
-    decryptString: createCipher(await readCipherName(file, encryption, "StrF"), fileKey),
+    decryptString: createCipher(stringCipherName, fileKey),
     decryptStream(bytes, { dictionary, reference }) {
-      // In practice a stream has its own Crypt filter only to opt out of encryption.
-      const isPlaintext =
-        toArray(dictionary.get("Filter")).includes("Crypt") ||
-        (dictionary.get("Type") === "Metadata" && encryption.get("EncryptMetadata") === false);
-      return isPlaintext ? bytes : decryptData(bytes, reference);
+      const filter = toArray(dictionary.get("Filter")).includes("Crypt")
+        ? toDictionary(toArray(dictionary.get("DecodeParms"))[0]).get("Name")
+        : (filtersByStreamType.get(dictionary.get("Type")) ?? streamFilter);
+      return createCipher(getCipherName(filter), fileKey)(bytes, reference);
     },
   };
 }
@@ -53,26 +62,32 @@ async function deriveFileKey(
   return deriveMd5FileKey(encryption, fileId instanceof Uint8Array ? fileId : new Uint8Array(0));
 }
 
-/** Before version 4 the cipher is always RC4, whose name is V2. */
-async function readCipherName(
+/** Returns a look-up by the name of a crypt filter. Before version 4 the cipher is always RC4, or V2. */
+async function readCipherNames(
   file: PdfFile,
   encryption: PdfDictionary,
-  filterKey: "StmF" | "StrF",
-): Promise<PdfObject> {
-  if (encryption.get("V") !== 4 && encryption.get("V") !== 5) return "V2";
-  const filters = toDictionary(await file.resolve(encryption.get("CF")));
-  const filter = toDictionary(await file.resolve(filters.get(String(encryption.get(filterKey)))));
-  return filter.get("CFM") ?? "None";
+): Promise<(filterName: PdfObject) => PdfObject> {
+  if (encryption.get("V") !== 4 && encryption.get("V") !== 5) return () => "V2";
+  const cipherNames = new Map<PdfObject, PdfObject>();
+  for (const [filterName, filter] of toDictionary(await file.resolve(encryption.get("CF")))) {
+    cipherNames.set(filterName, toDictionary(await file.resolve(filter)).get("CFM"));
+  }
+  return (filterName) => cipherNames.get(filterName) ?? "None";
 }
 
-function createCipher(name: PdfObject, fileKey: Uint8Array): Decrypt {
+function createCipher(name: PdfObject, fileKey: Uint8Array | undefined): Decrypt {
   if (name === "None") return (bytes) => bytes;
+  if (!fileKey) {
+    throw new FormatError(`Cipher ${String(name)} needs a password`, { skipCause: "encrypted" });
+  }
   if (name === "V2") return (bytes, owner) => applyRc4(deriveObjectKey(fileKey, owner, []), bytes);
   if (name === "AESV2") {
     return (bytes, owner) => decryptAes(deriveObjectKey(fileKey, owner, AES_KEY_SALT), bytes);
   }
   if (name === "AESV3") return (bytes) => decryptAes(fileKey, bytes);
-  throw new FormatError(`Unsupported crypt filter method ${String(name)}`);
+  throw new FormatError(`Unsupported crypt filter method ${String(name)}`, {
+    skipCause: "encrypted",
+  });
 }
 
 /** ISO 32000-2, algorithm 1. */

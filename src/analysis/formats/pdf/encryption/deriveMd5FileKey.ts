@@ -14,32 +14,54 @@ const USER_HASH_SIZE = 16;
 const MIN_KEY_SIZE = 5;
 const MAX_KEY_SIZE = 16;
 const KEY_HASH_ROUND_COUNT = 50;
-const USER_HASH_ROUND_COUNT = 20;
+const CIPHER_ROUND_COUNT = 20;
 
 /**
- * Derives the file key of revisions 2 to 4 from the empty user password (ISO 32000-2, algorithms
- * 2, 4 and 5). Returns undefined if the document has another user password.
+ * Derives the file key of revisions 2 to 4 from the empty password (ISO 32000-2, algorithms 2 to 7).
+ * Returns undefined if that is neither the user nor the owner password.
  */
 export function deriveMd5FileKey(
   encryption: PdfDictionary,
   fileId: Uint8Array,
 ): Uint8Array | undefined {
   const revision = encryption.get("R");
-  const password = decodeHex(PASSWORD_PADDING);
+  const emptyPassword = decodeHex(PASSWORD_PADDING);
   const ownerHash = getKeyMaterial(encryption, "O", OWNER_HASH_SIZE);
-  const inputs = [password, ownerHash, encodeInt32LE(Number(encryption.get("P"))), fileId];
-  if (revision === 4 && encryption.get("EncryptMetadata") === false) inputs.push(encodeInt32LE(-1));
-
   const keySize = getKeySize(encryption);
-  let key: Uint8Array = md5(concatBytes(inputs)).subarray(0, keySize);
-  if (revision !== 2) {
+
+  function hashToKey(input: Uint8Array): Uint8Array {
+    let key: Uint8Array = md5(input).subarray(0, keySize);
+    if (revision === 2) return key;
     for (let round = 0; round < KEY_HASH_ROUND_COUNT; round++) key = md5(key).subarray(0, keySize);
+    return key;
   }
 
-  const userHash =
-    revision === 2 ? applyRc4(key, password) : computeUserHash(key, password, fileId);
-  const expectedHash = getKeyMaterial(encryption, "U", USER_HASH_SIZE);
-  return equalBytes(userHash.subarray(0, USER_HASH_SIZE), expectedHash) ? key : undefined;
+  /** The rounds commute, so this encrypts and decrypts. */
+  function applyCipherRounds(key: Uint8Array, input: Uint8Array): Uint8Array {
+    let output = input;
+    for (let round = 0; round < (revision === 2 ? 1 : CIPHER_ROUND_COUNT); round++) {
+      const roundKey = key.map((byte) => byte ^ round);
+      output = applyRc4(roundKey, output);
+    }
+    return output;
+  }
+
+  function authenticateUser(password: Uint8Array): Uint8Array | undefined {
+    const inputs = [password, ownerHash, encodeInt32LE(Number(encryption.get("P"))), fileId];
+    if (revision === 4 && encryption.get("EncryptMetadata") === false) {
+      inputs.push(encodeInt32LE(-1));
+    }
+    const key = hashToKey(concatBytes(inputs));
+    const plaintext = revision === 2 ? emptyPassword : md5(concatBytes([emptyPassword, fileId]));
+    const userHash = applyCipherRounds(key, plaintext).subarray(0, USER_HASH_SIZE);
+    return equalBytes(userHash, getKeyMaterial(encryption, "U", USER_HASH_SIZE)) ? key : undefined;
+  }
+
+  // The owner's entry is the user password, encrypted with a key from the owner password.
+  return (
+    authenticateUser(emptyPassword) ??
+    authenticateUser(applyCipherRounds(hashToKey(emptyPassword), ownerHash))
+  );
 }
 
 function getKeySize(encryption: PdfDictionary): number {
@@ -47,15 +69,6 @@ function getKeySize(encryption: PdfDictionary): number {
   if (encryption.get("V") === 4) return MAX_KEY_SIZE;
   const bitCount = toUnsignedInteger(encryption.get("Length")) ?? 0;
   return Math.max(MIN_KEY_SIZE, Math.floor(bitCount / 8));
-}
-
-function computeUserHash(key: Uint8Array, password: Uint8Array, fileId: Uint8Array): Uint8Array {
-  let hash: Uint8Array = md5(concatBytes([password, fileId]));
-  for (let round = 0; round < USER_HASH_ROUND_COUNT; round++) {
-    const roundKey = key.map((byte) => byte ^ round);
-    hash = applyRc4(roundKey, hash);
-  }
-  return hash;
 }
 
 function encodeInt32LE(value: number): Uint8Array {

@@ -11,39 +11,48 @@ import { getKeyMaterial } from "./getKeyMaterial";
 
 const KEY_SIZE = 32;
 const SALT_SIZE = 8;
+/** A hash, the salt that validates the password and the salt that derives the key. */
+const PASSWORD_ENTRY_SIZE = KEY_SIZE + 2 * SALT_SIZE;
 const MIN_ROUND_COUNT = 64;
 const ROUND_INPUT_REPEAT_COUNT = 64;
 /** The rounds end once their count exceeds the last ciphertext byte by this much. */
 const ROUND_COUNT_MARGIN = 32;
 
 /**
- * Derives the file key of revisions 5 and 6 from the empty user password (ISO 32000-2, algorithm
- * 2.A). Returns undefined if the document has another user password.
+ * Derives the file key of revisions 5 and 6 from the empty password (ISO 32000-2, algorithm 2.A).
+ * Returns undefined if that is neither the user nor the owner password.
  */
 export async function deriveSha2FileKey(
   encryption: PdfDictionary,
   checkCancellation: CheckCancellation,
 ): Promise<Uint8Array | undefined> {
-  const reader = new ByteReader(getKeyMaterial(encryption, "U", KEY_SIZE + 2 * SALT_SIZE));
-  const expectedHash = reader.readBytes(KEY_SIZE);
-  const validationSalt = reader.readBytes(SALT_SIZE);
-  const keySalt = reader.readBytes(SALT_SIZE);
+  /** The owner's hashes also cover the user's entry, as `suffix`. */
+  async function unwrapKey(key: "U" | "O", suffix: Uint8Array): Promise<Uint8Array | undefined> {
+    const reader = new ByteReader(getKeyMaterial(encryption, key, PASSWORD_ENTRY_SIZE));
+    const expectedHash = reader.readBytes(KEY_SIZE);
 
-  async function hashSalt(salt: Uint8Array): Promise<Uint8Array> {
-    const hash = sha256(salt);
-    return encryption.get("R") === 5 ? hash : await stretchHash(hash, checkCancellation);
+    async function hashNextSalt(): Promise<Uint8Array> {
+      const hash = sha256(concatBytes([reader.readBytes(SALT_SIZE), suffix]));
+      return encryption.get("R") === 5 ? hash : await stretchHash(hash, suffix, checkCancellation);
+    }
+
+    if (!equalBytes(await hashNextSalt(), expectedHash)) return undefined;
+    const cipher = cbc(await hashNextSalt(), new Uint8Array(AES_BLOCK_SIZE), {
+      disablePadding: true,
+    });
+    return cipher.decrypt(getKeyMaterial(encryption, `${key}E`, KEY_SIZE));
   }
 
-  if (!equalBytes(await hashSalt(validationSalt), expectedHash)) return undefined;
-  const cipher = cbc(await hashSalt(keySalt), new Uint8Array(AES_BLOCK_SIZE), {
-    disablePadding: true,
-  });
-  return cipher.decrypt(getKeyMaterial(encryption, "UE", KEY_SIZE));
+  return (
+    (await unwrapKey("U", new Uint8Array(0))) ??
+    (await unwrapKey("O", getKeyMaterial(encryption, "U", PASSWORD_ENTRY_SIZE)))
+  );
 }
 
-/** ISO 32000-2, algorithm 2.B, for the empty user password. */
+/** ISO 32000-2, algorithm 2.B, for the empty password. */
 async function stretchHash(
   initialHash: Uint8Array,
+  suffix: Uint8Array,
   checkCancellation: CheckCancellation,
 ): Promise<Uint8Array> {
   let hash = initialHash;
@@ -52,7 +61,9 @@ async function stretchHash(
     await checkCancellation();
     const key = hash.subarray(0, AES_BLOCK_SIZE);
     const initializationVector = hash.subarray(AES_BLOCK_SIZE, 2 * AES_BLOCK_SIZE);
-    const input = concatBytes(new Array<Uint8Array>(ROUND_INPUT_REPEAT_COUNT).fill(hash));
+    const input = concatBytes(
+      new Array<Uint8Array>(ROUND_INPUT_REPEAT_COUNT).fill(concatBytes([hash, suffix])),
+    );
     const ciphertext = cbc(key, initializationVector, { disablePadding: true }).encrypt(input);
     // Modulo 3, a big-endian integer equals the sum of its bytes.
     const byteSum = ciphertext.subarray(0, AES_BLOCK_SIZE).reduce((sum, byte) => sum + byte, 0);

@@ -5,7 +5,7 @@ import { PdfParser } from "./PdfParser";
 
 const INITIAL_WINDOW_BYTES = 512;
 const WINDOW_GROWTH_FACTOR = 4;
-const MAX_WINDOW_BYTES = 2 * 1024 * 1024;
+const MAX_WINDOW_BYTES = 8 * 1024 * 1024;
 /** A token this close to the end of the window may continue after it. */
 const LOOKAHEAD_BYTES = 32;
 
@@ -26,5 +26,7 @@ export async function parseAtOffset<Result>(
       if (!(error instanceof FormatError) || isWindowSufficient()) throw error;
     }
   }
-  throw new FormatError(`PDF object at offset ${offset} exceeds ${MAX_WINDOW_BYTES} bytes`);
+  throw new FormatError(`PDF object at offset ${offset} exceeds ${MAX_WINDOW_BYTES} bytes`, {
+    skipCause: "too_large",
+  });
 }

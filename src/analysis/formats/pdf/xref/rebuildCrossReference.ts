@@ -1,6 +1,7 @@
 import type { ByteSource } from "../../../bytes/ByteSource";
 import { FormatError } from "../../../errors";
 import { MAX_ENTRY_COUNT } from "../../../limits";
+import type { MetadataCollector } from "../../../metadata/MetadataCollector";
 import { isStreamEnd } from "../streams/locateStreamData";
 import { findPattern } from "../syntax/findPattern";
 import { type PdfDictionary, PdfStream, toDictionary, toUnsignedInteger } from "../syntax/objects";
@@ -8,6 +9,7 @@ import { readIndirectObject } from "../syntax/readIndirectObject";
 import type { CrossReference } from "./CrossReference";
 import { readTrailer } from "./readXrefTable";
 
+const BLOCK_NAME = "PDF xref";
 const HEADER_PATTERN = /\d{1,10}\s{1,2}\d{1,5}\s{1,2}obj|trailer/;
 /** Excludes the data of streams with a correct direct Length, which is skipped. */
 const MAX_SEARCH_BYTES = 64 * 1024 * 1024;
@@ -15,7 +17,10 @@ const MAX_SEARCH_BYTES = 64 * 1024 * 1024;
 const MAX_MALFORMED_COUNT = 64;
 
 /** Locates the objects of a damaged file by their headers. The last definition of each counts. */
-export async function rebuildCrossReference(source: ByteSource): Promise<CrossReference> {
+export async function rebuildCrossReference(
+  source: ByteSource,
+  collector: MetadataCollector,
+): Promise<CrossReference> {
   const trailer: PdfDictionary = new Map();
   const objectOffsets = new Map<number, number>();
   const streamNumbers: number[] = [];
@@ -46,7 +51,8 @@ export async function rebuildCrossReference(source: ByteSource): Promise<CrossRe
     }
   }
 
-  for (let headerCount = 0; headerCount < MAX_ENTRY_COUNT; headerCount++) {
+  let headerCount = 0;
+  for (; headerCount < MAX_ENTRY_COUNT; headerCount++) {
     const header = await findPattern(
       source,
       { offset, length: maxOffset - offset },
@@ -60,8 +66,11 @@ export async function rebuildCrossReference(source: ByteSource): Promise<CrossRe
     } catch (error) {
       malformedCount++;
       if (!(error instanceof FormatError) || malformedCount > MAX_MALFORMED_COUNT) throw error;
+      collector.skipPart(BLOCK_NAME, error.skipCause);
     }
   }
+  if (headerCount === MAX_ENTRY_COUNT) collector.skipPart(BLOCK_NAME, "too_many");
+  else if (maxOffset < source.size) collector.skipPart(BLOCK_NAME, "too_large");
 
   return {
     trailer,

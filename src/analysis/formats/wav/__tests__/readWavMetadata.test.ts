@@ -92,7 +92,7 @@ test("takes the data size of an RF64 file from ds64", async () => {
   expect(media).toMatchObject({ description: { durationSec: 1 }, values: { note: "Take 1" } });
 });
 
-test("loses only a malformed chunk", async () => {
+test("loses only a chunk that exceeds the limit", async () => {
   const wav = buildWav({
     info: { ISFT: "Mixer" },
     manifestStore: new Uint8Array(MAX_METADATA_BLOCK_BYTES + 2),
@@ -100,7 +100,7 @@ test("loses only a malformed chunk", async () => {
 
   expect(await parseMedia(wav)).toMatchObject({
     values: { ISFT: "Mixer" },
-    malformedBlocks: ["C2PA"],
+    skipped: [{ part: "C2PA", cause: "too_large" }],
   });
 });
 
@@ -119,7 +119,9 @@ test.each([500_000_000, UNKNOWN_SIZE])(
 );
 
 test("rejects a file without a format chunk", async () => {
-  await expect(parseMedia(buildRiffChunk("RIFF", "WAVE"))).rejects.toThrow(FileRejectedError);
+  await expect(
+    parseMedia(buildRiffChunk("RIFF", "WAVE", buildRiffChunk("data", "samples"))),
+  ).rejects.toThrow(FileRejectedError);
 });
 
 test("survives corruption", async () => {

@@ -69,7 +69,7 @@ test("loses only a malformed EXIF chunk", async () => {
 
   expect(await parseMedia(webp)).toMatchObject({
     values: { "xmp:CreatorTool": "Painter" },
-    malformedBlocks: ["EXIF"],
+    skipped: [{ part: "EXIF", cause: "malformed" }],
   });
 });
 

@@ -146,7 +146,10 @@ test("loses only the malformed frame", async () => {
     buildMp3({ rawFrames: [unknownEncodingFrame], frames: { TPE1: "Ada" } }),
   );
 
-  expect(media).toMatchObject({ values: { TPE1: "Ada" }, malformedBlocks: ["ID3v2.4"] });
+  expect(media).toMatchObject({
+    values: { TPE1: "Ada" },
+    skipped: [{ part: "ID3v2.4", cause: "malformed" }],
+  });
 });
 
 test("skips cover art without reading it", async () => {

@@ -1,3 +1,5 @@
+import { assertEntryCount } from "../../assertEntryCount";
+import { ByteBudget } from "../../bytes/ByteBudget";
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
 import { hasSignature } from "../../bytes/hasSignature";
@@ -6,30 +8,39 @@ import { decodeUtf8 } from "../../bytes/text";
 import { FormatError } from "../../errors";
 import type { MetadataField } from "../../MediaMetadata";
 import { createTextFields } from "../createTextFields";
+import type { MetadataCollector } from "../MetadataCollector";
 
-export const SAMSUNG_BLOCK_NAME = "Samsung trailer";
+const BLOCK = "Samsung trailer";
 /** The directory length and `SEFT`. */
 const FOOTER_SIZE = 8;
-const MAX_TRAILER_ENTRY_COUNT = 256;
-/** Larger entries hold images and motion photo clips. */
-const MAX_TEXT_ENTRY_BYTES = 64 * 1024;
-const BINARY_DATA_PATTERN = /[\x01-\x08\ufffd]/;
+/** Enough to tell text from the images and motion photo clips that most entries hold. */
+const SAMPLE_LENGTH = 1024;
+const BINARY_DATA_PATTERN = /[\x01-\x08]|\ufffd./;
 
-/** Reads the text entries of the SEF trailer that ends `source`, if there is one. */
-export async function readSamsungFields(source: ByteSource): Promise<MetadataField[]> {
+/** Collects the text entries of the SEF trailer that ends `source`, if there is one. */
+export async function collectSamsungTrailer(
+  source: ByteSource,
+  collector: MetadataCollector,
+): Promise<void> {
   const footerOffset = Math.max(0, source.size - FOOTER_SIZE);
   const footer = await source.readRange(footerOffset, FOOTER_SIZE);
-  if (!hasSignature(footer, "SEFT", 4)) return [];
+  if (!hasSignature(footer, "SEFT", 4)) return;
 
   const length = new ByteReader(footer).readUint32LE();
   const offset = footerOffset - length;
-  const directory = await readMetadataBlock(source, { offset, length });
-  const fields: MetadataField[] = [];
-  for (const range of parseDirectory(directory, offset)) {
-    if (range.length > MAX_TEXT_ENTRY_BYTES) continue;
-    fields.push(...parseEntry(await readMetadataBlock(source, range)));
+  const ranges = await collector.tryReadBlock(BLOCK, async () =>
+    parseDirectory(await readMetadataBlock(source, { offset, length }), offset),
+  );
+  // Entries can overlap, so the source size does not bound their sum.
+  const budget = new ByteBudget();
+  for (const range of ranges ?? []) {
+    await collector.tryAddFields(BLOCK, async () => {
+      const sampleRange = { offset: range.offset, length: Math.min(range.length, SAMPLE_LENGTH) };
+      if (parseEntry(await readMetadataBlock(source, sampleRange)).length === 0) return [];
+      budget.createBlockBudget().consume(range.length);
+      return parseEntry(await readMetadataBlock(source, range));
+    });
   }
-  return fields;
 }
 
 function parseDirectory(bytes: Uint8Array, directoryOffset: number): ByteRange[] {
@@ -37,9 +48,8 @@ function parseDirectory(bytes: Uint8Array, directoryOffset: number): ByteRange[]
   const signature = reader.readAscii(4);
   reader.skipBytes(4); // Version
   const entryCount = reader.readUint32LE();
-  if (signature !== "SEFH" || entryCount > MAX_TRAILER_ENTRY_COUNT) {
-    throw new FormatError(`Invalid SEF directory: signature ${signature}, ${entryCount} entries`);
-  }
+  if (signature !== "SEFH") throw new FormatError(`SEF directory has signature ${signature}`);
+  assertEntryCount(entryCount, "SEF entry");
   return Array.from({ length: entryCount }, () => {
     reader.skipBytes(4); // Padding and entry type
     return { offset: directoryOffset - reader.readUint32LE(), length: reader.readUint32LE() };
@@ -54,5 +64,5 @@ function parseEntry(bytes: Uint8Array): MetadataField[] {
   // Any binary header before a JSON object is dropped.
   const text = data.slice(Math.max(0, data.indexOf('{"')));
   if (BINARY_DATA_PATTERN.test(text)) return [];
-  return createTextFields({ source: "exif", block: SAMSUNG_BLOCK_NAME, key, role: "other" }, text);
+  return createTextFields({ source: "exif", block: BLOCK, key, role: "other" }, text);
 }

@@ -1,11 +1,13 @@
 import { hasSignature } from "../../bytes/hasSignature";
 import { decodeLatin1, decodeUtf16, decodeUtf8 } from "../../bytes/text";
-import type { FieldRole, MetadataField } from "../../MediaMetadata";
+import type { FieldRole } from "../../MediaMetadata";
 import { createTextFields } from "../../metadata/createTextFields";
+import { isSourceTypeName } from "../../metadata/mediaTags/getTagRole";
+import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import type { PdfFile } from "./PdfFile";
 import { type PdfDictionary, toDictionary } from "./syntax/objects";
 
-export const INFO_BLOCK_NAME = "PDF Info";
+const BLOCK = "PDF Info";
 const ROLES = new Map<string, FieldRole>([
   ["Creator", "software"],
   ["Producer", "software"],
@@ -19,23 +21,23 @@ const SPECIAL_CHARACTERS = "•†‡…—–ƒ⁄‹›−‰„“”‘’�
 const SPECIAL_BYTE_PATTERN = /[\x80-\xa0]/g;
 const FIRST_SPECIAL_BYTE = 0x80;
 
-export async function readInfoFields(
+export async function collectInfo(
   file: PdfFile,
   trailer: PdfDictionary,
-): Promise<MetadataField[]> {
-  const fields: MetadataField[] = [];
-  for (const [key, entry] of toDictionary(await file.resolve(trailer.get("Info")))) {
-    const value = await file.resolve(entry);
+  collector: MetadataCollector,
+): Promise<void> {
+  const info = await collector.tryReadBlock(BLOCK, () => file.resolve(trailer.get("Info")));
+  for (const [key, entry] of toDictionary(info)) {
+    const value = await collector.tryReadBlock(BLOCK, () => file.resolve(entry));
     if (!(value instanceof Uint8Array)) continue;
-    const role = ROLES.get(key) ?? "other";
-    const text = decodeTextString(value);
-    fields.push(...createTextFields({ source: "exif", block: INFO_BLOCK_NAME, key, role }, text));
+    const role = ROLES.get(key) ?? (isSourceTypeName(key) ? "sourceType" : "other");
+    const field = { source: "exif", block: BLOCK, key, role } as const;
+    collector.addFields(BLOCK, createTextFields(field, decodeTextString(value)));
   }
-  return fields;
 }
 
 /** A byte order mark selects a Unicode encoding. */
-function decodeTextString(bytes: Uint8Array): string {
+export function decodeTextString(bytes: Uint8Array): string {
   if (hasSignature(bytes, "\xfe\xff")) return decodeUtf16(bytes, false);
   if (hasSignature(bytes, "\xff\xfe")) return decodeUtf16(bytes, true);
   if (hasSignature(bytes, "\xef\xbb\xbf")) return decodeUtf8(bytes);

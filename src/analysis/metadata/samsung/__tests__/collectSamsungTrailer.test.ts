@@ -2,7 +2,8 @@ import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorr
 import { buildSamsungTrailer } from "../../../../../test/builders/buildSamsungTrailer";
 import { joinBytes } from "../../../../../test/builders/joinBytes";
 import { createMemorySource } from "../../../bytes/ByteSource";
-import { readSamsungFields } from "../readSamsungFields";
+import { MetadataCollector } from "../../MetadataCollector";
+import { collectSamsungTrailer } from "../collectSamsungTrailer";
 
 const EDIT_DATA = '{"genAIType":1}';
 const TRAILER = buildSamsungTrailer({
@@ -10,8 +11,10 @@ const TRAILER = buildSamsungTrailer({
   PhotoEditor_Re_Edit_Data: EDIT_DATA,
 });
 
-function readFields(bytes: Uint8Array) {
-  return readSamsungFields(createMemorySource(bytes));
+async function readFields(bytes: Uint8Array) {
+  const collector = new MetadataCollector();
+  await collectSamsungTrailer(createMemorySource(bytes), collector);
+  return collector.fields;
 }
 
 test("reads the text entries and omits the binary ones", async () => {
@@ -24,6 +27,14 @@ test("reads JSON after a binary header", async () => {
   const trailer = buildSamsungTrailer({ PEg_Info: joinBytes([1, 0, 0, 0], EDIT_DATA) });
 
   expect(await readFields(trailer)).toMatchObject([{ value: EDIT_DATA }]);
+});
+
+test("reads a long text entry", async () => {
+  const editData = JSON.stringify({ mask: "0".repeat(100_000), genAIType: 1 });
+
+  expect(await readFields(buildSamsungTrailer({ PEg_Info: editData }))).toMatchObject([
+    { value: editData },
+  ]);
 });
 
 test("returns no field for a file without a trailer", async () => {

@@ -2,15 +2,19 @@ import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorr
 import { buildExif, buildTiff, CAMERA_EXIF } from "../../../../../test/builders/buildExif";
 import { buildXmp } from "../../../../../test/builders/buildXmp";
 import { encodeUtf8, joinBytes } from "../../../../../test/builders/joinBytes";
-import { getValuesByKey } from "../../../../../test/parseBytes";
-import { readExifFields } from "../readExifFields";
+import { parseBlock } from "../../../../../test/parseBytes";
+import { collectExif } from "../collectExif";
 
 const COMMENT = "一只猫, Steps: 20";
 const COMMENT_UTF16LE = Buffer.from(COMMENT, "utf16le");
 const COMMENT_UTF16BE = Buffer.from(COMMENT, "utf16le").swap16();
 
 function readValues(exif: Uint8Array) {
-  return getValuesByKey(readExifFields(exif));
+  return parseBlock(collectExif, exif).values;
+}
+
+function readExifFields(exif: Uint8Array) {
+  return parseBlock(collectExif, exif).fields;
 }
 
 test.each(["II", "MM"] as const)("reads text tags in byte order %s", (byteOrder) => {
@@ -32,6 +36,21 @@ test.each([
   ["UTF-8 without a character code", encodeUtf8(COMMENT)],
 ])("decodes a UserComment in %s", (_, UserComment) => {
   expect(readValues(buildExif({ UserComment }))).toEqual({ UserComment: COMMENT });
+});
+
+describe.each(["LE", "BE"])("a UTF-16%s UserComment without a byte order mark", (byteOrder) => {
+  test.each([
+    ["many zero low bytes before its settings", `${"一只风筝，".repeat(2000)}Steps: 20`],
+    ["a run of U+4E00 before its settings", `${"一".repeat(50)}\nSteps: 20`],
+    ["Chinese alone", "这是一张由人工智能生成的图片，一只红色的风筝在天上飞"],
+    ["Cyrillic alone", "Привет"],
+    ["two letters", "Hi"],
+  ])("decodes with %s", (_, text) => {
+    const bytes = Buffer.from(text, "utf16le");
+    const UserComment = joinBytes("UNICODE\0", byteOrder === "BE" ? bytes.swap16() : bytes);
+
+    expect(readValues(buildExif({ UserComment }))).toEqual({ UserComment: text });
+  });
 });
 
 test("reads a UserComment in IFD0", () => {
@@ -67,13 +86,19 @@ test("reads XMP that is stored as a tag", () => {
 test("keeps the text tags beside malformed XMP", () => {
   const exif = buildExif({ Make: "Canon", XMP: joinBytes("not XML") });
 
-  expect(readValues(exif)).toEqual({ Make: "Canon" });
+  expect(parseBlock(collectExif, exif)).toMatchObject({
+    fields: [{ value: "Canon" }],
+    skipped: [{ part: "XMP", cause: "malformed" }],
+  });
 });
 
 test("keeps the tags whose values precede a truncation", () => {
   const exif = buildExif({ Make: "Canon", Software: "Editor 2.0" }).subarray(0, -3);
 
-  expect(readValues(exif)).toEqual({ Make: "Canon" });
+  expect(parseBlock(collectExif, exif)).toMatchObject({
+    fields: [{ value: "Canon" }],
+    skipped: [{ part: "EXIF", cause: "incomplete" }],
+  });
 });
 
 test("reads a directory that points to itself once", () => {

@@ -6,8 +6,12 @@ import {
   buildPhotoshopResource,
 } from "../../../../../test/builders/buildIptc";
 import { joinBytes, uint32BE } from "../../../../../test/builders/joinBytes";
-import { readIptcFields } from "../readIptcFields";
-import { readPhotoshopFields } from "../readPhotoshopFields";
+import { parseBlock } from "../../../../../test/parseBytes";
+import { collectIptc } from "../collectIptc";
+
+function readIptcFields(bytes: Uint8Array) {
+  return parseBlock(collectIptc, bytes).fields;
+}
 
 test("reads a dataset in the declared UTF-8", () => {
   expect(readIptcFields(buildIptc({ Credit: "Agência 写真" }))).toEqual([
@@ -35,11 +39,20 @@ test("finds the IPTC resource after a resource of odd size", () => {
     buildIptcResource({ Credit: "Agency" }),
   );
 
-  expect(readPhotoshopFields(resources)).toMatchObject([{ value: "Agency" }]);
+  expect(readIptcFields(resources)).toMatchObject([{ value: "Agency" }]);
+});
+
+test("keeps the datasets before a malformed one", () => {
+  const iptc = buildIptc({ Credit: "Agency", "By-line": "Ana" }).subarray(0, -1);
+
+  expect(parseBlock(collectIptc, iptc)).toMatchObject({
+    fields: [{ value: "Agency" }],
+    skipped: [{ part: "IPTC", cause: "malformed" }],
+  });
 });
 
 test("survives corruption", async () => {
   const resource = buildIptcResource({ Credit: "Agency", "By-line": "Ana" });
 
-  await assertSurvivesCorruption(resource, readPhotoshopFields);
+  await assertSurvivesCorruption(resource, readIptcFields);
 });

@@ -1,11 +1,15 @@
 import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
 import { buildXmp, buildXmpPacket } from "../../../../../test/builders/buildXmp";
 import { encodeUtf8 } from "../../../../../test/builders/joinBytes";
-import { FormatError } from "../../../errors";
-import { MAX_NESTING_DEPTH } from "../../../limits";
-import { readXmpFields } from "../readXmpFields";
+import { parseBlock } from "../../../../../test/parseBytes";
+import { collectXmp } from "../collectXmp";
+import { MAX_VALUE_COUNT_PER_PATH } from "../parseXmpProperties";
 
 const IPTC_NAMESPACE = "http://iptc.org/std/Iptc4xmpExt/2008-02-29/";
+
+function readXmpFields(bytes: Uint8Array) {
+  return parseBlock(collectXmp, bytes).fields;
+}
 
 function readDescription(attributes: string, content = "") {
   return readXmpFields(
@@ -83,16 +87,55 @@ test("omits Photoshop's list of ancestors", () => {
   expect(readXmpFields(xmp)).toMatchObject([{ key: "dc:title" }]);
 });
 
-test("rejects a property path over the length limit", () => {
-  expect(() => readDescription("", `<${"a".repeat(1000)}/>`)).toThrow(/path length/);
+test.each([
+  ["a path over the length limit", `<${"a".repeat(1000)} rdf:value="1"/>`],
+  ["deeply nested elements", `${"<a>".repeat(1000)}1${"</a>".repeat(1000)}`],
+])("skips %s and reads the next property", (_, content) => {
+  const packet = buildXmpPacket(`${content}<dc:title>Harbour</dc:title>`);
+
+  expect(parseBlock(collectXmp, packet)).toMatchObject({
+    fields: [{ key: "dc:title" }],
+    skipped: [{ part: "XMP", cause: "too_large" }],
+  });
 });
 
-test("rejects elements nested past the limit", () => {
-  expect(() => readDescription("", "<a>".repeat(MAX_NESTING_DEPTH))).toThrow(/depth/);
+test("lists a repeated value once", () => {
+  const history = new Array(3).fill({ "stEvt:action": "saved" });
+
+  expect(readXmpFields(buildXmp({ "xmpMM:History": history }))).toHaveLength(1);
 });
 
-test("rejects bytes that are not XML", () => {
-  expect(() => readXmpFields(new Uint8Array(5000))).toThrow(FormatError);
+test("reads the last tool of a history that exceeds the value limit", () => {
+  const events = Array.from({ length: MAX_VALUE_COUNT_PER_PATH + 1 }, (_, index) => ({
+    "stEvt:instanceID": String(index),
+  }));
+  const xmp = buildXmp({ "xmpMM:History": [...events, { "stEvt:softwareAgent": "Editor" }] });
+
+  expect(parseBlock(collectXmp, xmp)).toMatchObject({
+    values: { "xmpMM:History/stEvt:softwareAgent": "Editor" },
+    skipped: [{ part: "XMP", cause: "too_many" }],
+  });
+});
+
+test("keeps the properties before a truncation", () => {
+  const xml = encodeUtf8("<rdf:RDF><dc:title>Harbour</dc:title><dc:creator>An");
+
+  expect(parseBlock(collectXmp, xml)).toMatchObject({
+    fields: [{ key: "dc:title" }],
+    skipped: [{ part: "XMP", cause: "malformed" }],
+  });
+});
+
+test("reads a packet in UTF-16", () => {
+  const packet = Buffer.from("<dc:title>港口</dc:title>", "utf16le");
+
+  expect(readXmpFields(packet)).toMatchObject([{ value: "港口" }]);
+});
+
+test("skips bytes that are not XML", () => {
+  const { skipped } = parseBlock(collectXmp, new Uint8Array(5000));
+
+  expect(skipped).toEqual([{ part: "XMP", cause: "malformed" }]);
 });
 
 test("survives corruption", async () => {
