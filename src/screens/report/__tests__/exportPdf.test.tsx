@@ -40,7 +40,7 @@ test.each([
   ["note", "Posted in the town group"],
   ["unexamined parts", "PNG zTXt"],
   ["app version", `Traceglass ${packageJson.version}`],
-  ["time with its zone", /Checked \w+ \d+, \d{4}, \d+:\d\d\s[AP]M [A-Z]{3}/],
+  ["time with its zone", /Checked \d+ \w+ \d{4}, \d+:\d\d [A-Z]{3}/],
 ])("the PDF has the %s", async (_, expectedText) => {
   const { html } = await exportCheck({
     sha256: "5c".repeat(32),
