@@ -21,7 +21,7 @@ const SCREENSHOT_NAME =
   /^(?:screen ?shot|captura de (?:pantalla|tela)|capture d.écran|bildschirmfoto|schermata|スクリーンショット|스크린샷|截屏|屏幕截图)/i;
 
 const VOICE_NOTE_FORMATS: FileFormat[] = ["amr", "caf", "3gp"];
-const VOICE_NOTE_NAME = /^PTT-|^WhatsApp |^signal-|^audio_\d{4}-|voice|\.opus$/i;
+const VOICE_NOTE_NAME = /^PTT-|^WhatsApp |^signal-|^audio_\d{4}-|^audioclip-|voice|\.opus$/i;
 
 /** Returns null for a file that still has credentials or camera data. */
 export function getCopyKind(check: Check): CopyKind | null {

@@ -3,7 +3,13 @@ import type { TFunction } from "i18next";
 import { getCredentialsState } from "../../analysis/c2pa/credentialsState";
 import type { Evidence, Finding } from "../../analysis/Evidence";
 import type { Check } from "../../checks/Check";
-import { findChatAppName, getCopyKind, isScreenshot, isVoiceNote } from "../../checks/copyKinds";
+import {
+  findChatAppName,
+  getCopyKind,
+  isScreenshot,
+  isVoiceNote,
+  type CopyKind,
+} from "../../checks/copyKinds";
 import { listUnreadParts } from "./describeCoverage";
 import { describeDocumentPart } from "./describeCredentials";
 import { findDeclaringCredentials, getStatement, getToolName } from "./describeEvidence";
@@ -79,24 +85,25 @@ function getIndicationCaveat(t: TFunction, evidence: Evidence, check: Check, too
 
 function describeNoTraces(t: TFunction, check: Check): ResultDescription {
   const copyKind = getCopyKind(check);
-  const isPartlyRead = listUnreadParts(t, check).length > 0;
-
+  const headline = getNoTracesHeadline(t, check, copyKind);
   if (check.mediaType === "audio") {
-    const caveat = joinSentences(t, t("caveat.audio"), t("caveat.nothingFound"));
-    if (isPartlyRead) return { headline: t("headline.noTracesInPart"), caveat };
-    const headlineKey = copyKind ? "headline.untagged" : "headline.noTracesInTags";
-    return { headline: t(headlineKey, { subject: describeFile(t, check) }), caveat };
+    return { headline, caveat: joinSentences(t, t("caveat.audio"), t("caveat.nothingFound")) };
   }
-
   if (copyKind === "screenshot" || copyKind === "paste" || copyKind === "video") {
-    return {
-      headline: t(copyKind === "screenshot" ? "headline.screenshot" : "headline.copy"),
-      caveat: joinSentences(t, t(`caveat.${copyKind}`), t("caveat.nothingFound")),
-    };
+    const caveat = joinSentences(t, t(`caveat.${copyKind}`), t("caveat.nothingFound"));
+    return { headline, caveat };
   }
-
-  const headline = t(isPartlyRead ? "headline.noTracesInPart" : "headline.noTraces");
   return { headline, caveat: t("caveat.noTraces") };
+}
+
+function getNoTracesHeadline(t: TFunction, check: Check, copyKind: CopyKind | null): string {
+  if (copyKind === "screenshot") return t("headline.screenshot");
+  if (copyKind === "paste" || copyKind === "video") return t("headline.copy");
+  if (listUnreadParts(t, check).length > 0) return t("headline.noTracesInPart");
+  if (copyKind === "untagged_audio")
+    return t("headline.untagged", { subject: describeFile(t, check) });
+  if (isVoiceNote(check)) return t("headline.copy");
+  return t(check.mediaType === "audio" ? "headline.noTracesInTags" : "headline.noTraces");
 }
 
 /** Missing camera data makes a copy Suspicious, although copies of real photos lack it too. */

@@ -1,4 +1,5 @@
 import { screen } from "expo-router/testing-library";
+import { readFileSync } from "node:fs";
 
 import { CAMERA_PHOTO, HOSTILE_TEXT, STRIPPED_PHOTO } from "../../../test/app/inputs";
 import { failOperations, pauseOperations } from "../../../test/app/operations";
@@ -18,6 +19,7 @@ import { buildSourceTypeUri } from "../../../test/builders/buildManifestStore";
 import { buildSignedFile } from "../../../test/builders/buildSignedFile";
 import { buildWav } from "../../../test/builders/buildWav";
 import { joinBytes } from "../../../test/builders/joinBytes";
+import { SCHEMA_1_CHECKS } from "../../checks/__tests__/fixtures/schema1Checks";
 
 const FIVE_ITEMS = ["c2pa", "xmp", "dimensions", "media_tag", "frequency"].map((source) =>
   buildEvidence({ source, field: `${source} field`, value: `${source} value` }),
@@ -66,6 +68,23 @@ describe("the result", () => {
     await renderApp({ url: "/result/deleted" });
 
     expect(screen.getByText("This check was deleted")).toBeOnTheScreen();
+  });
+});
+
+describe("a check from a database of schema version 1", () => {
+  const [videoCheck, documentCheck] = SCHEMA_1_CHECKS;
+
+  test.each([
+    ["its changed credentials", videoCheck, /^It changed after it was signed/],
+    ["its skipped block", videoCheck, "Damaged"],
+    ["the page of its picture", documentCheck, "A picture on page 2 was made with Midjourney."],
+    ["its unread pages", documentCheck, "Pages 21–31"],
+  ])("shows %s", async (_, { id }, expectedText) => {
+    phone.storage.database = readFileSync("src/checks/__tests__/fixtures/schema-1.db");
+
+    await renderApp({ url: `/result/${id}` });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });
 

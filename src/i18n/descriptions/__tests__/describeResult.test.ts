@@ -93,6 +93,7 @@ describe.each([
   ["a paste", { coverage: { isReencoded: true } }, "This copy can’t tell us much."],
   ["a screenshot", { coverage: { isScreenshot: true } }, "This screenshot can’t tell us much."],
   ["a video without camera data", { mediaType: "video" }, "This copy can’t tell us much."],
+  ["a tagged voice note", { mediaType: "audio", format: "caf" }, "This copy can’t tell us much."],
   ["a tagged song", { mediaType: "audio" }, "We found no traces of AI in the tags."],
   [
     "an untagged voice note",
