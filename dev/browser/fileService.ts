@@ -39,7 +39,7 @@ export function createBrowserFileService(): FileService {
       );
     },
     deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
-    async deleteLeftoverFiles() {},
+    async deleteOrphanedFiles() {},
     async excludeStorageFromBackups() {},
   };
 }

@@ -15,7 +15,7 @@ export interface FileService {
   /** Deletes an input copy, a preview or a share card. A missing file is not an error. */
   deleteTemporaryFile(uri: string): Promise<void>;
   /** Deletes the temporary files that an earlier process left. */
-  deleteLeftoverFiles(): Promise<void>;
+  deleteOrphanedFiles(): Promise<void>;
   /** Keeps the database, the settings and the thumbnails out of cloud backups. */
   excludeStorageFromBackups(): Promise<void>;
 }

@@ -42,7 +42,7 @@ async function runLaunchTasks(app: App): Promise<void> {
   await app.queue.restoreBatch().catch(logFailure("Restoring the batch"));
   await app.input.getState().receivePendingInput();
   await Promise.all([
-    app.services.files.deleteLeftoverFiles().catch(logFailure("Deleting leftover files")),
+    app.services.files.deleteOrphanedFiles().catch(logFailure("Deleting orphaned files")),
     app.services.files.excludeStorageFromBackups().catch(logFailure("Excluding backups")),
     vacuumDatabase(app),
   ]);

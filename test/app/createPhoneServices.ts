@@ -4,7 +4,7 @@ import { createFakePurchaseService } from "../../dev/fakePurchaseService";
 import { createNodeHasher } from "../../dev/node/createNodeHasher";
 import { createFakeSharingService } from "./fakeSharingService";
 import { createFakeThumbnailService } from "./fakeThumbnailService";
-import { defineService, PhoneError, readTemporaryFile } from "./operations";
+import { defineService, NO_DECODER_MESSAGE, PhoneError, readTemporaryFile } from "./operations";
 import { listTemporaryFiles, phone, subscribeToPhone, writeTemporaryFile } from "./phone";
 
 function openFile(uri) {
@@ -18,11 +18,11 @@ function openFile(uri) {
 
 function createFileService() {
   const { temporaryFiles } = phone.storage;
-  const leftoverUris = listTemporaryFiles();
+  const orphanedUris = listTemporaryFiles();
   return defineService("files", {
     openFile,
     deleteTemporaryFile: (uri) => delete temporaryFiles[uri],
-    deleteLeftoverFiles: () => leftoverUris.forEach((uri) => delete temporaryFiles[uri]),
+    deleteOrphanedFiles: () => orphanedUris.forEach((uri) => delete temporaryFiles[uri]),
     excludeStorageFromBackups: () => (phone.storage.isExcludedFromBackups = true),
   });
 }
@@ -65,7 +65,7 @@ function subscribeToConnectivity(listener) {
 }
 
 async function rejectDecoding() {
-  throw new PhoneError("The services have no pixel decoder");
+  throw new PhoneError(NO_DECODER_MESSAGE);
 }
 
 /** The services of one process. Deep Detection ends as `failed` unless `pixels` is replaced. */

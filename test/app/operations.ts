@@ -10,6 +10,13 @@ export const DISK_WRITES = /^(COMMIT|INSERT|mmkv\.set|thumbnails\.(create|save))
 /** A failure of the phone. The app logs it, and the test output leaves that entry out. */
 export class PhoneError extends Error {}
 
+export const NO_DECODER_MESSAGE = "The services have no pixel decoder";
+
+/** The engine logs only the message of a pixel error. */
+function isExpectedWarning(value) {
+  return value instanceof PhoneError || String(value).includes(NO_DECODER_MESSAGE);
+}
+
 const failingPatterns = new Set<RegExp>();
 const pauses = new Map<RegExp, Promise<void>>();
 let snapshots: Buffer[] | null = null;
@@ -19,7 +26,7 @@ beforeEach(() => {
   failingPatterns.clear();
   pauses.clear();
   jest.spyOn(console, "warn").mockImplementation((...values) => {
-    if (!values.some((value) => value instanceof PhoneError)) printWarning(...values);
+    if (!values.some(isExpectedWarning)) printWarning(...values);
   });
 });
 

@@ -31,10 +31,10 @@ describe.each([
     expect(file.exists).toBe(isKept);
   });
 
-  test(`${outcome} by deleteLeftoverFiles`, async () => {
+  test(`${outcome} by deleteOrphanedFiles`, async () => {
     const file = writeFile(uri);
 
-    await createNativeFileService().deleteLeftoverFiles();
+    await createNativeFileService().deleteOrphanedFiles();
 
     expect(file.exists).toBe(isKept);
   });
@@ -46,18 +46,18 @@ test("deleteTemporaryFile accepts a missing file", async () => {
   await expect(deletion).resolves.toBeUndefined();
 });
 
-describe("deleteLeftoverFiles", () => {
+describe("deleteOrphanedFiles", () => {
   test("keeps a file that this process wrote", async () => {
     const files = createNativeFileService();
     const file = writeFile(INPUT_COPY_URI);
 
-    await files.deleteLeftoverFiles();
+    await files.deleteOrphanedFiles();
 
     expect(file.exists).toBe(true);
   });
 
   test("deletes the share extension's orphaned copies", async () => {
-    await createNativeFileService().deleteLeftoverFiles();
+    await createNativeFileService().deleteOrphanedFiles();
 
     expect(mockSharing.clearSharedPayloads).toHaveBeenCalled();
   });
@@ -65,7 +65,7 @@ describe("deleteLeftoverFiles", () => {
   test("keeps a pending share", async () => {
     receiveShare({ shareType: "image", value: "file:///mock/group/photo.jpg" });
 
-    await createNativeFileService().deleteLeftoverFiles();
+    await createNativeFileService().deleteOrphanedFiles();
 
     expect(mockSharing.getSharedPayloads()).toHaveLength(1);
   });

@@ -20,7 +20,7 @@ function createFileHash(uri: string, algorithm: HashAlgorithm): FileHash {
 
 export function createNativeFileService(): FileService {
   // Listed before this process writes a file, so an input that arrives at launch is never included.
-  const leftoverUris = listTemporaryFileUris();
+  const orphanedUris = listTemporaryFileUris();
 
   return {
     openFile: async (uri, signal) =>
@@ -31,8 +31,8 @@ export function createNativeFileService(): FileService {
 
     deleteTemporaryFile,
 
-    async deleteLeftoverFiles() {
-      for (const uri of await leftoverUris) await deleteTemporaryFile(uri);
+    async deleteOrphanedFiles() {
+      for (const uri of await orphanedUris) await deleteTemporaryFile(uri);
       // Clearing deletes every copy that the share extension made, including a pending share's.
       if (getSharedPayloads().length === 0) clearSharedPayloads();
     },
