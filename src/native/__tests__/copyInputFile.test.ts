@@ -72,6 +72,8 @@ test.each([
   ["\0\0\0\x10ftypisom", ".mp4"],
   ["\0\0\0\x10ftypmif1", ".heif"],
   ["\0\0\0\x10ftypmsf1", ".heif"],
+  ["caff\0\x01\0\0", ".caf"],
+  ["Shopping list", ".bin"],
   ["RIFF\0\0\0\0WAVE", ".wav"],
 ])("gives content %j the extension %s whatever its name", async (content, expected) => {
   const file = await copyFile(writeFile(PICKER_COPY_URI, content).uri, "photo.jpeg");

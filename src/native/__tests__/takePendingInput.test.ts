@@ -1,7 +1,10 @@
 import { readFileSync } from "node:fs";
+import { File } from "expo-file-system";
 import { getPendingResultAsync } from "expo-image-picker";
 import { Platform } from "react-native";
 import { mockFileAccess, receiveShare, writeFile } from "./fakePhone";
+import { buildMp3 } from "../../../test/builders/buildMp3";
+import { createNativeFileService } from "../files/fileService";
 import { createNativeInputService } from "../inputs/inputService";
 
 jest.mock("expo-image-picker");
@@ -120,4 +123,21 @@ test("recovers the picker's result after the activity was destroyed", async () =
   const file = await importPendingFile();
 
   expect(file).toMatchObject({ name: "IMG_1.jpg", source: "photos" });
+});
+
+test("a recovered picker result survives the deletion of orphaned files", async () => {
+  const { uri } = writeFile("file:///mock/cache/ImagePicker/1.jpeg", "abc");
+  getPendingResultAsync.mockResolvedValueOnce({ assets: [{ uri }] });
+  const fileService = createNativeFileService();
+  const { files } = await takePendingInput();
+
+  await fileService.deleteOrphanedFiles();
+
+  expect(new File((await files[0].importFile()).uri).textSync()).toBe("abc");
+});
+
+test("gives audio without magic bytes the extension of its format", async () => {
+  receiveShare({ shareType: "audio", value: writeFile(`${SHARE_ROOT_URI}/17`, buildMp3()).uri });
+
+  expect((await importPendingFile()).uri).toMatch(/\.mp3$/);
 });

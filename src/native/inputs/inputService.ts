@@ -1,8 +1,8 @@
 import { getPendingResultAsync } from "expo-image-picker";
 import { createTaskQueue } from "../../checks/createTaskQueue";
 import type { InputResult, InputService } from "../../services/InputService";
-import { copyInputFile } from "./copyInputFile";
-import { createLazySelection, listPickedPhotos, pickDocuments, pickPhotos } from "./pickers";
+import { copyInputFile, createCopiedSelection } from "./copyInputFile";
+import { listPickedPhotos, pickDocuments, pickPhotos } from "./pickers";
 import { readClipboard } from "./readClipboard";
 import { takeSharedInput } from "./takeSharedInput";
 
@@ -11,7 +11,8 @@ async function takePickerResult(): Promise<InputResult | null> {
   const result = await getPendingResultAsync();
   if (!result) return null;
   if ("code" in result) throw new Error(`Picker failed with ${result.code}: ${result.message}`);
-  return createLazySelection(listPickedPhotos(result), copyInputFile);
+  // The picker's copies can predate this launch, which deletes them as orphaned files.
+  return createCopiedSelection(listPickedPhotos(result));
 }
 
 async function takeNextInput(): Promise<InputResult | null> {

@@ -2,13 +2,9 @@ import { Paths } from "expo-file-system";
 import { clearSharedPayloads, getSharedPayloads } from "expo-sharing";
 import { Platform } from "react-native";
 import { FileAccess } from "../../../modules/file-access";
-import {
-  type InputResult,
-  MAX_SELECTION_SIZE,
-  type SelectedFile,
-} from "../../services/InputService";
+import { type InputResult, MAX_SELECTION_SIZE } from "../../services/InputService";
 import { logFailure } from "../../services/logFailure";
-import { copyInputFile } from "./copyInputFile";
+import { copyInputFile, createCopiedSelection } from "./copyInputFile";
 import { createLazySelection, type DeliveredFile } from "./pickers";
 
 /** The name that the patched iOS share extension gives to an in-memory image that it encodes. */
@@ -21,13 +17,6 @@ async function describeSharedFile(uri: string): Promise<DeliveredFile> {
   }
   const name = await FileAccess.getDisplayName(uri).catch(logFailure("Reading a display name"));
   return { uri, name: name ?? "", source: "files", isReencoded: false };
-}
-
-/** A failed copy is reported by `importFile`, so that it does not affect the other files. */
-async function copySharedFile(file: DeliveredFile): Promise<SelectedFile> {
-  const pendingCopy = copyInputFile(file);
-  const { uri } = await pendingCopy.catch(() => file);
-  return { uri, name: file.name, importFile: () => pendingCopy };
 }
 
 /**
@@ -51,7 +40,7 @@ export async function takeSharedInput(): Promise<InputResult | null> {
     if (filePayloads.length === 0) return { status: "link_shared" };
     const files = await Promise.all(filePayloads.map(({ value }) => describeSharedFile(value)));
     if (!isImmediateCopyNeeded(files.length)) return createLazySelection(files, copyInputFile);
-    return { status: "selected", files: await Promise.all(files.map(copySharedFile)) };
+    return await createCopiedSelection(files);
   } finally {
     // A share that arrived during the copy replaced `payloads`, and stays pending.
     if (getSharedPayloads()[0]?.value === payloads[0]?.value) clearSharedPayloads();
