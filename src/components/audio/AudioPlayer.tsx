@@ -89,13 +89,12 @@ function ProgressTrack({
 }): ReactNode {
   return (
     <View aria-hidden className="flex-row items-center gap-4" style={{ height }}>
-      <IconTile icon="mic" color="link" size={56} />
-      <View className="h-2 flex-1 flex-row items-center rounded-full bg-surfaceElevated">
+      <IconTile icon="headset" color="link" size={56} />
+      <View className="h-2 flex-1 rounded-full bg-surfaceElevated">
         <View
-          className="-mr-2 h-2 rounded-full bg-link"
+          className="h-2 min-w-2 rounded-full bg-link"
           style={{ width: `${playedFraction * 100}%` }}
         />
-        <View className="h-4 w-4 rounded-full bg-link" />
       </View>
     </View>
   );

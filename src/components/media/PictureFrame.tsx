@@ -13,7 +13,7 @@ import {
   WHOLE_REGION,
 } from "../../checks/pictureRegions";
 import { usePictureUri } from "../../store/useCheck";
-import { CLOSE_UP_SHADOW, radii } from "../../styles/tokens";
+import { CLOSE_UP_SHADOW } from "../../styles/tokens";
 import { MEDIA_ICONS } from "../check/mediaIcons";
 import { MediaPlaceholder } from "../check/MediaPlaceholder";
 import { Icon } from "../common/Icon";

@@ -2,9 +2,9 @@ import type { TFunction } from "i18next";
 
 import { getCredentialsState } from "../../analysis/c2pa/credentialsState";
 import type { CredentialsReport } from "../../analysis/c2pa/types";
+import type { SkipCause } from "../../analysis/errors";
 import type { EvidenceSource } from "../../analysis/Evidence";
 import { MAX_PDF_PAGE_COUNT } from "../../analysis/limits";
-import type { SkipCause } from "../../analysis/MediaMetadata";
 import type { PixelCoverage } from "../../analysis/pixels/types";
 import type { Check } from "../../checks/Check";
 import { getCopyKind } from "../../checks/copyKinds";

@@ -11,7 +11,6 @@ import { listTemporaryFiles, phone } from "../../../test/app/phone";
 import {
   checkFiles,
   getPathname,
-  performAction,
   pickInput,
   pressControl,
   renderApp,

@@ -181,7 +181,7 @@ describe("the viewer", () => {
       thumbnailPath: "saved.jpg",
     });
 
-    await pressControl("OpenAI’s hidden pattern", "radio");
+    await pressControl("Hidden pattern", "radio");
 
     expect(screen.getByText("Our own comparison, not the maker’s check")).toBeOnTheScreen();
   });

@@ -124,6 +124,14 @@ function FindingPicker({
   const { t } = useTranslation();
   const { summary, location } = describeEvidence(t, selectedFinding, check);
 
+  /** Only the first chip names a tool, unless two chips would then read the same. */
+  function getChipLabel(evidence: Evidence): string {
+    const isUnique = findings.filter(({ finding }) => finding === evidence.finding).length === 1;
+    return isUnique && evidence !== findings[0]
+      ? t(`evidence.title.${evidence.finding}`)
+      : describeEvidence(t, evidence, check).title;
+  }
+
   return (
     <View className="gap-1 pb-3">
       <ScrollView
@@ -136,7 +144,7 @@ function FindingPicker({
           <ChoiceChip
             key={index}
             icon={getEvidenceIcon(finding)}
-            label={describeEvidence(t, finding, check).title}
+            label={getChipLabel(finding)}
             isSelected={finding === selectedFinding}
             onPress={() => onSelect(index)}
           />
