@@ -23,7 +23,7 @@ export type Finding =
   /** A generator's name or signature in a field that a program writes. */
   | "generator_tag"
   | "generation_parameters"
-  /** An artist or composer that is exactly the name of a generator. */
+  /** A generator as the artist, or credited inside other text. */
   | "generator_credit"
   /** The credentials were signed for other content. */
   | "credentials_changed"

@@ -50,7 +50,7 @@ export async function analyzeFile(request: AnalysisRequest): Promise<Analysis> {
   const evidence = rankEvidence([
     ...examination.evidence,
     ...(pixels?.evidence ?? []),
-    ...findWeakEvidence(description, coverage),
+    ...findWeakEvidence(description, coverage, metadata.videoTiming),
   ]).map(truncateEvidence);
   return {
     description,

@@ -59,14 +59,14 @@ async function examineAsset(
     (await (await import("./examineCredentials")).examineCredentials(asset, context));
   const { fields: manifestFields = [], report = null, skipCauses = [] } = credentials ?? {};
 
-  const { evidence, matches } = examineFields(asset.fields, manifestFields, mediaType);
+  const { evidence, matches, skipped } = examineFields(asset.fields, manifestFields, mediaType);
   const state = report && getCredentialsState(report);
   const boundFields = state === "verified" || state === "intact" ? manifestFields : [];
   return {
     evidence: report ? [...evidence, ...findStateEvidence(report)] : evidence,
     origin: describeOrigin([...asset.fields, ...boundFields], matches),
     credentials: report,
-    skipped: skipCauses.map((cause) => ({ part: "C2PA", cause })),
+    skipped: [...skipped, ...skipCauses.map((cause) => ({ part: "C2PA", cause }))],
   };
 }
 

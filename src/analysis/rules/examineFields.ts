@@ -1,38 +1,57 @@
 import type { ManifestField } from "../c2pa/types";
 import type { Evidence } from "../Evidence";
-import type { MetadataField } from "../MediaMetadata";
+import type { MediaType, MetadataField, SkippedPart } from "../MediaMetadata";
 import { createEvidence } from "./createEvidence";
 import { findManifestEvidence } from "./findManifestEvidence";
-import { findProductName } from "./generatorNames";
+import { findAigcProducerName, findProductName } from "./generatorNames";
+import { indexFields } from "./indexFields";
 import { matchSignatureRules, type RuleMatch } from "./matchSignatureRules";
 
 export interface FieldExamination {
   evidence: Evidence[];
+  /** Of the fields outside the manifest store. */
   matches: RuleMatch[];
+  skipped: SkippedPart[];
 }
 
-/** Applies the signature rules to one file, or to one image inside a PDF. */
+/** Applies the signature rules to one file, or to one image or attachment of a PDF. */
 export function examineFields(
   fields: MetadataField[],
   manifestFields: ManifestField[],
-  _mediaType: string,
+  mediaType: MediaType,
 ): FieldExamination {
-  const matches = matchSignatureRules(fields);
-  const evidence = [...findManifestEvidence(manifestFields), ...matches.map(createEvidence)];
+  const index = indexFields(fields);
+  const manifestIndex = indexFields(manifestFields);
+  const matches = matchSignatureRules(index, mediaType);
+  // An ingredient can be of any media type.
+  const manifestEvidence = findManifestEvidence(matchSignatureRules(manifestIndex), manifestFields);
+  const evidence = [...manifestEvidence, ...matches.map(createEvidence)];
+  const truncatedFields = [...index.truncatedFields, ...manifestIndex.truncatedFields];
   return {
-    evidence: nameDeclarations(evidence, fields),
+    evidence: evidence.map((item) => ({
+      ...item,
+      detectorName: item.detectorName ?? findGeneratorName(item, evidence, fields),
+    })),
     matches,
+    skipped: truncatedFields.map(({ block }) => ({ part: block, cause: "too_large" })),
   };
 }
 
-/** A source type names no generator, so it takes the name from evidence that says the same. */
-function nameDeclarations(evidence: Evidence[], fields: MetadataField[]): Evidence[] {
-  return evidence.map((item) => {
-    if (item.finding !== "ai_declaration" || item.detectorName) return item;
-    const namedItem = evidence.find(
-      ({ detectorName, involvement }) => detectorName && involvement === item.involvement,
-    );
-    const publisher = fields.find(({ key }) => key === "dc:publisher")?.value ?? "";
-    return { ...item, detectorName: namedItem?.detectorName ?? findProductName(publisher) };
-  });
+/** A source type or a bare label names no generator, but another field can. */
+function findGeneratorName(
+  item: Evidence,
+  evidence: Evidence[],
+  fields: MetadataField[],
+): string | null {
+  if (item.finding === "aigc_label") {
+    const producer = fields.find(({ key }) => key.endsWith("ContentProducer"));
+    return producer ? findAigcProducerName(`ContentProducer: ${producer.value}`) : null;
+  }
+  if (item.finding !== "ai_declaration") return null;
+  const namedItem = evidence.find(
+    ({ detectorName, strength, involvement }) =>
+      detectorName && strength === "strong" && involvement === item.involvement,
+  );
+  const publisher = fields.find(({ key }) => key === "dc:publisher")?.value ?? "";
+  return namedItem?.detectorName ?? findProductName(publisher);
 }

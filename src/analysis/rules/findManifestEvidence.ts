@@ -2,13 +2,15 @@ import type { ManifestField } from "../c2pa/types";
 import type { Evidence } from "../Evidence";
 import { createEvidence } from "./createEvidence";
 import { findProductName, formatAgentName } from "./generatorNames";
-import { matchSignatureRules, type RuleMatch } from "./matchSignatureRules";
+import type { RuleMatch } from "./matchSignatureRules";
 
 const IDENTITY_KEYS = ["claim_generator", "signer O"];
 
-/** Applies the signature rules to the fields of a C2PA manifest store. */
-export function findManifestEvidence(fields: ManifestField[]): Evidence[] {
-  const matches = matchSignatureRules(fields);
+/** Turns the `matches` among the `fields` of a C2PA manifest store into evidence. */
+export function findManifestEvidence(
+  matches: RuleMatch<ManifestField>[],
+  fields: ManifestField[],
+): Evidence[] {
   // The agent, claim generator and signer beside a source type only repeat it.
   const proofs = matches.filter(({ rule }) => rule.kind === "proof");
   const sourceTypes = proofs.filter(({ field }) => field.role === "sourceType");

@@ -1,9 +1,9 @@
 import aigcProducers from "./aigcProducers.json";
-import { matchSoftwareName } from "./matchSignatureRules";
+import { matchToolName } from "./matchSignatureRules";
 import vendorNames from "./vendorNames.json";
 
 /** A name, or `001`, a type digit, the 18-character company code and a product suffix. */
-const AIGC_PRODUCER = /ContentProducer(?:[\s\\":]|&quot;){1,40}(?:001\d(\w{18})|(\w{1,40}))/i;
+const AIGC_PRODUCER = /ContentProducer(?:[\s\\"':]|&quot;){1,40}(?:001\d(\w{18})|(\w{1,40}))/i;
 const AIGC_PRODUCER_NAMES: Record<string, string | undefined> = aigcProducers;
 
 const VERSION_SEPARATOR = /\/| v?\d/;
@@ -16,7 +16,7 @@ const PRODUCT_NAME = /^[a-z][a-z\d .-]{1,39}$/i;
  */
 export function findProductName(name: string): string | null {
   return (
-    matchSoftwareName(name) ??
+    matchToolName(name) ??
     vendorNames.find(({ matchPattern }) => new RegExp(matchPattern, "i").test(name))
       ?.detectorName ??
     null

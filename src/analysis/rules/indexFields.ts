@@ -1,87 +1,139 @@
 import type { MetadataField } from "../MediaMetadata";
+import {
+  type CreditedName,
+  type CreditExtent,
+  listCreditedNames,
+} from "./credits/listCreditedNames";
 
 /** The text of a field that a rule's pattern is tested against. */
-interface MatchTarget<Field> {
+export interface MatchTarget<Field> {
   field: Field;
   text: string;
+  /** The pattern must match all of `text`. */
+  isExact?: boolean;
+  /** Set if `text` is a name that the field credits. */
+  creditExtent?: CreditExtent;
 }
 
-export type FieldIndex<Field> = Map<string, MatchTarget<Field>[]>;
+export interface FieldIndex<Field> {
+  targetsBySelector: Map<string, MatchTarget<Field>[]>;
+  /** The fields of which the rules see only the start and the end. */
+  truncatedFields: Field[];
+}
 
-/** A media comment. A pattern must match all of it. */
-export const WHOLE_COMMENT_SELECTOR = "wholecomment";
+export const SOFTWARE_SELECTOR = "software";
+/** The name in a credit that can only be for a tool: "Made with Sora". `software` lists it too. */
+export const CREDITED_TOOL_SELECTOR = "creditedtool";
+/** The name in any other credit, or as all that a media comment says. */
+const WHOLE_COMMENT_SELECTOR = "wholecomment";
 /** Any field that holds JSON, `name: value` pairs or `name=value` pairs. */
 const STRUCTURED_TEXT_SELECTOR = "structuredtext";
-/** The name in a credit such as "Made with Suno". It is listed under the `software` role too. */
-const CREDITED_TOOL_SELECTOR = "creditedtool";
 
-/** A value is cut at this length, and no more structured text is added once its sum exceeds it. */
-const MAX_MATCHED_LENGTH = 1_000_000;
+/** Characters of structured text in one file, without embedded Base64 data. */
+const MAX_STRUCTURED_LENGTH = 2_000_000;
+/** Characters of comments in one file that are searched for credits. */
+const MAX_COMMENT_LENGTH = 20_000;
+const CREDIT_ROLES = ["comment", "credit", "software"];
 const NAMESPACE_PREFIX = /(^|\/)[\w-]+:/g;
+const BASE64_DATA = /([",])[\w+/]{1024,}/g;
 const ESCAPED_QUOTE = /\\{1,7}"|&quot;|&#34;/g;
-
-// A credit must open the comment: a podcast's notes can mention "songs made with Suno".
-const CREDIT_SUBJECT =
-  /^(?:this )?(?:ai[ -])?(?:(?:audio|image|music|song|sound|speech|track|video|voice) (?:was |is )?)?/i;
-/** These words are followed by a tool. After "created by", the name can be a person's. */
-const TOOL_CREDIT =
-  /^(?:(?:composed|created|generated|imagined|made|synthesi[sz]ed) (?:using|via|with)|(?:generated|synthesi[sz]ed) by):? /i;
-const AUTHOR_CREDIT = /^(?:composed|created|generated|made) (?:by|in|on):? /i;
-const NAME_TERMINATOR = /[,;!(|\n]|\.(?: |$)| (?:-|and|at|for|on|using) | https?:/;
+/** Python writes a dictionary with single quotes. */
+const SINGLE_QUOTED_KEY = /\{\s*(?:'|&apos;|&#39;)/;
+const SINGLE_QUOTE = /'|&apos;|&#39;/g;
+/** Free-form keys under which programs name themselves. */
+const SOFTWARE_KEY =
+  /^(?:(?:ai|tts)[ _-]?(?:engine|generator|model|provider|tool)|(?:created|generated|made)[ _-]?with|generated[ _-]?by|application|creator[ _]?tool|engine|generator|tool)$/;
+/** Programs that carry a generator's name and only read, convert or clean up a file. */
+const UTILITY_NAME =
+  /\b(?:checker|detector|exporter|inspector|isolat(?:ion|or)|metadata|prompt|scribe|speech[ -]to[ -]text|transcri\w+|viewer)\b/i;
 
 /**
  * Groups `fields` under the lower-case selectors that a rule's `matchField` can name: a role,
- * `<block>:<key>`, `*:<key>`, or one of the three above. Keys lose their XML prefixes.
+ * `<block>:<key>`, `*:<key>`, `member:<last part of the key>`, or one of those above. Keys lose
+ * their XML prefixes.
  */
 export function indexFields<Field extends MetadataField>(fields: Field[]): FieldIndex<Field> {
-  const index: FieldIndex<Field> = new Map();
-  let structuredLength = 0;
+  const targetsBySelector = new Map<string, MatchTarget<Field>[]>();
 
   function addTarget(selector: string, target: MatchTarget<Field>): void {
-    const targets = index.get(selector);
+    if (selector === SOFTWARE_SELECTOR && UTILITY_NAME.test(target.text)) return;
+    const targets = targetsBySelector.get(selector);
     if (targets) targets.push(target);
-    else index.set(selector, [target]);
+    else targetsBySelector.set(selector, [target]);
   }
 
-  for (const field of fields) {
-    const text = unescapeQuotes(field.value.slice(0, MAX_MATCHED_LENGTH));
-    const target = { field, text };
-    const key = field.key.replace(NAMESPACE_PREFIX, "$1").toLowerCase();
-    const [blockName] = field.block.toLowerCase().split(" ", 1);
-    addTarget(field.role.toLowerCase(), target);
-    addTarget(`${blockName}:${key}`, target);
-    addTarget(`*:${key}`, target);
+  const targets = fields.map((field) => ({ field, text: normalizeText(field.value) }));
+  const structuredTargets = targets.filter(({ text }) => isStructuredText(text));
+  const truncatedFields = truncateTexts(structuredTargets, MAX_STRUCTURED_LENGTH);
+  targetsBySelector.set(STRUCTURED_TEXT_SELECTOR, structuredTargets);
+  for (const target of targets) {
+    for (const selector of listFieldSelectors(target.field)) addTarget(selector, target);
+  }
 
-    if (structuredLength <= MAX_MATCHED_LENGTH && isStructuredText(text)) {
-      structuredLength += text.length;
-      addTarget(STRUCTURED_TEXT_SELECTOR, target);
-    }
-    if (field.role === "comment" || field.role === "credit" || field.role === "software") {
-      const toolName = readCreditedName(text, TOOL_CREDIT);
-      if (toolName) {
-        addTarget("software", { field, text: toolName });
-        addTarget(CREDITED_TOOL_SELECTOR, { field, text: toolName });
+  const comments = targets
+    .filter(({ field, text }) => CREDIT_ROLES.includes(field.role) && !text.startsWith("{"))
+    .map((target) => ({ ...target }));
+  truncatedFields.push(...truncateTexts(comments, MAX_COMMENT_LENGTH));
+  for (const { field, text } of comments) {
+    for (const credit of listCreditedNames(text)) {
+      const target = { field, text: credit.name, isExact: true, creditExtent: credit.extent };
+      if (credit.relation === "tool") {
+        addTarget(CREDITED_TOOL_SELECTOR, target);
+        addTarget(SOFTWARE_SELECTOR, { ...target, isExact: !isProperName(credit) });
+      } else if (field.role === "comment" && isCreditForTool(credit, field)) {
+        addTarget(WHOLE_COMMENT_SELECTOR, target);
       }
     }
-    if (field.role === "comment" && field.source === "media_tag") {
-      const name = readCreditedName(text, AUTHOR_CREDIT) ?? text;
-      addTarget(WHOLE_COMMENT_SELECTOR, { field, text: name });
-    }
   }
-  return index;
+  return { targetsBySelector, truncatedFields };
+}
+
+function listFieldSelectors(field: MetadataField): string[] {
+  const key = field.key.replace(NAMESPACE_PREFIX, "$1").toLowerCase();
+  const [blockName] = field.block.toLowerCase().split(" ", 1);
+  return [
+    SOFTWARE_KEY.test(key) ? SOFTWARE_SELECTOR : field.role.toLowerCase(),
+    `${blockName}:${key}`,
+    `*:${key}`,
+    `member:${key.slice(key.lastIndexOf("/") + 1)}`,
+  ];
+}
+
+/** Lets one pattern match JSON that is plain, nested in a JSON string, or escaped for XML. */
+function normalizeText(value: string): string {
+  const text = value.replace(BASE64_DATA, "$1").replace(ESCAPED_QUOTE, '"');
+  return SINGLE_QUOTED_KEY.test(text) ? text.replace(SINGLE_QUOTE, '"') : text;
 }
 
 function isStructuredText(text: string): boolean {
   return text.includes('"') || text.includes(": ") || text.includes("; ");
 }
 
-/** Lets one pattern match JSON that is plain, nested in a JSON string, or escaped for XML. */
-function unescapeQuotes(text: string): string {
-  return text.replace(ESCAPED_QUOTE, '"');
+/** Cuts the middle out of the longest texts until all fit in `maxLength`. Returns their fields. */
+function truncateTexts<Field>(targets: MatchTarget<Field>[], maxLength: number): Field[] {
+  const truncatedFields: Field[] = [];
+  const sortedTargets = [...targets].sort(
+    (first, second) => first.text.length - second.text.length,
+  );
+  let remainingLength = maxLength;
+  for (const [index, target] of sortedTargets.entries()) {
+    const { field, text } = target;
+    const halfLength = Math.floor(remainingLength / (targets.length - index) / 2);
+    if (text.length > 2 * halfLength) {
+      target.text = text.slice(0, halfLength) + text.slice(text.length - halfLength);
+      truncatedFields.push(field);
+    }
+    remainingLength -= target.text.length;
+  }
+  return truncatedFields;
 }
 
-function readCreditedName(text: string, creditPattern: RegExp): string | undefined {
-  const predicate = text.replace(CREDIT_SUBJECT, "");
-  if (!creditPattern.test(predicate)) return undefined;
-  return predicate.replace(creditPattern, "").split(NAME_TERMINATOR, 1)[0]?.trim();
+/** A product's name can continue past a pattern: "Stable Diffusion WebUI Forge". */
+function isProperName({ name }: CreditedName): boolean {
+  return !/ [^A-Z\d]/.test(name);
+}
+
+/** On a photo, "Midjourney" can be the subject and "Image: OpenAI" the supplier. */
+function isCreditForTool({ relation }: CreditedName, { source }: MetadataField): boolean {
+  return relation === "author" || source === "media_tag";
 }

@@ -21,14 +21,17 @@ const FINDING_RANKS: Record<Finding, number> = {
   missing_camera: 14,
 };
 
+/** These all state that a generator had a part in the file. */
+const ORIGIN_FINDINGS: Finding[] = ["ai_declaration", "generator_tag", "generator_credit"];
+
 /** Sorts `evidence` by significance and keeps the most significant item of each fact. */
 export function rankEvidence(evidence: Evidence[]): Evidence[] {
-  const itemsByFact = new Map<string, Evidence>();
+  const distinctItems: Evidence[] = [];
   for (const item of [...evidence].sort(compareSignificance)) {
-    const factKey = getFactKey(item);
-    if (!itemsByFact.has(factKey)) itemsByFact.set(factKey, item);
+    if (!distinctItems.some((earlierItem) => isDuplicate(item, earlierItem)))
+      distinctItems.push(item);
   }
-  return [...itemsByFact.values()];
+  return distinctItems;
 }
 
 function compareSignificance(first: Evidence, second: Evidence): number {
@@ -42,9 +45,17 @@ function compareSignificance(first: Evidence, second: Evidence): number {
   );
 }
 
-function getFactKey({ source, finding, strength, detectorName }: Evidence): string {
+function isDuplicate(item: Evidence, earlierItem: Evidence): boolean {
+  const { finding, strength, detectorName } = item;
+  const isSameFinding =
+    finding === earlierItem.finding ||
+    (ORIGIN_FINDINGS.includes(finding) && ORIGIN_FINDINGS.includes(earlierItem.finding));
   // One run of a generator writes its parameters in the formats of several programs, and
   // moderate items of one finding must not add up to Likely AI.
-  const isPerGenerator = strength === "strong" && finding !== "generation_parameters";
-  return [source === "c2pa", finding, isPerGenerator ? detectorName : null].join();
+  const namesOtherGenerator =
+    strength === "strong" &&
+    finding !== "generation_parameters" &&
+    detectorName !== null &&
+    detectorName !== earlierItem.detectorName;
+  return isSameFinding && !namesOtherGenerator;
 }

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { indexFields } from "../indexFields";
 import { matchSignatureRules } from "../matchSignatureRules";
 import { SIGNATURE_RULES } from "../SignatureRule";
 import { createField } from "./createField";
@@ -19,14 +20,14 @@ function listCases(listName) {
 
 function listMatchingRuleIds({ field, otherField = {}, value }) {
   const exampleField = createField({ ...field, value });
-  return matchSignatureRules([exampleField, createField(otherField)])
+  return matchSignatureRules(indexFields([exampleField, createField(otherField)]))
     .filter((match) => match.field === exampleField)
     .map(({ rule }) => rule.id);
 }
 
-test("each rule has a matching and an innocent example", () => {
+test("each rule has a matching and a non-matching example", () => {
   const coveredRuleIds = examples
-    .filter(({ matching, innocent }) => matching.length > 0 && innocent.length > 0)
+    .filter(({ matching, nonMatching }) => matching.length > 0 && nonMatching.length > 0)
     .map(({ ruleId }) => ruleId);
 
   expect(coveredRuleIds.sort()).toEqual(SIGNATURE_RULES.map(({ id }) => id).sort());
@@ -49,6 +50,22 @@ test.each(listCases("matching"))("$ruleId matches $value", (example) => {
   expect(listMatchingRuleIds(example)).toEqual([example.ruleId]);
 });
 
-test.each(listCases("innocent"))("$ruleId ignores $value", (example) => {
+test.each(listCases("nonMatching"))("$ruleId ignores $value", (example) => {
   expect(listMatchingRuleIds(example)).toEqual([]);
 });
+
+test.each(listCases("matching"))(
+  "$ruleId exports no text around $value",
+  ({ field, otherField = {}, value }) => {
+    const location = "48.85837, 2.29448";
+    const fields = [
+      `${value} ${location}`,
+      `${location} ${value}`,
+      value.replace(", ", `, ${location}, `),
+    ].map((text) => createField({ ...field, value: text }));
+
+    const matches = matchSignatureRules(indexFields([...fields, createField(otherField)]));
+
+    expect(matches.map(({ matchedText }) => matchedText).join()).not.toMatch(/85837|29448/);
+  },
+);
