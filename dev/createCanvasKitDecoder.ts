@@ -7,7 +7,8 @@ import type { SkiaModule } from "../src/imaging/SkiaModule";
 /** `loadSkia` resolves after `LoadSkiaWeb` has set the global `CanvasKit`. */
 export function createCanvasKitDecoder(loadSkia: () => Promise<SkiaModule>): SkiaDecoder {
   return {
-    decodeBytes: async (bytes) => createDecodedImageFromPixels(await loadSkia(), decodeRgba(bytes)),
+    decodeBytes: async (bytes, orientation) =>
+      createDecodedImageFromPixels(await loadSkia(), decodeRgba(bytes), orientation),
     importPixels: async (pixels) => createDecodedImageFromPixels(await loadSkia(), pixels),
   };
 }

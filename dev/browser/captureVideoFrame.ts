@@ -1,3 +1,5 @@
+import { MAX_VIDEO_FRAME_SIDE } from "../../src/imaging/decodedSize";
+
 /** Rejects if the browser has no decoder for the video. */
 export async function captureVideoFrame(uri: string, timeSec: number): Promise<ImageBitmap> {
   const video = document.createElement("video");
@@ -10,5 +12,9 @@ export async function captureVideoFrame(uri: string, timeSec: number): Promise<I
     video.preload = "auto";
     video.src = uri;
   });
-  return createImageBitmap(video);
+  const scale = Math.min(1, MAX_VIDEO_FRAME_SIDE / Math.max(video.videoWidth, video.videoHeight));
+  return createImageBitmap(video, {
+    resizeWidth: Math.round(video.videoWidth * scale),
+    resizeQuality: "high",
+  });
 }

@@ -2,13 +2,19 @@ import type { ImageInfo, SkData, SkImage } from "@shopify/react-native-skia";
 
 import { PixelError } from "../analysis/pixels/PixelError";
 import type { DecodedImage, PixelRect, PixelSize, RgbaImage } from "../analysis/pixels/types";
+import { orientImage } from "./orientation";
 import { resampleImage } from "./resampleImage";
 import type { SkiaModule } from "./SkiaModule";
 
 const BYTES_PER_PIXEL = 4;
 
-/** Takes ownership of `rasterImage`. A lazily decoded image would be decoded at every read. */
-export function createDecodedImage(skia: SkiaModule, rasterImage: SkImage): DecodedImage {
+/** Takes ownership of `storedImage`. A lazily decoded image would be decoded at every read. */
+export function createDecodedImage(
+  skia: SkiaModule,
+  storedImage: SkImage,
+  orientation = 1,
+): DecodedImage {
+  const rasterImage = orientImage(skia, storedImage, orientation);
   return {
     width: rasterImage.width(),
     height: rasterImage.height(),
@@ -25,13 +31,17 @@ export function createDecodedImage(skia: SkiaModule, rasterImage: SkImage): Deco
   };
 }
 
-export function createDecodedImageFromPixels(skia: SkiaModule, pixels: RgbaImage): DecodedImage {
+export function createDecodedImageFromPixels(
+  skia: SkiaModule,
+  pixels: RgbaImage,
+  orientation?: number,
+): DecodedImage {
   const data = createSkiaData(skia, pixels.data);
   const imageInfo = createRgbaInfo(skia, pixels);
   const image = skia.Skia.Image.MakeImage(imageInfo, data, pixels.width * BYTES_PER_PIXEL);
   data.dispose();
   if (!image) throw new PixelError(`Skia rejected an image of ${pixels.width} × ${pixels.height}`);
-  return createDecodedImage(skia, image);
+  return createDecodedImage(skia, image, orientation);
 }
 
 export function createSkiaData(skia: SkiaModule, bytes: Uint8Array): SkData {

@@ -1,5 +1,5 @@
 import type { FileFormat } from "../analysis/MediaMetadata";
-import { PixelError } from "../analysis/pixels/PixelError";
+import { getBounds } from "../analysis/pixels/geometry";
 import type {
   DecodedImage,
   PixelPlatform,
@@ -8,13 +8,17 @@ import type {
   RunModel,
 } from "../analysis/pixels/types";
 import { getReducedSize } from "./decodedSize";
+import { disableWebpExif } from "./orientation";
 
 const SKIA_FORMATS: FileFormat[] = ["jpeg", "png", "webp", "gif", "bmp"];
 const TRANSPARENCY_SAMPLE_SIZE = { width: 64, height: 64 };
 
 export interface SkiaDecoder {
-  /** Applies the EXIF orientation and ignores the colour profile. */
-  decodeBytes(bytes: Uint8Array): Promise<DecodedImage>;
+  /**
+   * Ignores the colour profile. Skia applies a JPEG's EXIF orientation itself; that of another
+   * format is passed as `orientation`.
+   */
+  decodeBytes(bytes: Uint8Array, orientation?: number): Promise<DecodedImage>;
   importPixels(pixels: RgbaImage): Promise<DecodedImage>;
 }
 
@@ -23,7 +27,8 @@ export interface MediaFile {
   readBytes(): Promise<Uint8Array>;
   /** Decodes to `reducedSize`, or at full size if it is null. */
   decodeImage(reducedSize: PixelSize | null): Promise<DecodedImage>;
-  decodeVideoFrame(timeSec: number): Promise<DecodedImage>;
+  /** Returns the frame that is shown at `timeSec`, reduced to at most MAX_VIDEO_FRAME_SIDE. */
+  decodeVideoFrame: PixelPlatform["decodeVideoFrame"];
 }
 
 /** Decodes with Skia where it can, so that every platform analyses the same pixel values. */
@@ -33,15 +38,19 @@ export function createPixelPlatform(
   runModel: RunModel,
 ): PixelPlatform {
   return {
-    async decodeImage({ format, width = 0, height = 0 }) {
+    async decodeImage({ format, width = 0, height = 0, orientation }) {
       const reducedSize = getReducedSize({ width, height });
       if (reducedSize || !SKIA_FORMATS.includes(format)) return file.decodeImage(reducedSize);
-      const image = await skiaDecoder.decodeBytes(await file.readBytes());
-      if (!isFullyTransparent(image)) return image;
+      const bytes = await file.readBytes();
+      if (format === "webp") disableWebpExif(bytes);
+      const image = await skiaDecoder.decodeBytes(bytes, orientation);
+      if (!isNearlyTransparent(image)) return image;
+      // Skia reports no error for corrupt pixel data and fills the missing rows with transparency.
+      // The platform's decoder distinguishes that from a valid image with few visible pixels.
       image.dispose();
-      throw new PixelError(`The ${format} file has no decodable pixel`);
+      return file.decodeImage(null);
     },
-    decodeVideoFrame: (timeSec) => file.decodeVideoFrame(timeSec),
+    decodeVideoFrame: file.decodeVideoFrame,
     decodeEmbeddedImage: (imageData) =>
       imageData.encoding === "jpeg"
         ? skiaDecoder.decodeBytes(imageData.bytes)
@@ -50,9 +59,7 @@ export function createPixelPlatform(
   };
 }
 
-/** Skia reports no error for corrupt pixel data, and fills the missing rows with transparency. */
-function isFullyTransparent(image: DecodedImage): boolean {
+function isNearlyTransparent(image: DecodedImage): boolean {
   if (image.readRegion({ x: 0, y: 0, width: 1, height: 1 }).data.some(Boolean)) return false;
-  const wholeImage = { x: 0, y: 0, width: image.width, height: image.height };
-  return !image.readResized(wholeImage, TRANSPARENCY_SAMPLE_SIZE).data.some(Boolean);
+  return !image.readResized(getBounds(image), TRANSPARENCY_SAMPLE_SIZE).data.some(Boolean);
 }

@@ -8,6 +8,8 @@ import type { PixelSize } from "../analysis/pixels/types";
 const MAX_FULL_SIZE_PIXEL_COUNT = 18_000_000;
 /** Admits an 8K video frame and an A4 scan at 600 dpi. Decoding holds two bitmaps of 144 MB. */
 const MAX_DECODED_PIXEL_COUNT = 36_000_000;
+/** The long side to which a decoder reduces a video frame. All sampled frames are held at once. */
+export const MAX_VIDEO_FRAME_SIDE = 1920;
 
 /** Returns null if the image is analysed at full size. JPEG decoders subsample by powers of two. */
 export function getReducedSize({ width, height }: PixelSize): PixelSize | null {

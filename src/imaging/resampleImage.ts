@@ -1,4 +1,4 @@
-import type { MipmapMode, SkImage } from "@shopify/react-native-skia";
+import type { MipmapMode, SkCanvas, SkImage } from "@shopify/react-native-skia";
 
 import { PixelError } from "../analysis/pixels/PixelError";
 import type { PixelRect, PixelSize } from "../analysis/pixels/types";
@@ -43,17 +43,27 @@ function drawScaled(
   skia: SkiaModule,
   image: SkImage,
   region: PixelRect,
-  { width, height }: PixelSize,
+  outputSize: PixelSize,
   mipmapMode: MipmapMode,
+): SkImage {
+  return renderImage(skia, outputSize, (canvas) => {
+    canvas.scale(outputSize.width / region.width, outputSize.height / region.height);
+    // The drawImageRect methods use the strict source constraint, which disables mipmaps.
+    canvas.drawImageOptions(image, -region.x, -region.y, skia.FilterMode.Linear, mipmapMode);
+  });
+}
+
+/** The caller disposes the result. */
+export function renderImage(
+  skia: SkiaModule,
+  { width, height }: PixelSize,
+  drawContent: (canvas: SkCanvas) => void,
 ): SkImage {
   // Surface.Make rasterizes on the CPU, so the result does not depend on a GPU driver.
   const surface = skia.Skia.Surface.Make(width, height);
   if (!surface) throw new PixelError(`Skia could not allocate a surface of ${width} × ${height}`);
   try {
-    const canvas = surface.getCanvas();
-    canvas.scale(width / region.width, height / region.height);
-    // The drawImageRect methods use the strict source constraint, which disables mipmaps.
-    canvas.drawImageOptions(image, -region.x, -region.y, skia.FilterMode.Linear, mipmapMode);
+    drawContent(surface.getCanvas());
     return surface.makeImageSnapshot();
   } finally {
     surface.dispose();
