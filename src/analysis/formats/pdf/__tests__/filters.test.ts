@@ -1,6 +1,11 @@
+import sharp from "sharp";
+
 import { joinBytes } from "../../../../../test/builders/joinBytes";
+import { ByteBudget } from "../../../bytes/ByteBudget";
 import { createCancellationCheck } from "../../../cancellation";
 import { decodeAscii85 } from "../streams/decodeAscii85";
+import { decodeLzw } from "../streams/decodeLzw";
+import { decodeRunLength } from "../streams/decodeRunLength";
 import { reversePredictor } from "../streams/reversePredictor";
 
 test.each([
@@ -24,4 +29,54 @@ test.each([
   const output = await reversePredictor(joinBytes(bytes), parameters, createCancellationCheck());
 
   expect(output).toEqual(Uint8Array.of(10, 20, 30, 50));
+});
+
+test.each([
+  [4, [0x3f, 0x21], [0x32, 0x45]],
+  [16, [0x00, 0xff, 0x00, 0x01], [0x00, 0xff, 0x01, 0x00]],
+])(
+  "reverses the TIFF predictor on samples of %i bits",
+  async (BitsPerComponent, bytes, expected) => {
+    const Columns = (bytes.length * 8) / BitsPerComponent;
+    const parameters = new Map(Object.entries({ Predictor: 2, BitsPerComponent, Columns }));
+
+    const output = await reversePredictor(joinBytes(bytes), parameters, createCancellationCheck());
+
+    expect(output).toEqual(joinBytes(expected));
+  },
+);
+
+describe("run-length decoding", () => {
+  const decodeBytes = (bytes, budget = new ByteBudget()) =>
+    decodeRunLength(joinBytes(bytes), budget, createCancellationCheck());
+
+  test("expands literal and repeated runs up to the end marker", async () => {
+    expect(await decodeBytes([1, 7, 8, 254, 9, 128, 0, 5])).toEqual(Uint8Array.of(7, 8, 9, 9, 9));
+  });
+
+  test("stops at the budget", async () => {
+    await expect(decodeBytes([129, 0], new ByteBudget(100))).rejects.toThrow(/exceeds limit 100/);
+  });
+});
+
+describe("LZW decoding", () => {
+  const TIFF_HEADER_SIZE = 8;
+  const samples = new Uint8Array(400 * 400).map((_, index) => ((index * index) >> 11) % 23);
+
+  /** TIFF uses the same LZW, and libtiff writes the only strip right after the header. */
+  async function decodeSamples(budget) {
+    const tiff = await sharp(samples, { raw: { width: 400, height: 400, channels: 1 } })
+      .toColourspace("b-w")
+      .tiff({ compression: "lzw", predictor: "none", tileHeight: 400 })
+      .toBuffer();
+    return decodeLzw(tiff.subarray(TIFF_HEADER_SIZE), 1, budget, createCancellationCheck());
+  }
+
+  test("restores data that fills the table several times", async () => {
+    expect(Buffer.compare(await decodeSamples(new ByteBudget()), samples)).toBe(0);
+  });
+
+  test("stops at the budget", async () => {
+    await expect(decodeSamples(new ByteBudget(100_000))).rejects.toThrow(/exceeds limit/);
+  });
 });

@@ -1,88 +1,97 @@
 import { ByteBudget } from "../../../bytes/ByteBudget";
-import type { CheckCancellation } from "../../../cancellation";
-import { FormatError } from "../../../errors";
 import { MAX_METADATA_BLOCK_BYTES } from "../../../limits";
 import type { EmbeddedImage } from "../../../MediaMetadata";
-import type { PixelSize, RgbaImage } from "../../../pixels/types";
+import type { PixelSize } from "../../../pixels/types";
 import type { PdfFile } from "../PdfFile";
+import { decodeSamples, getRowLength, type SampleFormat } from "../pixels/decodeSamples";
+import {
+  type ColorSpace,
+  getComponentCount,
+  GRAY,
+  readColorSpace,
+  readNumbers,
+} from "../pixels/readColorSpace";
 import { isSupportedFilter, JPEG_FILTER, listFilterNames, readStream } from "../streams/readStream";
-import { type PdfObject, PdfStream, toArray } from "../syntax/objects";
+import { type PdfObject, PdfStream, toArray, toUnsignedInteger } from "../syntax/objects";
 
-type ComponentCount = 1 | 3;
+type ImageDataReader = Pick<EmbeddedImage, "readImageData" | "unsupportedEncoding">;
 
-const COMPONENT_COUNTS = new Map<PdfObject, ComponentCount>([
-  ["DeviceGray", 1],
-  ["CalGray", 1],
-  ["DeviceRGB", 3],
-  ["CalRGB", 3],
+const UNSUPPORTED_FILTER_NAMES = new Map<PdfObject, string>([
+  ["JPXDecode", "JPEG 2000"],
+  ["JBIG2Decode", "JBIG2"],
+  ["CCITTFaxDecode", "CCITT"],
 ]);
-const RGBA_PIXEL_SIZE = 4;
-const OPAQUE = 255;
+const BIT_DEPTHS = [1, 2, 4, 8, 16];
+/** Samples are decoded in JavaScript, which holds them and four bytes a pixel at once. */
+const MAX_SAMPLED_PIXEL_COUNT = 32 * 1024 * 1024;
+const MAX_SAMPLE_BYTES = 2 * MAX_METADATA_BLOCK_BYTES;
 
-/** Returns undefined unless the image is a JPEG, or 8-bit grey or RGB within the size limit. */
+/** Returns a function that decodes the image, or else the name of what prevents that. */
 export async function createImageDataReader(
   file: PdfFile,
   stream: PdfStream,
   size: PixelSize,
-): Promise<EmbeddedImage["readImageData"]> {
+): Promise<ImageDataReader> {
+  const getEntry = (key: string): Promise<PdfObject> => file.resolve(stream.dictionary.get(key));
   const filterNames = await listFilterNames(file, stream);
-  if (!filterNames.every(isSupportedFilter)) return undefined;
-  if (filterNames.includes(JPEG_FILTER)) {
-    return async () => ({ encoding: "jpeg", bytes: await readPixelStream(file, stream) });
+  if (!filterNames.every(isSupportedFilter)) {
+    const filterName = filterNames.find((name) => !isSupportedFilter(name));
+    return { unsupportedEncoding: UNSUPPORTED_FILTER_NAMES.get(filterName) ?? "Filter" };
   }
 
-  if ((await file.resolve(stream.dictionary.get("BitsPerComponent"))) !== 8) return undefined;
-  const componentCount = await readComponentCount(file, stream.dictionary.get("ColorSpace"));
-  if (!componentCount) return undefined;
-  const sampleCount = size.width * size.height * componentCount;
-  if (sampleCount === 0 || sampleCount > MAX_METADATA_BLOCK_BYTES) return undefined;
-
-  return async () => {
-    const samples = await readPixelStream(file, stream);
-    if (samples.length < sampleCount) {
-      throw new FormatError(`Image has ${samples.length} samples, expected ${sampleCount}`);
+  const isStencil = (await getEntry("ImageMask")) === true;
+  const colorSpace = isStencil ? GRAY : await readColorSpace(file, await getEntry("ColorSpace"));
+  const decodeArray = await getEntry("Decode");
+  if (filterNames.includes(JPEG_FILTER)) {
+    // JPEG decoders take CMYK samples as inverted, which a PDF states in its Decode array.
+    if (colorSpace.model === "cmyk" && toArray(decodeArray)[0] !== 1) {
+      return { unsupportedEncoding: "CMYK JPEG" };
     }
-    const image = await convertToRgba(samples, size, componentCount, file.checkCancellation);
-    return { encoding: "rgba", image };
+    return {
+      readImageData: async () => ({ encoding: "jpeg", bytes: await readPixelStream(file, stream) }),
+    };
+  }
+
+  if (colorSpace.model === "unsupported") return { unsupportedEncoding: colorSpace.name };
+  const bitsPerComponent = isStencil ? 1 : toUnsignedInteger(await getEntry("BitsPerComponent"));
+  return createSampleReader(file, stream, {
+    ...size,
+    colorSpace,
+    bitsPerComponent: bitsPerComponent ?? 8,
+    decodeRanges: await readNumbers(file, decodeArray, 2 * getComponentCount(colorSpace)),
+  });
+}
+
+function createSampleReader(
+  file: PdfFile,
+  stream: PdfStream,
+  format: SampleFormat,
+): ImageDataReader {
+  const { width, height, bitsPerComponent } = format;
+  const isSupported =
+    BIT_DEPTHS.includes(bitsPerComponent) &&
+    width * height > 0 &&
+    width * height <= MAX_SAMPLED_PIXEL_COUNT &&
+    getRowLength(format) * height <= MAX_SAMPLE_BYTES;
+  if (!isSupported) return { unsupportedEncoding: `${width} × ${height}, ${bitsPerComponent} bit` };
+  return {
+    async readImageData() {
+      const palette = await readPalette(file, format.colorSpace);
+      const bytes = await readPixelStream(file, stream);
+      const image = await decodeSamples(bytes, format, palette, file.checkCancellation);
+      return { encoding: "rgba", image };
+    },
   };
 }
 
-/** Each image has a budget of its own, for its stored and its inflated bytes. */
+async function readPalette(file: PdfFile, colorSpace: ColorSpace): Promise<Uint8Array> {
+  const palette = colorSpace.model === "indexed" && (await file.resolve(colorSpace.palette));
+  if (palette instanceof PdfStream) return readPixelStream(file, palette);
+  return palette instanceof Uint8Array ? palette : new Uint8Array(0);
+}
+
+/** Each image has a budget of its own, for its stored and its decompressed bytes. */
 function readPixelStream(file: PdfFile, stream: PdfStream): Promise<Uint8Array> {
-  return readStream(file, stream, { budget: new ByteBudget(2 * MAX_METADATA_BLOCK_BYTES) });
-}
-
-async function readComponentCount(
-  file: PdfFile,
-  colorSpace: PdfObject,
-): Promise<ComponentCount | undefined> {
-  const [family, parameter] = toArray(await file.resolve(colorSpace));
-  if (family !== "ICCBased") return COMPONENT_COUNTS.get(family);
-  const profile = await file.resolve(parameter);
-  const count = profile instanceof PdfStream ? profile.dictionary.get("N") : undefined;
-  return count === 1 || count === 3 ? count : undefined;
-}
-
-async function convertToRgba(
-  samples: Uint8Array,
-  { width, height }: PixelSize,
-  componentCount: ComponentCount,
-  checkCancellation: CheckCancellation,
-): Promise<RgbaImage> {
-  const data = new Uint8Array(width * height * RGBA_PIXEL_SIZE).fill(OPAQUE);
-  // A grey sample is read three times.
-  const componentStep = componentCount === 1 ? 0 : 1;
-  let sampleIndex = 0;
-  let dataIndex = 0;
-  for (let y = 0; y < height; y++) {
-    await checkCancellation();
-    for (let x = 0; x < width; x++) {
-      data[dataIndex] = samples[sampleIndex] ?? 0;
-      data[dataIndex + 1] = samples[sampleIndex + componentStep] ?? 0;
-      data[dataIndex + 2] = samples[sampleIndex + 2 * componentStep] ?? 0;
-      sampleIndex += componentCount;
-      dataIndex += RGBA_PIXEL_SIZE;
-    }
-  }
-  return { width, height, data };
+  const budget = new ByteBudget(MAX_METADATA_BLOCK_BYTES + MAX_SAMPLE_BYTES);
+  return readStream(file, stream, { budget });
 }

@@ -62,7 +62,7 @@ async function readImage(
     height,
     fields: collector.fields,
     manifestStore: collector.limitManifestStore(collector.manifestStore),
-    readImageData: await createImageDataReader(file, stream, { width, height }),
+    ...(await createImageDataReader(file, stream, { width, height })),
   };
 }
 

@@ -21,7 +21,9 @@ export function decodeAscii85(bytes: Uint8Array): Uint8Array {
     }
     if (digitCount === GROUP_DIGIT_COUNT || bytes[index] === ZERO_GROUP) {
       if (groups.length * GROUP_SIZE >= MAX_METADATA_BLOCK_BYTES) {
-        throw new FormatError(`ASCII85 output exceeds ${MAX_METADATA_BLOCK_BYTES} bytes`);
+        throw new FormatError(`ASCII85 output exceeds ${MAX_METADATA_BLOCK_BYTES} bytes`, {
+          skipCause: "too_large",
+        });
       }
       groups.push(group);
       group = 0;

@@ -14,6 +14,8 @@ import {
   toDictionary,
 } from "../syntax/objects";
 import { decodeAscii85 } from "./decodeAscii85";
+import { decodeLzw } from "./decodeLzw";
+import { decodeRunLength } from "./decodeRunLength";
 import { locateStreamData } from "./locateStreamData";
 import { reversePredictor } from "./reversePredictor";
 
@@ -29,6 +31,8 @@ type DecodeFilter = (
 
 const FILTERS = new Map<PdfObject, DecodeFilter>([
   ["FlateDecode", decodeFlate],
+  ["LZWDecode", decodePredictedLzw],
+  ["RunLengthDecode", (bytes, _parameters, ...context) => decodeRunLength(bytes, ...context)],
   ["ASCII85Decode", decodeAscii85],
   ["ASCIIHexDecode", (bytes) => decodeHex(decodeLatin1(bytes))],
   // The decryptor has handled this filter.
@@ -38,7 +42,11 @@ const FILTERS = new Map<PdfObject, DecodeFilter>([
 ]);
 
 export async function listFilterNames(file: PdfFile, stream: PdfStream): Promise<PdfObject[]> {
-  return toArray(await file.resolve(stream.dictionary.get("Filter")));
+  const names: PdfObject[] = [];
+  for (const name of toArray(await file.resolve(stream.dictionary.get("Filter")))) {
+    names.push(await file.resolve(name));
+  }
+  return names;
 }
 
 export function isSupportedFilter(name: PdfObject): boolean {
@@ -64,7 +72,11 @@ export async function readStream(
   if (file.decryptor) bytes = file.decryptor.decryptStream(bytes, stream);
   for (const [index, name] of filterNames.entries()) {
     const decode = FILTERS.get(name);
-    if (!decode) throw new FormatError(`Unsupported stream filter ${String(name)}`);
+    if (!decode) {
+      throw new FormatError(`Unsupported stream filter ${String(name)}`, {
+        skipCause: "unsupported",
+      });
+    }
     const parameters = toDictionary(await file.resolve(filterParameters[index]));
     bytes = await decode(bytes, parameters, budget, file.checkCancellation);
   }
@@ -79,4 +91,15 @@ async function decodeFlate(
 ): Promise<Uint8Array> {
   const inflatedBytes = await inflateZlibPrefix(bytes, budget, checkCancellation);
   return await reversePredictor(inflatedBytes, parameters, checkCancellation);
+}
+
+async function decodePredictedLzw(
+  bytes: Uint8Array,
+  parameters: PdfDictionary,
+  budget: ByteBudget,
+  checkCancellation: CheckCancellation,
+): Promise<Uint8Array> {
+  const earlyChange = parameters.get("EarlyChange") === 0 ? 0 : 1;
+  const decodedBytes = await decodeLzw(bytes, earlyChange, budget, checkCancellation);
+  return await reversePredictor(decodedBytes, parameters, checkCancellation);
 }
