@@ -50,7 +50,7 @@ export interface Coverage {
   isReencoded: boolean;
   /** The file points to a manifest on a server, which is never fetched. */
   hasRemoteCredentials: boolean;
-  /** False if the file has no metadata field at all. Absent in checks that predate the field. */
+  /** False if the file has only its encoder's own tags. Absent in checks that predate the field. */
   hasTags?: boolean;
   skipped: SkippedPart[];
   pages: { totalCount: number; checkedCount: number; imageCount: number } | null;

@@ -2,6 +2,10 @@ import type { Coverage } from "./Analysis";
 import type { MediaMetadata, MetadataField, SkippedPart } from "./MediaMetadata";
 import type { PixelAnalysis } from "./pixels/analyzePixels";
 
+/** What an encoder or a muxer writes into every file, besides its own name. */
+const TECHNICAL_KEY =
+  /(?:^|\.)(?:creation[_ ]?(?:date|time)|©day|duration|(?:major_|compatible_)brands?|(?:minor_)?version|iTun(?:SMPB|NORM)|encoder_options|handler_name|language)$/i;
+
 /** Lists what the stages examined or skipped. `pixels` is null without Deep Detection. */
 export function describeCoverage(
   { fields, manifestStore, skipped, document }: MediaMetadata,
@@ -10,7 +14,7 @@ export function describeCoverage(
 ): Pick<Coverage, "hasRemoteCredentials" | "hasTags" | "skipped" | "pages" | "pixels"> {
   return {
     hasRemoteCredentials: !manifestStore && fields.some(isRemoteManifestUrl),
-    hasTags: fields.length > 0 || manifestStore !== undefined,
+    hasTags: fields.some(isDescriptiveTag) || manifestStore !== undefined,
     skipped: removeDuplicates([...skipped, ...skippedCredentials]),
     pages: document
       ? {
@@ -26,6 +30,10 @@ export function describeCoverage(
       frameTimesSec: [],
     },
   };
+}
+
+function isDescriptiveTag({ role, key }: MetadataField): boolean {
+  return role !== "software" && !TECHNICAL_KEY.test(key);
 }
 
 function isRemoteManifestUrl({ key, value }: MetadataField): boolean {

@@ -7,7 +7,7 @@ import { containsOffset, getEndOffset, isOverlapping, subtractRanges } from "./r
 
 export const STORE_BOX_NAME = "C2PA";
 
-/** Boxes that hold no picture and no sound, by format: JPEG, PNG, RIFF, GIF and JPEG XL. */
+/** Boxes that hold no picture and no sound, by format: JPEG, PNG, RIFF and GIF. */
 const METADATA_BOX_NAME = new RegExp(
   `^(?:${[
     STORE_BOX_NAME,
@@ -15,7 +15,6 @@ const METADATA_BOX_NAME = new RegExp(
     "eXIf|iTXt|tEXt|tIME|zTXt",
     "AVI |WAVE|WEBP|EXIF|XMP |JUNK|ID3 |id3 |bext|iXML",
     "21FE|21FF",
-    "Exif|xml ",
   ].join("|")})$`,
 );
 /** Writers leave the byte that pads a RIFF chunk out of its exclusion. */
