@@ -30,6 +30,16 @@ export function getExportedValue({ finding, matchedText, value }: Evidence): str
   return IDENTIFIER_PATTERN.test(value) ? value : null;
 }
 
+/** Reduces each evidence value inside `text` to its exported part, and removes coordinates. */
+export function redactFileText(text: string, evidence: Evidence[]): string {
+  let redactedText = redactCoordinates(text);
+  for (const item of evidence.filter(({ value }) => value !== "")) {
+    const exportedValue = getExportedValue(item) ?? "[…]";
+    redactedText = redactedText.split(redactCoordinates(item.value)).join(exportedValue);
+  }
+  return redactedText;
+}
+
 /** True if the preview is a whole screen, which can show people's names, and has no known picture. */
 export function isUncroppedScreenshot(check: Check): boolean {
   if (check.mediaType !== "image" && check.mediaType !== "video") return false;

@@ -30,9 +30,14 @@ const CREATION_TIME_KEYS = [
   ["ICRD"],
   ["DATE"],
 ];
-/** The ImageDescription that cameras write by default. */
-const DEFAULT_CAPTION_PATTERN =
-  /^(?:default|dav|mde|btr|sdr|hdr|cof|oznor|\w+ DSC|.{0,20}digital camera|DCIM[\\/].*)$/i;
+/** Values that no person wrote. */
+const GENERATED_TEXT_PATTERNS = [
+  // The defaults of PDF libraries and cameras.
+  /^\(?(?:anonymous|default|none|unknown|unspecified|untitled)\)?$/i,
+  /^(?:dav|mde|btr|sdr|hdr|cof|oznor|\w+ DSC|.{0,20}digital camera|DCIM[\\/].*)$/i,
+  // An identifier, a signature or JSON, with or without a label.
+  /^(?:\w{1,20}: ?)?(?:[\w+/-]{32}|\{")/,
+];
 const MAX_CREDIT_COUNT = 3;
 const MAX_CREDIT_LENGTH = 200;
 const MAX_CAPTION_LENGTH = 600;
@@ -42,9 +47,7 @@ export function describeFileDetails({ fields, creationTime }: MediaMetadata): Fi
   const createdAt =
     !takenAt && (findTime(fields, CREATION_TIME_KEYS) ?? parseTagTime(creationTime ?? ""));
   const credit = listCredits(fields).join(" · ");
-  const caption = fields.find(
-    ({ role, value }) => role === "caption" && !DEFAULT_CAPTION_PATTERN.test(value),
-  );
+  const caption = fields.find(({ role, value }) => role === "caption" && !isGeneratedText(value));
   return {
     ...(takenAt && { takenAt }),
     ...(createdAt && { createdAt }),
@@ -66,12 +69,16 @@ function findTime(fields: MetadataField[], keyGroups: string[][]): string | unde
 function listCredits(fields: MetadataField[]): string[] {
   let credits: string[] = [];
   for (const { role, value } of fields) {
-    if (role !== "creator" && role !== "credit") continue;
+    if ((role !== "creator" && role !== "credit") || isGeneratedText(value)) continue;
     if (value.length > MAX_CREDIT_LENGTH || credits.some((text) => text.includes(value))) continue;
     credits = [...credits.filter((text) => !value.includes(text)), value];
     if (credits.length === MAX_CREDIT_COUNT) break;
   }
   return credits;
+}
+
+function isGeneratedText(text: string): boolean {
+  return GENERATED_TEXT_PATTERNS.some((pattern) => pattern.test(text));
 }
 
 /** Redacts before the final truncation, which could leave half a pair of coordinates. */

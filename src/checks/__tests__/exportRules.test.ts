@@ -1,5 +1,5 @@
 import { buildCheck, buildEvidence } from "../../../test/builders/buildCheck";
-import { getExportedValue, isUncroppedScreenshot } from "../exportRules";
+import { getExportedValue, isUncroppedScreenshot, redactFileText } from "../exportRules";
 
 const SOURCE_TYPE = "http://cv.iptc.org/newscodes/digitalsourcetype/trainedAlgorithmicMedia";
 
@@ -14,6 +14,12 @@ describe("getExportedValue", () => {
   ])("returns %s", (_, overrides, expectedValue) => {
     expect(getExportedValue(buildEvidence(overrides))).toBe(expectedValue);
   });
+});
+
+test("redactFileText reduces a credit that is also evidence to its matched part", () => {
+  const evidence = [buildEvidence({ value: "Suno, for Anna", matchedText: "Suno" })];
+
+  expect(redactFileText("Example Press · Suno, for Anna", evidence)).toBe("Example Press · Suno");
 });
 
 describe("isUncroppedScreenshot", () => {

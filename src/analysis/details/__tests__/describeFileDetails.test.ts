@@ -39,14 +39,17 @@ describe("describeFileDetails", () => {
     expect(credit).toBe("© 2019 Ana Ruiz · Example Press");
   });
 
-  test("skips a camera's default caption", () => {
-    const { caption } = describeFields([
-      ["ImageDescription", "OLYMPUS DIGITAL CAMERA", "caption"],
-      ["dc:description", "The town square", "caption"],
-    ]);
+  test.each(["OLYMPUS DIGITAL CAMERA", "(unspecified)", 'Workflow: {"id": 1}', "4d2a".repeat(16)])(
+    "skips the generated caption %s",
+    (text) => {
+      const { caption } = describeFields([
+        ["ImageDescription", text, "caption"],
+        ["dc:description", "The town square", "caption"],
+      ]);
 
-    expect(caption).toBe("The town square");
-  });
+      expect(caption).toBe("The town square");
+    },
+  );
 
   test("stores no coordinates from a caption", () => {
     const { caption } = describeFields([["Subject", "Home, 43.46844, 11.88152", "caption"]]);

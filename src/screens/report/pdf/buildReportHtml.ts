@@ -5,7 +5,11 @@ import packageJson from "../../../../package.json";
 import { redactCoordinates } from "../../../analysis/details/redactCoordinates";
 import type { Evidence, RelativeRect } from "../../../analysis/Evidence";
 import type { Check } from "../../../checks/Check";
-import { getExportedValue, isUncroppedScreenshot } from "../../../checks/exportRules";
+import {
+  getExportedValue,
+  isUncroppedScreenshot,
+  redactFileText,
+} from "../../../checks/exportRules";
 import { getMarkRegion, getPictureRegion } from "../../../checks/pictureRegions";
 import { buildWaveformPath } from "../../../components/audio/buildWaveformPath";
 import { hasCredentialsBanner } from "../../../components/check/CredentialsBanner";
@@ -142,7 +146,10 @@ function listFactSections(t: TFunction, check: Check, exportTime: Date): Section
   const sections: SectionView[] = [
     {
       heading: t("details.title"),
-      facts: originFacts.map(({ label, value }) => ({ label, value: redactCoordinates(value) })),
+      facts: originFacts.map(({ label, value }) => ({
+        label,
+        value: redactFileText(value, check.evidence),
+      })),
       paragraphs: [t("details.caveat")],
     },
     { heading: t("report.file"), facts: listFileFacts(t, check), sha256: check.sha256 },
