@@ -23,7 +23,6 @@ export interface CheckHistory {
   deleteChecks(checkIds: string[]): Promise<void>;
   deleteAllChecks(): Promise<void>;
   deleteAllThumbnails(): Promise<void>;
-  rebuildIndex(): Promise<void>;
   /** Completes the deletions that an earlier process left unfinished, and loads the history. */
   repairHistory(options: Pick<SaveOptions, "keepThumbnails">): Promise<void>;
 }
@@ -87,8 +86,6 @@ export function createCheckHistory(
             .catch(logFailure("Saving the thumbnail"));
         }
       }),
-
-    rebuildIndex: () => enqueueTask(rebuildIndex),
 
     saveNote: (checkId, text) =>
       applyChange(() => repository.saveNote(checkId, text.trim() || null)),

@@ -130,7 +130,7 @@ test("a failed deletion is reported and keeps the row", async () => {
 });
 
 test("Try again after a load failure brings back the checks and their controls", async () => {
-  const endFailure = failOperations(/^SELECT/);
+  const endFailure = failOperations(/^SELECT checks\.id/);
   await openHistory();
   expect(screen.getByText("History couldn’t be opened")).toBeOnTheScreen();
 
