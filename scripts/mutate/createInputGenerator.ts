@@ -9,6 +9,7 @@ import { createCancellationCheck } from "../../src/analysis/cancellation";
 import { FileRejectedError } from "../../src/analysis/errors";
 import { readMediaMetadata } from "../../src/analysis/formats/readMediaMetadata";
 import { readCorpus } from "../readCorpus";
+import { buildSeedFiles } from "./buildSeedFiles";
 import { mutateBytes } from "./mutateBytes";
 
 /** A manifest store is read in one piece, so its boxes are located by their type. */
@@ -20,26 +21,26 @@ interface OriginalFile {
   parsedRanges: ByteRange[];
 }
 
-/** Returns a function that builds the mutated input of an index, cycling through the corpus. */
-export function createInputGenerator(
+/** Returns a function that builds the mutated input of an index, cycling through the corpus and the seed files. */
+export async function createInputGenerator(
   directory: string,
-): (inputIndex: number) => Promise<Uint8Array> {
-  const corpus = readCorpus(directory);
-  const originalFiles = new Map<string, OriginalFile>();
+): Promise<(inputIndex: number) => Uint8Array> {
+  const corpusFiles = readCorpus(directory).map(({ path }) => readFileSync(path));
+  const originalFiles: OriginalFile[] = [];
+  for (const bytes of [...corpusFiles, ...(await buildSeedFiles())]) {
+    originalFiles.push(await locateParsedRanges(bytes));
+  }
 
-  return async function generateInput(inputIndex) {
-    const path = corpus[inputIndex % corpus.length]?.path;
-    if (!path) throw new RangeError(`The corpus in ${directory} is empty`);
-    const original = originalFiles.get(path) ?? (await readOriginalFile(path));
-    originalFiles.set(path, original);
+  return function generateInput(inputIndex) {
+    const original = originalFiles[inputIndex % originalFiles.length];
+    if (!original) throw new RangeError(`Input index ${inputIndex} is not a natural number`);
     return mutateBytes(original.bytes, original.parsedRanges, inputIndex);
   };
 }
 
 /** Most of a file is media data that no parser reads, where a mutation would test nothing. */
-async function readOriginalFile(path: string): Promise<OriginalFile> {
-  const contents = readFileSync(path);
-  const bytes = new Uint8Array(contents);
+async function locateParsedRanges(bytes: Uint8Array): Promise<OriginalFile> {
+  const contents = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   const source = createMemorySource(bytes);
   const parsedRanges = MANIFEST_BOX_TYPES.flatMap((boxType) => findBoxes(contents, boxType));
   const trackingSource: ByteSource = {

@@ -67,7 +67,8 @@ if (!directory) {
 }
 
 if (options.output) {
-  writeFileSync(options.output, await createInputGenerator(directory)(Number(options.first)));
+  const generateInput = await createInputGenerator(directory);
+  writeFileSync(options.output, generateInput(Number(options.first)));
 } else {
   await runInputs(directory, Number(options.first), Number(options.count));
 }

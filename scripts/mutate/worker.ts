@@ -9,7 +9,7 @@ const MAX_BUFFER_GROWTH_BYTES = 256 * 1024 * 1024;
 
 export type WorkerReply = { outcome: string } | { fault: string };
 
-const generateInput = createInputGenerator(process.argv[2] ?? "");
+const generateInput = await createInputGenerator(process.argv[2] ?? "");
 
 async function analyzeInput(bytes: Uint8Array): Promise<WorkerReply> {
   try {
@@ -21,7 +21,7 @@ async function analyzeInput(bytes: Uint8Array): Promise<WorkerReply> {
 }
 
 process.on("message", async (inputIndex: number) => {
-  const bytes = await generateInput(inputIndex);
+  const bytes = generateInput(inputIndex);
   const initialBufferBytes = process.memoryUsage().arrayBuffers;
   const reply = await analyzeInput(bytes);
   const growthBytes = process.memoryUsage().arrayBuffers - initialBufferBytes;

@@ -58,7 +58,11 @@ export function buildExif({ UserComment, ...tags }: ExifTags): Uint8Array {
 }
 
 /** Builds a TIFF structure whose first directory holds exactly `tags`. */
-export function buildTiff(tags: ExifTags, byteOrder: "II" | "MM" = "MM"): Uint8Array {
+export function buildTiff(
+  tags: ExifTags,
+  byteOrder: "II" | "MM" = "MM",
+  vendorHeader = "",
+): Uint8Array {
   const uint16 = byteOrder === "II" ? uint16LE : uint16BE;
   const uint32 = byteOrder === "II" ? uint32LE : uint32BE;
 
@@ -95,5 +99,12 @@ export function buildTiff(tags: ExifTags, byteOrder: "II" | "MM" = "MM"): Uint8A
     return joinBytes(uint16(entryCount), ...entries, nextIfdPointer, data);
   }
 
-  return joinBytes(byteOrder, uint16(42), uint32(HEADER_SIZE), buildIfd(tags, HEADER_SIZE));
+  const ifdOffset = HEADER_SIZE + vendorHeader.length;
+  return joinBytes(
+    byteOrder,
+    uint16(42),
+    uint32(ifdOffset),
+    vendorHeader,
+    buildIfd(tags, ifdOffset),
+  );
 }

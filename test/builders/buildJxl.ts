@@ -5,11 +5,12 @@ import { buildExif, type ExifTags } from "./buildExif";
 import { buildXmp, type XmpProperties } from "./buildXmp";
 import { type BytesLike, joinBytes, uint32BE } from "./joinBytes";
 
-const CODESTREAM_LENGTH = 64;
+const SECTION_LENGTH = 64;
 const FIRST_PART_LENGTH = 4;
 const LAST_PART_FLAG = 0x80000000;
 
 interface CodestreamOptions {
+  /** Each side is at most 256, so that the frame has one section. */
   width?: number;
   height?: number;
   orientation?: number;
@@ -43,33 +44,26 @@ export function buildJxl(options: JxlOptions = {}): Uint8Array {
   );
 }
 
-/** The size and the orientation, followed by zeros in place of the image. */
+/** The headers of an 8-bit sRGB image, with zeros in place of its only section. */
 export function buildJxlCodestream({
-  width = 640,
-  height = 481,
+  width = 200,
+  height = 151,
   orientation = 1,
 }: CodestreamOptions = {}): Uint8Array {
-  // Each field is a value and its bit count. The selector 1 means a dimension of 13 bits.
-  const heightFields = [
-    [0, 1],
-    [1, 2],
-    [height - 1, 13],
-  ];
-  const widthFields = [
-    [0, 3],
-    [1, 2],
-    [width - 1, 13],
-  ];
-  const orientationFields = [
-    [0, 1],
-    [1, 1],
-    [orientation - 1, 3],
-  ];
-  const bytes = Buffer.alloc(CODESTREAM_LENGTH);
-  const packedFields = [...heightFields, ...widthFields, ...orientationFields].reduceRight(
-    (laterBits, [value = 0, bitCount = 0]) => laterBits * 2 ** bitCount + value,
-    0,
-  );
-  bytes.writeUIntLE(packedFields, 0, 6);
-  return joinBytes("\xff\x0a", bytes);
+  const size = `0 00 ${toBits(height - 1, 9)} 000 00 ${toBits(width - 1, 9)}`;
+  const imageMetadata = `0 1 ${toBits(orientation - 1, 3)} 000 000 1 00 1 1 1 00 1`;
+  const [frameHeader, sectionTable] = ["1 0", `00 ${toBits(SECTION_LENGTH, 10)}`];
+  const headers = [size + imageMetadata, frameHeader, sectionTable].map(packBits);
+  return joinBytes("\xff\x0a", ...headers, new Uint8Array(SECTION_LENGTH));
+}
+
+/** Least significant bit first. */
+function toBits(value: number, bitCount: number): string {
+  return Array.from({ length: bitCount }, (_, index) => (value >> index) & 1).join("");
+}
+
+/** Spaces in `bits` separate fields. The result is padded to whole bytes. */
+function packBits(bits: string): number[] {
+  const groups = bits.replaceAll(" ", "").match(/.{1,8}/g) ?? [];
+  return groups.map((group) => parseInt([...group].reverse().join(""), 2));
 }

@@ -11,9 +11,10 @@ import type { MediaMetadata } from "../../MediaMetadata";
 import { collectExif } from "../../metadata/exif/collectExif";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { collectXmp } from "../../metadata/xmp/collectXmp";
+import { ignoreFormatError } from "../../tryParse";
 import { type BoxHeader, getDataRange } from "../isobmff/boxes";
 import { listTopLevelBoxes } from "../isobmff/listTopLevelBoxes";
-import { CODESTREAM_SIGNATURE, parseImageSize, SIZE_HEADER_LENGTH } from "./parseImageSize";
+import { CODESTREAM_SIGNATURE, parseImageSize, readDeclaredLength } from "./codestreamHeaders";
 
 export const JXL_SIGNATURES = [CODESTREAM_SIGNATURE, "\0\0\0\x0cJXL \r\n\x87\n"];
 const BLOCK_NAMES = new Map([
@@ -25,6 +26,8 @@ const BLOCK_NAMES = new Map([
 const PREFIX_SIZE = 4;
 const LAST_PART_FLAG = 0x80;
 const BOX_HEADER_SIZE = 8;
+/** The shortest possible codestream. Its size and orientation lie within this length. */
+const MIN_CODESTREAM_LENGTH = 12;
 
 /** Reads a bare JPEG XL codestream, which has no metadata, or one in a container of boxes. */
 export async function readJxlMetadata(
@@ -35,8 +38,9 @@ export async function readJxlMetadata(
   const codestream = hasSignature(signature, CODESTREAM_SIGNATURE)
     ? source
     : await collectContainer(source, collector);
-  const header = await codestream.readRange(0, SIZE_HEADER_LENGTH);
-  collector.isIncomplete ||= header.length < SIZE_HEADER_LENGTH;
+  const declaredLength = await readDeclaredLength(codestream).catch(ignoreFormatError);
+  collector.isIncomplete ||= codestream.size < (declaredLength ?? MIN_CODESTREAM_LENGTH);
+  const header = await codestream.readRange(0, MIN_CODESTREAM_LENGTH);
   const size = await collector.readRequiredBlock(() => parseImageSize(header));
   return collector.toMetadata({
     format: "jxl",

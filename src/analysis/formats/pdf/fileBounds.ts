@@ -18,13 +18,13 @@ export async function findHeaderOffset(source: ByteSource): Promise<number | und
   return (await findPattern(source, searchRange, HEADER_PATTERN))?.offset;
 }
 
-/** A header far into the file counts only if the file also ends as a PDF, which an archive does not. */
+/** A header far into the file counts only if no other data follows the PDF, as it does in an archive. */
 export async function isPdfAfterLeadingBytes(source: ByteSource): Promise<boolean> {
   const headerOffset = await findHeaderOffset(source);
   if (headerOffset === undefined) return false;
   if (headerOffset <= MAX_STANDARD_HEADER_OFFSET) return true;
   const tail = await source.readRange(Math.max(0, source.size - TAIL_LENGTH), TAIL_LENGTH);
-  return decodeLatin1(tail).includes("startxref");
+  return decodeLatin1(tail).includes("startxref") || (await endsBeforeTrailer(source));
 }
 
 /** Tests whether the last keyword of the file belongs to an object, so that no trailer follows it. */

@@ -1,5 +1,5 @@
 import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
-import { CAMERA_EXIF } from "../../../../../test/builders/buildExif";
+import { buildExif, CAMERA_EXIF } from "../../../../../test/builders/buildExif";
 import { buildJpeg, buildJpegSegment } from "../../../../../test/builders/buildJpeg";
 import { buildSamsungTrailer } from "../../../../../test/builders/buildSamsungTrailer";
 import { buildXmp } from "../../../../../test/builders/buildXmp";
@@ -93,6 +93,16 @@ test("does not read the image data", async () => {
   const jpeg = buildJpeg({ scanData: new Uint8Array(5_000_000) });
 
   expect((await parseBytes(jpeg)).bytesRead).toBeLessThan(50_000);
+});
+
+test("joins an EXIF block that spans segments", async () => {
+  const UserComment = `${"x".repeat(70_000)} Steps: 20`;
+  const exif = buildExif({ UserComment });
+  const segments = [exif.subarray(0, 65_527), exif.subarray(65_527)].map((part) =>
+    buildJpegSegment("APP1", "Exif\0\0", part),
+  );
+
+  expect((await parseBytes(buildJpeg({ segments }))).values).toEqual({ UserComment });
 });
 
 test("survives corruption", async () => {

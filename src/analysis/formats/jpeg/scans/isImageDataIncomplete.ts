@@ -10,6 +10,8 @@ const TAIL_LENGTH = 4096;
 const END_OF_IMAGE = 0xd9;
 const FIRST_MARKER = 0xc0;
 const MAX_DECODED_SCAN_COUNT = 16;
+/** The four luma AC scans of a 64-megapixel photo. */
+const MAX_DECODED_BLOCK_COUNT = 4_000_000;
 
 /**
  * Tests whether the file ends inside the image data that starts at `dataOffset`. That data states
@@ -26,7 +28,7 @@ export async function isImageDataIncomplete(
   const segments = await listSegments(source, 0, "EOI", source.size);
   const lastSegment = segments[segments.length - 1];
   if (lastSegment?.name === "EOI") return false;
-  if (!lastSegment || lastSegment.endOffset >= source.size) return true;
+  if (!lastSegment || lastSegment.endOffset > source.size) return true;
 
   const { componentIds, scans } = await readScanHeaders(source, segments);
   if (!componentIds.every((componentId) => hasFinalScans(scans, componentId))) return true;
@@ -56,9 +58,10 @@ function selectScansToDecode(scans: Scan[]): Scan[] {
     ({ firstIndex, componentIds }) =>
       firstIndex > 0 && componentIds[0] === lastScan.componentIds[0],
   );
-  if (acScans.length > MAX_DECODED_SCAN_COUNT) {
-    throw new FormatError(`Scan count ${acScans.length} exceeds limit ${MAX_DECODED_SCAN_COUNT}`, {
-      skipCause: "too_many",
+  const blockCount = acScans.length * lastScan.unitCount;
+  if (acScans.length > MAX_DECODED_SCAN_COUNT || blockCount > MAX_DECODED_BLOCK_COUNT) {
+    throw new FormatError(`${acScans.length} scans with ${blockCount} blocks lack EOI`, {
+      skipCause: "incomplete",
     });
   }
   return acScans;

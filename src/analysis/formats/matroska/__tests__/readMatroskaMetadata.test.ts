@@ -60,6 +60,12 @@ test.each([false, true])("skips 20,000 clusters when isLive is %s", async (isLiv
   expect(media.bytesRead).toBeLessThan(100_000);
 });
 
+test("times the video track by its default frame duration", async () => {
+  const { videoTiming } = await parseMedia(buildMatroska({ frameRate: 25 }));
+
+  expect(videoTiming).toEqual({ frameCount: 50, frameRate: 25 });
+});
+
 test.each([false, true])("survives corruption when isLive is %s", async (isLive) => {
   await assertSurvivesCorruption(buildMatroska({ tags: TAGS, sei: SEI, isLive }), parseMedia);
 });

@@ -96,6 +96,29 @@ test.each([
   await expect(parseMedia(bytes)).rejects.toThrow(FileRejectedError);
 });
 
+test.each([
+  ["msf1", "heic"],
+  ["avis", "avif"],
+])("describes an image sequence of brand %s as %s", async (brand, format) => {
+  const { description } = await parseMedia(buildMp4({ brand, handlerType: "pict" }));
+
+  expect(description).toMatchObject({ format, mediaType: "image", width: 640, height: 360 });
+});
+
+test.each([
+  ["a movie", { frameCount: 121, durationSec: 121 / 24 }, { frameCount: 121, frameRate: 24 }],
+  ["a fragmented movie", { fragmentCount: 3 }, { frameCount: 3, frameRate: 1 }],
+])("times the video track of %s", async (_, options, expectedTiming) => {
+  expect((await parseMedia(buildMp4(options))).videoTiming).toEqual(expectedTiming);
+});
+
+test.each([
+  [3_850_070_400, "2026-01-01T00:00:00.000Z"],
+  [0, undefined],
+])("reads a creation time of %i as %s", async (creationTime, expectedTime) => {
+  expect((await parseMedia(buildMp4({ creationTime }))).creationTime).toBe(expectedTime);
+});
+
 test.each([0, 2])("survives corruption of a movie with %i fragments", async (fragmentCount) => {
   const mp4 = buildMp4({ fragmentCount, tags: TAGS, keys: { AIGC: "{}" }, sei: SEI });
 

@@ -92,6 +92,15 @@ test("skips cover art without reading it", async () => {
   expect(media.bytesRead).toBeLessThan(100_000);
 });
 
+test("lists the items after a box of invalid size as skipped", async () => {
+  const items = [buildTextItem("©ART", "Ada"), uint32BE(3), buildTextItem("©cmt", "Take 1")];
+
+  expect(await parseMedia(buildMp4({ movieBoxes: [buildItemList(...items)] }))).toMatchObject({
+    values: { "©ART": "Ada" },
+    skipped: [{ part: "MP4", cause: "malformed" }],
+  });
+});
+
 test("survives corruption", async () => {
   await assertSurvivesCorruption(
     buildMp4({ movieBoxes: TAG_LAYOUTS.map(([, box]) => box) }),

@@ -1,6 +1,7 @@
 import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
 import { buildOgg, OGG_CODECS } from "../../../../../test/builders/buildOgg";
-import { joinBytes } from "../../../../../test/builders/joinBytes";
+import { joinBytes, uint32BE } from "../../../../../test/builders/joinBytes";
+import { padBytes } from "../../../../../test/builders/padBytes";
 import { parseMedia } from "../../../../../test/parseMedia";
 import { FileRejectedError } from "../../../errors";
 
@@ -50,6 +51,25 @@ test("rejects a file without a supported audio stream", async () => {
   const ogg = buildOgg({ codec: { identification: joinBytes("unknown"), commentPrefix: "" } });
 
   await expect(parseMedia(ogg)).rejects.toThrow(FileRejectedError);
+});
+
+test("describes a Theora stream as video", async () => {
+  const size = [640, 360].flatMap((length) => uint32BE(length).slice(1));
+  const header = joinBytes(padBytes("\x80theora", 14), size, [0, 0], uint32BE(25), uint32BE(1));
+  // With this shift, the last granule position, 96,000, is key frame 1,500.
+  const granuleShift = 6;
+  const identification = joinBytes(padBytes(header, 41), [granuleShift << 5]);
+
+  const { description } = await parseMedia(
+    buildOgg({ codec: { identification, commentPrefix: "\x81theora" } }),
+  );
+
+  expect(description).toMatchObject({
+    mediaType: "video",
+    width: 640,
+    height: 360,
+    durationSec: 60,
+  });
 });
 
 test("survives corruption", async () => {

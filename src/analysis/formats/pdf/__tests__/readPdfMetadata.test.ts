@@ -69,6 +69,15 @@ test("reports a cyclic page tree as malformed", async () => {
   expect((await parseBytes(pdf)).skipped).toEqual([{ part: "PDF Pages", cause: "malformed" }]);
 });
 
+test.each([
+  ["kilobytes of white space", " ".repeat(5000)],
+  ["a web page", "<!DOCTYPE html><p>Warning: headers already sent</p>"],
+])("reads a document after %s", async (_, prefix) => {
+  const { values } = await parseBytes(joinBytes(prefix, buildPdf({ info: { Title: "Report" } })));
+
+  expect(values).toEqual({ Title: "Report" });
+});
+
 test.each([false, true])("survives corruption (compressed: %s)", async (isCompressed) => {
   const pages = [{ images: [buildJpeg()] }];
   const pdf = buildPdf({

@@ -60,6 +60,29 @@ test("reads a file whose directory chain is cyclic", async () => {
   expect((await parseBytes(tiff)).values).toEqual({ Software: "Editor" });
 });
 
+test("describes a CR2 file by the size in its EXIF directory", async () => {
+  const ExifIFD = { PixelXDimension: 3000, PixelYDimension: 2000 };
+  const cr2 = buildTiff({ ...SIZE, ExifIFD }, "II", "CR\x02\0\0\0\0\0");
+
+  expect((await parseBytes(cr2)).description).toMatchObject({ format: "raw", width: 3000 });
+});
+
+test("describes a NEF or ARW file by its sensor data", async () => {
+  const SubIFDs = { ImageWidth: 3000, ImageLength: 2000, PhotometricInterpretation: 32803 };
+
+  const { description } = await parseBytes(buildTiff({ ...SIZE, SubIFDs }));
+
+  expect(description).toMatchObject({ format: "raw", width: 3000 });
+});
+
+test("ignores the stale EXIF size of a resized TIFF", async () => {
+  const ExifIFD = { PixelXDimension: 3000, PixelYDimension: 2000 };
+
+  const { description } = await parseBytes(buildTiff({ ...SIZE, ExifIFD }));
+
+  expect(description).toMatchObject({ format: "tiff", width: 30 });
+});
+
 test("survives corruption", async () => {
   const tiff = buildTiff({ ...SIZE, ...CAMERA_EXIF, SubIFDs: SIZE, nextIfd: { C2PA: STORE } });
 

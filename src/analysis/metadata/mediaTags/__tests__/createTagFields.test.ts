@@ -25,6 +25,12 @@ test("returns a field for each NUL-separated value", () => {
   expect(fields.map((field) => field.value)).toEqual(["Ada", "Grace"]);
 });
 
+test("keeps the text after more separators than the value limit", () => {
+  expect(createTagFields("ID3v2.4", "COMM", `${"\0".repeat(5000)}Take 1`)).toMatchObject([
+    { value: "Take 1" },
+  ]);
+});
+
 test("returns no field for blank text", () => {
   expect(createTagFields("Block", "TPE1", "  \0")).toEqual([]);
 });
