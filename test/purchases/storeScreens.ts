@@ -1,4 +1,5 @@
 import { screen } from "expo-router/testing-library";
+import { toast } from "sonner-native";
 
 import { phone } from "../app/phone";
 import { performAction, pressControl, renderApp } from "../app/renderApp";
@@ -6,6 +7,8 @@ import { performAction, pressControl, renderApp } from "../app/renderApp";
 const TOAST_TIMEOUT_MS = 5000;
 
 beforeEach(() => {
+  // The library keeps its toasts in a global store.
+  toast.dismiss();
   // The app logs each verification that an unreachable store fails.
   jest.spyOn(console, "warn").mockImplementation(() => {});
 });

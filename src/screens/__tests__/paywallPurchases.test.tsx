@@ -108,6 +108,7 @@ describe.each(FAKE_STORES)("on %s", (_, FakeStore) => {
     });
 
     test("keeps the spinner and the selection while the network drops", async () => {
+      store.outcome = "failed";
       await launchAndBuy(store, "Weekly");
 
       await setOnline(false);
