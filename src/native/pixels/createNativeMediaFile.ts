@@ -4,6 +4,7 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { FileAccess } from "../../../modules/file-access";
 import type { DecodedImage, PixelSize } from "../../analysis/pixels/types";
 import type { MediaFile } from "../../imaging/createPixelPlatform";
+import { MAX_VIDEO_FRAME_SIDE } from "../../imaging/decodedSize";
 import { allocateTemporaryFile, deleteTemporaryFile } from "../files/temporaryFiles";
 import { writeVideoFrame } from "../files/writeVideoFrame";
 import { nativeSkiaDecoder } from "./nativeSkiaDecoder";
@@ -15,7 +16,7 @@ export function createNativeMediaFile(uri: string): MediaFile {
     readBytes: () => new File(uri).bytes(),
     decodeImage: async (reducedSize) =>
       decodeTemporaryFile(await (reducedSize ? writeReducedJpeg(uri, reducedSize) : writePng(uri))),
-    decodeVideoFrame: async (timeSec) => decodeTemporaryFile(await writeVideoFrame(uri, timeSec)),
+    decodeVideoFrame: (timeSec) => decodeVideoFrame(uri, timeSec),
   };
 }
 
@@ -24,6 +25,21 @@ async function decodeTemporaryFile(temporaryUri: string): Promise<DecodedImage> 
     .bytes()
     .finally(() => deleteTemporaryFile(temporaryUri));
   return nativeSkiaDecoder.decodeBytes(bytes);
+}
+
+async function decodeVideoFrame(uri: string, timeSec: number): Promise<DecodedImage> {
+  const frame = await decodeTemporaryFile(await writeVideoFrame(uri, timeSec));
+  const { width, height } = frame;
+  const scale = MAX_VIDEO_FRAME_SIDE / Math.max(width, height);
+  if (scale >= 1) return frame;
+  try {
+    const size = { width: Math.round(width * scale), height: Math.round(height * scale) };
+    return await nativeSkiaDecoder.importPixels(
+      frame.readResized({ x: 0, y: 0, width, height }, size),
+    );
+  } finally {
+    frame.dispose();
+  }
 }
 
 async function writePng(uri: string): Promise<string> {

@@ -15,7 +15,7 @@ export const nativeSkiaDecoder: SkiaDecoder = {
 };
 
 /** Native reads and raster surfaces have no colour space, so the colour profile has no effect. */
-async function decodeBytes(bytes: Uint8Array): Promise<DecodedImage> {
+async function decodeBytes(bytes: Uint8Array, orientation?: number): Promise<DecodedImage> {
   const data = createSkiaData(skia, bytes);
   const lazyImage = skia.Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
@@ -24,7 +24,7 @@ async function decodeBytes(bytes: Uint8Array): Promise<DecodedImage> {
     assertDecodableSize({ width: lazyImage.width(), height: lazyImage.height() });
     const rasterImage = lazyImage.makeNonTextureImage();
     if (!rasterImage) throw new Error(`Skia could not decode the ${bytes.length} image bytes`);
-    return createDecodedImage(skia, rasterImage);
+    return createDecodedImage(skia, rasterImage, orientation);
   } finally {
     lazyImage.dispose();
   }

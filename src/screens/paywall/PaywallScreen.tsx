@@ -39,7 +39,7 @@ export function PaywallScreen(): ReactNode {
         <Logo size={48} />
       </ScreenHeader>
       <ScreenContent>
-        <AppText role="heading" variant="title" className="text-center">
+        <AppText role="heading" variant="title" className="pt-1 text-center">
           {t("common.premiumName")}
         </AppText>
         <AccountNotice />

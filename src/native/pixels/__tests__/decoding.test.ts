@@ -46,6 +46,14 @@ test("decodes a PNG without a system decoder", async () => {
   expect(ImageManipulator.manipulate).not.toHaveBeenCalled();
 });
 
+test("applies the EXIF orientation of a PNG", async () => {
+  writeFile(INPUT_URI, buildPng({ width: 2, height: 1, rgba: joinBytes(RGBA, RGBA) }));
+
+  const image = await platform.decodeImage({ format: "png", orientation: 6 });
+
+  expect(image).toMatchObject({ width: 1, height: 2 });
+});
+
 test("refuses an image that is far larger than its container declares", async () => {
   const header = buildPngChunk("IHDR", uint32BE(10_000), uint32BE(10_000), [8, 6, 0, 0, 0]);
   writeFile(INPUT_URI, joinBytes(PNG.subarray(0, 8), header, buildPngChunk("IDAT")));
@@ -90,6 +98,16 @@ test("requests a video frame at full quality and in whole milliseconds", async (
   await platform.decodeVideoFrame(1 / 3);
 
   expect(getThumbnailAsync).toHaveBeenCalledWith(INPUT_URI, { time: 333, quality: 1 });
+});
+
+test("reduces a video frame to 1920 pixels on its long side", async () => {
+  mockVideoFrame(
+    buildPng({ width: 3840, height: 4, rgba: new Uint8Array(3840 * 4 * 4).fill(255) }),
+  );
+
+  const frame = await platform.decodeVideoFrame(0);
+
+  expect(frame).toMatchObject({ width: 1920, height: 2 });
 });
 
 test("deletes a video frame that cannot be decoded", async () => {
