@@ -2,7 +2,7 @@ import type { ByteSource } from "../bytes/ByteSource";
 import { collectTrailingTags } from "../formats/mp3/collectTrailingTags";
 import { findMpegStream, type MpegStream } from "../formats/mp3/findMpegStream";
 import { MetadataCollector } from "../metadata/MetadataCollector";
-import { estimateFrameAmplitudes } from "./estimateFrameAmplitudes";
+import { estimateMp3Amplitudes } from "./estimateMp3Amplitudes";
 
 /** One second at 128 kbit/s. */
 const MAX_WINDOW_LENGTH = 16 * 1024;
@@ -46,7 +46,7 @@ function getOffsetAtTime({ frames, seekTable }: MpegStream, timeFraction: number
 async function measureWindow(source: ByteSource, offset: number, length: number): Promise<number> {
   const leadingLength = Math.min(offset, MARGIN_LENGTH);
   const bytes = await source.readRange(offset - leadingLength, length + 2 * MARGIN_LENGTH);
-  const amplitudes = estimateFrameAmplitudes(bytes, { offset: leadingLength, length });
+  const amplitudes = estimateMp3Amplitudes(bytes, { offset: leadingLength, length });
   // The estimate is an upper bound, so the highest frames are the least reliable.
   const keptCount = Math.round(amplitudes.length * KEPT_FRAME_FRACTION);
   const keptAmplitudes = amplitudes.sort((first, second) => first - second).slice(0, keptCount);

@@ -1,14 +1,22 @@
 import { assertSurvivesCorruption } from "../../../../test/assertSurvivesCorruption";
+import { buildAiff, buildCaf } from "../../../../test/builders/buildAudioFiles";
 import { buildMpegFrame } from "../../../../test/builders/buildMp3";
-import { buildOgg } from "../../../../test/builders/buildOgg";
+import { buildOgg, OGG_CODECS } from "../../../../test/builders/buildOgg";
 import { buildWav } from "../../../../test/builders/buildWav";
-import { joinBytes, uint16LE, uint32BE, uint32LE } from "../../../../test/builders/joinBytes";
+import {
+  joinBytes,
+  uint16BE,
+  uint16LE,
+  uint32BE,
+  uint32LE,
+} from "../../../../test/builders/joinBytes";
 import { padBytes } from "../../../../test/builders/padBytes";
 import { createSparseSource } from "../../../../test/createSparseSource";
 import { parseMedia } from "../../../../test/parseMedia";
 import { createMemorySource } from "../../bytes/ByteSource";
 import { createBufferedSource } from "../../bytes/createBufferedSource";
 import { computeWaveform } from "../computeWaveform";
+import { packBits } from "./packBits";
 
 const BAR_COUNT = 4;
 const ENVELOPE = [0, 0.25, 1, 0.5];
@@ -26,16 +34,6 @@ function buildSamples(encodeSample) {
     Array.from({ length: SAMPLES_PER_BAR }, (_, index) => (index % 2 ? level : -level)),
   );
   return joinBytes(...samples.map(encodeSample));
-}
-
-function packBits(...valuesWithBitCounts) {
-  const bits = valuesWithBitCounts.map(([value, bitCount]) =>
-    value.toString(2).padStart(bitCount, "0"),
-  );
-  return bits
-    .join("")
-    .match(/.{1,8}/g)
-    .map((byte) => parseInt(byte.padEnd(8, "0"), 2));
 }
 
 /** The MPEG-1 frames of one bar, with one scale factor for all low bands. */
@@ -92,9 +90,19 @@ describe("for WAV", () => {
     expect(source.bytesRead).toBeLessThan(4_000_000);
   });
 
-  test("survives corruption", async () => {
+  test("throws only input errors for a corrupted file", async () => {
     await assertSurvivesCorruption(buildWav({ samples: new Uint8Array(32) }), computeFileWaveform);
   });
+});
+
+test.each([
+  ["AIFF", buildAiff, uint16BE],
+  ["little-endian AIFF", (options) => buildAiff({ ...options, compressionType: "sowt" }), uint16LE],
+  ["CAF", buildCaf, uint16BE],
+])("follows the envelope of %s", async (_, buildFile, encodeInteger) => {
+  const file = buildFile({ samples: buildSamples((sample) => encodeInteger(sample * 2 ** 14)) });
+
+  expect(await computeFileWaveform(file)).toEqual(ENVELOPE);
 });
 
 describe("for MP3", () => {
@@ -130,7 +138,7 @@ describe("for MP3", () => {
     expect(await computeFileWaveform(mp3)).toEqual([1, 0, 0, 0]);
   });
 
-  test("survives corruption", async () => {
+  test("throws only input errors for a corrupted file", async () => {
     await assertSurvivesCorruption(buildBar({ frameCount: 4 }), computeFileWaveform);
   });
 });
@@ -138,7 +146,8 @@ describe("for MP3", () => {
 test.each([
   ["ADPCM", buildWav({ formatTag: 2 })],
   ["a WAV file without samples", buildWav({ samples: new Uint8Array(0) })],
-  ["Opus", buildOgg()],
+  ["Vorbis", buildOgg({ codec: OGG_CODECS.Vorbis })],
+  ["compressed AIFF", buildAiff({ compressionType: "ima4" })],
 ])("returns null for %s", async (_, bytes) => {
   expect(await computeFileWaveform(bytes)).toBeNull();
 });

@@ -14,7 +14,7 @@ const TABLE_MAXIMA = [
  * Estimates the amplitude of each Layer III frame that overlaps `range` of `bytes`, without
  * decoding it. The frames before `range` supply the bit reservoir.
  */
-export function estimateFrameAmplitudes(bytes: Uint8Array, range: ByteRange): number[] {
+export function estimateMp3Amplitudes(bytes: Uint8Array, range: ByteRange): number[] {
   const amplitudes: number[] = [];
   const mainData = new Uint8Array(bytes.length);
   let mainDataLength = 0;

@@ -1,9 +1,6 @@
 import type { ByteSource } from "../bytes/ByteSource";
-import { listWavChunks } from "../formats/wav/listWavChunks";
-import { readWavStream, type WavStream } from "../formats/wav/readWavStream";
+import type { PcmStream } from "./pcmStreams";
 
-const INTEGER_FORMAT_TAG = 1;
-const FLOAT_FORMAT_TAG = 3;
 const WINDOWS_PER_BAR = 16;
 const MAX_WINDOW_LENGTH = 4 * 1024;
 const MAX_MEASURED_BLOCKS_PER_WINDOW = 64;
@@ -12,12 +9,12 @@ const MAX_MEASURED_CHANNEL_COUNT = 2;
 /** Returns the sample at `offset`, on a scale that depends on the format. */
 type ReadSample = (view: DataView, offset: number) => number;
 
-/** Measures the RMS level of each bar in a few windows. Returns null for compressed samples. */
-export async function measureWavLevels(
+/** Measures the RMS level of each bar in a few windows. Returns null for an unusual sample size. */
+export async function measurePcmLevels(
   source: ByteSource,
+  stream: PcmStream,
   barCount: number,
 ): Promise<number[] | null> {
-  const stream = await readWavStream(source, await listWavChunks(source));
   const readSample = getSampleReader(stream);
   const { samples, blockSize } = stream;
   const blockCount = Math.floor(samples.length / blockSize);
@@ -39,22 +36,23 @@ export async function measureWavLevels(
   return levels;
 }
 
-function getSampleReader({ formatTag, blockSize, channelCount }: WavStream): ReadSample | null {
+function getSampleReader(stream: PcmStream): ReadSample | null {
+  const { sampleType, isLittleEndian, blockSize, channelCount } = stream;
   const sampleSize = blockSize / channelCount;
-  if (formatTag === FLOAT_FORMAT_TAG) {
-    if (sampleSize === 4) return (view, offset) => view.getFloat32(offset, true);
-    if (sampleSize === 8) return (view, offset) => view.getFloat64(offset, true);
+  if (sampleType === "float") {
+    if (sampleSize === 4) return (view, offset) => view.getFloat32(offset, isLittleEndian);
+    if (sampleSize === 8) return (view, offset) => view.getFloat64(offset, isLittleEndian);
+    return null;
   }
-  if (formatTag === INTEGER_FORMAT_TAG) {
-    if (sampleSize === 1) return (view, offset) => view.getUint8(offset) - 0x80;
-    // The two most significant bytes are precise enough for a drawing.
-    if ([2, 3, 4].includes(sampleSize))
-      return (view, offset) => view.getInt16(offset + sampleSize - 2, true);
-  }
-  return null;
+  if (![1, 2, 3, 4].includes(sampleSize)) return null;
+  if (sampleType === "unsigned") return (view, offset) => view.getUint8(offset) - 0x80;
+  if (sampleSize === 1) return (view, offset) => view.getInt8(offset);
+  // The two most significant bytes are precise enough for a drawing.
+  const skippedLength = isLittleEndian ? sampleSize - 2 : 0;
+  return (view, offset) => view.getInt16(offset + skippedLength, isLittleEndian);
 }
 
-function measurePower(bytes: Uint8Array, stream: WavStream, readSample: ReadSample): number {
+function measurePower(bytes: Uint8Array, stream: PcmStream, readSample: ReadSample): number {
   const { blockSize, channelCount } = stream;
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const sampleSize = blockSize / channelCount;
