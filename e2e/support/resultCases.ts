@@ -58,9 +58,9 @@ export function buildTransparentPng() {
   return sharp(Buffer.from(shapes)).png().toBuffer();
 }
 
-function runFfmpeg(inputArguments, outputArguments) {
+function runFfmpeg(inputArguments, outputArguments, input) {
   const ffmpegArguments = `-v error ${inputArguments} -map_metadata -1 ${outputArguments} -`;
-  return execFileSync("ffmpeg", ffmpegArguments.split(" "));
+  return execFileSync("ffmpeg", ffmpegArguments.split(" "), { input });
 }
 
 function buildVoiceNote() {
@@ -72,6 +72,16 @@ function buildEightSecondClip() {
   return runFfmpeg(
     input,
     "-vf scale=320:180,fps=24 -c:v vp9 -deadline realtime -movflags empty_moov -f mp4",
+  );
+}
+
+/** The hue changes, because Deep Detection examines identical frames only once. */
+async function buildMarkedVideo() {
+  const { bytes } = await buildMarkedImage();
+  return runFfmpeg(
+    "-f jpeg_pipe -framerate 4 -i -",
+    "-vf loop=7:1,hue=h=12*n -c:v vp9 -crf 20 -pix_fmt yuv420p -movflags empty_moov -f mp4",
+    bytes,
   );
 }
 
@@ -189,7 +199,7 @@ const PIXEL_CASES = {
   },
   "mark-in-video": {
     name: "storm-clip.mp4",
-    build: async () => buildVideo((await buildMarkedImage()).bytes).bytes,
+    build: buildMarkedVideo,
     isDeep: true,
     textKey: "evidence.corner.bottomRight",
   },

@@ -1,4 +1,4 @@
-import type { Evidence, EvidenceSource } from "../../analysis/Evidence";
+import type { Evidence, EvidenceSource, Finding } from "../../analysis/Evidence";
 import type { IconName } from "../common/Icon";
 
 const SOURCE_ICONS: Record<EvidenceSource, IconName> = {
@@ -14,6 +14,13 @@ const SOURCE_ICONS: Record<EvidenceSource, IconName> = {
   visible_watermark: "eye-outline",
 };
 
+/** These findings differ from the others of their source. */
+const FINDING_ICONS: Partial<Record<Finding, IconName>> = {
+  generator_length: "timer-outline",
+  credentials_changed: "warning-outline",
+  credentials_invalid: "warning-outline",
+};
+
 export function getEvidenceIcon({ source, finding }: Evidence): IconName {
-  return finding === "generator_length" ? "timer-outline" : SOURCE_ICONS[source];
+  return FINDING_ICONS[finding] ?? SOURCE_ICONS[source];
 }

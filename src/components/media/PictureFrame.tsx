@@ -67,7 +67,7 @@ export function PictureFrame(props: PictureFrameProps): ReactNode {
 
   return (
     <View
-      className="overflow-hidden bg-pictureBackdrop"
+      className={`overflow-hidden ${hasMargins ? "bg-pictureBackdrop" : "bg-surfaceElevated"}`}
       style={{ ...frame, ...getCornerRadii(frame, cornerRadius, outline) }}
     >
       {hasMargins && (

@@ -98,7 +98,9 @@ function describeNoTraces(t: TFunction, check: Check): ResultDescription {
 
 function getNoTracesHeadline(t: TFunction, check: Check, copyKind: CopyKind | null): string {
   if (copyKind === "screenshot") return t("headline.screenshot");
-  if (copyKind === "paste" || copyKind === "video") return t("headline.copy");
+  const hasLostLocation =
+    check.credentials && getCredentialsState(check.credentials) === "location_removed";
+  if (copyKind === "paste" || copyKind === "video" || hasLostLocation) return t("headline.copy");
   if (listUnreadParts(t, check).length > 0) return t("headline.noTracesInPart");
   if (copyKind === "untagged_audio")
     return t("headline.untagged", { subject: describeFile(t, check) });

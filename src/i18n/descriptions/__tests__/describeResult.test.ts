@@ -93,6 +93,11 @@ describe.each([
   ["a paste", { coverage: { isReencoded: true } }, "This copy can’t tell us much."],
   ["a screenshot", { coverage: { isScreenshot: true } }, "This screenshot can’t tell us much."],
   ["a video without camera data", { mediaType: "video" }, "This copy can’t tell us much."],
+  [
+    "a signed photo whose location was removed",
+    { credentials: buildCredentials({ bindingStatus: "mismatch", isLocationRemoved: true }) },
+    "This copy can’t tell us much.",
+  ],
   ["a tagged voice note", { mediaType: "audio", format: "caf" }, "This copy can’t tell us much."],
   ["a tagged song", { mediaType: "audio" }, "We found no traces of AI in the tags."],
   [
