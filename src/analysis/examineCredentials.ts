@@ -52,6 +52,7 @@ function createAsset(metadata: MediaMetadata, context: CredentialsContext): Asse
   const { parts, listBoxes } = metadata.manifestStore;
   return {
     ...context,
+    format: metadata.description.format,
     listBoxes,
     storeLength: parts.reduce((sum, part) => sum + part.length, 0),
     findZeroedLocation: () => findZeroedLocation(context.source, metadata),

@@ -66,5 +66,6 @@ test("truncates a long value without splitting an emoji", async () => {
 
   const { evidence } = await analyzeBytes(buildPng({ text: { parameters } }));
 
-  expect(evidence[0].value).toBe(`${"🦊".repeat(MAX_STORED_VALUE_LENGTH / 2 - 1)}…`);
+  const value = `${"🦊".repeat(MAX_STORED_VALUE_LENGTH / 2 - 1)}…`;
+  expect(evidence[0]).toMatchObject({ value, isTruncated: true });
 });

@@ -1,5 +1,6 @@
 import { analyzeBytes } from "../../../test/analyzeBytes";
 import { buildJpeg } from "../../../test/builders/buildJpeg";
+import { buildOgg } from "../../../test/builders/buildOgg";
 import { buildPng } from "../../../test/builders/buildPng";
 import { joinBytes } from "../../../test/builders/joinBytes";
 
@@ -36,4 +37,13 @@ test("lists an unreadable manifest store as a malformed block", async () => {
     credentials: null,
     coverage: { skipped: [{ part: "C2PA", cause: "malformed" }] },
   });
+});
+
+test.each([
+  [{ ENCODER: "libopus" }, false],
+  [{ TITLE: "Harvest" }, true],
+])("for a clip with the comments %j, hasTags is %s", async (comments, expectedValue) => {
+  const { coverage } = await analyzeBytes(buildOgg({ comments }));
+
+  expect(coverage.hasTags).toBe(expectedValue);
 });

@@ -80,3 +80,12 @@ describe("the credentials of a picture", () => {
     });
   });
 });
+
+test("names the attachment that is an AI image", async () => {
+  const analysis = await analyzeBytes(buildPdf({ attachments: { "fox.jpg": AI_JPEG } }));
+
+  expect(analysis).toMatchObject({
+    reasonKey: "document_contains",
+    reasonParams: { attachmentName: "fox.jpg" },
+  });
+});

@@ -1,15 +1,18 @@
 import fc from "fast-check";
 
 import { analyzeBytes } from "../../../test/analyzeBytes";
+import { buildBox } from "../../../test/builders/buildBox";
 import { buildCertificate } from "../../../test/builders/buildCertificate";
 import { CAMERA_EXIF } from "../../../test/builders/buildExif";
 import { buildJpeg } from "../../../test/builders/buildJpeg";
 import { buildManifestStore, buildSourceTypeUri } from "../../../test/builders/buildManifestStore";
 import { buildMp4 } from "../../../test/builders/buildMp4";
-import { buildPng } from "../../../test/builders/buildPng";
+import { buildPdf } from "../../../test/builders/buildPdf";
+import { buildPng, buildPngChunk } from "../../../test/builders/buildPng";
 import { buildSignedFile } from "../../../test/builders/buildSignedFile";
 import { buildWav } from "../../../test/builders/buildWav";
 import { joinBytes } from "../../../test/builders/joinBytes";
+import { padBytes } from "../../../test/builders/padBytes";
 import { parseBytes } from "../../../test/parseBytes";
 import { overwriteText } from "../c2pa/__tests__/overwriteText";
 import { getCredentialsState } from "../c2pa/credentialsState";
@@ -62,6 +65,13 @@ async function readStoreBytes(file) {
 
 async function readActiveManifest(file) {
   return (await readManifestStore(await readStoreBytes(file))).activeManifest;
+}
+
+/** The signature is deterministic, so this equals the store of `file` with its padding cut out. */
+async function buildUnpaddedStore(file) {
+  const binding = (await readActiveManifest(file)).assertions.find(isHashAssertion);
+  const assertions = { ...CAMERA_MANIFEST.assertions, [binding.label]: binding.content };
+  return buildManifestStore({ ...CAMERA_MANIFEST, assertions });
 }
 
 function spliceBytes(bytes, offset, deletedCount, insertedBytes) {
@@ -160,9 +170,7 @@ test.each(["JPEG", "PNG"])(
   async (format) => {
     const embedStore = EMBEDDERS[format];
     const file = buildSignedFile(embedStore, { ...CAMERA_MANIFEST, paddingLength: 2000 });
-    const binding = (await readActiveManifest(file)).assertions.find(isHashAssertion);
-    const assertions = { ...CAMERA_MANIFEST.assertions, [binding.label]: binding.content };
-    const otherPicture = embedStore(buildManifestStore({ ...CAMERA_MANIFEST, assertions }), 1);
+    const otherPicture = embedStore(await buildUnpaddedStore(file), 1);
 
     const forgery = spliceBytes(file, 0, otherPicture.length, otherPicture);
 
@@ -177,4 +185,36 @@ test("changed credentials do not supply the camera's name", async () => {
   const { evidence } = await analyzeBytes(jpeg);
 
   expect(evidence.map(({ finding }) => finding)).toEqual(["credentials_changed", "missing_camera"]);
+});
+
+test("a PNG is changed by a second store", async () => {
+  const png = buildSignedFile(EMBEDDERS.PNG, CAMERA_MANIFEST);
+  const endOffset = png.length - buildPngChunk("IEND").length;
+
+  const forgery = spliceBytes(png, endOffset, 0, buildPngChunk("caBX", buildManifestStore()));
+
+  expect(await readState(forgery)).toBe("changed, mismatch");
+});
+
+test("a PDF is changed by an incremental update", async () => {
+  const pdf = buildSignedFile((manifestStore) => buildPdf({ manifestStore }), CAMERA_MANIFEST);
+
+  const forgery = joinBytes(pdf, "\n99 0 obj\n(Added)\nendobj\n%%EOF\n");
+
+  expect(await readState(forgery)).toBe("changed, mismatch");
+});
+
+test("a PDF inside the unhashed boxes of a signed video is changed", async () => {
+  const mp4 = buildSignedFile(EMBEDDERS.MP4, { ...CAMERA_MANIFEST, paddingLength: 4000 });
+  const mediaOffset = Buffer.from(mp4).indexOf("mdat") - 4;
+  const pdf = buildPdf({ manifestStore: await buildUnpaddedStore(mp4) });
+
+  const forgery = spliceBytes(
+    mp4,
+    0,
+    mediaOffset,
+    buildBox("uuid", padBytes(pdf, mediaOffset - 8)),
+  );
+
+  expect(await readState(forgery)).toBe("changed, mismatch");
 });

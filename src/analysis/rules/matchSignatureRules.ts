@@ -76,7 +76,11 @@ function findMatches<Field>(
       const { field, text, isExact, creditExtent = "whole" } = target;
       const match = getPattern(condition).exec(text);
       if (!match || (isExact && match[0] !== text)) continue;
-      const matchedText = [...new Set(match.slice(1))].filter(Boolean).join(" … ") || match[0];
+      const matchedText =
+        [...new Set(match.slice(1))]
+          .filter(Boolean)
+          .map((text) => text.trim())
+          .join(" … ") || match[0];
       matches.push({ field, matchedText, creditExtent });
     }
   }

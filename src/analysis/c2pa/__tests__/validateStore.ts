@@ -21,6 +21,7 @@ export async function validateStore(
   const asset = {
     ...context,
     source,
+    format: "mp4" as const,
     listBoxes: boxes && (async () => boxes),
     storeLength: storeBytes.length,
     findZeroedLocation: async () => undefined,

@@ -2,7 +2,7 @@ import { equalBytes } from "@noble/curves/utils.js";
 
 import { createRangeSource, type ByteRange, type ByteSource } from "../../bytes/ByteSource";
 import type { HashSegment } from "../../bytes/Hasher";
-import type { EmbeddedManifestStore, NamedBox } from "../../MediaMetadata";
+import type { EmbeddedManifestStore, FileFormat, NamedBox } from "../../MediaMetadata";
 import { requireBytes, type UnknownRecord } from "../encoding/values";
 import { requireHashAlgorithm } from "../signature/algorithms";
 import type { ValidationContext } from "../ValidationContext";
@@ -11,6 +11,7 @@ import { getEndOffset, isOverlapping } from "./ranges";
 /** The content that a hard binding covers: a file, or one part of it. */
 export interface Asset extends ValidationContext {
   source: ByteSource;
+  format: FileFormat;
   listBoxes?: EmbeddedManifestStore["listBoxes"];
   storeLength: number;
   findZeroedLocation: () => Promise<ByteRange | undefined>;

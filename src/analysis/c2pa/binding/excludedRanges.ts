@@ -22,6 +22,8 @@ const MAX_BOX_PADDING_LENGTH = 1;
 /** What a container adds to a store: headers, and in Ogg a share of the length. */
 const MAX_FRAMING_LENGTH = 1024;
 const MAX_FRAMING_RATIO = 0.02;
+/** Unless these bytes are hashed, a file of another format can be built in the excluded range. */
+const FILE_SIGNATURE_LENGTH = 12;
 
 /**
  * Examines the ranges that a matching data hash leaves out. Returns false if content has taken
@@ -78,6 +80,10 @@ function isUnhashedContent(box: NamedBox, exclusion: ByteRange): boolean {
 }
 
 function assertOnlyStoreIsExcluded(exclusions: ByteRange[], storeLength: number): void {
+  const firstOffset = Math.min(...exclusions.map(({ offset }) => offset));
+  if (firstOffset < FILE_SIGNATURE_LENGTH) {
+    throw new FormatError(`The exclusion at offset ${firstOffset} covers the file signature`);
+  }
   const excludedLength = exclusions.reduce((sum, { length }) => sum + length, 0);
   if (excludedLength > storeLength * (1 + MAX_FRAMING_RATIO) + MAX_FRAMING_LENGTH) {
     throw new FormatError(`Excluded length ${excludedLength} exceeds storeLength ${storeLength}`);

@@ -2,6 +2,7 @@ import { numberToBytesBE } from "@noble/curves/utils.js";
 
 import { FormatError } from "../../errors";
 import { type BoxHeader, listBoxHeaders } from "../../formats/isobmff/boxes";
+import type { FileFormat } from "../../MediaMetadata";
 import { toRecords, type UnknownRecord } from "../encoding/values";
 import { assertMediaIsHashed } from "./assertMediaIsHashed";
 import { matchSegments, type Asset } from "./Asset";
@@ -10,10 +11,13 @@ import { type HashedBox, joinSegments, matchFragments, matchMediaData } from "./
 import { createRange, subtractRanges } from "./ranges";
 
 const OFFSET_FIELD_LENGTH = 8;
+const ISOBMFF_FORMATS: FileFormat[] = ["3gp", "avif", "heic", "m4a", "mov", "mp4"];
 
 /** Checks `c2pa.hash.bmff.v2` or `.v3`, which has a hash of the file, Merkle trees, or both. */
 export async function matchBmffHash(binding: UnknownRecord, asset: Asset): Promise<boolean> {
-  const { source } = asset;
+  const { source, format } = asset;
+  // The first boxes are not hashed, so a file of another format fits inside them.
+  if (!ISOBMFF_FORMATS.includes(format)) return false;
   const rootBoxes = await listBoxHeaders(source, 0, source.size);
   const exclusionsByRoot = await listBmffExclusions(binding, rootBoxes, asset);
   const boxes = rootBoxes.map((box) => createHashedBox(box, exclusionsByRoot.get(box) ?? []));

@@ -30,7 +30,7 @@ test("reads all of a ComfyUI graph with embedded pictures", () => {
 test("reports the matched settings without the prompt", () => {
   const { evidence } = examineImage({ value: `my house at 48.85837, 2.29448\n${PARAMETERS}` });
 
-  expect(evidence[0].matchedText).toBe("Steps: 20 … Sampler: Euler … CFG scale: 7");
+  expect(evidence[0].matchedText).toBe("Steps: 20 … Sampler: Euler a");
 });
 
 test("names the producer of an AIGC label that is an XMP structure", () => {

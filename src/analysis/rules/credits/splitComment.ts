@@ -29,7 +29,7 @@ const CLASSES_BY_PATTERN: [RegExp, WordClass][] = [
   ],
   // A version, a date, an identifier, a URL or a symbol.
   [
-    /^(?:v?\d[\d.:/+tz-]*|[\da-f-]{32,36}|chirp-\S+|eleven_\w+|[^\w\u00c0-\u1fff\u3040-\ud7af]+)$/,
+    /^(?:v?\d[\d.:/+tz-]*|[\da-f-]{32,36}|\w+-\d[\d.]*|chirp-\S+|eleven_\w+|[^\w\u00c0-\u1fff\u3040-\ud7af]+)$/,
     "modifier",
   ],
   [/^(?:https?:\/\/\S+|[\w.]{1,40}\.(?:ai|com|io)(?:\/\S*)?)$/, "modifier"],
@@ -37,7 +37,10 @@ const CLASSES_BY_PATTERN: [RegExp, WordClass][] = [
 /** Makes one word of each fixed expression, and separate words of a colon or a question mark. */
 const REPLACEMENTS: [RegExp, string][] = [
   [/[?？](?=\s|$)/g, " ?\n"],
-  [/:(?=\s)|：|=(?=\s)/g, " : "],
+  [/:(?=\s)|：/g, " : "],
+  [/(^|\s)(\w{1,20}) ?=/g, "$1$2 : "],
+  [/\b(by|using|with) ["“]([^"”]{1,40})["”]/gi, "$1 $2"],
+  [/\(c\)/gi, "©"],
   [/’/g, "'"],
   [/\b(?:dall|l)'(?=i)|\bthe (?:help|aid|assistance) of\b/gi, " "],
   [/\btext to (speech|music|video|image)\b/gi, "text-to-$1"],

@@ -1,10 +1,11 @@
 import { checkBinding, hashParts } from "./checkBinding";
 
 const FILE = "head[store]tail";
+const BOXES = [{ name: "C2PA", offset: 4, length: 7 }];
 const BINDING = { exclusions: [{ start: 4, length: 7 }], hash: hashParts("headtail") };
 
-test("matches whatever the excluded range holds", async () => {
-  expect(await checkBinding({ "c2pa.hash.data": BINDING }, "head[other]tail")).toBe("match");
+test("matches whatever the store's box holds", async () => {
+  expect(await checkBinding({ "c2pa.hash.data": BINDING }, "head[other]tail", BOXES)).toBe("match");
 });
 
 test.each([
@@ -21,7 +22,9 @@ test("accepts overlapping exclusions in any order", async () => {
     { start: 4, length: 4 },
   ];
 
-  expect(await checkBinding({ "c2pa.hash.data": { ...BINDING, exclusions } }, FILE)).toBe("match");
+  expect(await checkBinding({ "c2pa.hash.data": { ...BINDING, exclusions } }, FILE, BOXES)).toBe(
+    "match",
+  );
 });
 
 test.each([
@@ -37,11 +40,15 @@ test("is unchecked without a hard binding", async () => {
   expect(await checkBinding({}, FILE)).toBe("unchecked");
 });
 
-test("is unchecked if far more than the store is excluded in a format without boxes", async () => {
+test.each([
+  ["only the store", 100, 500, "match"],
+  ["far more than the store", 100, 9000, "unchecked"],
+  ["the file signature", 2, 500, "unchecked"],
+])("excluding %s in a format without boxes", async (_, start, length, expectedStatus) => {
   const file = new Uint8Array(10_000);
-  const binding = { exclusions: [{ start: 0, length: file.length }], hash: hashParts() };
+  const binding = { exclusions: [{ start, length }], hash: hashParts(file.subarray(length)) };
 
-  expect(await checkBinding({ "c2pa.hash.data": binding }, file)).toBe("unchecked");
+  expect(await checkBinding({ "c2pa.hash.data": binding }, file)).toBe(expectedStatus);
 });
 
 describe("the excluded range of the store", () => {

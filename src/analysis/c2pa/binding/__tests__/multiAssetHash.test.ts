@@ -31,7 +31,7 @@ test("does not match a file without a required part", async () => {
 test("measures a part's exclusions from the start of that part", async () => {
   const assertions = buildAssertions({ isVideoOptional: false });
 
-  expect(await checkBinding(assertions, "imageVideo")).toBe("match");
+  expect(await checkBinding(assertions, "imageVideo", [])).toBe("match");
 });
 
 test.each([
