@@ -13,7 +13,7 @@ const PICTURE_PATHS = [
   SAMPLES.likelyAiImage,
 ];
 
-/** The EXIF of every seventh picture. Null gives a picture without metadata. */
+/** The pictures take these EXIF tags in turn. Null gives a picture without metadata. */
 const EXIF_CYCLE = [
   null,
   { Make: "NIKON", Model: "D750" },
@@ -24,7 +24,7 @@ const EXIF_CYCLE = [
   null,
 ];
 
-/** Each index gives another picture. Two in every twenty have a generator's size. */
+/** Each index gives another picture. Every tenth has a generator's size. */
 export async function buildNumberedPicture(index) {
   const [width, height] = index % 10 === 3 ? [1024, 1024] : [640 + index, 480];
   const picture = sharp(PICTURE_PATHS[index % PICTURE_PATHS.length])

@@ -15,12 +15,7 @@ import { useApp } from "../../store/AppContext";
 import type { ColorName } from "../../styles/tokens";
 import { useTheme } from "../../styles/useTheme";
 
-interface BatchProgressProps {
-  jobs: JobState[];
-  isRestored: boolean;
-}
-
-export function BatchProgress({ jobs, isRestored }: BatchProgressProps): ReactNode {
+export function BatchProgress({ jobs }: { jobs: JobState[] }): ReactNode {
   const { t } = useTranslation();
   const isRunning = jobs.some(isJobPending);
   const status = describeStatus(t, jobs);
@@ -50,11 +45,6 @@ export function BatchProgress({ jobs, isRestored }: BatchProgressProps): ReactNo
             <Remark icon="time-outline" text={`${t("batch.checkedBefore")} · ${duplicateCount}`} />
           )}
         </View>
-      )}
-      {isRestored && (
-        <AppText variant="caption" color="foregroundSecondary" className="pt-2">
-          {t("batch.restored")}
-        </AppText>
       )}
       {isRunning && <KeepAwake />}
     </View>

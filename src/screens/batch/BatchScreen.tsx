@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { groupBatchJobs, listBatchCheckIds, type BatchGroup } from "../../checks/batchGroups";
+import { AppText } from "../../components/common/AppText";
 import { SectionTitle } from "../../components/common/SectionTitle";
 import { Column } from "../../components/layout/Column";
 import { Screen } from "../../components/layout/Screen";
@@ -20,7 +21,7 @@ import { describeUncheckedJob, UncheckedFiles } from "./UncheckedFiles";
 export function BatchScreen(): ReactNode {
   const { t } = useTranslation();
   const { batchJobs: jobs, isBatchRestored } = useStore(useApp().queue.store);
-  const { exportChecks } = useCsvExport();
+  const { exportChecks, isExporting } = useCsvExport();
   if (jobs.length === 0) return <NotFoundScreen />;
 
   function exportBatch(): void {
@@ -35,12 +36,18 @@ export function BatchScreen(): ReactNode {
       <ScreenHeader
         title={t("batch.fileCount", { count: jobs.length })}
         exit="close"
-        action={{ icon: "share-outline", label: t("batch.export"), onPress: exportBatch }}
+        action={{
+          icon: "share-outline",
+          label: t("batch.export"),
+          isBusy: isExporting,
+          onPress: exportBatch,
+        }}
       />
       <Column className="pb-3">
-        <BatchProgress jobs={jobs} isRestored={isBatchRestored} />
+        <BatchProgress jobs={jobs} />
       </Column>
       <ScreenContent>
+        {isBatchRestored && <AppText color="foregroundSecondary">{t("batch.restored")}</AppText>}
         {groupBatchJobs(jobs).map((group) => (
           <BatchSection key={group.name} {...group} />
         ))}

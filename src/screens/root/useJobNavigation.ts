@@ -71,9 +71,9 @@ function followSingleJob({ queue }: App, navigation: Navigation): Unsubscribe {
       isAnalysingRequested = false;
       // A link may have opened another screen above it.
       router.dismissTo("/analysing");
-      // dismissTo returns to the Result screen if it is open, and otherwise replaces Analysing.
-      if (resultPath) router.dismissTo(resultPath);
-      else router.back();
+      if (!resultPath) router.back();
+      else if (listOpenPaths(navigation).includes(resultPath)) router.dismissTo(resultPath);
+      else router.replace(resultPath);
     } else if (resultPath && resultPath !== getResultPath(previousState)) {
       router.push(resultPath);
     }
