@@ -1,21 +1,28 @@
-// Measures Deep Detection on the sources that are not in the training split.
+// Measures Deep Detection on copies of the sources that are not in the training split.
 import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { parseArgs } from "node:util";
 
+import Papa from "papaparse";
+
 import type { Analysis } from "../src/analysis/Analysis";
 import type { EvidenceSource, Finding } from "../src/analysis/Evidence";
-import { analyzeCopy, COPY_ENCODERS } from "./analyzeCopy";
+import { analyzeCopy } from "./analyzeCopy";
+import { COPY_ENCODERS } from "./copies/copyEncoders";
 
 const PIXEL_SOURCES: EvidenceSource[] = ["invisible_watermark", "visible_watermark", "frequency"];
 
 const COLUMNS: Record<string, (analysis: Analysis) => boolean> = {
-  "Likely AI": ({ verdict }) => verdict === "likely_ai",
+  "Likely AI": isLikelyAi,
+  "Any evidence": ({ evidence }) => evidence.length > 0,
   "Pixel finding": ({ evidence }) => evidence.some(({ source }) => PIXEL_SOURCES.includes(source)),
   Pattern: (analysis) => hasFinding(analysis, "watermark_pattern"),
+  Mark: (analysis) => hasFinding(analysis, "visible_mark"),
   Classifier: (analysis) => hasFinding(analysis, "texture_statistics"),
   Peaks: (analysis) => hasFinding(analysis, "spectrum_peaks"),
+  Length: (analysis) => hasFinding(analysis, "generator_length"),
+  Size: (analysis) => hasFinding(analysis, "generator_size"),
 };
 
 interface Source {
@@ -26,14 +33,16 @@ interface Source {
   split?: "train" | "test";
 }
 
-function readSources(path: string): Source[] {
-  const lines = readFileSync(path, "utf8").trim().split("\n");
-  const [header = [], ...rows] = lines.map((line) => line.split("\t"));
-  return rows.map((row) => Object.fromEntries(row.map((cell, index) => [header[index], cell])));
+function isLikelyAi({ verdict }: Analysis): boolean {
+  return verdict === "likely_ai";
 }
 
 function hasFinding({ evidence }: Analysis, finding: Finding): boolean {
   return evidence.some((item) => item.finding === finding);
+}
+
+function isCopyName(name: string): name is keyof typeof COPY_ENCODERS {
+  return Object.hasOwn(COPY_ENCODERS, name);
 }
 
 function summarizeAnalyses(analyses: Analysis[]): Record<string, number | string> {
@@ -41,28 +50,31 @@ function summarizeAnalyses(analyses: Analysis[]): Record<string, number | string
     const count = analyses.filter(isCounted).length;
     return [columnName, `${count} (${((100 * count) / analyses.length).toFixed(1)}%)`];
   });
-  return { Images: analyses.length, ...Object.fromEntries(cells) };
+  return { Files: analyses.length, ...Object.fromEntries(cells) };
 }
 
 const { values: options, positionals } = parseArgs({
   options: {
     copy: { type: "string", default: "chat" },
     every: { type: "string", default: "1" },
+    label: { type: "string" },
+    // Keeps the sources whose chat copy is Likely AI.
+    found: { type: "boolean", default: false },
   },
   allowPositionals: true,
 });
 const [sourcesPath, clonesDirectory] = positionals;
-const encodeCopy = new Map(Object.entries(COPY_ENCODERS)).get(options.copy);
-if (!sourcesPath || !clonesDirectory || !encodeCopy) {
-  const copyNames = Object.keys(COPY_ENCODERS).join("|");
+const copyNames = options.copy.split(",");
+if (!sourcesPath || !clonesDirectory || !copyNames.every(isCopyName)) {
   console.error(
-    `Usage: npm run evaluate:pixels -- SOURCES CLONES_DIRECTORY [--copy ${copyNames}] [--every N]`,
+    "Usage: npm run evaluate:pixels -- SOURCES CLONES_DIRECTORY [--copy NAME,...] [--every N] " +
+      `[--label ai|non_ai] [--found]\nCopies: ${Object.keys(COPY_ENCODERS).join(", ")}`,
   );
   process.exit(2);
 }
 
-const sources = readSources(sourcesPath)
-  .filter(({ split }) => split !== "train")
+const sources = Papa.parse<Source>(readFileSync(sourcesPath, "utf8").trim(), { header: true })
+  .data.filter(({ split, label }) => split !== "train" && label === (options.label ?? label))
   .filter((_, index) => index % Number(options.every) === 0);
 const analysesByGroup: Record<string, Analysis[]> = {};
 for (const { repo, blob, label, generator } of sources) {
@@ -70,12 +82,15 @@ for (const { repo, blob, label, generator } of sources) {
     cwd: join(clonesDirectory, repo),
     maxBuffer: Infinity,
   });
-  const analysis = await analyzeCopy(original, encodeCopy);
-  for (const group of [label, `${label}: ${generator}`]) {
-    (analysesByGroup[group] ??= []).push(analysis);
-  }
-  if (label === "non_ai" && analysis.verdict === "likely_ai") {
-    console.log(`False Likely AI: ${repo} ${blob} ${analysis.reasonKey}`);
+  if (options.found && !isLikelyAi(await analyzeCopy(original, COPY_ENCODERS.chat))) continue;
+  for (const copyName of copyNames) {
+    const analysis = await analyzeCopy(original, COPY_ENCODERS[copyName]);
+    for (const group of [label, `${label}: ${copyNames.length > 1 ? copyName : generator}`]) {
+      (analysesByGroup[group] ??= []).push(analysis);
+    }
+    if (label === "non_ai" && isLikelyAi(analysis)) {
+      console.log(`False Likely AI: ${copyName} ${repo} ${blob} ${analysis.reasonKey}`);
+    }
   }
 }
 

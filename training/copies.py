@@ -14,7 +14,7 @@ CHAT_LONG_SIDE = 1280
 CHAT_JPEG_QUALITY = 80
 
 
-def load_chat_copy(source: Source, cache_directory: Path) -> Image.Image:
+def load_recompressed_image(source: Source, cache_directory: Path) -> Image.Image:
     path = cache_directory / "chat-copies" / f"{source.blob_id}.jpg"
     if not path.exists():
         path.parent.mkdir(parents=True, exist_ok=True)
@@ -26,8 +26,8 @@ def load_chat_copy(source: Source, cache_directory: Path) -> Image.Image:
 def create_webp_copy(image: Image.Image, generator: random.Random) -> Image.Image:
     """Returns a picture saved from a website, which half of the time is then sent in a chat."""
     image = reduce_image(image, generator.uniform(600, CHAT_LONG_SIDE))
-    image = recompress(image, "WEBP", generator.randint(65, 95))
-    return recompress(image, "JPEG", CHAT_JPEG_QUALITY) if generator.random() < 0.5 else image
+    image = recompress_image(image, "WEBP", generator.randint(65, 95))
+    return recompress_image(image, "JPEG", CHAT_JPEG_QUALITY) if generator.random() < 0.5 else image
 
 
 def convert_to_pixels(image: Image.Image) -> torch.Tensor:
@@ -40,7 +40,7 @@ def reduce_image(image: Image.Image, long_side: float) -> Image.Image:
     return image.resize(size, Image.Resampling.LANCZOS, reducing_gap=2)
 
 
-def recompress(image: Image.Image, image_format: str, quality: int) -> Image.Image:
+def recompress_image(image: Image.Image, image_format: str, quality: int) -> Image.Image:
     file = io.BytesIO()
     image.save(file, image_format, quality=quality, method=2)
     return Image.open(file)

@@ -9,7 +9,7 @@ from PIL import Image
 from torch import Tensor
 
 from block_statistics import MACROBLOCK_SIZE, compute_sign_biases
-from copies import convert_to_pixels, create_webp_copy, load_chat_copy
+from copies import convert_to_pixels, create_webp_copy, load_recompressed_image
 from features import load_features
 from sources import Source, load_original
 from texture_statistics import compute_texture_statistics
@@ -52,7 +52,7 @@ def load_samples(sources: list[Source], cache_directory: Path, seed: int) -> lis
 
 def create_samples(source: Source, cache_directory: Path, seed: int) -> list[Sample]:
     generator = random.Random(f"{seed} {source.blob_id}")
-    copies = {"chat": load_chat_copy(source, cache_directory)}
+    copies = {"chat": load_recompressed_image(source, cache_directory)}
     if generator.random() < ORIGINAL_PROBABILITY:
         copies["original"] = load_original(source)
     if not source.is_ai and generator.random() < NON_AI_WEBP_PROBABILITY:

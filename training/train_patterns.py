@@ -8,7 +8,7 @@ import torch
 from PIL import Image
 from torch import Tensor
 
-from copies import convert_to_pixels, load_chat_copy
+from copies import convert_to_pixels, load_recompressed_image
 from export_model import PROJECT_DIRECTORY, export_model
 from features import load_features
 from pattern_model import PatternModel, convert_to_plane
@@ -67,7 +67,7 @@ def main() -> None:
 def fit_templates(spectra_by_source: dict[Source, Tensor], cache_directory: Path) -> list[Tensor]:
     sources = list(spectra_by_source)
     spectra = torch.stack(list(spectra_by_source.values()))
-    sizes = torch.tensor([load_chat_copy(source, cache_directory).size for source in sources])
+    sizes = torch.tensor([load_recompressed_image(source, cache_directory).size for source in sources])
     log_aspects = torch.log(sizes[:, 0] / sizes[:, 1])
     has_same_aspect = (log_aspects.unsqueeze(1) - log_aspects).abs() < MAX_ASPECT_RATIO_DIFFERENCE
 
@@ -99,7 +99,7 @@ def load_spectra(sources: list[Source], cache_directory: Path) -> dict[Source, T
 
 
 def compute_quantized_spectrum(source: Source, cache_directory: Path) -> Tensor:
-    pixels = convert_to_pixels(load_chat_copy(source, cache_directory))
+    pixels = convert_to_pixels(load_recompressed_image(source, cache_directory))
     return (compute_pattern_spectrum(pixels) * SPECTRUM_STEPS_PER_DEVIATION).round().to(torch.int8)
 
 

@@ -3,13 +3,17 @@ import { Asset } from "expo-asset";
 
 import type { ModelName } from "../analysis/pixels/types";
 
+const MODEL_ASSETS: Partial<Record<ModelName, () => number>> = {
+  regions: () => require("../../assets/models/regions.onnx"),
+  patterns: () => require("../../assets/models/patterns.onnx"),
+  frequency: () => require("../../assets/models/frequency.onnx"),
+};
+
+export const MODEL_NAMES = Object.keys(MODEL_ASSETS) as ModelName[];
+
 export async function getModelUri(modelName: ModelName): Promise<string> {
-  const modelAssets: Record<ModelName, number> = {
-    frequency: require("../../assets/models/frequency.onnx"),
-    patterns: require("../../assets/models/patterns.onnx"),
-  };
   // A release build uses no network here: the model is a file of the app's own package.
-  const { localUri } = await Asset.fromModule(modelAssets[modelName]).downloadAsync();
+  const { localUri } = await Asset.fromModule(MODEL_ASSETS[modelName]!()).downloadAsync();
   if (!localUri) throw new Error(`The asset of model "${modelName}" has no localUri`);
   return localUri;
 }

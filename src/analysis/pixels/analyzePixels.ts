@@ -2,7 +2,6 @@ import type { CheckCancellation } from "../cancellation";
 import type { Evidence, RelativeRect } from "../Evidence";
 import type { MediaMetadata } from "../MediaMetadata";
 import { examineScene, type DetectorRun, type ExaminedScene } from "./examineScene";
-import { convertToRelativeRect } from "./geometry";
 import { guardPlatform } from "./guardPlatform";
 import { poolScores } from "./poolScores";
 import { selectScenes } from "./selectScenes";
@@ -66,8 +65,8 @@ function getStatus(scenes: ExaminedScene[], details: CoverageDetails): PixelCove
   return details.skippedImageCount > 0 ? "failed" : "too_small";
 }
 
-function hasFailedStep({ regions, detectorRuns }: ExaminedScene): boolean {
-  return !regions || detectorRuns.some(({ result }) => !result);
+function hasFailedStep({ hasRegionFailure, detectorRuns }: ExaminedScene): boolean {
+  return hasRegionFailure || detectorRuns.some(({ result }) => !result);
 }
 
 function listSkippedDetectors(detectorRuns: DetectorRun[]): SkippedDetector[] {
@@ -80,13 +79,11 @@ function listSkippedDetectors(detectorRuns: DetectorRun[]): SkippedDetector[] {
   });
 }
 
-/** A strong finding shows which view is the picture. Without one, the most likely region is. */
+/** A strong finding shows which view is the picture: a generator can also draw a whole screenshot. */
 function selectPictureRegion(
   [scene]: ExaminedScene[],
   evidence: Evidence[],
 ): RelativeRect | undefined {
   const strongItem = evidence.find(({ strength }) => strength === "strong");
-  if (strongItem) return strongItem.pictureRegion;
-  const region = scene?.regions?.[0];
-  return region && convertToRelativeRect(region, scene.frameSize);
+  return strongItem ? strongItem.pictureRegion : scene?.mainRegion;
 }

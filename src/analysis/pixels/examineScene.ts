@@ -2,9 +2,14 @@ import type { DetectorContext, DetectorResult, Scene } from "./Detector";
 import { FrameSet } from "./FrameSet";
 import { PIXEL_DETECTORS } from "./pixelDetectors";
 import { tryPixelStep } from "./PixelError";
-import { findPictureRegions } from "./regions/findPictureRegions";
-import type { DocumentLocation, FrameSource, SceneSource } from "./selectScenes";
-import type { PixelDetectorName, PixelRect, PixelSize } from "./types";
+import { findPictureRegions, type PictureRegions } from "./regions/findPictureRegions";
+import {
+  isTooSmall,
+  type DocumentLocation,
+  type FrameSource,
+  type SceneSource,
+} from "./selectScenes";
+import type { PixelDetectorName, PixelSize } from "./types";
 
 export interface DetectorRun {
   detector: PixelDetectorName;
@@ -13,14 +18,13 @@ export interface DetectorRun {
 }
 
 /** What remains of a scene after its frames are disposed. */
-export interface ExaminedScene {
+export interface ExaminedScene extends PictureRegions {
   frameSize: PixelSize;
   frameCount: number;
   /** Empty for a still picture. */
   frameTimesSec: number[];
   documentLocation?: DocumentLocation;
-  /** Null if the region search failed. */
-  regions: PixelRect[] | null;
+  hasRegionFailure: boolean;
   detectorRuns: DetectorRun[];
 }
 
@@ -56,14 +60,19 @@ async function examineFrames(
     if (!firstFrame) return { scene: null, skippedFrameCount };
 
     const frames: Scene["frames"] = [firstFrame, ...laterFrames];
-    const regions = await tryPixelStep(() => findPictureRegions(frames));
+    // A clip may open or close with a title or a fade.
+    const middleFrame = frames[frames.length >> 1]!;
+    const pictures = await tryPixelStep(() => findPictureRegions(middleFrame, context.runModel));
+    const regions = pictures?.regions.filter((region) => !isTooSmall(region)) ?? [];
     const scene: ExaminedScene = {
       frameSize: { width: firstFrame.width, height: firstFrame.height },
       frameCount: frames.length,
       frameTimesSec: frameSet.timesSec,
       documentLocation,
       regions,
-      detectorRuns: await runDetectors({ origin, frames, regions: regions ?? [] }, context),
+      mainRegion: pictures?.mainRegion,
+      hasRegionFailure: !pictures,
+      detectorRuns: await runDetectors({ origin, frames, regions }, context),
     };
     return { scene, skippedFrameCount };
   } finally {

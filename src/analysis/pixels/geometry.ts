@@ -17,3 +17,13 @@ export function convertToRelativeRect(rect: PixelRect, imageSize: PixelSize): Re
     height: rect.height / imageSize.height,
   };
 }
+
+/** Returns the area of the intersection divided by that of the union. */
+export function computeOverlap(first: PixelRect, second: PixelRect): number {
+  const width =
+    Math.min(first.x + first.width, second.x + second.width) - Math.max(first.x, second.x);
+  const height =
+    Math.min(first.y + first.height, second.y + second.height) - Math.max(first.y, second.y);
+  const intersection = Math.max(0, width) * Math.max(0, height);
+  return intersection / (getPixelCount(first) + getPixelCount(second) - intersection);
+}

@@ -1,6 +1,5 @@
 import type { CheckCancellation } from "../cancellation";
-import { CancelledError } from "../errors";
-import { PixelError } from "./PixelError";
+import { throwPixelError } from "./PixelError";
 import type { DecodedImage, PixelPlatform } from "./types";
 
 const CANCELLATION_POLL_INTERVAL_MS = 50;
@@ -20,7 +19,7 @@ export function guardPlatform(
         () => checkCancellation().catch(reject),
         CANCELLATION_POLL_INTERVAL_MS,
       );
-      call.then(resolve, (cause: unknown) => reject(convertError(cause)));
+      call.catch(throwPixelError).then(resolve, reject);
     }).finally(() => clearInterval(pollTimer));
   }
 
@@ -44,9 +43,4 @@ export function guardPlatform(
 
 function disposeImage(image: DecodedImage): void {
   image.dispose();
-}
-
-/** `cause` need not be an Error: ONNX Runtime rejects with strings. */
-function convertError(cause: unknown): Error {
-  return cause instanceof CancelledError ? cause : new PixelError(String(cause), { cause });
 }

@@ -64,7 +64,7 @@ function listMatches(scene: ExaminedScene, sceneCount: number): Match[] {
  * other views share a second one, so that searching them costs a plain copy no sensitivity.
  */
 function countHypotheses(score: DetectorScore, { frameCount, regions }: ExaminedScene): number {
-  const otherViewCount = 2 * (regions?.length ?? 0) + 1;
+  const otherViewCount = 2 * regions.length + 1;
   const viewCount = score.pictureRegion || score.isMirrored ? otherViewCount : 1;
   return viewCount * (score.frameIndex === undefined ? 1 : frameCount);
 }

@@ -49,7 +49,7 @@ function rejectCall() {
 
 beforeEach(() => {
   jest.spyOn(console, "warn").mockImplementation(() => {});
-  findPictureRegions.mockResolvedValue([]);
+  findPictureRegions.mockResolvedValue({ regions: [] });
   const scores = [{ ...MARK, falsePositiveRate: 0 }];
   detectMark.mockReset().mockResolvedValue({ ...EMPTY_RESULT, scores });
   detectWithModel
@@ -69,6 +69,16 @@ describe("an image", () => {
     const analysis = await runAnalysis(IMAGE, { decodeImage: () => createImage({ side: 127 }) });
 
     expect(analysis).toMatchObject({ evidence: [], coverage: { status: "too_small" } });
+  });
+
+  test("keeps the picture inside a screenshot, even without a finding", async () => {
+    const mainRegion = { x: 0, y: 0.25, width: 1, height: 0.5 };
+    findPictureRegions.mockResolvedValue({ regions: [], mainRegion });
+    detectMark.mockResolvedValue(EMPTY_RESULT);
+
+    const { coverage } = await runAnalysis(IMAGE);
+
+    expect(coverage.pictureRegion).toEqual(mainRegion);
   });
 
   test("lists a detector for which it is too small", async () => {

@@ -1,82 +1,86 @@
+import manifest from "../../../../assets/models/regions.json";
 import type { RelativeRect } from "../../Evidence";
-import { convertToRelativeRect } from "../geometry";
-import type { DecodedImage, PixelRect, RunModel } from "../types";
+import { computeOverlap, convertToRelativeRect, getPixelCount } from "../geometry";
+import { throwPixelError, tryPixelStep } from "../PixelError";
+import type { DecodedImage, PixelRect, RunModel, Tensor } from "../types";
 
-const SAMPLED_LINE_COUNT = 12;
-/** Tolerates the text and icons of a status bar or a toolbar. */
-const MIN_BACKGROUND_SAMPLE_COUNT = 10;
-/** In grey levels. Covers JPEG ringing next to the picture's edge. */
-const MAX_BACKGROUND_DIFFERENCE = 6;
-const MIN_PICTURE_SIDE = 256;
-const GREEN_OFFSET = 1;
+/** Each region costs every detector another run. */
+const MAX_REGION_COUNT = 3;
+const MIN_REGION_PROBABILITY = 0.04;
+/** The screens crop to the main region, so a frame or a window in a photo must not pass. */
+const MIN_MAIN_REGION_PROBABILITY = 0.8;
+/** Rectangles that overlap this much are alternative outlines of one picture. */
+const MIN_SAME_PICTURE_OVERLAP = 0.8;
 
-interface Span {
-  start: number;
-  length: number;
+export interface PictureRegions {
+  /** The rectangles that may bound a picture, most likely first. Excludes the whole image. */
+  regions: PixelRect[];
+  /** The first of `regions`, if the image almost certainly frames that one picture. */
+  mainRegion?: RelativeRect;
 }
 
-/**
- * Returns the largest picture on a background that has the colour of the top left pixel, or null
- * if `image` has no such border. Reads only a few rows and columns.
- */
-export function findPictureRegions([image]: [DecodedImage, ...DecodedImage[]]): PixelRect[] {
-  const background = image.readRegion({ x: 0, y: 0, width: 1, height: 1 }).data[GREEN_OFFSET]!;
-
-  const sampledColumns = listSamplePositions({ start: 0, length: image.width }).map(
-    (x) => image.readRegion({ x, y: 0, width: 1, height: image.height }).data,
-  );
-  const rows = findLongestPictureSpan(sampledColumns, background);
-  if (rows.length < MIN_PICTURE_SIDE) return [];
-
-  const sampledRows = listSamplePositions(rows).map(
-    (y) => image.readRegion({ x: 0, y, width: image.width, height: 1 }).data,
-  );
-  const columns = findLongestPictureSpan(sampledRows, background);
-  if (columns.length < MIN_PICTURE_SIDE) return [];
-
-  if (!hasTwoBorders(rows, image.height) && !hasTwoBorders(columns, image.width)) return [];
-  return [{ x: columns.start, y: rows.start, width: columns.length, height: rows.length }];
+interface Candidate {
+  rect: PixelRect;
+  probability: number;
 }
 
-/** Returns the picture inside a screenshot, or null for a plain picture. */
+/** Finds the pictures in a screenshot, a meme, a collage or a letterboxed frame. */
+export async function findPictureRegions(
+  image: DecodedImage,
+  runModel: RunModel,
+): Promise<PictureRegions> {
+  const candidates = (await listCandidates(image, runModel)).filter(
+    ({ rect }) => getPixelCount(rect) < getPixelCount(image),
+  );
+  const regions = candidates
+    .filter(({ probability }) => probability >= MIN_REGION_PROBABILITY)
+    .slice(0, MAX_REGION_COUNT)
+    .map(({ rect }) => rect);
+  const [firstRegion] = regions;
+  if (!firstRegion) return { regions };
+
+  const mainProbability = candidates
+    .filter(({ rect }) => computeOverlap(rect, firstRegion) >= MIN_SAME_PICTURE_OVERLAP)
+    .reduce((sum, { probability }) => sum + probability, 0);
+  if (mainProbability < MIN_MAIN_REGION_PROBABILITY) return { regions };
+  return { regions, mainRegion: convertToRelativeRect(firstRegion, image) };
+}
+
+/** Returns the picture inside a screenshot. Returns null for a plain picture or a model failure. */
 export async function findMainPictureRegion(
   image: DecodedImage,
-  _runModel: RunModel,
+  runModel: RunModel,
 ): Promise<RelativeRect | null> {
-  const [region] = findPictureRegions([image]);
-  return region ? convertToRelativeRect(region, image) : null;
-}
-
-/** A plain area on one side only is usually a sky or a wall. */
-function hasTwoBorders({ start, length }: Span, sideLength: number): boolean {
-  return start > 0 && start + length < sideLength;
-}
-
-function listSamplePositions({ start, length }: Span): number[] {
-  return Array.from(
-    { length: SAMPLED_LINE_COUNT },
-    (_, index) => start + Math.floor(((index + 0.5) * length) / SAMPLED_LINE_COUNT),
+  const result = await tryPixelStep(() =>
+    findPictureRegions(image, (...call) => runModel(...call).catch(throwPixelError)),
   );
+  return result?.mainRegion ?? null;
 }
 
-/** `lines` are parallel RGBA lines of equal length. */
-function findLongestPictureSpan(lines: Uint8Array[], background: number): Span {
-  const pixelCount = lines[0]!.length / 4;
-  let longestSpan: Span = { start: 0, length: 0 };
-  let start = 0;
-  for (let position = 0; position <= pixelCount; position++) {
-    if (position < pixelCount && !isBackground(lines, position, background)) continue;
-    if (position - start > longestSpan.length) longestSpan = { start, length: position - start };
-    start = position + 1;
-  }
-  return longestSpan;
+async function listCandidates(image: DecodedImage, runModel: RunModel): Promise<Candidate[]> {
+  const { width, height } = image;
+  const { rectangles, probabilities } = await runModel("regions", {
+    rows: readScanlines(image, height, (y) => ({ x: 0, y, width, height: 1 })),
+    columns: readScanlines(image, width, (x) => ({ x, y: 0, width: 1, height })),
+  });
+  return Array.from(probabilities!.data, (probability, index) => {
+    const [left = 0, right = 0, top = 0, bottom = 0] = rectangles!.data.subarray(4 * index);
+    return { rect: { x: left, y: top, width: right - left, height: bottom - top }, probability };
+  });
 }
 
-function isBackground(lines: Uint8Array[], position: number, background: number): boolean {
-  const offset = position * 4 + GREEN_OFFSET;
-  let sampleCount = 0;
-  for (const line of lines) {
-    if (Math.abs(line[offset]! - background) <= MAX_BACKGROUND_DIFFERENCE) sampleCount++;
+/** Reads evenly spaced lines out of `lineCount`, at full resolution whatever the image's size. */
+function readScanlines(
+  image: DecodedImage,
+  lineCount: number,
+  getLine: (position: number) => PixelRect,
+): Tensor {
+  const { scanlineCount } = manifest;
+  const length = getPixelCount(getLine(0));
+  const data = new Uint8Array(scanlineCount * length * 4);
+  for (let index = 0; index < scanlineCount; index++) {
+    const position = Math.floor(((index + 0.5) * lineCount) / scanlineCount);
+    data.set(image.readRegion(getLine(position)).data, index * length * 4);
   }
-  return sampleCount >= MIN_BACKGROUND_SAMPLE_COUNT;
+  return { data, dimensions: [scanlineCount, length, 4] };
 }
