@@ -13,17 +13,18 @@ const PHOTO_SIZES = { "0.3-megapixel JPEG": [640, 480], "48-megapixel JPEG": [80
 const XMP_HISTORY_LENGTH = 500;
 const RUN_COUNT = 5;
 
-/** Returns the time from the last input event of `action` until `selector` matches an element. */
+/** Returns the time from the last input event of `action` until the element `selector` is ready. */
 async function measureScreen(page, selector, action) {
   await page.evaluate(() => {
     for (const type of ["click", "change", "input"]) {
       addEventListener(type, () => (globalThis.lastInputTime = performance.now()), true);
     }
   });
-  const pendingDuration = page.waitForFunction(
-    (query) => document.querySelector(query) && performance.now() - globalThis.lastInputTime,
-    selector,
-  );
+  const pendingDuration = page.waitForFunction((query) => {
+    const element = document.querySelector(query);
+    const isReady = element instanceof HTMLImageElement ? element.complete : element !== null;
+    return isReady && performance.now() - globalThis.lastInputTime;
+  }, selector);
   await action();
   return (await pendingDuration).jsonValue();
 }
@@ -48,7 +49,8 @@ async function measureSharing(app, labelKey) {
 /** Visits each screen behind Result once, and returns the durations by name. */
 async function measureResultScreens(app) {
   const durations = {};
-  durations["Open the viewer"] = await measureControl(app, "viewer.zoom", () =>
+  const viewerImage = `[aria-label="${app.t("viewer.zoom")}"] img`;
+  durations["Open the viewer"] = await measureScreen(app.page, viewerImage, () =>
     app.press("result.viewPicture"),
   );
   await app.press("common.close");

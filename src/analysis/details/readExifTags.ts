@@ -44,12 +44,10 @@ const NUMBER_TYPES: Record<number, NumberType> = {
 const STRING_TYPES = [2, 129];
 
 const TAG_NAMES: Record<ExifBlock, Record<string, string>> = exifTagNames;
-const BLOCKS_BY_POINTER_TAG = new Map<number, ExifBlock>([
-  [0x8769, "EXIF"],
-  [0x8825, "GPS"],
-]);
+const EXIF_IFD_TAG = 0x8769;
+const GPS_IFD_TAG = 0x8825;
 /** Pointers, padding, and the XMP, IPTC and C2PA blocks, which have parsers of their own. */
-const STRUCTURAL_TAGS = [0x014a, 0x02bc, 0x83bb, 0x8769, 0x8825, 0xa005, 0xcd41, 0xea1c];
+const STRUCTURAL_TAGS = [0x014a, 0x02bc, 0x83bb, EXIF_IFD_TAG, GPS_IFD_TAG, 0xa005, 0xcd41, 0xea1c];
 const UNITS: Record<string, string> = {
   FocalLength: "mm",
   FocalLengthIn35mmFilm: "mm",
@@ -71,16 +69,19 @@ export async function readExifTags(source: ByteSource): Promise<ExifTag[]> {
   const reader = await TiffReader.open(source);
   const isLittleEndian = hasSignature(await source.readRange(0, 2), "II");
   const firstIfd = await reader.readIfd(reader.firstIfdOffset);
-  const directories = [{ block: "EXIF" as ExifBlock, ifd: firstIfd }];
-  for (const [pointerTag, block] of BLOCKS_BY_POINTER_TAG) {
-    const offset = findEntry(firstIfd, pointerTag)?.integerValue;
-    if (offset && offset !== reader.firstIfdOffset) {
-      directories.push({ block, ifd: await reader.readIfd(offset) });
-    }
-  }
+  // IFD0 follows the EXIF IFD, because only the layout of the image is left in it.
+  const directories: [block: ExifBlock, offset: number | undefined][] = [
+    ["EXIF", findEntry(firstIfd, EXIF_IFD_TAG)?.integerValue],
+    ["EXIF", reader.firstIfdOffset],
+    ["GPS", findEntry(firstIfd, GPS_IFD_TAG)?.integerValue],
+  ];
 
   const tags: ExifTag[] = [];
-  for (const { block, ifd } of directories) {
+  const visitedOffsets = new Set<number>();
+  for (const [block, offset] of directories) {
+    if (!offset || visitedOffsets.has(offset)) continue;
+    visitedOffsets.add(offset);
+    const ifd = await reader.readIfd(offset);
     for (const entry of ifd.entries.slice(0, MAX_IFD_ENTRY_COUNT)) {
       if (block === "EXIF" && (STRUCTURAL_TAGS.includes(entry.tag) || findTextTag(entry))) continue;
       const tagNumber = `0x${entry.tag.toString(16).padStart(4, "0")}`;

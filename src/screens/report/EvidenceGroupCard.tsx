@@ -5,7 +5,7 @@ import { View } from "react-native";
 import type { Evidence } from "../../analysis/Evidence";
 import type { Check } from "../../checks/Check";
 import { findPreviewEvidence } from "../../checks/pictureRegions";
-import { EvidenceBadges } from "../../components/check/EvidenceBadges";
+import { EvidenceRow } from "../../components/check/EvidenceRow";
 import { AppText } from "../../components/common/AppText";
 import { Card } from "../../components/common/Card";
 import { FactList } from "../../components/common/FactList";
@@ -13,7 +13,6 @@ import { RawValue } from "../../components/common/RawValue";
 import { getFrameHeight } from "../../components/media/frameLayout";
 import { PictureFrame } from "../../components/media/PictureFrame";
 import { listCredentialsFacts } from "../../i18n/descriptions/describeCredentials";
-import { describeEvidence } from "../../i18n/descriptions/describeEvidence";
 import { usePictureUri } from "../../store/useCheck";
 import { radii } from "../../styles/tokens";
 import { CredentialsTimeline } from "./CredentialsTimeline";
@@ -51,28 +50,19 @@ export function EvidenceGroupCard({
 
 function EvidenceDetail({ check, evidence }: { check: Check; evidence: Evidence }): ReactNode {
   const { t } = useTranslation();
-  const { title, summary, location } = describeEvidence(t, evidence, check);
   const spectrum = evidence.finding === "spectrum_peaks" ? check.spectrum : null;
   return (
-    <View className="gap-3 py-4">
-      <View accessible className="gap-1.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
-          <AppText variant="label" className="shrink">
-            {title}
-          </AppText>
-          <EvidenceBadges evidence={evidence} />
-        </View>
-        <AppText variant="caption" color="foregroundMuted">
-          {[summary, location].filter(Boolean).join("\n")}
-        </AppText>
+    <View className="pb-4 pt-1">
+      <EvidenceRow check={check} evidence={evidence} />
+      <View className="gap-3">
+        {evidence.region && evidence === findPreviewEvidence(check) && <MarkFigure check={check} />}
+        {spectrum && <SpectrumFigure spectrum={spectrum} />}
+        <RawValue
+          field={formatEvidenceField(t, evidence)}
+          value={evidence.value}
+          isTruncated={evidence.isTruncated}
+        />
       </View>
-      {evidence.region && evidence === findPreviewEvidence(check) && <MarkFigure check={check} />}
-      {spectrum && <SpectrumFigure spectrum={spectrum} />}
-      <RawValue
-        field={formatEvidenceField(t, evidence)}
-        value={evidence.value}
-        isTruncated={evidence.isTruncated}
-      />
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { Touchable } from "../../components/common/Touchable";
 import { useFileTags, type FileTagsLookup } from "../../hooks/useFileTags";
 import type { Fact } from "../../i18n/descriptions/Fact";
 import { useOpenResult } from "../../store/useCheck";
-import { listPrivateFacts } from "./reportFacts";
+import { getDetailsCaveat, listPrivateFacts } from "./reportFacts";
 
 interface FileDetailsCardProps {
   check: Check;
@@ -26,6 +26,7 @@ export function FileDetailsCard({ check, originFacts }: FileDetailsCardProps): R
   const lookup = useFileTags(useOpenResult(check.id)?.file?.uri);
   const location = lookup.status === "loaded" ? lookup.location : undefined;
   const hasLocation = !!location && (!!location.coordinates || location.placeNames.length > 0);
+  const caveat = getDetailsCaveat(t, check);
   const facts = [...originFacts, ...listPrivateFacts(t, check, location)];
 
   return (
@@ -36,7 +37,9 @@ export function FileDetailsCard({ check, originFacts }: FileDetailsCardProps): R
       </Card>
       {facts.length > 0 && (
         <AppText variant="caption" color="foregroundMuted" className="px-1">
-          {t(hasLocation ? "details.caveatWithLocation" : "details.caveat")}
+          {hasLocation
+            ? t("format.sentences", { first: caveat, second: t("details.locationCaveat") })
+            : caveat}
         </AppText>
       )}
     </View>

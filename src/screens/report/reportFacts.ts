@@ -1,10 +1,11 @@
 import type { TFunction } from "i18next";
 
+import { getCredentialsState } from "../../analysis/c2pa/credentialsState";
 import type { FileLocation } from "../../analysis/details/location";
 import type { Check } from "../../checks/Check";
 import { describeCamera, listCoverageFacts } from "../../i18n/descriptions/describeCoverage";
 import { buildFacts, type Fact } from "../../i18n/descriptions/Fact";
-import { formatCheckName, formatSoftwareName } from "../../i18n/formatting/fileText";
+import { formatCheckName, formatSoftwareName, joinDetails } from "../../i18n/formatting/fileText";
 import {
   formatDimensions,
   formatDuration,
@@ -12,6 +13,7 @@ import {
   getFormatName,
 } from "../../i18n/formatting/quantities";
 
+const NO_BREAK_SPACE = "\u00a0";
 const DAY_MS = 24 * 60 * 60 * 1000;
 const ISO_DATE_LENGTH = "YYYY-MM-DD".length;
 
@@ -44,6 +46,14 @@ export function listPrivateFacts(t: TFunction, check: Check, location?: FileLoca
     [t("details.caption"), check.coverage.details?.caption],
     [t("details.location"), location && formatLocation(t, location)],
   ]);
+}
+
+/** A forgery copies a genuine file's tags together with its credentials. */
+export function getDetailsCaveat(t: TFunction, { credentials }: Check): string {
+  const state = credentials && !credentials.isEmbedded && getCredentialsState(credentials);
+  return t(
+    state === "changed" || state === "invalid" ? "details.mismatchCaveat" : "details.caveat",
+  );
 }
 
 /** The coverage, without the rows that `originFacts` already has. */
@@ -88,7 +98,7 @@ function formatLocation(t: TFunction, { coordinates, placeNames }: FileLocation)
       t(latitude < 0 ? "details.south" : "details.north", { value: Math.abs(latitude) }),
       t(longitude < 0 ? "details.west" : "details.east", { value: Math.abs(longitude) }),
     ];
-    parts.push(angles.join(", "));
+    parts.push(angles.join(", ").replaceAll(" ", NO_BREAK_SPACE));
   }
-  return parts.filter(Boolean).join(" · ");
+  return joinDetails(parts);
 }

@@ -79,6 +79,7 @@ function CardText({ check, format }: Pick<ShareCardProps, "check" | "format">): 
   } = check;
   const { headline, caveat } = describeResult(t, check);
   const unexaminedParts = summarizeUnexaminedParts(t, check);
+  const checkDate = formatDate(t, check.createdAt);
   const isStory = format === "story";
   const hasLargeText = isStory || headline.length + caveat.length <= MAX_LARGE_TEXT_LENGTH;
 
@@ -97,7 +98,7 @@ function CardText({ check, format }: Pick<ShareCardProps, "check" | "format">): 
       <View className="flex-row items-center justify-between gap-2 pt-2">
         {topEvidence && <EvidenceBadges evidence={topEvidence} />}
         <AppText variant="caption" color="foregroundMuted">
-          {formatDate(t, check.createdAt)}
+          {topEvidence ? checkDate : t("report.checkedAt", { time: checkDate })}
         </AppText>
       </View>
     </View>

@@ -56,14 +56,14 @@ function CardEditor({ check }: { check: Check }): ReactNode {
         {/* The captured copy lies behind the content. It has the full size, and square corners
             because chat apps turn transparent ones black. */}
         <View aria-hidden className="absolute left-0 top-0">
-          <View ref={cardRef} collapsable={false}>
+          <View ref={cardRef} collapsable={false} style={CARD_SIZES[format]}>
             {card}
           </View>
         </View>
         <View className="flex-1 bg-background">
           <ScreenContent>
-            <CardPreview format={format}>{card}</CardPreview>
-            <View>
+            <View className="grow justify-center">
+              <CardPreview format={format}>{card}</CardPreview>
               <View role="radiogroup" className="flex-row flex-wrap justify-center gap-x-2">
                 {CARD_FORMATS.map((option) => (
                   <ChoiceChip
@@ -112,17 +112,17 @@ function CardEditor({ check }: { check: Check }): ReactNode {
 /** Scales the card in `children` to the space that the controls leave. */
 function CardPreview({ format, children }: { format: CardFormat; children: ReactNode }): ReactNode {
   const cardSize = CARD_SIZES[format];
-  const [space, setSpace] = useState({ width: 0, height: 0 });
-  const scale = Math.min(
-    space.width / cardSize.width,
-    space.height / cardSize.height,
-    MAX_PREVIEW_SCALE,
-  );
+  const [space, setSpace] = useState({ width: cardSize.width, height: 0 });
+  const maxScale = Math.min(space.width / cardSize.width, MAX_PREVIEW_SCALE);
+  const scale = Math.min(space.height / cardSize.height, maxScale);
 
   return (
     <View
-      className="mt-2 grow items-center justify-center"
-      style={{ minHeight: cardSize.height * MIN_PREVIEW_SCALE }}
+      className="mb-4 mt-2 grow items-center justify-center"
+      style={{
+        minHeight: cardSize.height * MIN_PREVIEW_SCALE,
+        maxHeight: cardSize.height * maxScale,
+      }}
       onLayout={({ nativeEvent }) => setSpace(nativeEvent.layout)}
     >
       <View

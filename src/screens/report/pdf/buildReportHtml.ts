@@ -29,7 +29,13 @@ import {
 } from "../../../i18n/formatting/fileText";
 import { formatFrameTimes } from "../../../i18n/formatting/quantities";
 import { palettes } from "../../../styles/tokens";
-import { formatZonedTime, listExaminedFacts, listFileFacts, listOriginFacts } from "../reportFacts";
+import {
+  formatZonedTime,
+  getDetailsCaveat,
+  listExaminedFacts,
+  listFileFacts,
+  listOriginFacts,
+} from "../reportFacts";
 import { formatEvidenceField, listReportGroups, type ReportGroup } from "../reportGroups";
 import {
   REPORT_TEMPLATE,
@@ -150,7 +156,7 @@ function listFactSections(t: TFunction, check: Check, exportTime: Date): Section
         label,
         value: redactFileText(value, check.evidence),
       })),
-      paragraphs: [t("details.caveat")],
+      paragraphs: [getDetailsCaveat(t, check)],
     },
     { heading: t("report.file"), facts: listFileFacts(t, check), sha256: check.sha256 },
     { heading: t("coverage.title"), facts: listExaminedFacts(t, check, originFacts) },
