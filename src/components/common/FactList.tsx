@@ -5,6 +5,8 @@ import type { Fact } from "../../i18n/descriptions/Fact";
 import { AppText } from "./AppText";
 import { DividedList } from "./DividedList";
 
+const MAX_BOLD_VALUE_LENGTH = 80;
+
 export function FactList({ facts }: { facts: Fact[] }): ReactNode {
   return (
     <DividedList>
@@ -17,7 +19,10 @@ export function FactList({ facts }: { facts: Fact[] }): ReactNode {
           <AppText color="foregroundMuted" className="shrink">
             {label}
           </AppText>
-          <AppText variant="label" className="max-w-full shrink">
+          <AppText
+            variant={value.length > MAX_BOLD_VALUE_LENGTH ? "body" : "label"}
+            className="max-w-full shrink"
+          >
             {value}
           </AppText>
         </View>

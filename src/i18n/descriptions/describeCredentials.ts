@@ -32,6 +32,9 @@ const ACTION_KEYS = new Map<string, ActionKey>([
   ["c2pa.orientation", "edited"],
 ]);
 
+/** Such as the end of `Google C2PA SDK for Android 824699194:839895461`. */
+const BUILD_NUMBER_SUFFIX = / \d{6,}:\d{6,}$/;
+
 export interface ActionDescription {
   title: string;
   /** The agent and the date, as far as they are known. */
@@ -123,10 +126,13 @@ function describeAction(
 ): ActionDescription {
   const { description = "", agentName, time } = action;
   const actionKey = getActionKey(action);
-  const text = formatSingleLine(description) || t(`credentials.action.${actionKey}`);
+  const text =
+    formatSingleLine(description).replace(/\.$/, "") || t(`credentials.action.${actionKey}`);
   return {
     title: isFact ? text : t("credentials.unconfirmed", { text }),
-    detail: formatSingleLine(joinDetails([agentName, time && formatDate(t, time)])),
+    detail: formatSingleLine(
+      joinDetails([agentName?.replace(BUILD_NUMBER_SUFFIX, ""), time && formatDate(t, time)]),
+    ),
     involvesAi: actionKey === "createdByAi" || actionKey === "editedWithAi",
   };
 }

@@ -4,18 +4,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
-import type { Evidence } from "../../analysis/Evidence";
 import type { Check } from "../../checks/Check";
-import { EvidenceBadges } from "../../components/check/EvidenceBadges";
-import { getEvidenceIcon } from "../../components/check/evidenceIcons";
+import { EvidenceRow } from "../../components/check/EvidenceRow";
 import { AppText } from "../../components/common/AppText";
 import { Card } from "../../components/common/Card";
 import { Icon } from "../../components/common/Icon";
-import { IconTile } from "../../components/common/IconTile";
-import { TextBlock } from "../../components/common/TextBlock";
 import { Touchable } from "../../components/common/Touchable";
-import { describeEvidence } from "../../i18n/descriptions/describeEvidence";
-import { joinDetails } from "../../i18n/formatting/fileText";
 import { useIsPremium } from "../../store/AppContext";
 
 const FREE_EVIDENCE_COUNT = 3;
@@ -66,20 +60,5 @@ export function FullReportLink({ check }: { check: Check }): ReactNode {
         color="foregroundMuted"
       />
     </Touchable>
-  );
-}
-
-function EvidenceRow({ evidence, check }: { evidence: Evidence; check: Check }): ReactNode {
-  const { t } = useTranslation();
-  const { title, summary, location } = describeEvidence(t, evidence, check);
-  return (
-    <View accessible role="listitem" className="flex-row gap-3 py-3">
-      <IconTile icon={getEvidenceIcon(evidence)} />
-      <TextBlock title={title} body={joinDetails([location, summary])}>
-        <View className="pt-1">
-          <EvidenceBadges evidence={evidence} />
-        </View>
-      </TextBlock>
-    </View>
   );
 }

@@ -117,11 +117,15 @@ describe("a step", () => {
   });
 
   test("shows the action's own description", () => {
-    expect(describeStep({ description: "Applied a watermark" }).title).toBe("Applied a watermark");
+    expect(describeStep({ description: "Applied a watermark." }).title).toBe("Applied a watermark");
   });
 
   test("of an ingredient whose signature fails is unconfirmed", () => {
     expect(describeStep({ isConfirmed: false }).title).toBe("Captured by a camera (unconfirmed)");
+  });
+
+  test("leaves out the agent's build numbers", () => {
+    expect(describeStep({ agentName: "Example SDK 1234567:7654321" }).detail).toBe("Example SDK");
   });
 
   test("joins the agent and the date on one line", () => {
