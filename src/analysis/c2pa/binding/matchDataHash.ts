@@ -12,8 +12,11 @@ export async function matchDataHash(binding: UnknownRecord, asset: Asset): Promi
     ? await resizeStoreExclusion(signedExclusions, asset)
     : signedExclusions;
   if (exclusions.some((exclusion) => getEndOffset(exclusion) > asset.source.size)) return false;
-  const segments = subtractRanges(createRange(0, asset.source.size), exclusions);
-  return (await matchSegments(asset, segments, binding)) && matchExcludedRanges(exclusions, asset);
+  const fileRange = createRange(0, asset.source.size);
+  const segments = subtractRanges(fileRange, exclusions);
+  if (!(await matchSegments(asset, segments, binding))) return false;
+  const mergedExclusions = subtractRanges(fileRange, segments);
+  return matchExcludedRanges(mergedExclusions, asset);
 }
 
 /** An update manifest enlarges the store after signing, which moves all that follows the store. */
