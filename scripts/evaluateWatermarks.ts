@@ -3,7 +3,8 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
 import type { Evidence } from "../src/analysis/Evidence";
-import { analyzeCopy, COPY_ENCODERS } from "./analyzeCopy";
+import { analyzeCopy } from "./analyzeCopy";
+import { COPY_ENCODERS } from "./copies/copyEncoders";
 
 const PRODUCT_NAMES = {
   baidu: "Baidu",
@@ -53,7 +54,8 @@ for (const copyName of ["lossless", "chat"] as const) {
     const imagesOfKind = images.filter((image) => image.kind === kind);
     let foundCount = 0;
     for (const image of imagesOfKind) {
-      const { evidence } = await analyzeCopy(join(directory, image.file), COPY_ENCODERS[copyName]);
+      const original = readFileSync(join(directory, image.file));
+      const { evidence } = await analyzeCopy(original, COPY_ENCODERS[copyName]);
       if (evidence.some((item) => isExpectedRow(item, image))) foundCount++;
       else console.log(`  Missed ${image.file}`);
     }
