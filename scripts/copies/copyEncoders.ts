@@ -1,5 +1,6 @@
 import sharp, { type Sharp } from "sharp";
 
+import { encodeVideoCopy } from "./encodeVideoCopy";
 import {
   createCaptionLayout,
   createLetterboxLayout,
@@ -10,7 +11,7 @@ import { renderLayout, type CreateLayout } from "./Layout";
 import { Random } from "./Random";
 import { createChatLayout, createFeedLayout, createStoryLayout } from "./screenLayouts";
 
-/** Returns an image file without metadata. */
+/** Returns a file without metadata. */
 export type EncodeCopy = (original: Uint8Array) => Promise<Uint8Array>;
 
 const REDUCE_ONLY = { fit: "inside", withoutEnlargement: true } as const;
@@ -38,6 +39,7 @@ export const COPY_ENCODERS = {
   webp: (original) =>
     openImage(original).resize(1280, 1280, REDUCE_ONLY).webp({ quality: 80 }).toBuffer(),
   square: (original) => openImage(original).resize(1080, 1080).jpeg({ quality: 80 }).toBuffer(),
+  video: encodeVideoCopy,
   ...REPOST_ENCODERS,
 } satisfies Record<string, EncodeCopy>;
 
