@@ -30,7 +30,7 @@ test("notes a remote manifest without reporting credentials", async () => {
   expect(analysis).toMatchObject({ credentials: null, coverage: { hasRemoteCredentials: true } });
 });
 
-test("lists an unreadable manifest store as a malformed block", async () => {
+test("lists an unreadable manifest store as skipped", async () => {
   const analysis = await analyzeBytes(buildPng({ manifestStore: joinBytes("not a JUMBF box") }));
 
   expect(analysis).toMatchObject({

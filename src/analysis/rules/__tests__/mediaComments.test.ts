@@ -109,6 +109,7 @@ test.each([
   "Made with Sunoco's support",
   "Made with FL Studio",
   "Vocals by Gemini",
+  "Performed with Gemini",
 ])("%p is no evidence", (comment) => {
   expect(findEvidence(comment)).toEqual([]);
 });
