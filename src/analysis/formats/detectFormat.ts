@@ -1,6 +1,7 @@
 import type { ByteSource } from "../bytes/ByteSource";
 import { hasSignature } from "../bytes/hasSignature";
 import { FormatError } from "../errors";
+import { TIFF_SIGNATURES } from "../metadata/exif/TiffDecoder";
 import { parseAdtsFrame } from "./aac/readAacMetadata";
 import { AMR_SIGNATURES } from "./amr/readAmrMetadata";
 import { isBmpHeader } from "./bmp/readBmpMetadata";
@@ -14,7 +15,6 @@ import { findUnsupportedFormatName, rejectUnsupportedFormat } from "./unsupporte
 
 export const DETECTION_HEADER_SIZE = 1024;
 
-const TIFF_SIGNATURES = ["II*\0", "MM\0*", "II+\0", "MM\0+"];
 const WAV_SIGNATURES = ["RIFF", "RF64", "BW64"];
 const FORM_TYPE_OFFSET = 8;
 const FIRST_BOX_TYPES = ["ftyp", "styp", "moov", "mdat", "wide", "free", "skip", "pnot"];

@@ -65,17 +65,23 @@ export async function readMediaMetadata(
 ): Promise<MediaMetadata> {
   const collector = new MetadataCollector(documentCollector);
 
-  async function readAttachment(attachment: ByteSource): Promise<MediaMetadata> {
-    if (!documentCollector)
-      return await readMediaMetadata(attachment, checkCancellation, collector);
-    throw new FormatError("Attachment depth 2 exceeds limit 1", { skipCause: "unsupported" });
-  }
-
   try {
-    const { format, content } = await openContent(source, collector);
+    let content = source;
+    let header = await content.readRange(0, DETECTION_HEADER_SIZE);
+    // FLAC keeps its C2PA manifest in an ID3v2 tag, and taggers prepend one to any file named `.mp3`.
+    if (hasSignature(header, "ID3")) {
+      content = await collectLeadingTags(source, collector);
+      header = await content.readRange(0, DETECTION_HEADER_SIZE);
+    }
+    const isTagged = content.size < source.size;
+    const format = detectFormat(header) ?? (await detectFormatByContent(content, header, isTagged));
     const metadata =
       format === "pdf"
-        ? await readPdfMetadata(content, collector, checkCancellation, readAttachment)
+        ? await readPdfMetadata(content, collector, checkCancellation, (attachment) =>
+            documentCollector
+              ? rejectNestedAttachment()
+              : readMediaMetadata(attachment, checkCancellation, collector),
+          )
         : await MEDIA_PARSERS[format](content, collector);
     if (!metadata.isIncomplete) assertImageHasSize(metadata.description);
     return metadata;
@@ -88,23 +94,8 @@ export async function readMediaMetadata(
   }
 }
 
-/**
- * Skips and collects ID3v2 tags, which can precede any format: FLAC keeps its C2PA manifest in one,
- * and taggers prepend one to any download that is named `.mp3`.
- */
-async function openContent(
-  source: ByteSource,
-  collector: MetadataCollector,
-): Promise<{ format: ContainerFormat; content: ByteSource }> {
-  let content = source;
-  let header = await content.readRange(0, DETECTION_HEADER_SIZE);
-  if (hasSignature(header, "ID3")) {
-    content = await collectLeadingTags(source, collector);
-    header = await content.readRange(0, DETECTION_HEADER_SIZE);
-  }
-  const isTagged = content.size < source.size;
-  const format = detectFormat(header) ?? (await detectFormatByContent(content, header, isTagged));
-  return { format, content };
+function rejectNestedAttachment(): never {
+  throw new FormatError("Attachment depth 2 exceeds limit 1", { skipCause: "unsupported" });
 }
 
 function assertImageHasSize({ mediaType, width = 0, height = 0 }: FileDescription): void {

@@ -76,12 +76,16 @@ export class MetadataCollector {
   }
 
   /** Reads all of `range`, or records `part` if that exceeds `source` or the block size limit. */
-  tryReadRange(
+  async tryReadRange(
     part: string,
     source: ByteSource,
     range: ByteRange,
   ): Promise<Uint8Array | undefined> {
-    return this.tryReadBlock(part, () => readMetadataBlock(source, range));
+    try {
+      return await readMetadataBlock(source, range);
+    } catch (error) {
+      return this.recordFormatError(part, error);
+    }
   }
 
   /** Adds the result of `readFields`. On FormatError, records `part`. */

@@ -1,15 +1,11 @@
-import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
 import { concatBytes } from "../../bytes/concatBytes";
+import { decodeUintBE } from "../../bytes/decodeUintBE";
 import { hasSignature } from "../../bytes/hasSignature";
 import { decodeLatin1, decodeUtf8 } from "../../bytes/text";
 import { createTextFields } from "../../metadata/createTextFields";
-import {
-  collectExif,
-  collectExifRange,
-  EXIF_HEADER_SIZE,
-  EXIF_SIGNATURE,
-} from "../../metadata/exif/collectExif";
+import { collectExif, EXIF_HEADER_SIZE, EXIF_SIGNATURE } from "../../metadata/exif/collectExif";
+import { TIFF_SIGNATURES } from "../../metadata/exif/TiffDecoder";
 import { collectIptc, PHOTOSHOP_SIGNATURE } from "../../metadata/iptc/collectIptc";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { collectXmp, collectXmpRange, XMP_SIGNATURE } from "../../metadata/xmp/collectXmp";
@@ -31,82 +27,85 @@ export async function collectJpegFields(
   segments: JpegSegment[],
   collector: MetadataCollector,
 ): Promise<void> {
-  function selectSegments(signature: string): JpegSegment[] {
-    return segments.filter(({ name, prefix }) => name !== "COM" && hasSignature(prefix, signature));
-  }
-
-  async function joinPayloads(parts: JpegSegment[], headerSize: number): Promise<Uint8Array> {
-    return concatBytes(await readPayloadParts(source, parts, () => headerSize));
-  }
-
-  for (const parts of groupSplitSegments(selectSegments(EXIF_SIGNATURE))) {
-    if (parts.length === 1) {
-      await collectExifRange(source, parts[0].payload, collector);
-    } else {
-      await collector.tryReadBlock("EXIF", async () =>
-        collectExif(await joinPayloads(parts, EXIF_HEADER_SIZE), collector),
-      );
+  const xmpParts: JpegSegment[] = [];
+  const iptcParts: JpegSegment[] = [];
+  for (const parts of groupSplitSegments(segments)) {
+    const segment = parts[0];
+    const { name, prefix, payload } = segment;
+    if (name === "COM") {
+      const bytes = await readBlock("JPEG COM", source, parts, 0, collector);
+      if (bytes)
+        collector.addFields("JPEG COM", createTextFields(COMMENT_FIELD, decodeUtf8(bytes)));
+    } else if (hasSignature(prefix, EXIF_SIGNATURE)) {
+      const bytes = await readBlock("EXIF", source, parts, EXIF_HEADER_SIZE, collector);
+      const fileOffset = parts.length === 1 ? payload.offset + EXIF_HEADER_SIZE : undefined;
+      if (bytes) collectExif(bytes, collector, fileOffset);
+    } else if (hasSignature(prefix, XMP_SIGNATURE)) {
+      await collectXmpRange(source, payload, collector);
+    } else if (hasSignature(prefix, EXTENDED_XMP_SIGNATURE)) {
+      xmpParts.push(segment);
+    } else if (hasSignature(prefix, PHOTOSHOP_SIGNATURE)) {
+      iptcParts.push(segment);
+    } else if (prefix.includes(OPENING_BRACE) && AIGC_LABEL_PATTERN.test(decodeLatin1(prefix))) {
+      await collectAigcLabel(source, segment, collector);
     }
   }
 
-  for (const { payload } of selectSegments(XMP_SIGNATURE)) {
-    await collectXmpRange(source, payload, collector);
-  }
-  const xmpParts = selectSegments(EXTENDED_XMP_SIGNATURE);
   if (xmpParts.length > 0) {
-    await collector.tryReadBlock("XMP", async () => {
-      xmpParts.sort((a, b) => getPartOffset(a) - getPartOffset(b));
-      collectXmp(await joinPayloads(xmpParts, EXTENDED_XMP_HEADER_SIZE), collector);
-    });
+    xmpParts.sort((a, b) => getPartOffset(a) - getPartOffset(b));
+    const bytes = await readBlock("XMP", source, xmpParts, EXTENDED_XMP_HEADER_SIZE, collector);
+    if (bytes) collectXmp(bytes, collector);
   }
-
-  const iptcParts = selectSegments(PHOTOSHOP_SIGNATURE);
   if (iptcParts.length > 0) {
-    await collector.tryReadBlock("IPTC", async () =>
-      collectIptc(await joinPayloads(iptcParts, PHOTOSHOP_SIGNATURE.length), collector),
-    );
-  }
-
-  for (const parts of groupSplitSegments(segments.filter(({ name }) => name === "COM"))) {
-    await collector.tryAddFields("JPEG COM", async () =>
-      createTextFields(COMMENT_FIELD, decodeUtf8(await joinPayloads(parts, 0))),
-    );
-  }
-  for (const segment of segments.filter(isAigcLabel)) {
-    await collectAigcLabel(source, segment, collector);
+    const bytes = await readBlock("IPTC", source, iptcParts, PHOTOSHOP_SIGNATURE.length, collector);
+    if (bytes) collectIptc(bytes, collector);
   }
 }
 
-/** Groups each segment with those that continue its payload. */
+/** Joins the payloads of `parts`, each without its header. */
+function readBlock(
+  blockName: string,
+  source: ByteSource,
+  parts: JpegSegment[],
+  headerSize: number,
+  collector: MetadataCollector,
+): Promise<Uint8Array | undefined> {
+  const payload = parts.length === 1 ? parts[0]?.payload : undefined;
+  if (payload) {
+    const range = { offset: payload.offset + headerSize, length: payload.length - headerSize };
+    return collector.tryReadRange(blockName, source, range);
+  }
+  return collector.tryReadBlock(blockName, async () =>
+    concatBytes(await readPayloadParts(source, parts, () => headerSize)),
+  );
+}
+
+/** Lists the comment and application segments, each with those that continue its payload. */
 function groupSplitSegments(segments: JpegSegment[]): [JpegSegment, ...JpegSegment[]][] {
   const groups: [JpegSegment, ...JpegSegment[]][] = [];
-  let continuationOffset = -1;
+  let fullSegment: JpegSegment | undefined;
   for (const segment of segments) {
-    if (segment.offset === continuationOffset && !hasTiffHeader(segment)) {
+    if (fullSegment && isContinuation(fullSegment, segment)) {
       groups[groups.length - 1]?.push(segment);
-    } else {
+    } else if (segment.name === "COM" || segment.name.startsWith("APP")) {
       groups.push([segment]);
     }
-    if (segment.payload.length >= MIN_SPLIT_PAYLOAD_LENGTH) continuationOffset = segment.endOffset;
+    fullSegment = segment.payload.length >= MIN_SPLIT_PAYLOAD_LENGTH ? segment : undefined;
   }
   return groups;
 }
 
-function hasTiffHeader({ prefix }: JpegSegment): boolean {
-  return ["II*\0", "MM\0*"].some((signature) => hasSignature(prefix, signature, EXIF_HEADER_SIZE));
+function isContinuation(fullSegment: JpegSegment, { name, prefix }: JpegSegment): boolean {
+  if (fullSegment.name === "COM") return name === "COM";
+  return (
+    hasSignature(fullSegment.prefix, EXIF_SIGNATURE) &&
+    hasSignature(prefix, EXIF_SIGNATURE) &&
+    !TIFF_SIGNATURES.some((signature) => hasSignature(prefix, signature, EXIF_HEADER_SIZE))
+  );
 }
 
 function getPartOffset({ prefix }: JpegSegment): number {
-  return new ByteReader(prefix, PART_OFFSET_INDEX).readUint32BE();
-}
-
-function isAigcLabel({ name, prefix }: JpegSegment): boolean {
-  return (
-    name.startsWith("APP") &&
-    prefix.includes(OPENING_BRACE) &&
-    !hasSignature(prefix, EXIF_SIGNATURE) &&
-    AIGC_LABEL_PATTERN.test(decodeLatin1(prefix))
-  );
+  return decodeUintBE(prefix.subarray(PART_OFFSET_INDEX, EXTENDED_XMP_HEADER_SIZE));
 }
 
 async function collectAigcLabel(

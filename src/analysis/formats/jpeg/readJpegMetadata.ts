@@ -1,5 +1,6 @@
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
+import { hasSignature } from "../../bytes/hasSignature";
 import { FormatError } from "../../errors";
 import type { MediaMetadata } from "../../MediaMetadata";
 import { applyOrientation, findOrientation } from "../../metadata/exif/orientation";
@@ -14,6 +15,7 @@ import { type JpegSegment, listSegments } from "./segments";
 
 /** The most that a wrong segment length can leave unaccounted for. */
 const MAX_STRAY_BYTES = 64 * 1024;
+const END_MARKER = "\xff\xd9";
 
 export async function readJpegMetadata(
   source: ByteSource,
@@ -22,6 +24,28 @@ export async function readJpegMetadata(
   const segments = await listHeaderSegments(source);
   await collectJpegMetadata(source, segments, collector);
 
+  const lastBytes = await source.readRange(source.size - END_MARKER.length, END_MARKER.length);
+  if (!hasScanHeader(segments) || !hasSignature(lastBytes, END_MARKER)) {
+    await recordMissingEnd(source, segments, collector);
+  }
+
+  const storedSize = await collector.readRequiredBlock(() => getFrameSize(segments));
+  const size = storedSize && applyOrientation(storedSize, findOrientation(collector.fields));
+  return collector.toMetadata({
+    format: "jpeg",
+    mediaType: "image",
+    mimeType: "image/jpeg",
+    width: size?.width,
+    height: size?.height,
+  });
+}
+
+/** Records why the file does not end with EOI, unless it has a trailer or lacks only that marker. */
+async function recordMissingEnd(
+  source: ByteSource,
+  segments: JpegSegment[],
+  collector: MetadataCollector,
+): Promise<void> {
   const lastSegment = segments[segments.length - 1];
   const headerLength = lastSegment?.endOffset ?? 0;
   if (hasScanHeader(segments)) {
@@ -33,14 +57,6 @@ export async function readJpegMetadata(
   } else {
     collector.skipPart("JPEG", "malformed");
   }
-
-  const size = await collector.readRequiredBlock(() => getFrameSize(segments));
-  return collector.toMetadata({
-    format: "jpeg",
-    mediaType: "image",
-    mimeType: "image/jpeg",
-    ...(size && applyOrientation(size, findOrientation(collector.fields))),
-  });
 }
 
 /** Lists the segments through the header of the first scan. */

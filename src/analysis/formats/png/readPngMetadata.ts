@@ -36,14 +36,17 @@ export async function readPngMetadata(
       }));
     }
   }
-  await collectSamsungTrailer(source, collector);
+  const hasTrailer = chunks[chunks.length - 1]?.endOffset !== source.size;
+  if (hasTrailer) await collectSamsungTrailer(source, collector);
 
   const orientation = findOrientation(collector.fields);
+  const { width, height } = applyOrientation(storedSize, orientation);
   return collector.toMetadata({
     format: "png",
     mediaType: "image",
     mimeType: "image/png",
-    ...applyOrientation(storedSize, orientation),
+    width,
+    height,
     orientation,
   });
 }

@@ -1,5 +1,5 @@
 import type { ByteSource } from "../../bytes/ByteSource";
-import { type Ifd, type IfdEntry, TiffDecoder } from "../../metadata/exif/TiffDecoder";
+import { getTypeSize, type Ifd, type IfdEntry, TiffDecoder } from "../../metadata/exif/TiffDecoder";
 
 const MAX_HEADER_SIZE = 16;
 const MAX_INTEGER_SIZE = 8;
@@ -32,7 +32,8 @@ export class TiffReader {
   }
 
   async readLastInteger(entry: IfdEntry): Promise<number> {
-    const length = Math.min(entry.length, MAX_INTEGER_SIZE);
+    const length = getTypeSize(entry.type);
+    if (entry.length <= length) return entry.integerValue;
     const bytes = await this.source.readRange(entry.offset + entry.length - length, length);
     return this.decoder.decodeIntegers(bytes, entry.type).pop() ?? 0;
   }

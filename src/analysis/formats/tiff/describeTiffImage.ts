@@ -1,5 +1,6 @@
 import { hasSignature } from "../../bytes/hasSignature";
 import type { FileDescription } from "../../MediaMetadata";
+import { applyOrientation } from "../../metadata/exif/orientation";
 import { findEntry, type Ifd } from "../../metadata/exif/TiffDecoder";
 import type { PixelSize } from "../../pixels/types";
 
@@ -8,6 +9,7 @@ const PANASONIC_SIGNATURE = "IIU\0";
 /** Olympus and Panasonic replace the version number of TIFF. */
 const VENDOR_SIGNATURES = ["IIRO", "IIRS", "MMOR", PANASONIC_SIGNATURE];
 const CANON_SIGNATURE_OFFSET = 8;
+const MIME_TYPES = { tiff: "image/tiff", dng: "image/x-adobe-dng", raw: "image/x-dcraw" };
 const TAGS = {
   width: 0x0100,
   height: 0x0101,
@@ -20,25 +22,23 @@ const PANASONIC_BORDER_TAGS = { top: 4, left: 5, bottom: 6, right: 7 };
 /** A colour filter array, and demosaiced sensor data. */
 const RAW_INTERPRETATIONS = [32803, 34892];
 
-/** `imageIfds` are the first directory and its SubIFDs. `size` is the stored size of the photo. */
+/** `imageIfds` are the first directory and its SubIFDs. */
 export function describeTiffImage(
   signature: Uint8Array,
   imageIfds: [Ifd, ...Ifd[]],
   exifIfd: Ifd | undefined,
-): FileDescription & { size: PixelSize } {
-  const [firstIfd] = imageIfds;
+  orientation: number | undefined,
+): FileDescription {
+  const isDng = findEntry(imageIfds[0], TAGS.dngVersion) !== undefined;
+  const format = isDng ? "dng" : isRawFile(signature, imageIfds) ? "raw" : "tiff";
+
   // In a raw file, the first directory describes a preview and a SubIFD describes the photo.
   const sizes = imageIfds.map(getImageSize);
-  const image = { mediaType: "image", size: selectLargest(sizes) } as const;
-  if (findEntry(firstIfd, TAGS.dngVersion)) {
-    return { ...image, format: "dng", mimeType: "image/x-adobe-dng" };
-  }
-  if (!isRawFile(signature, imageIfds)) return { ...image, format: "tiff", mimeType: "image/tiff" };
-
   // Canon has no SubIFD, and states the size of the photo in the EXIF directory.
-  sizes.push(getSize(exifIfd, TAGS.exifWidth, TAGS.exifHeight));
-  if (hasSignature(signature, PANASONIC_SIGNATURE)) sizes.push(getPanasonicSize(firstIfd));
-  return { ...image, format: "raw", mimeType: "image/x-dcraw", size: selectLargest(sizes) };
+  if (format === "raw") sizes.push(getSize(exifIfd, TAGS.exifWidth, TAGS.exifHeight));
+  if (hasSignature(signature, PANASONIC_SIGNATURE)) sizes.push(getPanasonicSize(imageIfds[0]));
+  const { width, height } = applyOrientation(selectLargest(sizes), orientation);
+  return { format, mediaType: "image", mimeType: MIME_TYPES[format], width, height };
 }
 
 export function hasVendorSignature(header: Uint8Array): boolean {

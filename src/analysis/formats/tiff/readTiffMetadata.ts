@@ -7,11 +7,7 @@ import {
   findExifIfdOffset,
   listValueEntries,
 } from "../../metadata/exif/collectExif";
-import {
-  applyOrientation,
-  findOrientation,
-  listOrientationFields,
-} from "../../metadata/exif/orientation";
+import { findOrientation, listOrientationFields } from "../../metadata/exif/orientation";
 import { findEntry, type Ifd, type IfdEntry } from "../../metadata/exif/TiffDecoder";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import {
@@ -57,11 +53,10 @@ export async function readTiffMetadata(
       (!hasVendorSignature(signature) && (await readImageEndOffset(reader, ifd)) > source.size);
   }
 
-  const { size, ...type } = describeTiffImage(signature, [firstIfd, ...subIfds], exifIfd);
-  return collector.toMetadata({
-    ...type,
-    ...applyOrientation(size, findOrientation(collector.fields)),
-  });
+  const orientation = findOrientation(collector.fields);
+  return collector.toMetadata(
+    describeTiffImage(signature, [firstIfd, ...subIfds], exifIfd, orientation),
+  );
 }
 
 /** Collects the tags of the first directory and of its EXIF directory, which it returns. */

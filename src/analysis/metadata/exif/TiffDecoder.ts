@@ -3,6 +3,7 @@ import type { ByteRange } from "../../bytes/ByteSource";
 import { hasSignature } from "../../bytes/hasSignature";
 import { FormatError } from "../../errors";
 
+export const TIFF_SIGNATURES = ["II*\0", "MM\0*", "II+\0", "MM\0+"];
 const BIG_TIFF_VERSION = 43;
 /** The size in bytes of one value, indexed by field type. */
 const TYPE_SIZES = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8, 4, 0, 0, 8, 8, 8];
@@ -46,28 +47,39 @@ export class TiffDecoder {
     if (!this.isLittleEndian && !hasSignature(header, "MM")) {
       throw new FormatError(`TIFF byte order mark [${header.subarray(0, 2)}] is not II or MM`);
     }
-    const isBigTiff = this.decodeUint(header, 2, 2) === BIG_TIFF_VERSION;
+    const view = createView(header);
+    const isBigTiff = this.decodeUint(view, 2, 2) === BIG_TIFF_VERSION;
     this.offsetSize = isBigTiff ? 8 : 4;
     this.countSize = isBigTiff ? 8 : 2;
     this.entrySize = 4 + 2 * this.offsetSize;
-    this.firstIfdOffset = this.decodeUint(header, this.offsetSize, this.offsetSize);
+    this.firstIfdOffset = this.decodeUint(view, this.offsetSize, this.offsetSize);
   }
 
   /** Returns the length of a directory, given at least its first 8 bytes. */
   getIfdLength(bytes: Uint8Array): number {
-    return this.countSize + this.decodeEntryCount(bytes) * this.entrySize + this.offsetSize;
+    return (
+      this.countSize + this.decodeEntryCount(createView(bytes)) * this.entrySize + this.offsetSize
+    );
   }
 
-  /** `bytes` starts at `ifdOffset`. */
-  decodeIfd(bytes: Uint8Array, ifdOffset: number): Ifd {
-    const { countSize, entrySize } = this;
-    const entryCount = this.decodeEntryCount(bytes);
+  /** `bytes` starts at `ifdOffset`. Omits the entries that `isIncluded` rejects. */
+  decodeIfd(
+    bytes: Uint8Array,
+    ifdOffset: number,
+    isIncluded?: (tag: number, type: number) => boolean,
+  ): Ifd {
+    const { countSize, entrySize, isLittleEndian } = this;
+    const view = createView(bytes);
+    const entryCount = this.decodeEntryCount(view);
     const endIndex = countSize + entryCount * entrySize;
     const lastIndex = Math.min(endIndex, bytes.length) - entrySize;
     const entries: IfdEntry[] = [];
     const outOfRangeEntries: IfdEntry[] = [];
     for (let index = countSize; index <= lastIndex; index += entrySize) {
-      const entry = this.decodeEntry(bytes, index, ifdOffset);
+      const tag = view.getUint16(index, isLittleEndian);
+      const type = view.getUint16(index + 2, isLittleEndian);
+      if (isIncluded && !isIncluded(tag, type)) continue;
+      const entry = this.decodeEntry(view, index, ifdOffset);
       if (entry.offset + entry.length <= this.tiffSize) entries.push(entry);
       else outOfRangeEntries.push(entry);
     }
@@ -75,45 +87,55 @@ export class TiffDecoder {
       entries,
       outOfRangeEntries,
       isTruncated: endIndex > bytes.length,
-      nextOffset: this.decodeUint(bytes, endIndex, this.offsetSize),
+      nextOffset: this.decodeUint(view, endIndex, this.offsetSize),
     };
   }
 
   decodeIntegers(bytes: Uint8Array, type: number): number[] {
     const typeSize = getTypeSize(type);
+    const view = createView(bytes);
     return Array.from({ length: bytes.length / typeSize }, (_, index) =>
-      this.decodeUint(bytes, index * typeSize, typeSize),
+      this.decodeUint(view, index * typeSize, typeSize),
     );
   }
 
-  private decodeEntryCount(bytes: Uint8Array): number {
-    const entryCount = this.decodeUint(bytes, 0, this.countSize);
+  private decodeEntryCount(view: DataView): number {
+    const entryCount = this.decodeUint(view, 0, this.countSize);
     assertEntryCount(entryCount, "IFD entry");
     return entryCount;
   }
 
-  private decodeEntry(bytes: Uint8Array, index: number, ifdOffset: number): IfdEntry {
-    const type = this.decodeUint(bytes, index + 2, 2);
+  private decodeEntry(view: DataView, index: number, ifdOffset: number): IfdEntry {
+    const { offsetSize, isLittleEndian } = this;
+    const tag = view.getUint16(index, isLittleEndian);
+    const type = view.getUint16(index + 2, isLittleEndian);
     const typeSize = getTypeSize(type);
-    const length = typeSize * this.decodeUint(bytes, index + 4, this.offsetSize);
-    const valueIndex = index + 4 + this.offsetSize;
-    const isInline = length <= this.offsetSize;
-    const integerValue = this.decodeUint(bytes, valueIndex, isInline ? typeSize : this.offsetSize);
+    const length = typeSize * this.decodeUint(view, index + 4, offsetSize);
+    const valueIndex = index + 4 + offsetSize;
+    const isInline = length <= offsetSize;
+    const integerValue = this.decodeUint(view, valueIndex, isInline ? typeSize : offsetSize);
     const offset = isInline ? ifdOffset + valueIndex : integerValue;
-    return { tag: this.decodeUint(bytes, index, 2), type, offset, length, integerValue };
+    return { tag, type, offset, length, integerValue };
   }
 
-  /** Bytes past the end count as zero, so a truncated directory ends its chain. */
-  private decodeUint(bytes: Uint8Array, offset: number, size: number): number {
-    let value = 0;
-    for (let index = 0; index < size; index++) {
-      value = value * 256 + (bytes[offset + (this.isLittleEndian ? size - 1 - index : index)] ?? 0);
-    }
-    return value;
+  /** A value past the end counts as zero, so a truncated directory ends its chain. */
+  private decodeUint(view: DataView, offset: number, size: number): number {
+    const { isLittleEndian } = this;
+    if (offset + size > view.byteLength) return 0;
+    if (size === 4) return view.getUint32(offset, isLittleEndian);
+    if (size === 2) return view.getUint16(offset, isLittleEndian);
+    if (size === 1) return view.getUint8(offset);
+    const firstWord = view.getUint32(offset, isLittleEndian);
+    const secondWord = view.getUint32(offset + 4, isLittleEndian);
+    return isLittleEndian ? secondWord * 2 ** 32 + firstWord : firstWord * 2 ** 32 + secondWord;
   }
 }
 
+function createView(bytes: Uint8Array): DataView {
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+}
+
 /** Unknown types, and the UTF-8 type of EXIF 3.0, are counted in bytes. */
-function getTypeSize(type: number): number {
+export function getTypeSize(type: number): number {
   return TYPE_SIZES[type] || 1;
 }

@@ -9,13 +9,16 @@ import { collectIptc } from "../iptc/collectIptc";
 import type { MetadataCollector } from "../MetadataCollector";
 import { collectXmp } from "../xmp/collectXmp";
 import { findTextTag } from "./findTextTag";
-import { listOrientationFields } from "./orientation";
+import { listOrientationFields, ORIENTATION_TAG } from "./orientation";
 import { findEntry, type Ifd, type IfdEntry, TiffDecoder } from "./TiffDecoder";
 
 export const EXIF_SIGNATURE = "Exif\0";
 /** The signature and one padding byte. */
 export const EXIF_HEADER_SIZE = 6;
 const TIFF_OFFSET_SIZE = 4;
+const SHORT_TYPE = 3;
+const RATIONAL_TYPE = 5;
+const SIGNED_RATIONAL_TYPE = 10;
 const EXIF_IFD_TAG = 0x8769;
 /** TIFF files store XMP and IPTC as tags. Android apps do the same in a JPEG's EXIF. */
 const EMBEDDED_BLOCK_COLLECTORS = new Map([
@@ -69,10 +72,16 @@ function decodeDirectories(tiff: Uint8Array): [Ifd, ...Ifd[]] {
   if (firstIfdOffset > tiff.length) {
     throw new FormatError(`IFD offset ${firstIfdOffset} exceeds block length ${tiff.length}`);
   }
-  const firstIfd = decoder.decodeIfd(tiff.subarray(firstIfdOffset), firstIfdOffset);
+  const firstIfd = decoder.decodeIfd(tiff.subarray(firstIfdOffset), firstIfdOffset, mayBeField);
   const exifIfdOffset = findExifIfdOffset(firstIfd, firstIfdOffset);
   if (!exifIfdOffset) return [firstIfd];
-  return [firstIfd, decoder.decodeIfd(tiff.subarray(exifIfdOffset), exifIfdOffset)];
+  return [firstIfd, decoder.decodeIfd(tiff.subarray(exifIfdOffset), exifIfdOffset, mayBeField)];
+}
+
+/** Most entries are numeric camera settings. */
+function mayBeField(tag: number, type: number): boolean {
+  if (type === SHORT_TYPE) return tag === ORIENTATION_TAG;
+  return type !== RATIONAL_TYPE && type !== SIGNED_RATIONAL_TYPE;
 }
 
 /** Text is in IFD0 and its EXIF IFD. No other pointer is followed, so a cycle has no effect. */

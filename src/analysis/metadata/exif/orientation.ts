@@ -2,7 +2,7 @@ import type { MetadataField } from "../../MediaMetadata";
 import type { PixelSize } from "../../pixels/types";
 import { findEntry, type Ifd } from "./TiffDecoder";
 
-const ORIENTATION_TAG = 0x0112;
+export const ORIENTATION_TAG = 0x0112;
 const ORIENTATION_KEY = "Orientation";
 const FIRST_TRANSPOSING_ORIENTATION = 5;
 

@@ -36,7 +36,8 @@ export async function isImageDataIncomplete(
 }
 
 /** In scan data, 0xFF is followed by a stuffed zero or by a marker. */
-function isEndMarkerOrTrailer([, nextByte = 0]: Uint8Array): boolean {
+function isEndMarkerOrTrailer(bytes: Uint8Array): boolean {
+  const nextByte = bytes[1] ?? 0;
   return nextByte === END_OF_IMAGE || (nextByte > 0 && nextByte < FIRST_MARKER);
 }
 
