@@ -24,6 +24,6 @@ export function parseBlock(
   return { fields, skipped, values: getValuesByKey(fields) };
 }
 
-export function getValuesByKey(fields: MetadataField[]) {
+function getValuesByKey(fields: MetadataField[]) {
   return Object.fromEntries(fields.map(({ key, value }) => [key, value]));
 }

@@ -47,11 +47,12 @@ export async function findFrameStream(
   return null;
 }
 
-function hasFrameRun(
+/** Tests whether `expectedCount` consecutive frames of one stream start at `startOffset`. */
+export function hasFrameRun(
   bytes: Uint8Array,
   startOffset: number,
   parseFrame: ParseFrame,
-  expectedCount: number,
+  expectedCount = MIN_FRAME_COUNT,
 ): boolean {
   let offset = startOffset;
   let firstFrame: AudioFrame | undefined;

@@ -21,7 +21,9 @@ export async function readAacMetadata(
   source: ByteSource,
   collector: MetadataCollector,
 ): Promise<MediaMetadata> {
-  const frames = await openAdtsFrames(source, collector);
+  const offset = (await findFrameStream(source, [parseAdtsFrame], true))?.offset ?? 0;
+  const endOffset = await collectTrailingTags(source, collector);
+  const frames = createRangeSource(source, { offset, length: Math.max(0, endOffset - offset) });
   const durationSec = await measureFrameStream(frames, parseAdtsFrame);
   collector.isIncomplete = durationSec === undefined;
   return collector.toMetadata({
@@ -30,16 +32,6 @@ export async function readAacMetadata(
     mimeType: "audio/aac",
     durationSec,
   });
-}
-
-/** Returns the bytes from the first frame to the trailing tags, which it collects. */
-export async function openAdtsFrames(
-  source: ByteSource,
-  collector: MetadataCollector,
-): Promise<ByteSource> {
-  const offset = (await findFrameStream(source, [parseAdtsFrame], true))?.offset ?? 0;
-  const endOffset = await collectTrailingTags(source, collector);
-  return createRangeSource(source, { offset, length: Math.max(0, endOffset - offset) });
 }
 
 export function parseAdtsFrame(bytes: Uint8Array, offset: number): AdtsFrame | null {

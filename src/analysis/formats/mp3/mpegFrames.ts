@@ -1,6 +1,6 @@
+import { hasFrameRun } from "../frameStreams";
+
 export const FRAME_HEADER_SIZE = 4;
-/** The two sync bytes occur by chance in any data; this many chained frames do not. */
-const CONFIRMING_FRAME_COUNT = 3;
 
 const MPEG1 = 3;
 const LAYER2 = 2;
@@ -68,12 +68,7 @@ export function parseNextFrame(bytes: Uint8Array, frame: MpegFrame): MpegFrame |
 /** Finds the first frame of `bytes` that further frames of the same stream follow. */
 export function findFirstFrame(bytes: Uint8Array): MpegFrame | null {
   for (let index = bytes.indexOf(0xff); index !== -1; index = bytes.indexOf(0xff, index + 1)) {
-    const firstFrame = parseFrame(bytes, index);
-    let frame = firstFrame;
-    for (let frameCount = 1; frame && frameCount < CONFIRMING_FRAME_COUNT; frameCount++) {
-      frame = parseNextFrame(bytes, frame);
-    }
-    if (frame) return firstFrame;
+    if (hasFrameRun(bytes, index, parseFrame)) return parseFrame(bytes, index);
   }
   return null;
 }
