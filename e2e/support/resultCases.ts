@@ -71,7 +71,7 @@ function buildEightSecondClip() {
   const input = `-loop 1 -framerate 1 -t 8 -i ${SAMPLES.strippedImage}`;
   return runFfmpeg(
     input,
-    "-vf scale=320:180,fps=24 -c:v vp9 -deadline realtime -movflags empty_moov -f mp4",
+    "-vf scale=320:240,fps=24 -c:v vp9 -deadline realtime -movflags empty_moov -f mp4",
   );
 }
 

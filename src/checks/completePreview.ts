@@ -5,7 +5,13 @@ import { logFailure } from "../services/logFailure";
 import { THUMBNAIL_MAX_SIDE, type ThumbnailService } from "../services/ThumbnailService";
 import type { Check, PreviewDetails } from "./Check";
 import { getCopyKind, isScreenshot } from "./copyKinds";
-import { decodePreview, readScaledRegion, withImage, type PreviewServices } from "./createPreview";
+import {
+  decodePreview,
+  readScaledRegion,
+  withImage,
+  type Preview,
+  type PreviewServices,
+} from "./createPreview";
 import {
   findPreviewEvidence,
   getCloseUpRegion,
@@ -30,7 +36,7 @@ interface CompletionRequest {
   check: Check;
   fileUri: string;
   /** The preview that Analysing showed. */
-  imageUri: string | null;
+  firstPreview: Preview;
   documentImages: EmbeddedImage[];
   frames: PreviewFrames;
 }
@@ -68,7 +74,8 @@ export async function completePreview(
   request: CompletionRequest,
   services: PreviewServices,
 ): Promise<CompletedPreview> {
-  const { check, imageUri } = request;
+  const { check } = request;
+  const { imageUri, aspectRatio } = request.firstPreview;
   const pictureRegion = await findUnexaminedPicture(request, services).catch(
     logFailure("Finding the picture"),
   );
@@ -76,14 +83,15 @@ export async function completePreview(
     (timeSec) => request.frames.find((frame) => frame.timeSec === timeSec) ?? [],
   );
   const details: PreviewDetails = {
-    aspectRatio: getPreviewAspectRatio(check),
+    aspectRatio: aspectRatio ?? getPreviewAspectRatio(check),
     ...(pictureRegion && { pictureRegion }),
     ...(frames.length > 0 && { frames }),
   };
   const detailedCheck = { ...check, previewDetails: details };
 
   const decodeImage = selectImage({ ...request, check: detailedCheck }, services);
-  if (!decodeImage) return { imageUri, details: pictureRegion || details.frames ? details : null };
+  if (!decodeImage)
+    return { imageUri, details: pictureRegion || check.mediaType === "video" ? details : null };
 
   const preview = await withImage(decodeImage(), (image) =>
     drawPreview(image, detailedCheck, services.thumbnails),
@@ -94,7 +102,7 @@ export async function completePreview(
 
 /** A card shows only the picture inside a screenshot, also without Deep Detection. */
 async function findUnexaminedPicture(
-  { check, imageUri }: CompletionRequest,
+  { check, firstPreview: { imageUri } }: CompletionRequest,
   services: PreviewServices,
 ): Promise<RelativeRect | null> {
   const hasScreenShape = 1 / getPreviewAspectRatio(check) >= MIN_PHONE_SCREEN_RATIO;

@@ -23,6 +23,8 @@ export type PreviewServices = Pick<Services, "pixels" | "thumbnails">;
 export interface Preview {
   /** A temporary file. */
   imageUri: string | null;
+  /** Of a video frame. With non-square pixels it differs from that of the stored size. */
+  aspectRatio?: number;
   waveform: number[] | null;
 }
 
@@ -104,7 +106,9 @@ async function renderPreview(request: PreviewRequest, services: PreviewServices)
       return { ...NO_PREVIEW, imageUri: await thumbnails.createImagePreview(fileUri) };
     case "video": {
       const frame = await selectVideoFrame(request, services);
-      return { ...NO_PREVIEW, imageUri: frame && (await thumbnails.writePreview(frame)) };
+      if (!frame) return NO_PREVIEW;
+      const imageUri = await thumbnails.writePreview(frame);
+      return { ...NO_PREVIEW, imageUri, aspectRatio: frame.width / frame.height };
     }
     case "audio": {
       const bufferedSource = createBufferedSource(source, createCancellationCheck(signal));

@@ -101,7 +101,7 @@ async function createCheck(
       pendingPreview = showPreview(fileDescription);
     },
   }).finally(() => pendingPreview);
-  const { imageUri: firstImageUri, waveform } = await pendingPreview;
+  const firstPreview = await pendingPreview;
 
   const check: Check = {
     ...description,
@@ -116,14 +116,14 @@ async function createCheck(
     deepRun: analysis.coverage.pixels.status === "completed",
     thumbnailPath: null,
     previewDetails: null,
-    waveform,
+    waveform: firstPreview.waveform,
   };
 
   const { imageUri, details } = await completePreview(
-    { check, fileUri, imageUri: firstImageUri, documentImages, frames },
+    { check, fileUri, firstPreview, documentImages, frames },
     services,
   );
-  if (imageUri !== firstImageUri) onProgress({ preview: { imageUri, waveform } });
+  if (imageUri !== firstPreview.imageUri) onProgress({ preview: { ...firstPreview, imageUri } });
 
   const hasPixelFinding = listGroupEvidence(check, "pixels").length > 0;
   const thumbnailPath = getThumbnailPaths(check.id)[hasPixelFinding ? "markedFrame" : "preview"];

@@ -12,6 +12,8 @@ import {
 
 /** Keeps the verdict chip off a panorama, and leaves room for a close-up. */
 const MIN_FRAME_HEIGHT = 140;
+/** A frame passes its limits by this much rather than leave a thin margin beside the picture. */
+const HEIGHT_TOLERANCE = 16;
 const OUTLINE_MARGIN = 5;
 const CLOSE_UP_MAX_HEIGHT = 92;
 const CLOSE_UP_INSET = 14;
@@ -19,7 +21,11 @@ const CLOSE_UP_GAP = 10;
 
 /** The picture's own height at `width`, within the limits. */
 export function getFrameHeight(check: Check, width: number, maxHeight: number): number {
-  return Math.round(clamp(width / getPictureAspectRatio(check), MIN_FRAME_HEIGHT, maxHeight));
+  const pictureHeight = Math.round(width / getPictureAspectRatio(check));
+  const limitedHeight = clamp(pictureHeight, MIN_FRAME_HEIGHT, maxHeight);
+  return Math.abs(pictureHeight - limitedHeight) <= HEIGHT_TOLERANCE
+    ? pictureHeight
+    : limitedHeight;
 }
 
 /** Centres a rectangle of `aspectRatio` in `frame`, as the CSS property `object-fit` does. */

@@ -4,6 +4,7 @@ import { getCloseUpRect, getFrameHeight, getMarkOutline, hasOverlap } from "../f
 test.each([
   ["a landscape photo", 1400, 1000, 250],
   ["a portrait photo", 1000, 1400, 310],
+  ["a photo just over the limit", 1400, 1280, 320],
   ["a panorama", 9000, 1000, 140],
 ])("the frame of %s (%i × %i) is %i high", (_, width, height, expectedHeight) => {
   expect(getFrameHeight(buildCheck({ width, height }), 350, 310)).toBe(expectedHeight);
