@@ -28,7 +28,7 @@ describeVariants(() => {
     await capture("paywall-offline", "common.tryAgain");
     await app.setFakeStore({ mode: "failure", isDelayed: false });
     await app.press("common.tryAgain");
-    await capture("paywall-plans", "paywall.restore");
+    await capture("paywall-plans", "paywall.planDetail.lifetime");
     await capture("paywall", "common.premiumName");
     await app.findText(app.t("paywall.benefit.deep.title")).click();
     await capture("paywall-generators", "paywall.generators.title");

@@ -18,10 +18,7 @@ function findNotice(
   entitlement: CurrentEntitlement,
 ): { type: keyof typeof NOTICES; plan?: PlanId } | null {
   const { plan, pendingPlan, suspendedPlan, renewingPlan, isRenewalUnconfirmed } = entitlement;
-  if (plan === "lifetime") {
-    const subscription = renewingPlan ?? pendingPlan;
-    return subscription ? { type: "redundant", plan: subscription } : null;
-  }
+  if (plan === "lifetime") return renewingPlan ? { type: "redundant", plan: renewingPlan } : null;
   if (pendingPlan) return { type: "pending", plan: pendingPlan };
   if (suspendedPlan) return { type: "suspended", plan: suspendedPlan };
   return isRenewalUnconfirmed ? { type: "unconfirmed" } : null;

@@ -21,7 +21,7 @@ const BENEFIT_ICONS = {
 
 export function BenefitList(): ReactNode {
   return (
-    <View className="grow justify-evenly gap-2.5">
+    <View className="gap-3 py-1">
       <Benefit name="unlimited" />
       <DeepDetectionBenefit />
       <Benefit name="report" />

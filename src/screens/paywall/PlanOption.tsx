@@ -29,8 +29,9 @@ export function PlanOption(props: PlanOptionProps): ReactNode {
   const { t } = useTranslation();
   const name = t(`paywall.plan.${plan.id}`);
   const detail = describePlan(t, props);
-  const textColor = isDisabled && !isSelected ? "foregroundMuted" : "foreground";
-  const unselectedClassName = isDisabled ? "border-divider" : "border-surface bg-surface";
+  const isMuted = isDisabled && !isSelected;
+  const textColor = isMuted ? "foregroundMuted" : "foreground";
+  const unselectedClassName = isMuted ? "border-divider" : "border-surface bg-surface";
 
   return (
     <Touchable
@@ -51,7 +52,7 @@ export function PlanOption(props: PlanOptionProps): ReactNode {
           <AppText variant="label" color={textColor}>
             {name}
           </AppText>
-          {savingPercent > 0 && (
+          {savingPercent > 0 && !isMuted && (
             <View className="rounded-badge bg-primary px-2 py-0.5">
               <AppText variant="badge" color="onPrimary">
                 {t("paywall.bestValue")}
