@@ -58,7 +58,7 @@ describe("describeFileDetails", () => {
   });
 
   test("bounds a caption", () => {
-    const { caption } = describeFields([["Subject", "a".repeat(100_000), "caption"]]);
+    const { caption } = describeFields([["Subject", "word ".repeat(20_000), "caption"]]);
 
     expect(caption).toHaveLength(600);
   });
