@@ -21,7 +21,6 @@ import { Picture, type PictureProps } from "../common/Picture";
 import {
   fitRect,
   getCloseUpRect,
-  getCloseUpSize,
   getMarkOutline,
   getPositionStyle,
   hasOverlap,
@@ -36,14 +35,13 @@ const MARK_CORNER_RADIUS = 8;
 interface PictureFrameProps extends PixelSize {
   check: Check;
   cornerRadius?: number;
-  hasCloseUp?: boolean;
   /** Shows the placeholder even if the check has a picture. */
   isPictureHidden?: boolean;
 }
 
 /** The whole picture over a blurred copy, with its mark outlined and enlarged. */
 export function PictureFrame(props: PictureFrameProps): ReactNode {
-  const { check, width, height, cornerRadius = 0, hasCloseUp = true, isPictureHidden } = props;
+  const { check, width, height, cornerRadius = 0, isPictureHidden } = props;
   const uri = usePictureUri(check);
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const frame = { width, height };
@@ -96,33 +94,7 @@ export function PictureFrame(props: PictureFrameProps): ReactNode {
           style={getPositionStyle(outline)}
         />
       )}
-      {outline && hasCloseUp && (
-        <PositionedCloseUp check={check} rect={getCloseUpRect(check, outline, frame)} />
-      )}
-    </View>
-  );
-}
-
-interface MarkCloseUpProps {
-  check: Check;
-  maxWidth: number;
-  maxHeight: number;
-}
-
-/** Renders nothing for a check without a mark or without a picture. */
-export function MarkCloseUp({ check, maxWidth, maxHeight }: MarkCloseUpProps): ReactNode {
-  const uri = usePictureUri(check);
-  const region = getCloseUpRegion(check, getPreviewAspectRatio(check));
-  if (!uri || !region) return null;
-
-  const size = getCloseUpSize(check, { width: maxWidth, height: maxHeight });
-  return (
-    <View testID="mark-close-up" className="overflow-hidden rounded-card" style={size}>
-      <Picture
-        uri={check.previewDetails?.closeUpUri ?? null}
-        fallback={<PictureCrop uri={uri} region={region} rect={getBounds(size)} />}
-      />
-      <View className="absolute inset-0 rounded-card border-[3px] border-primary" />
+      {outline && <MarkCloseUp check={check} rect={getCloseUpRect(check, outline, frame)} />}
     </View>
   );
 }
@@ -145,13 +117,23 @@ export function PictureThumbnail({ check, size }: { check: Check; size: number }
   );
 }
 
-function PositionedCloseUp({ check, rect }: { check: Check; rect: PixelRect }): ReactNode {
+/** Enlarges the preview if the check has no stored close-up. */
+function MarkCloseUp({ check, rect }: { check: Check; rect: PixelRect }): ReactNode {
+  const uri = usePictureUri(check);
+  const region = getCloseUpRegion(check, getPreviewAspectRatio(check));
   return (
     <View
+      testID="mark-close-up"
       className="rounded-card"
       style={{ ...getPositionStyle(rect), boxShadow: CLOSE_UP_SHADOW }}
     >
-      <MarkCloseUp check={check} maxWidth={rect.width} maxHeight={rect.height} />
+      <View className="flex-1 overflow-hidden rounded-card">
+        <Picture
+          uri={check.previewDetails?.closeUpUri ?? null}
+          fallback={region && <PictureCrop uri={uri} region={region} rect={getBounds(rect)} />}
+        />
+      </View>
+      <View className="absolute inset-0 rounded-card border-[3px] border-primary" />
     </View>
   );
 }

@@ -62,12 +62,11 @@ export function getMarkOutline(check: Check, frame: PixelSize): PixelRect | null
   return { x, y, width: right - x, height: bottom - y };
 }
 
-export function getCloseUpSize(check: Check, maxSize: PixelSize): PixelSize {
+function getCloseUpSize(check: Check, maxSize: PixelSize): PixelSize {
   const aspectRatio = getPreviewAspectRatio(check);
   const region = getCloseUpRegion(check, aspectRatio);
   const closeUpAspectRatio = region ? (aspectRatio * region.width) / region.height : 1;
-  const { width, height } = fitRect(closeUpAspectRatio, maxSize, "contain");
-  return { width, height };
+  return fitRect(closeUpAspectRatio, maxSize, "contain");
 }
 
 /** Positions the close-up above or below `outline`, on the side that has more room. */
