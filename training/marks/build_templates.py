@@ -5,11 +5,12 @@ import json
 from pathlib import Path
 
 import numpy as np
-from draw_masks import draw_masks
-from estimate_masks import DARK_TEMPLATES, estimate_masks
 from PIL import Image, ImageOps
 
-OUTPUT_PATH = Path(__file__).parents[2] / "src/analysis/pixels/marks/templates.json"
+from marks.draw_masks import draw_masks
+from marks.estimate_masks import DARK_TEMPLATES, estimate_masks
+from marks.outlines import TEMPLATES_PATH
+
 # Pixels in a template, so that a wide mark and a square one get the same amount of detail.
 TEMPLATE_AREA = 3200
 DALLE_STRIP_COLORS = ["#FFFF66", "#42FFFF", "#51DA4C", "#FF6E3C", "#3C46FF"]
@@ -33,6 +34,16 @@ def build_strip_template() -> Image.Image:
     return Image.fromarray(np.pad(strip.convert("L"), 1, mode="edge"))
 
 
+def build_circles_template() -> Image.Image:
+    """Draws red, green and blue discs that mix additively, on a background of medium luma."""
+    rows, columns = np.mgrid[:328, :344]
+    centers = [(108, 108), (172, 220), (236, 108)]
+    discs = np.dstack([np.hypot(columns - x, rows - y) <= 108 for x, y in centers])
+    colors = np.where(discs.any(axis=2, keepdims=True), np.where(discs, 255, 30), 90)
+    luma = Image.fromarray(colors.astype(np.uint8)).convert("L").reduce(8)
+    return ImageOps.expand(luma, border=1, fill=90)
+
+
 def encode_rows(template: Image.Image) -> list[str]:
     """Returns one hexadecimal digit for each pixel."""
     levels = np.rint(np.asarray(template) / 17).astype(int)
@@ -47,9 +58,10 @@ def main() -> None:
     templates = {name: build_template(mask) for name, mask in masks.items()}
     templates |= {name: ImageOps.invert(templates[name]) for name in DARK_TEMPLATES}
     templates["dalle-strip"] = build_strip_template()
+    templates["runway-circles"] = build_circles_template()
 
     rows_by_name = {name: encode_rows(template) for name, template in templates.items()}
-    OUTPUT_PATH.write_text(json.dumps(rows_by_name, indent=2, sort_keys=True) + "\n")
+    TEMPLATES_PATH.write_text(json.dumps(rows_by_name, indent=2, sort_keys=True) + "\n")
 
 
 if __name__ == "__main__":

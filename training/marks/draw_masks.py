@@ -12,6 +12,16 @@ LATIN_FONT_PATH = (
 # Pillow looks this name up in the system's font directories.
 CHINESE_FONT_NAME = "NotoSansCJK-Bold.ttc"
 SIMPLIFIED_CHINESE_FACE_INDEX = 2
+# The left and right edge of each letter at FONT_SIZE.
+KLING_LETTER_SPANS = [
+    (0, 122),
+    (136, 157),
+    (173, 196),
+    (214, 318),
+    (338, 475),
+    (490, 631),
+    (647, 668),
+]
 
 
 def draw_masks() -> dict[str, Image.Image]:
@@ -20,7 +30,7 @@ def draw_masks() -> dict[str, Image.Image]:
     return {
         "ai-label": draw_text("AI生成", chinese_font),
         "baidu": draw_baidu_label(chinese_font),
-        "kling": draw_text("KlingAI", latin_font),
+        "kling": draw_fitted_text("KlingAI", latin_font, KLING_LETTER_SPANS),
         # The N of this wordmark has the shape of a Greek pi.
         "kling-2024": draw_text("KLIΠG AI", latin_font),
         "kling-chinese": draw_text("可灵AI", chinese_font),
@@ -41,6 +51,18 @@ def draw_text(text: str, font: ImageFont.FreeTypeFont, stretch: float = 1) -> Im
     mask = Image.new("L", (FONT_SIZE * len(text), FONT_SIZE * 2))
     ImageDraw.Draw(mask).text((0, 0), text, fill=255, font=font)
     return mask.resize((round(mask.width * stretch), mask.height))
+
+
+def draw_fitted_text(
+    text: str, font: ImageFont.FreeTypeFont, letter_spans: list[tuple[int, int]]
+) -> Image.Image:
+    """Stretches each letter to its span, which gives the font a wordmark's proportions."""
+    mask = Image.new("L", (letter_spans[-1][1], FONT_SIZE * 2))
+    for letter, (left, right) in zip(text, letter_spans, strict=True):
+        glyph = np.asarray(draw_text(letter, font))
+        ink = Image.fromarray(glyph[:, glyph.any(axis=0)])
+        mask.paste(ink.resize((right - left, ink.height)), (left, 0))
+    return mask
 
 
 def draw_baidu_label(font: ImageFont.FreeTypeFont) -> Image.Image:

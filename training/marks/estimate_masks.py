@@ -8,7 +8,7 @@ from collections import defaultdict
 from pathlib import Path
 
 import numpy as np
-from PIL import Image
+from PIL import Image, ImageDraw
 from scipy.ndimage import grey_opening, zoom
 
 SOURCES_PATH = Path(__file__).with_name("sources.tsv")
@@ -25,7 +25,8 @@ def estimate_masks(clones_directory: Path) -> dict[str, Image.Image]:
     with SOURCES_PATH.open(encoding="utf-8") as sources_file:
         for source in csv.DictReader(sources_file, delimiter="\t"):
             name = source["template"]
-            luma = read_crop(source, clones_directory)
+            # Raising the dark pixels to min_luma flattens a textured background.
+            luma = np.maximum(read_crop(source, clones_directory), int(source["min_luma"]))
             if name in DARK_TEMPLATES:
                 luma = 255 - luma
             alpha_maps[name].append(estimate_alpha(luma, int(source["kernel_size"])))
@@ -46,12 +47,17 @@ def merge_alpha_maps(alpha_maps: list[np.ndarray]) -> Image.Image:
 
 
 def read_crop(source: dict[str, str], clones_directory: Path) -> np.ndarray:
-    command = ["git", "cat-file", "blob", f"{source['commit']}:{source['path']}"]
+    command = ["git", "cat-file", "blob", source["blob"]]
     content = subprocess.check_output(command, cwd=clones_directory / source["repo"])
     if source["frame_time_sec"]:
         content = extract_frame(content, source["frame_time_sec"])
     x, y, width, height = (int(source[key]) for key in ("x", "y", "width", "height"))
     crop = Image.open(io.BytesIO(content)).convert("L").crop((x, y, x + width, y + height))
+    # The box covers a part that varies between files, such as a user name.
+    if source["erased_box"]:
+        ImageDraw.Draw(crop).rectangle(
+            [int(edge) for edge in source["erased_box"].split(",")], fill=crop.getpixel((0, 0))
+        )
     return np.asarray(crop, dtype=np.float64)
 
 

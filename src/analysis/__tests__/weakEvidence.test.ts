@@ -37,6 +37,46 @@ test("a video can have a generator size but needs no camera data", async () => {
   expect(await listFindings(buildMp4({ width: 1280, height: 704 }))).toEqual(["generator_size"]);
 });
 
+test("a clip of exactly 8 s at 24 fps is only Suspicious, even at a generator size", async () => {
+  const mp4 = buildMp4({ frameCount: 192, durationSec: 8, width: 1280, height: 704 });
+
+  expect(await analyzeBytes(mp4)).toMatchObject({
+    verdict: "suspicious",
+    evidence: [
+      { finding: "generator_size" },
+      { finding: "generator_length", videoTiming: { frameCount: 192, frameRate: 24 } },
+    ],
+  });
+});
+
+test.each([
+  [121, 24],
+  [141, 25],
+  [81, 16],
+])("%d frames at %d fps are a generator length", async (frameCount, frameRate) => {
+  const mp4 = buildMp4({ frameCount, durationSec: frameCount / frameRate });
+
+  expect(await listFindings(mp4)).toEqual(["generator_length"]);
+});
+
+test.each([
+  [192, 23.976],
+  [200, 25],
+  [240, 30],
+  [150, 30],
+  [122, 24],
+])("%d frames at %d fps are not a generator length", async (frameCount, frameRate) => {
+  const mp4 = buildMp4({ frameCount, durationSec: frameCount / frameRate });
+
+  expect(await listFindings(mp4)).toEqual([]);
+});
+
+test("a generator length does not count beside camera data", async () => {
+  const keys = { "com.apple.quicktime.make": "Apple", "com.apple.quicktime.model": "iPhone 15" };
+
+  expect(await listFindings(buildMp4({ frameCount: 192, durationSec: 8, keys }))).toEqual([]);
+});
+
 test("an image that the clipboard re-encoded needs no camera data", async () => {
   expect(await listFindings(buildPng(), { isReencoded: true })).toEqual([]);
 });

@@ -1,72 +1,110 @@
-import type { Evidence } from "../../Evidence";
-import type { DecodedImage, DetectorContext, PixelSize } from "../types";
-import { findCandidates } from "./findCandidates";
-import { MARK_LAYOUTS } from "./layouts/markLayouts";
-import type { MarkLayout } from "./layouts/MarkLayout";
-import type { ScoredBox } from "./scanPositions";
+import {
+  type DetectorContext,
+  type DetectorResult,
+  type DetectorScore,
+  MAX_STRONG_RATE,
+  type Scene,
+} from "../Detector";
+import { getBounds } from "../geometry";
+import type { DecodedImage } from "../types";
+import { findCornerCandidates, findMovingCandidates, type MarkCandidate } from "./findCandidates";
 import { verifyCandidate } from "./verifyCandidate";
 
-interface MarkMatch extends ScoredBox {
-  layout: MarkLayout;
-}
+interface MarkMatch extends MarkCandidate, Pick<DetectorScore, "frameIndex" | "pictureRegion"> {}
 
-/** The increase of a threshold that halves the rate of chance matches. */
-const SCORE_PER_DOUBLING = 0.02;
+/** The increase of a score that halves the rate of chance matches. */
+const SCORE_PER_HALVING = 0.02;
+const DEFAULT_MIN_SEARCH_SCORE = 0.45;
+const MAX_VERIFIED_COUNT = 4;
 
-/** Returns at most one item: the generator's logo or label that `image` shows. */
+/** Finds the logos and labels that generators draw on their output, upright or mirrored. */
 export async function detectVisibleMarks(
-  image: DecodedImage,
+  scene: Scene,
   context: DetectorContext,
-): Promise<Evidence[]> {
-  const matches = await findMatches(image, context);
-  matches.sort((first, second) => second.score - first.score);
-  // A vendor's mark can contain the generic label, which then matches too.
-  const match = matches.find(({ layout }) => layout.productName) ?? matches[0];
-  return match ? [createEvidence(match, image, context)] : [];
+): Promise<DetectorResult> {
+  const matches = [
+    ...(await searchEachFrame(scene, context)),
+    ...(await searchAllFrames(scene, context)),
+  ];
+  const scores = matches
+    .filter((match) => !isStaticLogo(match, matches))
+    .map((match) => describeMatch(match, scene));
+  return { status: "completed", scores, artifacts: {} };
 }
 
-async function findMatches(
-  image: DecodedImage,
-  { imageCount, checkCancellation }: DetectorContext,
-): Promise<MarkMatch[]> {
+/** Finds marks that move, or that only a part of a clip shows. */
+async function searchEachFrame({ frames }: Scene, context: DetectorContext): Promise<MarkMatch[]> {
   const matches: MarkMatch[] = [];
-  for (const layout of listLayouts(image)) {
-    const minScore = layout.minScore + SCORE_PER_DOUBLING * Math.log2(imageCount);
-    for (const candidate of await findCandidates(image, layout, checkCancellation)) {
-      await checkCancellation();
-      const match = verifyCandidate(image, layout, candidate.box);
-      if (match && match.score >= minScore) matches.push({ ...match, layout });
-    }
+  for (const [frameIndex, frame] of frames.entries()) {
+    await context.checkCancellation();
+    const candidates = [
+      ...(await findCornerCandidates([frame], getBounds(frame), context.runModel)),
+      ...(await findMovingCandidates(frame, context.runModel)),
+    ];
+    const frameMatches = await verifyBestCandidates([frame], candidates, context);
+    matches.push(...frameMatches.map((match) => ({ ...match, frameIndex })));
   }
   return matches;
 }
 
-function listLayouts({ width, height }: PixelSize): MarkLayout[] {
-  const aspectRatio = Math.max(width / height, height / width);
-  return MARK_LAYOUTS.filter(({ minImageAspectRatio = 1 }) => aspectRatio >= minImageAspectRatio);
+/** Finds fixed marks in each picture region, and those that are too faint for a single frame. */
+async function searchAllFrames(
+  { frames, regions }: Scene,
+  context: DetectorContext,
+): Promise<MarkMatch[]> {
+  const matches: MarkMatch[] = [];
+  for (const pictureRegion of frames.length > 1 ? [undefined, ...regions] : regions) {
+    await context.checkCancellation();
+    const picture = pictureRegion ?? getBounds(frames[0]);
+    const candidates = await findCornerCandidates(frames, picture, context.runModel);
+    const pictureMatches = await verifyBestCandidates(frames, candidates, context);
+    matches.push(...pictureMatches.map((match) => ({ ...match, pictureRegion })));
+  }
+  return matches;
 }
 
-function createEvidence(
-  { layout, box }: MarkMatch,
-  image: PixelSize,
-  { imageOrigin }: DetectorContext,
-): Evidence {
+async function verifyBestCandidates(
+  frames: DecodedImage[],
+  candidates: MarkCandidate[],
+  { runModel }: DetectorContext,
+): Promise<MarkCandidate[]> {
+  const bestCandidates = candidates
+    .filter((candidate) => getScoreMargin(candidate) >= 0)
+    .sort((first, second) => getScoreMargin(second) - getScoreMargin(first))
+    .slice(0, MAX_VERIFIED_COUNT);
+  const matches: MarkCandidate[] = [];
+  for (const candidate of bestCandidates) {
+    const match = await verifyCandidate(frames, candidate, runModel);
+    if (match) matches.push(match);
+  }
+  return matches;
+}
+
+function getScoreMargin({ score, layout }: MarkCandidate): number {
+  return score - (layout.minSearchScore ?? DEFAULT_MIN_SEARCH_SCORE);
+}
+
+/** A still picture has only a first frame, so an animated layout never applies to it. */
+function isStaticLogo({ layout, frameIndex }: MarkMatch, matches: MarkMatch[]): boolean {
+  if (!layout.isAnimated) return false;
+  if (frameIndex === undefined) return true;
+  return matches.some((other) => other.layout === layout && other.frameIndex === 0);
+}
+
+function describeMatch(
+  { layout, box, score, ...location }: MarkMatch,
+  { origin }: Scene,
+): DetectorScore {
   const [width, height, x, y] = [box.width, box.height, box.x, box.y].map(Math.round);
-  const videoProductName = imageOrigin === "video_frame" ? layout.videoProductName : undefined;
+  const videoProductName = origin === "video" ? layout.videoProductName : undefined;
   return {
-    source: "visible_watermark",
-    kind: "indication",
-    strength: "strong",
+    ...location,
     finding: "visible_mark",
-    field: "visible_watermark",
+    field: "Pixels › visible mark",
     value: `${width} × ${height} px (${x}, ${y})`,
     detectorName: videoProductName ?? layout.productName,
-    ...(layout.involvement && { involvement: layout.involvement }),
-    region: {
-      x: box.x / image.width,
-      y: box.y / image.height,
-      width: box.width / image.width,
-      height: box.height / image.height,
-    },
+    involvement: layout.involvement,
+    falsePositiveRate: MAX_STRONG_RATE * 2 ** ((layout.minScore - score) / SCORE_PER_HALVING),
+    markRegion: box,
   };
 }

@@ -1,87 +1,81 @@
-import type { CheckCancellation } from "../../cancellation";
-import type { DecodedImage, PixelRect, PixelSize } from "../types";
-import { computeDirections } from "./gradients";
-import { ImageWindow } from "./ImageWindow";
-import type { MarkLayout, Range } from "./layouts/MarkLayout";
-import { type EdgePoint, getAspectRatio, getOutline } from "./outline";
-import { scanPositions, type ScoredBox } from "./scanPositions";
+import cornerManifest from "../../../../assets/models/cornerMarks.json";
+import { getBounds } from "../geometry";
+import type { DecodedImage, PixelRect, RunModel } from "../types";
+import { type Corner, MARK_LAYOUTS, type MarkLayout } from "./markLayouts";
+import { createVector, getBox, getScaledBounds, mapBox, readFrames } from "./markTensors";
 
-/** The largest ratio between two mark heights that are searched at one resolution. */
-const MAX_BAND_RATIO = 1.6;
-/** Differences between consecutive mark sizes, in pixels of the search resolution. */
-const MAX_WIDTH_STEP = 2;
-const MAX_HEIGHT_STEP = 1;
-const MAX_POINT_COUNT = 96;
+export interface MarkCandidate {
+  layout: MarkLayout;
+  isMirrored: boolean;
+  /** In pixels of the whole frame. */
+  box: PixelRect;
+  score: number;
+}
 
-/**
- * Searches at low resolution, and returns the most similar box in each band of the sizes that
- * `layout` allows. Its score is more lenient than the final one, so one threshold serves both.
- */
-export async function findCandidates(
-  image: DecodedImage,
-  layout: MarkLayout,
-  checkCancellation: CheckCancellation,
-): Promise<ScoredBox[]> {
-  const aspectRatio = getAspectRatio(layout.template);
-  const candidates: ScoredBox[] = [];
-  for (const [minHeight, maxHeight] of listHeightBands(image, layout)) {
-    const scale = layout.searchHeight / minHeight;
-    const bandArea = getSearchArea(image, layout, [minHeight, maxHeight]);
-    const imageWindow = new ImageWindow(image, bandArea, 2 / scale, scale);
-    const directions = computeDirections(imageWindow.pixels);
-    const outline = getOutline(layout.template, ((minHeight + maxHeight) / 2) * scale);
-    const points = outline.filter(isInsideBox).slice(0, MAX_POINT_COUNT);
+const CORNERS: Corner[] = ["topLeft", "topRight", "bottomLeft", "bottomRight"];
+const CORNER_LAYOUTS = MARK_LAYOUTS.filter(({ position }) => position);
+const MOVING_LAYOUTS = MARK_LAYOUTS.filter(({ position }) => !position);
+/** The graphs return two rows for each layout, in this order. */
+const MIRROR_STATES = [false, true];
 
-    let best: ScoredBox | undefined;
-    const heightStep = Math.min(MAX_WIDTH_STEP / aspectRatio, MAX_HEIGHT_STEP) / scale;
-    for (let height = minHeight; height <= maxHeight; height += heightStep) {
-      await checkCancellation();
-      const match = scanPositions(directions, {
-        points,
-        size: { width: height * scale * aspectRatio, height: height * scale },
-        area: imageWindow.mapFromImage(getSearchArea(image, layout, [height, height])),
-        minScore: layout.minScore,
-      });
-      if (match && (!best || match.score > best.score)) best = match;
-    }
-    if (best) candidates.push({ score: best.score, box: imageWindow.mapToImage(best.box) });
+/** Returns the best box of each corner layout in `picture`, from all `frames` together. */
+export async function findCornerCandidates(
+  frames: DecodedImage[],
+  picture: PixelRect,
+  runModel: RunModel,
+): Promise<MarkCandidate[]> {
+  const shortSide = Math.min(picture.width, picture.height);
+  const cornerInputs = CORNERS.map((corner) => {
+    const bounds = getScaledBounds(cornerManifest.corners[corner], shortSide);
+    return [corner, readFrames(frames, anchorBox(bounds, picture, corner))];
+  });
+  const { scores, boxes } = await runModel("cornerMarks", {
+    ...Object.fromEntries(cornerInputs),
+    shortSide: createVector(shortSide),
+  });
+  return CORNER_LAYOUTS.flatMap((layout, layoutIndex) =>
+    MIRROR_STATES.map((isMirrored, mirrorIndex) => {
+      const row = MIRROR_STATES.length * layoutIndex + mirrorIndex;
+      const box = anchorBox(getBox(boxes!, row), picture, layout.position!.corner, isMirrored);
+      return { layout, isMirrored, box, score: scores!.data[row]! };
+    }),
+  );
+}
+
+/** Returns the best box of each layout that has no fixed position. */
+export async function findMovingCandidates(
+  frame: DecodedImage,
+  runModel: RunModel,
+): Promise<MarkCandidate[]> {
+  const bounds = getBounds(frame);
+  const shortSide = Math.min(frame.width, frame.height);
+  const aspectRatio = Math.max(frame.width, frame.height) / shortSide;
+  const candidates: MarkCandidate[] = [];
+  for (const layout of MOVING_LAYOUTS) {
+    const scale = layout.searchHeight / (layout.height[0] * shortSide);
+    if (scale > 1 || aspectRatio < (layout.minImageAspectRatio ?? 1)) continue;
+    const searchBounds = getScaledBounds(frame, scale);
+    const pixels = readFrames([frame], bounds, searchBounds);
+    const { scores, boxes } = await runModel("movingMark", { pixels });
+    MIRROR_STATES.forEach((isMirrored, row) => {
+      const box = mapBox(getBox(boxes!, row), searchBounds, bounds);
+      candidates.push({ layout, isMirrored, box, score: scores!.data[row]! });
+    });
   }
   return candidates;
 }
 
-/** Splits the allowed heights, in pixels, into bands of equal ratio. */
-function listHeightBands(image: PixelSize, layout: MarkLayout): Range[] {
-  const shortSide = Math.min(image.width, image.height);
-  const minHeight = Math.max(layout.height[0] * shortSide, layout.searchHeight);
-  const heightRatio = (layout.height[1] * shortSide) / minHeight;
-  const bandCount = Math.max(0, Math.ceil(Math.log(heightRatio) / Math.log(MAX_BAND_RATIO)));
-  return Array.from({ length: bandCount }, (_, index) => [
-    minHeight * heightRatio ** (index / bandCount),
-    minHeight * heightRatio ** ((index + 1) / bandCount),
-  ]);
-}
-
-/** Returns the area that contains every allowed box whose height is in the range. */
-function getSearchArea(
-  image: PixelSize,
-  layout: MarkLayout,
-  [minHeight, maxHeight]: Range,
+/** Takes `box.x` and `box.y` as margins from `corner`, or from the corner that mirrors it. */
+function anchorBox(
+  box: PixelRect,
+  picture: PixelRect,
+  corner: Corner,
+  isMirrored = false,
 ): PixelRect {
-  if (!layout.position) return { x: 0, y: 0, width: image.width, height: image.height };
-  const { corner, marginX, marginY } = layout.position;
-  const offsetX = marginX[0] * minHeight;
-  const offsetY = marginY[0] * minHeight;
-  const width = (marginX[1] + getAspectRatio(layout.template)) * maxHeight - offsetX;
-  const height = (marginY[1] + 1) * maxHeight - offsetY;
+  const isLeft = corner.endsWith("Left") !== isMirrored;
   return {
-    x: corner.endsWith("Left") ? offsetX : image.width - offsetX - width,
-    y: corner.startsWith("top") ? offsetY : image.height - offsetY - height,
-    width,
-    height,
+    ...box,
+    x: picture.x + (isLeft ? box.x : picture.width - box.width - box.x),
+    y: picture.y + (corner.startsWith("top") ? box.y : picture.height - box.height - box.y),
   };
-}
-
-/** A point outside the box could be outside the image. */
-function isInsideBox({ x, y }: EdgePoint): boolean {
-  return x > 0 && x < 1 && y > 0 && y < 1;
 }

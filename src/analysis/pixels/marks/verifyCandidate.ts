@@ -1,33 +1,48 @@
-import type { DecodedImage, PixelRect } from "../types";
-import { alignOutline } from "./alignOutline";
-import { computeDirections } from "./gradients";
+import type { DecodedImage, PixelRect, PixelSize, RunModel } from "../types";
+import type { MarkCandidate } from "./findCandidates";
 import { hasExpectedFill } from "./hasExpectedFill";
-import { ImageWindow } from "./ImageWindow";
-import type { MarkLayout } from "./layouts/MarkLayout";
-import { getOutline } from "./outline";
-import type { ScoredBox } from "./scanPositions";
-import { scoreOutline } from "./scoreOutline";
+import { MARK_LAYOUTS } from "./markLayouts";
+import { createVector, getBox, getScaledBounds, mapBox, readFrames } from "./markTensors";
 
 /** Larger marks are reduced to this many pixels, which is the resolution of the templates. */
 const MAX_MARK_AREA = 3200;
-/** Room for alignOutline to move the box, in reduced pixels. */
-const PADDING = 7;
+/** Room to move the box and to sample its surroundings, in reduced pixels. */
+const PADDING = 12;
 
-/** Aligns and scores `candidateBox` in detail. Returns undefined if the fill differs. */
-export function verifyCandidate(
-  image: DecodedImage,
-  layout: MarkLayout,
-  candidateBox: PixelRect,
-): ScoredBox | undefined {
-  const scale = Math.min(1, Math.sqrt(MAX_MARK_AREA / (candidateBox.width * candidateBox.height)));
-  const imageWindow = new ImageWindow(image, candidateBox, PADDING / scale, scale);
-  const directions = computeDirections(imageWindow.pixels);
-  const initialBox = imageWindow.mapFromImage(candidateBox);
-  const outline = getOutline(layout.template, initialBox.height);
-  const box = alignOutline(directions, outline, initialBox);
+/** Aligns and scores `candidate` in detail. Returns null if its outline or its fill differs. */
+export async function verifyCandidate(
+  frames: DecodedImage[],
+  candidate: MarkCandidate,
+  runModel: RunModel,
+): Promise<MarkCandidate | null> {
+  const { layout, isMirrored } = candidate;
+  const scale = Math.min(
+    1,
+    Math.sqrt(MAX_MARK_AREA / (candidate.box.width * candidate.box.height)),
+  );
+  const area = padBox(candidate.box, PADDING / scale, frames[0]!);
+  const scaledArea = getScaledBounds(area, scale);
+  const { x, y, width, height } = mapBox(candidate.box, area, scaledArea);
+  const outputs = await runModel("markAlignment", {
+    pixels: readFrames(frames, area, scaledArea),
+    box: createVector(x, y, width, height),
+    layoutIndex: createVector(MARK_LAYOUTS.indexOf(layout)),
+    isMirrored: createVector(Number(isMirrored)),
+  });
+  const score = outputs.score!.data[0]!;
+  if (score < layout.minScore) return null;
 
-  if (layout.fill && !hasExpectedFill(imageWindow.pixels, box, outline, layout.fill)) {
-    return undefined;
-  }
-  return { box: imageWindow.mapToImage(box), score: scoreOutline(directions, outline, box) };
+  const box = getBox(outputs.alignedBox!);
+  const pixels = { ...scaledArea, data: outputs.meanPixels!.data as Uint8Array };
+  if (!hasExpectedFill(pixels, { ...candidate, box }, outputs.outline!)) return null;
+  return { ...candidate, box: mapBox(box, scaledArea, area), score };
+}
+
+/** Returns the whole pixels of the frame that are within `padding` of `box`. */
+function padBox(box: PixelRect, padding: number, frameSize: PixelSize): PixelRect {
+  const x = Math.max(0, Math.floor(box.x - padding));
+  const y = Math.max(0, Math.floor(box.y - padding));
+  const width = Math.min(frameSize.width, Math.ceil(box.x + box.width + padding)) - x;
+  const height = Math.min(frameSize.height, Math.ceil(box.y + box.height + padding)) - y;
+  return { x, y, width, height };
 }

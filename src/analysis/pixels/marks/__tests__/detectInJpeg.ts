@@ -4,18 +4,32 @@ import { createDetectorContext } from "../../../../../test/pixels/createDetector
 import { createEncoder } from "../../../../../test/pixels/createEncoder";
 import { createScenePixels } from "../../../../../test/pixels/createScenePixels";
 import { decodeTestImage } from "../../../../../test/pixels/decodeTestImage";
-import type { DetectorContext, RgbaImage } from "../../types";
+import type { Scene } from "../../Detector";
+import type { RgbaImage } from "../../types";
 import { detectVisibleMarks } from "../detectVisibleMarks";
 
 export const IMAGE_SIZE = { width: 1024, height: 1024 };
 
-const SCENE = createScenePixels(IMAGE_SIZE);
+const BACKGROUND = createScenePixels(IMAGE_SIZE);
 
-/** Draws `overlays` on a background, compresses the result as a chat app does, and detects. */
+/** Draws `overlays` on `background` and compresses the result as a chat app does. */
+export function encodeJpeg(overlays: OverlayOptions[], background = BACKGROUND) {
+  return createEncoder(background).composite(overlays).jpeg({ quality: 80 }).toBuffer();
+}
+
+/** Returns the scores, best first. */
+export async function detectInFrames(jpegs: Uint8Array[], scene: Partial<Scene> = {}) {
+  const frames = (await Promise.all(jpegs.map(decodeTestImage))) as Scene["frames"];
+  const { scores } = await detectVisibleMarks(
+    { origin: frames.length > 1 ? "video" : "image", frames, regions: [], ...scene },
+    createDetectorContext(),
+  );
+  return scores.sort((first, second) => first.falsePositiveRate - second.falsePositiveRate);
+}
+
 export async function detectInJpeg(
   overlays: OverlayOptions[],
-  { background = SCENE, ...context }: { background?: RgbaImage } & Partial<DetectorContext> = {},
+  { background, ...scene }: { background?: RgbaImage } & Partial<Scene> = {},
 ) {
-  const jpeg = await createEncoder(background).composite(overlays).jpeg({ quality: 80 }).toBuffer();
-  return detectVisibleMarks(await decodeTestImage(jpeg), createDetectorContext(context));
+  return detectInFrames([await encodeJpeg(overlays, background)], scene);
 }

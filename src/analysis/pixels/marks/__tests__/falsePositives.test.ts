@@ -1,11 +1,14 @@
 import { createPixels } from "../../../../../test/pixels/createPixels";
 import { detectInJpeg, IMAGE_SIZE } from "./detectInJpeg";
-import { drawShape, drawStrip, drawTemplate, drawText, SHAPES } from "./overlays";
-
-/** Returns a reproducible value from 0 to 1. */
-function hashCoordinates(x: number, y: number) {
-  return Math.abs(Math.sin(x * 12.9898 + y * 78.233) * 43758.5453) % 1;
-}
+import {
+  drawLight,
+  drawShape,
+  drawStrip,
+  drawTemplate,
+  drawText,
+  hashCoordinates,
+  SHAPES,
+} from "./overlays";
 
 test.each<[string, (x: number, y: number) => number]>([
   ["sand", (x, y) => 110 + 110 * hashCoordinates(x >> 1, y >> 1)],
@@ -28,7 +31,7 @@ test.each(["disc", "diamond", "plus", "star", "heart", "musicNote"] as const)(
 test.each([
   ["is opaque", { opacity: 1 }],
   ["has the colour of the emoji", { color: "#FFC83D", opacity: 1 }],
-  ["is in another corner", { left: 32 }],
+  ["is in another corner", { top: 32 }],
   ["has other margins", { left: 860, top: 960 }],
   ["is too large", { size: 180, left: 724, top: 724 }],
 ])("ignores a sparkle that %s", async (_difference, options) => {
@@ -57,4 +60,29 @@ test("ignores an opaque Sora logo, as a news graphic shows it", async () => {
   const logo = await drawTemplate("sora", { x: 400, y: 300, width: 215, height: 70 }, 1);
 
   expect(await detectInJpeg([logo])).toEqual([]);
+});
+
+describe("a four-pointed highlight at the position of Gemini's mark", () => {
+  const background = createPixels(IMAGE_SIZE, () => [70, 70, 70]);
+
+  function computeRays(x: number, y: number, length: number, thickness: number) {
+    return Math.exp(-x / length - y / thickness) + Math.exp(-y / length - x / thickness);
+  }
+
+  /** Has the value 1 on the outline of the mark. */
+  function computeStarRadius(x: number, y: number) {
+    return (x ** 0.63 + y ** 0.63) ** (1 / 0.63) / 27;
+  }
+
+  test.each<[string, (x: number, y: number) => number]>([
+    ["a star filter", (x, y) => computeRays(x, y, 25, 2) + 4 * Math.exp(-(x + y) / 6)],
+    ["a dim flare", (x, y) => 0.5 * computeRays(x, y, 18, 4)],
+    ["a glint with a white core", (x, y) => 1 / (1 + computeStarRadius(x, y) ** 4)],
+    [
+      "a clipped glint in a faded print",
+      (x, y) => Math.min(0.6, 0.2 / computeStarRadius(x, y) ** 3),
+    ],
+  ])("is ignored if it is %s", async (_name, getIntensity) => {
+    expect(await detectInJpeg([await drawLight(getIntensity)], { background })).toEqual([]);
+  });
 });

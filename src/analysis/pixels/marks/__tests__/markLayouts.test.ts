@@ -1,13 +1,15 @@
+import sharp from "sharp";
+
 import { createScenePixels } from "../../../../../test/pixels/createScenePixels";
-import type { MarkLayout, Range } from "../layouts/MarkLayout";
-import { MARK_LAYOUTS } from "../layouts/markLayouts";
-import { getAspectRatio } from "../outline";
-import templates from "../templates.json";
-import { detectInJpeg } from "./detectInJpeg";
+import templates from "../../../../../training/marks/templates.json";
+import { MARK_LAYOUTS, type MarkLayout, type Range } from "../markLayouts";
+import { detectInFrames, encodeJpeg } from "./detectInJpeg";
 import { drawTemplate } from "./overlays";
 
 const BACKGROUND = createScenePixels({ width: 1280, height: 720 });
-const WHITE_LAYOUTS = MARK_LAYOUTS.filter(({ fill }) => !fill || "opacity" in fill);
+const WHITE_LAYOUTS = MARK_LAYOUTS.filter(
+  ({ fill, isAnimated }) => !isAnimated && (!fill || "opacity" in fill),
+);
 const ARBITRARY_POSITION = { corner: "topLeft", marginX: [5, 5], marginY: [7, 7] } as const;
 
 function getMidpoint([min, max]: Range) {
@@ -16,7 +18,8 @@ function getMidpoint([min, max]: Range) {
 
 function getTypicalBox({ template, position = ARBITRARY_POSITION, ...layout }: MarkLayout) {
   const height = getMidpoint(layout.height) * BACKGROUND.height;
-  const width = height * getAspectRatio(template);
+  const rows = templates[template];
+  const width = (height * (rows[0].length - 2)) / (rows.length - 2);
   const marginX = height * getMidpoint(position.marginX);
   const marginY = height * getMidpoint(position.marginY);
   const x = position.corner.endsWith("Left") ? marginX : BACKGROUND.width - marginX - width;
@@ -24,13 +27,21 @@ function getTypicalBox({ template, position = ARBITRARY_POSITION, ...layout }: M
   return { x, y, width, height };
 }
 
-test.each(WHITE_LAYOUTS)("attributes $template to $productName (layout $#)", async (layout) => {
-  const opacity = layout.fill && "opacity" in layout.fill ? getMidpoint(layout.fill.opacity) : 0.6;
-  const mark = await drawTemplate(layout.template, getTypicalBox(layout), opacity);
+describe.each([false, true])("with isMirrored %s", (isMirrored) => {
+  test.each(WHITE_LAYOUTS)("attributes $template to $productName (layout $#)", async (layout) => {
+    const opacity =
+      layout.fill && "opacity" in layout.fill ? getMidpoint(layout.fill.opacity) : 0.6;
+    const mark = await drawTemplate(layout.template, getTypicalBox(layout), opacity);
+    const jpeg = await sharp(await encodeJpeg([mark], BACKGROUND))
+      .flop(isMirrored)
+      .toBuffer();
 
-  const evidence = await detectInJpeg([mark], { background: BACKGROUND });
+    const scores = await detectInFrames([jpeg]);
 
-  expect(evidence).toMatchObject([{ detectorName: layout.productName }]);
+    expect(scores).toContainEqual(
+      expect.objectContaining({ detectorName: layout.productName, isMirrored }),
+    );
+  });
 });
 
 test("uses every template in a layout", () => {

@@ -2,9 +2,8 @@ import type { OverlayOptions } from "sharp";
 
 import { createEncoder } from "../../../../../test/pixels/createEncoder";
 import { createPixels } from "../../../../../test/pixels/createPixels";
+import templates from "../../../../../training/marks/templates.json";
 import type { PixelRect } from "../../types";
-import type { TemplateName } from "../outline";
-import templates from "../templates.json";
 
 const FONT_PATH = require.resolve("pretendard/dist/public/static/Pretendard-Regular.otf");
 
@@ -55,17 +54,36 @@ export function drawStrip(colors: string[]): OverlayOptions[] {
 }
 
 export async function drawTemplate(
-  templateName: TemplateName,
+  templateName: keyof typeof templates,
   box: PixelRect,
   opacity: number,
 ): Promise<OverlayOptions> {
-  const rows = templates[templateName].slice(1, -1).map((row) => row.slice(1, -1));
+  const rows = templates[templateName];
+  const border = box.height / (rows.length - 2);
   const pixels = createPixels({ width: rows[0].length, height: rows.length }, (x, y) => {
     return [255, 255, 255, opacity * 17 * parseInt(rows[y][x], 16)];
   });
   const input = await createEncoder(pixels)
-    .resize(Math.round(box.width), Math.round(box.height), { fit: "fill" })
+    .resize(Math.round(box.width + 2 * border), Math.round(box.height + 2 * border), {
+      fit: "fill",
+    })
     .png()
     .toBuffer();
-  return { input, left: Math.round(box.x), top: Math.round(box.y) };
+  return { input, left: Math.round(box.x - border), top: Math.round(box.y - border) };
+}
+
+/** Adds light at the centre of Gemini's mark. `getIntensity` takes the distances from it. */
+export async function drawLight(
+  getIntensity: (x: number, y: number) => number,
+): Promise<OverlayOptions> {
+  const pixels = createPixels({ width: 112, height: 112 }, (x, y) => {
+    const intensity = getIntensity(Math.abs(x - 55.5), Math.abs(y - 55.5));
+    return [255, 255, 255, 255 * Math.min(1, intensity)];
+  });
+  return { input: await createEncoder(pixels).png().toBuffer(), left: 912, top: 912 };
+}
+
+/** Returns a reproducible value from 0 to 1. */
+export function hashCoordinates(x: number, y: number) {
+  return Math.abs(Math.sin(x * 12.9898 + y * 78.233) * 43758.5453) % 1;
 }

@@ -1,0 +1,1 @@
+"""Builds the templates of the visible marks and the graphs that search for them."""
