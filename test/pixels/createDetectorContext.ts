@@ -20,7 +20,6 @@ export const runModel = createModelRunner(loadOnnxRuntime, async (modelName) =>
 
 export function createDetectorContext(overrides: Partial<DetectorContext> = {}): DetectorContext {
   return {
-    ...{ imageOrigin: "image", imageCount: 1 },
     runModel,
     checkCancellation: createCancellationCheck(),
     ...overrides,

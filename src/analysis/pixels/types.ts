@@ -77,10 +77,3 @@ export interface PixelCoverage {
   /** The picture inside a screenshot or a screen recording. Absent for a plain picture. */
   pictureRegion?: RelativeRect;
 }
-
-/** The context of the visible mark detector, which still examines one frame at a time. */
-export interface DetectorContext {
-  imageOrigin: "image" | "video_frame" | "document";
-  imageCount: number;
-  checkCancellation: () => Promise<void>;
-}
