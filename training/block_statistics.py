@@ -8,7 +8,7 @@ survives quantisation. The JPEG grid itself is symmetric in sign.
 import torch
 from torch import Tensor
 
-from operations import BLUE_DIFFERENCE, LUMA, RED_DIFFERENCE
+from operations import BLUE_DIFFERENCE, LUMA, RED_DIFFERENCE, create_dct_basis
 
 BLOCK_SIZE = 8
 MACROBLOCK_SIZE = 16
@@ -16,13 +16,6 @@ MACROBLOCK_SIZE = 16
 CHROMA_FREQUENCY_COUNT = 6
 # Coefficients below half of this step count as zero, which excludes the decoder's rounding.
 QUANTIZATION_STEP = 4
-
-
-def create_dct_basis(size: int) -> Tensor:
-    """Returns the orthonormal DCT-II as [frequency, position]."""
-    angles = torch.outer(torch.arange(size), torch.arange(size) + 0.5) * torch.pi / size
-    return torch.nn.functional.normalize(angles.cos())
-
 
 LUMA_BASIS = create_dct_basis(BLOCK_SIZE)
 CHROMA_BASIS = LUMA_BASIS[:CHROMA_FREQUENCY_COUNT].repeat_interleave(2, dim=1) / 2

@@ -1,62 +1,71 @@
-"""The graph of patterns.onnx: an image's best z-score against each vendor's templates."""
+"""The graphs of patterns.onnx and axisCrops.onnx: z-scores against each vendor's templates."""
 
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from pattern_spectrum import SIZE, compute_pattern_spectrum
+from operations import create_dct_basis
+from pattern_filter import SIZE
+from pattern_spectrum import COEFFICIENTS, compute_pattern_spectrum
 
+QUANTIZATION_STEPS_PER_DEVIATION = 2
+# A mirror image has the opposite sign at every odd horizontal coefficient.
+MIRROR_SIGNS = 1 - 2 * (COEFFICIENTS % 2)
+# The crop search uses this many coefficients on each axis, and as many image rows.
+CROP_SPECTRUM_SIZE = 352
 # A square cut from a 16:9 image loses 224 of 512 columns.
 MAX_REMOVED_LENGTH = 230
 # The share of the removed length that precedes the visible part.
 CROP_ALIGNMENTS = (0.0, 0.5, 1.0)
-QUANTIZATION_STEPS_PER_DEVIATION = 2
 
 
 class PatternModel(nn.Module):
-    templates: Tensor
-
-    def __init__(self, templates_by_vendor: list[list[Tensor]]) -> None:
-        """The first template of each vendor is its watermark."""
+    def __init__(self, template_groups: list[list[Tensor]]) -> None:
         super().__init__()
-        self.template_counts = [len(templates) for templates in templates_by_vendor]
-        templates = torch.stack([template for group in templates_by_vendor for template in group])
-        step_size = templates.std() / QUANTIZATION_STEPS_PER_DEVIATION
-        self.register_buffer("templates", (templates / step_size).round().to(torch.int8))
+        self.template_counts = [len(group) for group in template_groups]
+        templates = torch.stack([template for group in template_groups for template in group])
+        self.templates = quantize_templates(templates).flatten(1)
+        self.norms = self.templates.float().norm(dim=1)
 
-    def forward(self, pixels: Tensor) -> Tensor:
-        spectrum = compute_pattern_spectrum(pixels)
-        plane = convert_to_plane(spectrum)
-        crop_indices = list_crop_indices()
-        vendor_scores = []
-        for templates in self.templates.split(self.template_counts):
-            watermark = convert_to_plane(templates[0].float())
-            scores = [
-                spectrum.flatten() @ functional.normalize(templates.flatten(1).float()).T,
-                score_row_crops(plane @ watermark.T, crop_indices),
-                score_row_crops(plane.T @ watermark, crop_indices),
-            ]
-            vendor_scores.append(torch.cat(scores).max())
-        return torch.stack(vendor_scores)
+    def forward(self, residuals: Tensor) -> tuple[Tensor, Tensor, Tensor]:
+        """Pools [frame, 512, 512]. Returns each group's upright and mirrored score, and the spectrum."""
+        spectrum = compute_pattern_spectrum(residuals.sum(0))
+        views = torch.stack([spectrum, spectrum * MIRROR_SIGNS]).flatten(1)
+        scores = functional.linear(views, self.templates.float()) / self.norms
+        group_scores = [group.amax(1) for group in scores.split(self.template_counts, 1)]
+        upright_scores, mirrored_scores = torch.stack(group_scores, 1)
+        return upright_scores, mirrored_scores, spectrum
 
 
-def convert_to_plane(spectrum: Tensor) -> Tensor:
-    """Maps a half spectrum [512, 256, 2] to its pixels [512, 512], up to a constant factor."""
-    columns = torch.view_as_real(torch.fft.ifft(torch.view_as_complex(spectrum), dim=0))
-    padded_columns = torch.view_as_complex(functional.pad(columns, (0, 0, 0, SIZE // 2)))
-    return torch.view_as_real(torch.fft.ifft(padded_columns, dim=1))[..., 0]
+class AxisCropModel(nn.Module):
+    """Searches the crops along one axis for each vendor's watermark."""
+
+    def __init__(self, watermarks: list[Tensor]) -> None:
+        super().__init__()
+        spectra = torch.stack(watermarks)[:, :CROP_SPECTRUM_SIZE, :CROP_SPECTRUM_SIZE]
+        template_basis = create_dct_basis(SIZE)[:CROP_SPECTRUM_SIZE]
+        # [axis, watermark, coefficient along the row, template row]
+        self.template_rows = quantize_templates(torch.stack([spectra.mT, spectra]) @ template_basis)
+        self.inverse_basis = create_dct_basis(CROP_SPECTRUM_SIZE).T.contiguous()
+
+    def forward(self, spectrum: Tensor) -> Tensor:
+        spectrum = spectrum[:CROP_SPECTRUM_SIZE, :CROP_SPECTRUM_SIZE]
+        image_rows = self.inverse_basis @ torch.stack([spectrum, spectrum.T])
+        row_products = (image_rows.unsqueeze(1) @ self.template_rows.float()).flatten(2)
+        # A crop is a straight line through [image row, template row].
+        indices = list_crop_indices().flatten().expand(*row_products.shape[:2], -1)
+        lines = row_products.gather(2, indices).unflatten(2, (-1, CROP_SPECTRUM_SIZE))
+        return torch.amax(lines.sum(3) / torch.sqrt((lines * lines).sum(3) + 1e-20), (0, 2))
+
+
+def quantize_templates(templates: Tensor) -> Tensor:
+    return (templates * QUANTIZATION_STEPS_PER_DEVIATION / templates.std()).round().to(torch.int8)
 
 
 def list_crop_indices() -> Tensor:
     """Returns [crop, image row]: the flat index of each image row's pair with its template row."""
     removed_lengths = torch.arange(1, MAX_REMOVED_LENGTH + 1).reshape(-1, 1, 1)
     starts = removed_lengths * torch.tensor(CROP_ALIGNMENTS).unsqueeze(1)
-    image_rows = torch.arange(SIZE)
-    template_rows = starts + (image_rows + 0.5) * (1 - removed_lengths / SIZE)
+    image_rows = torch.arange(CROP_SPECTRUM_SIZE)
+    template_rows = starts + (image_rows + 0.5) * (SIZE - removed_lengths) / CROP_SPECTRUM_SIZE
     return (image_rows * SIZE + template_rows.long()).flatten(0, 1)
-
-
-def score_row_crops(row_products: Tensor, crop_indices: Tensor) -> Tensor:
-    """A crop along one axis is a straight line through row_products[image row, template row]."""
-    lines = row_products.flatten().gather(0, crop_indices.flatten()).reshape(-1, SIZE)
-    return lines.sum(1) / torch.sqrt((lines * lines).sum(1) + 1e-20)

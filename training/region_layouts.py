@@ -27,7 +27,7 @@ class Box(NamedTuple):
 
 def draw_layout(pictures: list[Image.Image], random: Random) -> tuple[Image.Image, list[Box]]:
     """Shows the first one or two of three `pictures`. The third can become a wallpaper."""
-    arrange_pictures = random.choices([arrange_screen, arrange_bands, arrange_pair], [6, 3, 1])[0]
+    arrange_pictures = random.choices([arrange_screen, arrange_bands, arrange_pair], [6, 2, 2.5])[0]
     size, boxes = arrange_pictures([picture.width / picture.height for picture in pictures], random)
     canvas = draw_background(size, pictures, random)
     is_screen = arrange_pictures is arrange_screen

@@ -22,6 +22,11 @@ CANDIDATE_COUNT = 6
 MIN_SPAN_LENGTH = 0.1
 OUTPUT_COUNT = 6
 EXCLUDED_LOGIT = -1e4
+# Cameras and generators use few aspect ratios, and a picture's outline or bubble changes them.
+COMMON_LOG_ASPECTS = torch.tensor([1, 5 / 4, 4 / 3, 3 / 2, 7 / 4, 16 / 9, 43 / 24, 11 / 6]).log()
+LOG_ASPECT_TOLERANCE = 0.008
+# In pixels.
+CENTER_TOLERANCE = 4
 # [side, edge]. Side 0 is a picture's start (left or top), and side 1 its end.
 IS_OWN_BORDER = torch.eye(2, EDGE_COUNT + 2)
 
@@ -37,6 +42,8 @@ class Sides(NamedTuple):
     spans: Tensor
     # [batch, span]
     span_logits: Tensor
+    # [batch, span]: 1 if the margins before and after the span are equal.
+    centering: Tensor
     # [batch, span, cell]: the share of each cell that lies in the span.
     coverage: Tensor
 
@@ -63,7 +70,7 @@ class RectangleRanker(nn.Module):
         self.segment_layer = nn.Linear(segment_size, HIDDEN_SIZE)
         self.edge_head = create_head(2 * HIDDEN_SIZE)
         self.side_layer = nn.Linear(2 * HIDDEN_SIZE, HIDDEN_SIZE)
-        self.area_layer = nn.Linear(2 * CONTEXT_SIZE + 2, HIDDEN_SIZE)
+        self.area_layer = nn.Linear(2 * CONTEXT_SIZE + 5, HIDDEN_SIZE)
         self.rectangle_head = create_head(HIDDEN_SIZE)
 
     def forward(self, rows: AxisFeatures, columns: AxisFeatures) -> Ranking:
@@ -96,6 +103,7 @@ class RectangleRanker(nn.Module):
             (selection @ embeddings.flatten(3)).unflatten(3, (GRID_SIZE, HIDDEN_SIZE)),
             spans,
             pair_sides(logits.gather(2, indices)).sum(2) + EXCLUDED_LOGIT * is_too_short,
+            compute_proximity(spans.sum(2) - features.positions[:, 1:2], CENTER_TOLERANCE),
             compute_coverage(relative_spans),
         )
 
@@ -129,11 +137,16 @@ class RectangleRanker(nn.Module):
             (sides.spans[..., 1] - sides.spans[..., 0]).clamp(min=1).log()
             for sides in (vertical, horizontal)
         )
+        log_aspects = (log_heights[:, None, :, None] - log_widths[:, None, None]).abs()
+        aspect_errors = log_aspects.unsqueeze(4) - COMMON_LOG_ASPECTS
         features = [
             sums / (areas + 1),
             (context.sum((2, 3), keepdim=True) - sums) / (GRID_SIZE**2 - areas + 1),
             areas / GRID_SIZE**2,
-            (log_heights[:, None, :, None] - log_widths[:, None, None]).abs(),
+            log_aspects,
+            compute_proximity(aspect_errors, LOG_ASPECT_TOLERANCE).amax(4),
+            vertical.centering[:, None, :, None].expand_as(areas),
+            horizontal.centering[:, None, None].expand_as(areas),
         ]
         return self.area_layer.forward(torch.cat(features, 1).permute(0, 2, 3, 1))
 
@@ -165,6 +178,11 @@ def create_head(input_size: int) -> nn.Module:
 def center_values(values: Tensor) -> Tensor:
     """Gives the fixed features, which lie between 0 and 1, roughly zero mean and unit variance."""
     return 4 * values - 1
+
+
+def compute_proximity(errors: Tensor, tolerance: float) -> Tensor:
+    """Falls from 1 at no error to 0 at `tolerance`."""
+    return torch.relu(1 - errors.abs() / tolerance)
 
 
 def pair_sides(values: Tensor) -> Tensor:

@@ -5,11 +5,14 @@ pattern for each output size. Labels say neither which image has a pattern nor i
 so membership comes from the correlations between images.
 """
 
+from collections import Counter
+from typing import NamedTuple
+
 import torch
 from torch import Tensor
 
-from operations import compute_power
 from pattern_spectrum import BAND_MASK, compute_envelope
+from sources import Source
 
 # Two edits of one picture correlate far more than a pattern does.
 MAX_PAIR_SCORE = 12
@@ -18,7 +21,36 @@ MIN_WATERMARK_SCORE = 3
 MIN_CLUSTER_SCORE = 7
 MIN_CLUSTER_SIZE = 6
 ITERATION_COUNT = 10
-MAX_RELATIVE_POWER = 6
+MAX_RELATIVE_POWER = 10
+MAX_ASPECT_RATIO_DIFFERENCE = 0.01
+# A pattern of one repository comes from its owner's seed or resizing tool, not from the vendor.
+MAX_REPOSITORY_SHARE = 0.9
+
+
+class PatternImage(NamedTuple):
+    source: Source
+    aspect_ratio: float
+    luma: Tensor
+    spectrum: Tensor
+
+
+def find_template_weights(images: list[PatternImage]) -> list[Tensor]:
+    """Returns the images' weights in the watermark, and then in each size-specific pattern."""
+    log_aspects = torch.tensor([image.aspect_ratio for image in images]).log()
+    has_same_aspect = (log_aspects.unsqueeze(1) - log_aspects).abs() < MAX_ASPECT_RATIO_DIFFERENCE
+    pair_scores = compute_pair_scores(torch.stack([image.spectrum for image in images]))
+    watermark_weights = find_watermark_weights(pair_scores, has_same_aspect)
+    cluster_weights = [
+        weights
+        for weights in find_cluster_weights(pair_scores, has_same_aspect, watermark_weights)
+        if has_several_repositories([images[index] for index in weights.nonzero()])
+    ]
+    return [watermark_weights, *cluster_weights]
+
+
+def has_several_repositories(images: list[PatternImage]) -> bool:
+    image_counts = Counter(image.source.repository_directory for image in images)
+    return max(image_counts.values()) <= MAX_REPOSITORY_SHARE * len(images)
 
 
 def compute_pair_scores(spectra: Tensor) -> Tensor:
@@ -28,7 +60,7 @@ def compute_pair_scores(spectra: Tensor) -> Tensor:
     for chunk in map(Tensor.float, vectors.split(16384, dim=1)):
         products += chunk @ chunk.T
     norms = products.diagonal().sqrt()
-    scores = products / torch.outer(norms, norms) * torch.sqrt(2 * BAND_MASK.sum())
+    scores = products / torch.outer(norms, norms) * BAND_MASK.sum().sqrt()
     return scores.fill_diagonal_(0).clamp(max=MAX_PAIR_SCORE)
 
 
@@ -70,15 +102,15 @@ def find_cluster_weights(
         remaining_scores *= torch.outer(is_remaining, is_remaining)
 
 
-def estimate_template(spectra: Tensor, weights: Tensor) -> Tensor:
+def estimate_template(images: list[PatternImage], weights: Tensor) -> Tensor:
     """Returns the weighted mean, with each band scaled by the share of it that is not noise."""
-    template = torch.zeros(spectra.shape[1:])
+    template = torch.zeros_like(BAND_MASK)
     for index in weights.nonzero().flatten():
-        spectrum = spectra[index].float()
+        spectrum = images[index].spectrum.float()
         template += spectrum / spectrum.norm() * weights[index]
-    power = compute_power(template) / (weights.square().sum() / BAND_MASK.sum()) + 1e-6
-    envelope = compute_envelope(power) / compute_envelope(BAND_MASK + 1e-6)
+    power = template.square() / (weights.square().sum() / BAND_MASK.sum()) + 1e-6
+    envelope = compute_envelope(power)
     wiener_gains = (1 - 1 / envelope).clamp(min=0)
     peak_gains = (MAX_RELATIVE_POWER * envelope / power).clamp(max=1).sqrt()
-    template *= (wiener_gains * peak_gains).unsqueeze(-1)
+    template *= wiener_gains * peak_gains
     return template / template.norm()

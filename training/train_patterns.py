@@ -1,106 +1,116 @@
-"""Builds assets/models/patterns.onnx from the train split."""
+"""Builds the pattern graphs in assets/models from the train split."""
 
-from collections import Counter
 from functools import partial
 from pathlib import Path
+from random import Random
 
 import torch
 from PIL import Image
 from torch import Tensor
 
 from copies import convert_to_pixels, load_recompressed_image
-from export_model import PROJECT_DIRECTORY, export_model
+from export_model import PROJECT_DIRECTORY
 from features import load_features
-from pattern_model import PatternModel, convert_to_plane
-from pattern_spectrum import compute_pattern_spectrum
+from filter_training import FilterSample, train_filter
+from pattern_export import VENDORS, export_pattern_models
+from pattern_filter import PatternFilter, resize_luma
+from pattern_spectrum import compute_pattern_spectrum, convert_to_plane
 from sources import Source, parse_arguments, read_sources
-from templates import (
-    compute_pair_scores,
-    estimate_template,
-    find_cluster_weights,
-    find_watermark_weights,
-)
+from templates import PatternImage, estimate_template, find_template_weights
 
-# In the order of VENDORS in src/analysis/pixels/patterns/detectWatermarkPatterns.ts.
-GENERATORS_BY_VENDOR = {
-    "google": {"gemini_or_imagen", "imagen", "nano-banana", "nano-banana-pro"},
-    "openai": {"gpt-image-1", "gpt-image-2", "openai_unspecified", "unknown_modern"},
-}
 TEST_PATTERN_DIRECTORY = PROJECT_DIRECTORY / "test" / "pixels" / "patterns"
-
 SPECTRUM_STEPS_PER_DEVIATION = 20
 NON_AI_SAMPLING_INTERVAL = 3
-MAX_ASPECT_RATIO_DIFFERENCE = 0.01
-# A pattern of one repository comes from its owner's seed or resizing tool, not from the vendor.
-MAX_REPOSITORY_SHARE = 0.9
 MAX_UNRELATED_SCORE = 5
+FOLD_COUNT = 8
+# OpenAI's watermark is the stronger one, so the filter learns mostly from Google's.
+FILTER_SAMPLE_COUNTS = {"google": 1000, "openai": 260}
 
 
 def main() -> None:
     arguments = parse_arguments(__doc__)
+    torch.manual_seed(arguments.seed)
     sources = read_sources(arguments.sources, arguments.clones_directory)
-    non_ai_sources = [source for source in sources if not source.is_ai][::NON_AI_SAMPLING_INTERVAL]
-    non_ai_spectra = load_spectra(non_ai_sources, arguments.cache_directory)
+    pattern_filter = fit_filter(sources, arguments.cache_directory, Random(arguments.seed))
+    templates_by_vendor = fit_templates(sources, pattern_filter, arguments.cache_directory)
+    export_pattern_models(pattern_filter, templates_by_vendor)
+    write_test_patterns(templates_by_vendor)
 
+
+def fit_filter(sources: list[Source], cache_directory: Path, random: Random) -> PatternFilter:
+    """The untrained filter is good enough to find the watermarks that it is then trained on."""
+    samples: list[FilterSample] = []
+    for vendor in VENDORS:
+        candidates = [source for source in sources if source.generator in vendor.generators]
+        images = load_images(candidates, PatternFilter(), cache_directory)
+        weights = find_template_weights(images)[0]
+        folds = torch.arange(len(images)) % FOLD_COUNT
+        watermarks = [
+            convert_to_plane(estimate_template(images, weights * (folds != fold)))
+            for fold in range(FOLD_COUNT)
+        ]
+        indices = weights.nonzero().flatten().tolist()
+        random.shuffle(indices)
+        samples += [
+            FilterSample(images[index].luma, watermarks[index % FOLD_COUNT])
+            for index in indices[: FILTER_SAMPLE_COUNTS[vendor.key]]
+        ]
+    return train_filter(samples, random)
+
+
+def fit_templates(
+    sources: list[Source], pattern_filter: PatternFilter, cache_directory: Path
+) -> list[list[Tensor]]:
+    """Returns the templates of each of VENDORS. The first of each is its watermark."""
+    non_ai_sources = [source for source in sources if not source.is_ai][::NON_AI_SAMPLING_INTERVAL]
+    non_ai_images = load_images(non_ai_sources, pattern_filter, cache_directory)
     templates_by_vendor: list[list[Tensor]] = []
-    for vendor, generators in GENERATORS_BY_VENDOR.items():
-        candidates = [source for source in sources if source.generator in generators]
+    for vendor in VENDORS:
+        candidates = [source for source in sources if source.generator in vendor.generators]
         # Galleries compare generators, so some images carry another vendor's watermark.
-        spectra = {
-            source: spectrum
-            for source, spectrum in load_spectra(candidates, arguments.cache_directory).items()
-            if not any(is_match(watermark, spectrum) for watermark, *_ in templates_by_vendor)
-        }
+        images = [
+            image
+            for image in load_images(candidates, pattern_filter, cache_directory)
+            if not any(is_match(watermark, image) for watermark, *_ in templates_by_vendor)
+        ]
         templates = [
             template
-            for template in fit_templates(spectra, arguments.cache_directory)
-            if not any(is_match(template, spectrum) for spectrum in non_ai_spectra.values())
+            for template in map(partial(estimate_template, images), find_template_weights(images))
+            if not any(is_match(template, image) for image in non_ai_images)
         ]
-        print(f"{vendor}: {len(templates)} templates from {len(spectra)} images")
+        print(f"{vendor.name}: {len(templates)} templates from {len(images)} images", flush=True)
         templates_by_vendor.append(templates)
-        watermark_signs = (convert_to_plane(templates[0]) > 0).numpy()
-        Image.fromarray(watermark_signs).save(TEST_PATTERN_DIRECTORY / f"{vendor}.png")
-
-    export_model(PatternModel(templates_by_vendor), "patterns", ["vendorScores"])
+    return templates_by_vendor
 
 
-def fit_templates(spectra_by_source: dict[Source, Tensor], cache_directory: Path) -> list[Tensor]:
-    sources = list(spectra_by_source)
-    spectra = torch.stack(list(spectra_by_source.values()))
-    sizes = torch.tensor([load_recompressed_image(source, cache_directory).size for source in sources])
-    log_aspects = torch.log(sizes[:, 0] / sizes[:, 1])
-    has_same_aspect = (log_aspects.unsqueeze(1) - log_aspects).abs() < MAX_ASPECT_RATIO_DIFFERENCE
-
-    pair_scores = compute_pair_scores(spectra)
-    watermark_weights = find_watermark_weights(pair_scores, has_same_aspect)
-    cluster_weights = [
-        weights
-        for weights in find_cluster_weights(pair_scores, has_same_aspect, watermark_weights)
-        if has_several_repositories([sources[index] for index in weights.nonzero()])
-    ]
-    return [
-        estimate_template(spectra, weights) for weights in [watermark_weights, *cluster_weights]
-    ]
-
-
-def has_several_repositories(sources: list[Source]) -> bool:
-    image_counts = Counter(source.repository_directory for source in sources)
-    return max(image_counts.values()) <= MAX_REPOSITORY_SHARE * len(sources)
-
-
-def is_match(template: Tensor, spectrum: Tensor) -> bool:
-    score = template.flatten() @ spectrum.flatten().float() / SPECTRUM_STEPS_PER_DEVIATION
+def is_match(template: Tensor, image: PatternImage) -> bool:
+    score = template.flatten() @ image.spectrum.flatten().float() / SPECTRUM_STEPS_PER_DEVIATION
     return score.item() > MAX_UNRELATED_SCORE
 
 
-def load_spectra(sources: list[Source], cache_directory: Path) -> dict[Source, Tensor]:
-    compute_features = partial(compute_quantized_spectrum, cache_directory=cache_directory)
-    return load_features(compute_features, sources, cache_directory / "patterns")
+@torch.no_grad()
+def load_images(
+    sources: list[Source], pattern_filter: PatternFilter, cache_directory: Path
+) -> list[PatternImage]:
+    compute_features = partial(compute_resized_luma, cache_directory=cache_directory)
+    images = []
+    for source, luma in load_features(compute_features, sources, cache_directory / "luma").items():
+        residual = pattern_filter.filter_planes(luma[None, None].float())[0, 0]
+        spectrum = (compute_pattern_spectrum(residual) * SPECTRUM_STEPS_PER_DEVIATION).round()
+        width, height = load_recompressed_image(source, cache_directory).size
+        images.append(PatternImage(source, width / height, luma, spectrum.to(torch.int8)))
+    return images
 
 
-def compute_quantized_spectrum(source: Source, cache_directory: Path) -> Tensor:
+def compute_resized_luma(source: Source, cache_directory: Path) -> Tensor:
     pixels = convert_to_pixels(load_recompressed_image(source, cache_directory))
-    return (compute_pattern_spectrum(pixels) * SPECTRUM_STEPS_PER_DEVIATION).round().to(torch.int8)
+    return resize_luma(pixels)[0, 0].half()
+
+
+def write_test_patterns(templates_by_vendor: list[list[Tensor]]) -> None:
+    for vendor, (watermark, *_) in zip(VENDORS, templates_by_vendor, strict=True):
+        signs = (convert_to_plane(watermark) > 0).numpy()
+        Image.fromarray(signs).save(TEST_PATTERN_DIRECTORY / f"{vendor.key}.png")
 
 
 if __name__ == "__main__":

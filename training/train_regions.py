@@ -60,7 +60,7 @@ def create_sample(source: Source, sources: list[Source], cache_directory: Path) 
     else:
         image, boxes = draw_layout(pictures, random)
 
-    copy = reduce_image(image, random.uniform(1000, 1700)) if random.random() < 0.25 else image
+    copy = reduce_image(image, random.uniform(900, 1500)) if random.random() < 0.35 else image
     if random.random() < 0.8:
         copy = recompress_image(copy, "JPEG", random.randint(60, 95))
     pixels = convert_to_pixels(copy)

@@ -9,6 +9,9 @@ const MODEL_ASSETS: Record<ModelName, () => number> = {
   movingMark: () => require("../../assets/models/movingMark.onnx"),
   markAlignment: () => require("../../assets/models/markAlignment.onnx"),
   patterns: () => require("../../assets/models/patterns.onnx"),
+  patternResidual: () => require("../../assets/models/patternResidual.onnx"),
+  axisCrops: () => require("../../assets/models/axisCrops.onnx"),
+  freeCrops: () => require("../../assets/models/freeCrops.onnx"),
   frequency: () => require("../../assets/models/frequency.onnx"),
 };
 

@@ -8,10 +8,10 @@ import { decodeTestImage } from "./decodeTestImage";
 export async function runDetector(
   detector: PixelDetector,
   sources: (Uint8Array | RgbaImage)[],
-  { origin = "image", regions = [] }: Partial<Scene> = {},
+  { origin = "image", regions = [], isFramed = false }: Partial<Scene> = {},
 ) {
   const frames = await Promise.all(sources.map(decodeTestImage));
-  const result = await detector({ origin, frames, regions }, createDetectorContext());
+  const result = await detector({ origin, frames, regions, isFramed }, createDetectorContext());
   const scene = {
     frameSize: frames[0],
     frameCount: frames.length,

@@ -5,13 +5,18 @@ import type { DecodedImage, PixelRect, RunModel, Spectrum } from "./types";
 /** A finding is strong only if at most this share of non-AI files is expected to reach its score. */
 export const MAX_STRONG_RATE = 1e-4;
 
+export interface PictureRegions {
+  /** The pictures inside a screenshot or a border, most likely first. Excludes the whole frame. */
+  regions: PixelRect[];
+  /** Whether the frame almost certainly is a screenshot or a border around the first region. */
+  isFramed: boolean;
+}
+
 /** What the detectors examine together: a picture, one picture of a PDF, or a video's frames. */
-export interface Scene {
+export interface Scene extends PictureRegions {
   origin: "image" | "video" | "document";
   /** All frames have the same size. Only a video has more than one. */
   frames: [DecodedImage, ...DecodedImage[]];
-  /** The pictures inside a screenshot or a border, most likely first. Excludes the whole frame. */
-  regions: PixelRect[];
 }
 
 export interface DetectorContext {

@@ -1,6 +1,6 @@
-import { getBounds } from "./geometry";
+import { getBounds, isTooSmall } from "./geometry";
 import { tryPixelStep } from "./PixelError";
-import { isTooSmall, type FrameSource } from "./selectScenes";
+import type { FrameSource } from "./selectScenes";
 import type { DecodedImage } from "./types";
 
 const FINGERPRINT_SIZE = { width: 32, height: 32 };

@@ -2,6 +2,7 @@ import type { CheckCancellation } from "../cancellation";
 import type { Evidence, RelativeRect } from "../Evidence";
 import type { MediaMetadata } from "../MediaMetadata";
 import { examineScene, type DetectorRun, type ExaminedScene } from "./examineScene";
+import { convertToRelativeRect } from "./geometry";
 import { guardPlatform } from "./guardPlatform";
 import { poolScores } from "./poolScores";
 import { selectScenes } from "./selectScenes";
@@ -85,5 +86,6 @@ function selectPictureRegion(
   evidence: Evidence[],
 ): RelativeRect | undefined {
   const strongItem = evidence.find(({ strength }) => strength === "strong");
-  return strongItem ? strongItem.pictureRegion : scene?.mainRegion;
+  if (strongItem) return strongItem.pictureRegion;
+  return scene?.isFramed ? convertToRelativeRect(scene.regions[0]!, scene.frameSize) : undefined;
 }

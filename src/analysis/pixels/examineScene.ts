@@ -1,14 +1,9 @@
-import type { DetectorContext, DetectorResult, Scene } from "./Detector";
+import type { DetectorContext, DetectorResult, PictureRegions, Scene } from "./Detector";
 import { FrameSet } from "./FrameSet";
 import { PIXEL_DETECTORS } from "./pixelDetectors";
 import { tryPixelStep } from "./PixelError";
-import { findPictureRegions, type PictureRegions } from "./regions/findPictureRegions";
-import {
-  isTooSmall,
-  type DocumentLocation,
-  type FrameSource,
-  type SceneSource,
-} from "./selectScenes";
+import { findPictureRegions } from "./regions/findPictureRegions";
+import type { DocumentLocation, FrameSource, SceneSource } from "./selectScenes";
 import type { PixelDetectorName, PixelSize } from "./types";
 
 export interface DetectorRun {
@@ -63,16 +58,16 @@ async function examineFrames(
     // A clip may open or close with a title or a fade.
     const middleFrame = frames[frames.length >> 1]!;
     const pictures = await tryPixelStep(() => findPictureRegions(middleFrame, context.runModel));
-    const regions = pictures?.regions.filter((region) => !isTooSmall(region)) ?? [];
+    const { regions = [], isFramed = false } = pictures ?? {};
     const scene: ExaminedScene = {
       frameSize: { width: firstFrame.width, height: firstFrame.height },
       frameCount: frames.length,
       frameTimesSec: frameSet.timesSec,
       documentLocation,
       regions,
-      mainRegion: pictures?.mainRegion,
+      isFramed,
       hasRegionFailure: !pictures,
-      detectorRuns: await runDetectors({ origin, frames, regions }, context),
+      detectorRuns: await runDetectors({ origin, frames, regions, isFramed }, context),
     };
     return { scene, skippedFrameCount };
   } finally {

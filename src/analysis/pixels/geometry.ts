@@ -1,6 +1,13 @@
 import type { RelativeRect } from "../Evidence";
 import type { PixelRect, PixelSize } from "./types";
 
+const MIN_IMAGE_SIDE = 128;
+
+/** An unknown size is not too small. */
+export function isTooSmall({ width, height }: Partial<PixelSize>): boolean {
+  return !!width && !!height && Math.min(width, height) < MIN_IMAGE_SIDE;
+}
+
 export function getBounds({ width, height }: PixelSize): PixelRect {
   return { x: 0, y: 0, width, height };
 }

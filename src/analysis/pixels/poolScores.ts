@@ -4,6 +4,7 @@ import type { ExaminedScene } from "./examineScene";
 import { convertToRelativeRect } from "./geometry";
 
 const DESCENDING_STRENGTHS: EvidenceStrength[] = ["strong", "moderate", "weak"];
+const MAX_MODERATE_RATE = 0.002;
 
 interface FindingRule {
   source: EvidenceSource;
@@ -14,8 +15,14 @@ interface FindingRule {
 const FINDING_RULES: Record<PixelFinding, FindingRule> = {
   visible_mark: { source: "visible_watermark", maxRates: { strong: MAX_STRONG_RATE } },
   watermark_payload: { source: "invisible_watermark", maxRates: { strong: MAX_STRONG_RATE } },
-  watermark_pattern: { source: "invisible_watermark", maxRates: { strong: MAX_STRONG_RATE } },
-  texture_statistics: { source: "frequency", maxRates: { moderate: 0.002, weak: 0.018 } },
+  watermark_pattern: {
+    source: "invisible_watermark",
+    maxRates: { strong: MAX_STRONG_RATE, moderate: MAX_MODERATE_RATE },
+  },
+  texture_statistics: {
+    source: "frequency",
+    maxRates: { moderate: MAX_MODERATE_RATE, weak: 0.018 },
+  },
   // Halftone prints and patterned backgrounds have the same peaks.
   spectrum_peaks: { source: "frequency", maxRates: { weak: 0.002 } },
 };

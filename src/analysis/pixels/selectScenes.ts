@@ -1,10 +1,9 @@
 import { MAX_PIXEL_COUNT, MAX_VIDEO_FRAME_COUNT } from "../limits";
 import type { EmbeddedImage, FileDescription, MediaMetadata } from "../MediaMetadata";
 import type { Scene } from "./Detector";
-import { getPixelCount } from "./geometry";
-import type { DecodedImage, PixelPlatform, PixelSize } from "./types";
+import { getPixelCount, isTooSmall } from "./geometry";
+import type { DecodedImage, PixelPlatform } from "./types";
 
-const MIN_IMAGE_SIDE = 128;
 const MAX_DOCUMENT_IMAGE_COUNT = 8;
 
 export interface DocumentLocation {
@@ -49,11 +48,6 @@ export function selectScenes(
       ? selectVideoFrames(description, platform)
       : { origin: "image", frames: [{ decodeFrame: () => platform.decodeImage(description) }] };
   return { scenes: [scene], skippedImageCount: 0 };
-}
-
-/** An unknown size is not too small. */
-export function isTooSmall({ width, height }: Partial<PixelSize>): boolean {
-  return !!width && !!height && Math.min(width, height) < MIN_IMAGE_SIDE;
 }
 
 /** Samples the centres of equal intervals, which avoids fades at either end. */

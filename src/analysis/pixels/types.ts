@@ -31,7 +31,15 @@ export interface Tensor {
 }
 
 export type ModelName =
-  "regions" | "cornerMarks" | "movingMark" | "markAlignment" | "patterns" | "frequency";
+  | "regions"
+  | "cornerMarks"
+  | "movingMark"
+  | "markAlignment"
+  | "patternResidual"
+  | "patterns"
+  | "axisCrops"
+  | "freeCrops"
+  | "frequency";
 
 export type RunModel = (
   modelName: ModelName,

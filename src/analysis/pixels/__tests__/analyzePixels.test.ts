@@ -72,13 +72,13 @@ describe("an image", () => {
   });
 
   test("keeps the picture inside a screenshot, even without a finding", async () => {
-    const mainRegion = { x: 0, y: 0.25, width: 1, height: 0.5 };
-    findPictureRegions.mockResolvedValue({ regions: [], mainRegion });
+    const regions = [{ x: 0, y: 32, width: 128, height: 64 }];
+    findPictureRegions.mockResolvedValue({ regions, isFramed: true });
     detectMark.mockResolvedValue(EMPTY_RESULT);
 
     const { coverage } = await runAnalysis(IMAGE);
 
-    expect(coverage.pictureRegion).toEqual(mainRegion);
+    expect(coverage.pictureRegion).toEqual({ x: 0, y: 0.25, width: 1, height: 0.5 });
   });
 
   test("lists a detector for which it is too small", async () => {

@@ -35,8 +35,8 @@ test("the classifier is never strong", () => {
   expect(evidence).toMatchObject([{ kind: "indication", strength: "moderate" }]);
 });
 
-test("leaves at most one moderate item", () => {
-  const evidence = poolScores([createScene([TEXTURE, { ...TEXTURE, detectorName: "Other" }])]);
+test("a faint pattern and the classifier give only one moderate item", () => {
+  const evidence = poolScores([createScene([TEXTURE, { ...PATTERN, falsePositiveRate: 0.001 }])]);
 
   expect(evidence.map((item) => item.strength)).toEqual(["moderate", "weak"]);
 });

@@ -1,23 +1,17 @@
 import manifest from "../../../../assets/models/regions.json";
 import type { RelativeRect } from "../../Evidence";
-import { computeOverlap, convertToRelativeRect, getPixelCount } from "../geometry";
+import type { PictureRegions } from "../Detector";
+import { computeOverlap, convertToRelativeRect, getPixelCount, isTooSmall } from "../geometry";
 import { throwPixelError, tryPixelStep } from "../PixelError";
 import type { DecodedImage, PixelRect, RunModel, Tensor } from "../types";
 
 /** Each region costs every detector another run. */
 const MAX_REGION_COUNT = 3;
 const MIN_REGION_PROBABILITY = 0.04;
-/** The screens crop to the main region, so a frame or a window in a photo must not pass. */
-const MIN_MAIN_REGION_PROBABILITY = 0.8;
+/** The screens crop a framed picture, so a frame or a window in a photo must not pass. */
+const MIN_FRAMED_PROBABILITY = 0.8;
 /** Rectangles that overlap this much are alternative outlines of one picture. */
 const MIN_SAME_PICTURE_OVERLAP = 0.8;
-
-export interface PictureRegions {
-  /** The rectangles that may bound a picture, most likely first. Excludes the whole image. */
-  regions: PixelRect[];
-  /** The first of `regions`, if the image almost certainly frames that one picture. */
-  mainRegion?: RelativeRect;
-}
 
 interface Candidate {
   rect: PixelRect;
@@ -30,20 +24,19 @@ export async function findPictureRegions(
   runModel: RunModel,
 ): Promise<PictureRegions> {
   const candidates = (await listCandidates(image, runModel)).filter(
-    ({ rect }) => getPixelCount(rect) < getPixelCount(image),
+    ({ rect }) => getPixelCount(rect) < getPixelCount(image) && !isTooSmall(rect),
   );
   const regions = candidates
     .filter(({ probability }) => probability >= MIN_REGION_PROBABILITY)
     .slice(0, MAX_REGION_COUNT)
     .map(({ rect }) => rect);
   const [firstRegion] = regions;
-  if (!firstRegion) return { regions };
+  if (!firstRegion) return { regions, isFramed: false };
 
-  const mainProbability = candidates
+  const pictureProbability = candidates
     .filter(({ rect }) => computeOverlap(rect, firstRegion) >= MIN_SAME_PICTURE_OVERLAP)
     .reduce((sum, { probability }) => sum + probability, 0);
-  if (mainProbability < MIN_MAIN_REGION_PROBABILITY) return { regions };
-  return { regions, mainRegion: convertToRelativeRect(firstRegion, image) };
+  return { regions, isFramed: pictureProbability >= MIN_FRAMED_PROBABILITY };
 }
 
 /** Returns the picture inside a screenshot. Returns null for a plain picture or a model failure. */
@@ -54,7 +47,7 @@ export async function findMainPictureRegion(
   const result = await tryPixelStep(() =>
     findPictureRegions(image, (...call) => runModel(...call).catch(throwPixelError)),
   );
-  return result?.mainRegion ?? null;
+  return result?.isFramed ? convertToRelativeRect(result.regions[0]!, image) : null;
 }
 
 async function listCandidates(image: DecodedImage, runModel: RunModel): Promise<Candidate[]> {

@@ -48,12 +48,31 @@ test.each([
     "a copy without its bottom strip",
     (image) => image.extract({ left: 0, top: 0, width: 768, height: 450 }),
   ],
+  [
+    "a crop along both axes",
+    (image) => image.extract({ left: 41, top: 57, width: 690, height: 420 }),
+  ],
 ])("the pattern is found in %s", async (_, editImage) => {
   const jpeg = await editImage(createEncoder(googlePixels)).jpeg({ quality: 80 }).toBuffer();
 
   const evidence = await detectPatterns(jpeg);
 
   expect(evidence).toMatchObject([{ detectorName: "Google AI" }]);
+});
+
+test("the pattern is found in a mirror image", async () => {
+  const evidence = await detectPatterns(await createEncoder(googlePixels).flop().png().toBuffer());
+
+  expect(evidence).toMatchObject([{ detectorName: "Google AI", isMirrored: true }]);
+});
+
+test("the pattern is found in the region that bounds its picture", async () => {
+  const meme = createEncoder(googlePixels).extend({ top: 512, background: "white" });
+  const regions = [100, 512].map((y) => ({ ...SIZE, x: 0, y }));
+
+  const evidence = await detectPatterns(await meme.png().toBuffer(), { regions });
+
+  expect(evidence).toMatchObject([{ pictureRegion: { x: 0, y: 0.5, width: 1, height: 0.5 } }]);
 });
 
 test.each([
