@@ -80,7 +80,7 @@ export function SelectionActions({ selectedIds, onEnd }: SelectionProps): ReactN
         <ButtonRow>
           <Button
             variant="secondary"
-            icon={isPremium ? "share-outline" : "lock-closed"}
+            icon={isPremium ? undefined : "lock-closed"}
             label={t("history.export")}
             isBusy={isExporting}
             isDisabled={checkIds.length === 0}
@@ -88,7 +88,6 @@ export function SelectionActions({ selectedIds, onEnd }: SelectionProps): ReactN
           />
           <Button
             variant="danger"
-            icon="trash-outline"
             label={t("history.delete")}
             isDisabled={checkIds.length === 0}
             onPress={() => setIsConfirming(true)}
