@@ -71,7 +71,11 @@ export function describeEvidence(
 /** The title of a check's row in a list. */
 export function describeTopFinding(t: TFunction, summary: CheckSummary): string {
   const { topEvidence, credentials, cameraName, mediaType } = summary;
-  if (topEvidence) return getToolTitle(t, topEvidence) ?? getFindingTitle(t, topEvidence);
+  if (topEvidence) {
+    // The row stands for the whole document, of which the tool made only a part.
+    const involvement = isInDocumentPart(topEvidence) ? "contains" : topEvidence.involvement;
+    return getToolTitle(t, { ...topEvidence, involvement }) ?? getFindingTitle(t, topEvidence);
+  }
   if (credentials && isSignedByCamera(credentials)) return t("evidence.none.signedByCamera");
   if (cameraName) return describeCamera(t, cameraName, credentials);
   return t(mediaType === "audio" ? "evidence.none.noTags" : "evidence.none.nothingFound");
@@ -81,6 +85,10 @@ export function getStatement({ finding, kind, involvement = "made" }: Evidence):
   const statement = STATEMENTS[finding];
   if (statement !== "tag") return statement;
   return kind === "proof" ? involvement : "suggested";
+}
+
+export function isInDocumentPart({ pageNumber, attachmentName }: Evidence): boolean {
+  return pageNumber !== undefined || attachmentName !== undefined;
 }
 
 export function getToolName({ detectorName, finding }: Evidence): string | null {

@@ -12,7 +12,12 @@ import {
 } from "../../checks/copyKinds";
 import { listUnreadParts } from "./describeCoverage";
 import { describeDocumentPart } from "./describeCredentials";
-import { findDeclaringCredentials, getStatement, getToolName } from "./describeEvidence";
+import {
+  findDeclaringCredentials,
+  getStatement,
+  getToolName,
+  isInDocumentPart,
+} from "./describeEvidence";
 
 const CREDENTIALS_FAILURES: Finding[] = ["credentials_changed", "credentials_invalid"];
 
@@ -121,10 +126,6 @@ function describeStrippedCopy(t: TFunction, check: Check): ResultDescription {
 
 function describeFile(t: TFunction, check: Check): string {
   return t(isVoiceNote(check) ? "subject.voiceNote" : `subject.${check.mediaType}`);
-}
-
-function isInDocumentPart({ pageNumber, attachmentName }: Evidence): boolean {
-  return pageNumber !== undefined || attachmentName !== undefined;
 }
 
 function joinSentences(t: TFunction, first: string, second: string): string {

@@ -107,6 +107,12 @@ describe("describeTopFinding", () => {
     expect(describeTopFinding(t, summarizeCheck(buildCheck()))).toBe("Made with Midjourney");
   });
 
+  test("says that a document only contains its generated picture", () => {
+    const check = buildCheck({ mediaType: "pdf", evidence: [buildEvidence({ pageNumber: 2 })] });
+
+    expect(describeTopFinding(t, summarizeCheck(check))).toBe("Contains work by Midjourney");
+  });
+
   test("names the camera of a photo without evidence", () => {
     expect(describeCameraPhoto(null)).toBe("X100");
   });
