@@ -20,7 +20,9 @@ const MAX_CHANNEL_ERROR = 48;
 /** The distance at which a glow or a ray is measured, as a fraction of the mark's height. */
 const GLOW_DISTANCE = 0.12;
 /** The limit for core, glow and rays together, as a fraction of the luma step across the edge. */
-const MAX_EXCESS_LIGHT = 0.45;
+const MAX_EXCESS_LIGHT = 0.42;
+/** Rounding noise in luma levels. It matters on a nearly white background, where the step is small. */
+const LUMA_NOISE = 3;
 
 /** Tests the colours of a candidate whose box is in `pixels`. The rows of `outline` are EdgePoint values. */
 export function hasExpectedFill(
@@ -105,7 +107,7 @@ function isLightSource(pixels: RgbaImage, box: PixelRect, points: EdgePoint[]): 
   const core = Math.max(0, getLumaAtAngle(0, 0) - rimLuma);
   const glow = Math.max(0, computeStep(-SAMPLE_DISTANCE, -glowDistance));
   const rays = Math.max(0, computeMedian(rayContrasts));
-  return core + glow + rays > MAX_EXCESS_LIGHT * edgeStep;
+  return core + glow + rays > MAX_EXCESS_LIGHT * edgeStep + LUMA_NOISE;
 }
 
 function hasColors(pixels: RgbaImage, box: PixelRect, samples: ColorSample[]): boolean {

@@ -29,10 +29,12 @@ export async function verifyCandidate(
     layoutIndex: createVector(MARK_LAYOUTS.indexOf(layout)),
     isMirrored: createVector(Number(isMirrored)),
   });
-  const score = outputs.score!.data[0]!;
+  const box = getBox(outputs.alignedBox!);
+  // Below its search height a mark has fewer independent pixels, so chance scores are higher.
+  const resolvedFraction = Math.min(1, box.height / scale / layout.searchHeight) ** 2;
+  const score = outputs.score!.data[0]! * resolvedFraction;
   if (score < layout.minScore) return null;
 
-  const box = getBox(outputs.alignedBox!);
   const pixels = { ...scaledArea, data: outputs.meanPixels!.data as Uint8Array };
   if (!hasExpectedFill(pixels, { ...candidate, box }, outputs.outline!)) return null;
   return { ...candidate, box: mapBox(box, scaledArea, area), score };

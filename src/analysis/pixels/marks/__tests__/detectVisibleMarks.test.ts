@@ -66,6 +66,14 @@ test("finds the sparkle across an edge of the background", async () => {
   expect(scores).toMatchObject([{ detectorName: "Gemini" }]);
 });
 
+test("finds the sparkle on a nearly white background", async () => {
+  const background = createPixels(IMAGE_SIZE, () => [246, 246, 246]);
+
+  const scores = await detectInJpeg([drawShape()], { background });
+
+  expect(scores).toMatchObject([{ detectorName: "Gemini" }]);
+});
+
 test("attributes the sparkle in a video frame to Veo", async () => {
   const scores = await detectInJpeg([drawShape()], { origin: "video" });
 
