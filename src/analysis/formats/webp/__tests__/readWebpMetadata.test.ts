@@ -1,6 +1,7 @@
 import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
 import { buildRiffChunk } from "../../../../../test/builders/buildRiffChunk";
 import { buildWebp } from "../../../../../test/builders/buildWebp";
+import { buildXmp } from "../../../../../test/builders/buildXmp";
 import { joinBytes, uint16LE, uint32LE } from "../../../../../test/builders/joinBytes";
 import { parseMedia } from "../../../../../test/parseMedia";
 
@@ -71,6 +72,16 @@ test("loses only a malformed EXIF chunk", async () => {
     values: { "xmp:CreatorTool": "Painter" },
     skipped: [{ part: "EXIF", cause: "malformed" }],
   });
+});
+
+test("reads an XMP chunk whose id is padded with NUL", async () => {
+  const xmp = { "xmp:CreatorTool": "Editor" };
+
+  const { values } = await parseMedia(
+    buildWebp({ chunks: [buildRiffChunk("XMP\0", buildXmp(xmp))] }),
+  );
+
+  expect(values).toEqual(xmp);
 });
 
 test("survives corruption", async () => {
