@@ -3,14 +3,31 @@ import { toHex } from "@exodus/bytes/hex.js";
 import type { Analysis } from "../../src/analysis/Analysis";
 import type { HashSegment } from "../../src/analysis/bytes/Hasher";
 import { FileRejectedError, type RejectionCause } from "../../src/analysis/errors";
+import type { PixelRect, PixelSize } from "../../src/analysis/pixels/types";
 
 const FINGERPRINT_LENGTH = 32;
 
-/** The native calls of one analysis. The Hermes CLI has neither files nor digests. */
+/** The native calls of one analysis. The Hermes CLI has no files, digests, decoders or models. */
 export interface Recording {
   size: number;
   /** The base64 result of each call, by `getCallKey`. */
   results: Record<string, string>;
+  /** Absent for an analysis without Deep Detection. */
+  pixels?: PixelRecording;
+}
+
+/** Decoded images and model runs are listed in call order. */
+export interface PixelRecording {
+  /** `reads` holds the base64 pixels of each read, by `getReadKey`. */
+  images: (PixelSize & { reads: Record<string, string> })[];
+  modelOutputs: RecordedTensor[][];
+}
+
+export interface RecordedTensor {
+  name: string;
+  isFloat: boolean;
+  dimensions: readonly number[];
+  base64: string;
 }
 
 export type Outcome = Analysis | RejectionCause;
@@ -34,6 +51,10 @@ export function getCallKey(operation: string, segments: HashSegment[]): string {
         ],
   );
   return `${operation} ${descriptions.join(" ")}`;
+}
+
+export function getReadKey({ x, y, width, height }: PixelRect, outputSize: PixelSize): string {
+  return [x, y, width, height, outputSize.width, outputSize.height].join();
 }
 
 export function getRejectionCause(error: unknown): RejectionCause {

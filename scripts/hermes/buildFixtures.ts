@@ -1,3 +1,10 @@
+import {
+  buildAac,
+  buildAiff,
+  buildAiffChunk,
+  buildAmr,
+  buildCaf,
+} from "../../test/builders/buildAudioFiles";
 import { buildAvi } from "../../test/builders/buildAvi";
 import { buildBmp } from "../../test/builders/buildBmp";
 import {
@@ -11,6 +18,7 @@ import { buildFlac } from "../../test/builders/buildFlac";
 import { buildGif } from "../../test/builders/buildGif";
 import { buildHeif } from "../../test/builders/buildHeif";
 import { buildJpeg } from "../../test/builders/buildJpeg";
+import { buildJxl } from "../../test/builders/buildJxl";
 import {
   buildManifestStore,
   buildSourceTypeUri,
@@ -58,11 +66,13 @@ export function buildFixtures(): Record<string, Uint8Array> {
     WebP: buildWebp({ exif: { UserComment: PARAMETERS } }),
     HEIC: buildHeif({ exif: CAMERA_EXIF }),
     AVIF: buildHeif({ brands: ["avif", "mif1"], xmp: AI_XMP }),
+    "HEIC sequence": buildMp4({ brand: "msf1", handlerType: "pict" }),
+    "JPEG XL": buildJxl({ xmp: AI_XMP, isCompressed: true }),
     GIF: buildGif({ xmp: AI_XMP }),
     BMP: buildBmp(),
     TIFF: buildTiff(TIFF_TAGS),
     DNG: buildTiff({ ...TIFF_TAGS, DNGVersion: Uint8Array.of(1, 4, 0, 0) }, "II"),
-    MP4: buildMp4({ keys: { AIGC } }),
+    MP4: buildMp4({ keys: { AIGC }, frameCount: 192, durationSec: 8 }),
     MOV: buildMp4({ brand: "qt  ", xmp: AI_XMP, isQuarterTurned: true }),
     "3GP": buildMp4({ brand: "3gp4", fragmentCount: 3 }),
     WebM: buildMatroska({ tags: { AIGC } }),
@@ -73,7 +83,12 @@ export function buildFixtures(): Record<string, Uint8Array> {
     M4A: buildMp4({ brand: "M4A ", handlerType: "soun", tags: { "©ART": "Udio" } }),
     Ogg: buildOgg({ comments: { DESCRIPTION: UNICODE_COMMENT } }),
     FLAC: buildFlac({ comments: { AIGC } }),
+    AAC: buildAac(),
+    AMR: buildAmr(),
+    AIFF: buildAiff({ chunks: [buildAiffChunk("ANNO", "Made with Suno")] }),
+    CAF: buildCaf({ info: { comments: UNICODE_COMMENT } }),
     PDF: buildPdf({ ...pdfOptions, isCompressed: true }),
+    "PDF with an attachment": buildPdf({ attachments: { "a.jpg": aiJpeg } }),
     "PDF with RC4": buildEncryptedPdf(pdfOptions, 3),
     "PDF with AES-256": buildEncryptedPdf(pdfOptions, 6),
     "Ed25519 credentials": buildSignedPng("Ed25519"),
@@ -84,6 +99,8 @@ export function buildFixtures(): Record<string, Uint8Array> {
     "Brotli-compressed credentials": buildPng({
       manifestStore: buildManifestStore({ actions: AI_ACTIONS, isCompressed: true }),
     }),
+    "Truncated JPEG": buildJpeg({ width: 640, height: 480 }).subarray(0, -100),
+    SVG: joinBytes("<svg></svg>"),
     "Plain text": joinBytes("This file is not media."),
   };
 }

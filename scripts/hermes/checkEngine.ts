@@ -4,6 +4,7 @@ import { isDeepStrictEqual } from "node:util";
 import { createMemorySource } from "../../src/analysis/bytes/ByteSource";
 import { buildFixtures } from "./buildFixtures";
 import { recordAnalysis } from "./recordAnalysis";
+import { recordDeepDetection } from "./recordDeepDetection";
 import { findHermesBinary, replayOnHermes } from "./replayOnHermes";
 
 const hermesPath = findHermesBinary();
@@ -13,6 +14,7 @@ const nodeRuns = [];
 for (const [name, bytes] of Object.entries(buildFixtures())) {
   nodeRuns.push({ name, ...(await recordAnalysis(createMemorySource(bytes))) });
 }
+nodeRuns.push(...(await recordDeepDetection()));
 const recordings = nodeRuns.map(({ recording }) => recording);
 const replays = await replayOnHermes(hermesPath, recordings);
 

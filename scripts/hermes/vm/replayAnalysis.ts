@@ -6,12 +6,14 @@ import { sha256, sha384, sha512 } from "@noble/hashes/sha2.js";
 import { analyzeFile } from "../../../src/analysis/analyzeFile";
 import type { HashSegment } from "../../../src/analysis/bytes/Hasher";
 import { getCallKey, getRejectionCause, type Recording, type Replay } from "../Recording";
+import { createReplayPlatform } from "./createReplayPlatform";
 
 const HASH_FUNCTIONS = { "SHA-256": sha256, "SHA-384": sha384, "SHA-512": sha512 };
 
 /** Runs inside the Hermes VM. Native calls return their recorded results. */
-export async function replayAnalysis({ size, results }: Recording): Promise<Replay> {
+export async function replayAnalysis({ size, results, pixels }: Recording): Promise<Replay> {
   const bytesByKey = new Map(Object.entries(results).map(([key, text]) => [key, fromBase64(text)]));
+  const pixelPlatform = pixels && createReplayPlatform(pixels);
 
   async function replayCall(operation: string, segments: HashSegment[]): Promise<Uint8Array> {
     const key = getCallKey(operation, segments);
@@ -20,7 +22,7 @@ export async function replayAnalysis({ size, results }: Recording): Promise<Repl
     return bytes;
   }
 
-  // The engine yields to the event loop only through setTimeout.
+  // The engine and the replayed pixel calls yield to the event loop only through setTimeout.
   const startTime = Date.now();
   const yieldTimes: number[] = [];
   const originalSetTimeout = setTimeout;
@@ -39,6 +41,7 @@ export async function replayAnalysis({ size, results }: Recording): Promise<Repl
         bytesByKey.get(getCallKey(algorithm, [bytes])) ?? HASH_FUNCTIONS[algorithm](bytes),
       hashSegments: replayCall,
     },
+    pixelPlatform,
     signal: { aborted: false } as AbortSignal,
   }).catch(getRejectionCause);
 
