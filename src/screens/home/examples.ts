@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro bundles assets through require. */
 import { Asset } from "expo-asset";
 
 import type { Verdict } from "../../analysis/Analysis";

@@ -105,6 +105,18 @@ test("without thumbnails, the previews last until the batch is closed", async ()
   expect(listTemporaryFiles()).toEqual([]);
 });
 
+test("Deep Detection of one result updates its cell", async () => {
+  const app = await launchStores({ plan: "yearly" });
+  await pickFile(app, PHOTOS);
+  const check = await app.repository.getCheck(listJobs(app)[1].id);
+  const expectedTime = "2027-04-01T12:00:00.000Z";
+  jest.setSystemTime(new Date(expectedTime));
+
+  await pickFile(app, PHOTOS[1], check);
+
+  expect(listJobs(app)[1].summary).toMatchObject({ id: check.id, createdAt: expectedTime });
+});
+
 describe("in the middle of a batch", () => {
   test("Stop keeps what is done", async () => {
     const app = await interruptBatch(({ queue }) => queue.stopBatch());

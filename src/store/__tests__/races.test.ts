@@ -193,3 +193,13 @@ test("Deep Detection is refused if Premium ended while the picker was open", asy
   expect(getSingleJob(app).error.code).toBe("premium_required");
   expect(await app.repository.getCheck(check.id)).toEqual(check);
 });
+
+test("a note that is saved while its result is open reaches that result", async () => {
+  const app = await launchStores({ plan: "yearly" });
+  await pickFile(app, CAMERA_PHOTO);
+
+  await app.history.getState().saveNote(getSingleJob(app).id, "From the town group");
+  await flushTasks();
+
+  expect(getSingleJob(app).result.check.note).toBe("From the town group");
+});
