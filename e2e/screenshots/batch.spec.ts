@@ -64,6 +64,9 @@ describeVariants(() => {
     });
     await app.press("source.files");
     await capture("batch-importing", "batch.status.importing");
+    await app.press("common.close");
+    await app.findText(app.t("batch.closedEarly", { count: 14 })).waitFor();
+    await capture("batch-closed-early");
   });
 
   test("a free user's selection", async ({ app, capture }) => {

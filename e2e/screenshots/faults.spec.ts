@@ -93,6 +93,23 @@ describeVariants(() => {
     await capture("sheet-different-file", "prompt.different_file.title");
   });
 
+  test("Deep Detection on an old shared bitmap", async ({ app, capture }) => {
+    await app.fillHistory([SAMPLES.strippedImage]);
+    await app.runInApp(async ({ history, input, repository }) => {
+      const checkToReplace = await repository.getCheck(history.getState().recentChecks[0].id);
+      checkToReplace.coverage.isReencoded = true;
+      input.setState({ prompt: { type: "file_needed", checkToReplace } });
+    });
+    await capture("sheet-share-needed", "prompt.share_needed.title");
+  });
+
+  test("a plan that ends before its check", async ({ app, capture }) => {
+    await app.runInApp(({ input }) =>
+      input.setState({ prompt: { type: "error", errorCode: "premium_required" } }),
+    );
+    await capture("sheet-premium-required", "prompt.error.premium_required.title");
+  });
+
   test("an unknown route", async ({ app, capture }) => {
     await app.open("/unknown");
     await capture("unknown-route", "errors.notFoundTitle");
