@@ -15,6 +15,9 @@ export interface CorpusFile {
   /** Absent for a file without credentials. Null allows any status. */
   expectedSignatureStatus?: SignatureStatus | null;
   expectedBindingStatus?: BindingStatus | null;
+  /** What made the file, such as `camera` or `ai`, and for `ai` the product. */
+  origin?: string;
+  generator?: string | null;
 }
 
 /** Lists the files of the corpus in `directory`, with `directory` prepended to each path. */
