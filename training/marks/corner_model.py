@@ -30,6 +30,8 @@ from operations import compute_luma
 TILE_SIDE = 5
 SCREENING_POINT_COUNT = 13
 SCORED_TILE_COUNT = 2000
+# Bounds the memory that loading and running the graph take.
+BATCH_TILE_COUNT = 1000
 # Marks below this fraction of a layout's search height are not reported.
 MIN_RESOLVED_FRACTION = 0.8
 
@@ -138,17 +140,24 @@ class CornerModel(nn.Module):
         transforms = self.margin_transforms[tile_scans][:, None]
         origins = ((margins * transforms[:, :, :2]).sum(dim=2) + transforms[:, :, 2]).int()
 
-        indices = origins[:, :, None] + offsets[tile_scans][:, None, :SCREENING_POINT_COUNT]
-        sums = (
-            torch.ones(1, SCREENING_POINT_COUNT) @ gather_values(cosines, indices.flatten(0, 1)).T
-        )
-        tile_sums, tile_steps = sums.reshape(origins.shape).max(dim=1)
+        tile_offsets = offsets[:, :SCREENING_POINT_COUNT][tile_scans]
+        tile_sums, tile_steps = sum_cosines(cosines, origins, tile_offsets).max(dim=1)
         tiles = tile_sums.topk(SCORED_TILE_COUNT, sorted=False).indices
         positions = tiles * len(steps) + gather_values(tile_steps, tiles)
         scans = gather_values(tile_scans, tiles)
         best_origins = gather_values(origins.flatten(), positions)
         scores = score_positions(cosines, best_origins[:, None] + offsets.index_select(0, scans))
         return scores, scans, margins.flatten(0, 1).index_select(0, positions)
+
+
+def sum_cosines(cosines: Tensor, origins: Tensor, offsets: Tensor) -> Tensor:
+    """Sums over `offsets` [tiles, points] at each of `origins` [tiles, positions]."""
+    sums = []
+    for first_tile in range(0, len(origins), BATCH_TILE_COUNT):
+        batch = slice(first_tile, first_tile + BATCH_TILE_COUNT)
+        indices = (origins[batch, :, None] + offsets[batch, None]).flatten(0, 1)
+        sums.append(torch.ones(1, SCREENING_POINT_COUNT) @ gather_values(cosines, indices).T)
+    return torch.cat(sums, dim=1).reshape(origins.shape)
 
 
 def resize_frames(luma: Tensor, size: tuple[int, int]) -> Tensor:

@@ -57,7 +57,17 @@ def sample_search_points(template_name: str, height: float, is_mirrored: bool) -
 
 def gather_values(values: Tensor, indices: Tensor) -> Tensor:
     """Equals values[indices], whose ONNX operator is several times slower."""
-    return values.gather(0, indices.flatten()).reshape(indices.shape)
+    if not torch.onnx.is_in_onnx_export():
+        return values[indices]
+    # The export of torch.gather widens int32 indices to int64, which doubles their memory.
+    elements = torch.onnx.ops.symbolic(
+        "GatherElements",
+        (values, indices.flatten()),
+        dtype=values.dtype,
+        shape=[indices.numel()],
+        version=18,
+    )
+    return elements.reshape(indices.shape)
 
 
 def score_positions(cosines: Tensor, indices: Tensor) -> Tensor:
