@@ -66,7 +66,11 @@ export function findWeakEvidence(
   return evidence;
 }
 
-function hasGeneratorSize({ mediaType, width = 0, height = 0 }: FileDescription): boolean {
+export function hasGeneratorSize({
+  mediaType,
+  width = 0,
+  height = 0,
+}: Pick<FileDescription, "mediaType" | "width" | "height">): boolean {
   const longSide = Math.max(width, height);
   const shortSide = Math.min(width, height);
   const rules = DIMENSION_RULES[mediaType] ?? [];
