@@ -5,9 +5,10 @@ import { expect } from "@playwright/test";
 import { openResult, RESULT_CASES } from "../support/resultCases";
 import { describeVariants, test } from "./describeVariants";
 
-/** For each case, the text that shows its state on the card. The Deep Detection cases are Premium. */
+/** For each case, the text that shows its state on the card. */
 const CARD_TEXT_KEYS = {
-  proof: "share.watermark",
+  "chat-copy": "share.watermark",
+  proof: "caveat.credentialsSay",
   "no-traces": "caveat.noTraces",
   "no-thumbnail": "caveat.noTraces",
   "credentials-verified": "credentials.cameraTitle",
@@ -17,7 +18,7 @@ const CARD_TEXT_KEYS = {
   "pdf-partly-read": "headline.noTracesInPart",
   "mark-in-screenshot": "kind.indication",
 };
-const STORY_CASE_NAMES = ["proof", "audio", "mark-in-screenshot"];
+const STORY_CASE_NAMES = ["chat-copy", "audio", "mark-in-screenshot"];
 
 async function openCard(app, resultCase) {
   await openResult(app, resultCase);

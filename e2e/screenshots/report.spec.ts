@@ -28,7 +28,7 @@ const REPORT_TEXT_KEYS = {
   "long-value": "report.truncatedValue",
   "chat-copy": "tags.emptyTitle",
   audio: "report.group.mediaTags",
-  "pdf-partly-read": "coverage.cause.too_many",
+  "pdf-partly-read": "coverage.cause.over_limit",
   mark: "report.markField",
   "mark-in-video": "report.pixelCaveat",
   spectrum: "report.spectrumExplanation",
