@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { analyzePath } from "../dev/node/analyzePath";
 import { createNodePixelPlatform } from "../dev/node/createNodePixelPlatform";
 import type { Analysis } from "../src/analysis/Analysis";
+import type { Finding } from "../src/analysis/Evidence";
 import type { EncodeCopy } from "./copies/copyEncoders";
 import { withTemporaryDirectory } from "./withTemporaryDirectory";
 
@@ -16,4 +17,12 @@ export function analyzeCopy(original: Uint8Array, encodeCopy: EncodeCopy): Promi
     if ("error" in result) throw new Error(`The copy is ${result.error}: ${result.message}`);
     return result;
   });
+}
+
+export function isLikelyAi({ verdict }: Analysis): boolean {
+  return verdict === "likely_ai";
+}
+
+export function hasFinding({ evidence }: Analysis, finding: Finding): boolean {
+  return evidence.some((item) => item.finding === finding);
 }

@@ -7,9 +7,9 @@ import { parseArgs } from "node:util";
 import Papa from "papaparse";
 
 import type { Analysis } from "../src/analysis/Analysis";
-import type { EvidenceSource, Finding } from "../src/analysis/Evidence";
-import { analyzeCopy } from "./analyzeCopy";
-import { COPY_ENCODERS } from "./copies/copyEncoders";
+import type { EvidenceSource } from "../src/analysis/Evidence";
+import { analyzeCopy, hasFinding, isLikelyAi } from "./analyzeCopy";
+import { COPY_ENCODERS, type CopyName } from "./copies/copyEncoders";
 
 const PIXEL_SOURCES: EvidenceSource[] = ["invisible_watermark", "visible_watermark", "frequency"];
 
@@ -33,15 +33,7 @@ interface Source {
   split?: "train" | "test";
 }
 
-function isLikelyAi({ verdict }: Analysis): boolean {
-  return verdict === "likely_ai";
-}
-
-function hasFinding({ evidence }: Analysis, finding: Finding): boolean {
-  return evidence.some((item) => item.finding === finding);
-}
-
-function isCopyName(name: string): name is keyof typeof COPY_ENCODERS {
+function isCopyName(name: string): name is CopyName {
   return Object.hasOwn(COPY_ENCODERS, name);
 }
 

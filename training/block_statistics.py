@@ -19,20 +19,17 @@ QUANTIZATION_STEP = 4
 
 LUMA_BASIS = create_dct_basis(BLOCK_SIZE)
 CHROMA_BASIS = LUMA_BASIS[:CHROMA_FREQUENCY_COUNT].repeat_interleave(2, dim=1) / 2
-# One product converts the colours of a run of RGBA pixels and transforms it.
-LUMA_ROW_BASIS = torch.kron(LUMA_BASIS, LUMA) / QUANTIZATION_STEP
-CHROMA_ROW_BASIS = (
-    torch.kron(CHROMA_BASIS, torch.cat([BLUE_DIFFERENCE, RED_DIFFERENCE])) / QUANTIZATION_STEP
-)
+COLOR_WEIGHTS = torch.cat([LUMA, BLUE_DIFFERENCE, RED_DIFFERENCE]) / QUANTIZATION_STEP
 
 
 def compute_sign_biases(pixels: Tensor) -> Tensor:
     """Maps uint8 [height, width, 4] to one z-score for each luma and chroma coefficient."""
     height = pixels.shape[0] // MACROBLOCK_SIZE * MACROBLOCK_SIZE
     width = pixels.shape[1] // MACROBLOCK_SIZE * MACROBLOCK_SIZE
-    samples = pixels.flatten(1)[:height, : width * 4].float()
-    luma = transform_blocks(samples, LUMA_ROW_BASIS, LUMA_BASIS)
-    chroma = transform_blocks(samples, CHROMA_ROW_BASIS, CHROMA_BASIS)
+    samples = pixels.flatten(1)[:height, : width * 4].float().reshape(-1, 4)
+    planes = (COLOR_WEIGHTS @ samples.T).reshape(3, height, width)
+    luma = transform_blocks(planes[0], LUMA_BASIS)
+    chroma = torch.stack([transform_blocks(plane, CHROMA_BASIS) for plane in planes[1:]], dim=2)
     grid_size = (height // MACROBLOCK_SIZE, width // MACROBLOCK_SIZE)
     sign_biases = [
         score_signs(luma, grid_size, MACROBLOCK_SIZE),
@@ -41,10 +38,11 @@ def compute_sign_biases(pixels: Tensor) -> Tensor:
     return torch.cat(sign_biases)
 
 
-def transform_blocks(samples: Tensor, row_basis: Tensor, column_basis: Tensor) -> Tensor:
-    rows = samples.reshape(-1, row_basis.shape[1]) @ row_basis.T
-    block_height = column_basis.shape[1]
-    return column_basis @ rows.reshape(samples.shape[0] // block_height, block_height, -1)
+def transform_blocks(plane: Tensor, basis: Tensor) -> Tensor:
+    """Returns [(block row, vertical frequency, block column), horizontal frequency]."""
+    block_size = basis.shape[1]
+    columns = basis @ plane.reshape(-1, block_size, plane.shape[1])
+    return columns.reshape(-1, block_size) @ basis.T
 
 
 def score_signs(coefficients: Tensor, grid_size: tuple[int, int], cell_height: int) -> Tensor:

@@ -15,7 +15,6 @@ from sources import Source, load_original
 from texture_statistics import compute_texture_statistics
 from tiles import extract_tiles
 
-# Both equal the constants of the same names in src/analysis/pixels/frequency/.
 MIN_IMAGE_SIDE = 384
 MAX_REGION_SIDE = 1280
 ORIGINAL_PROBABILITY = 0.6

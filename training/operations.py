@@ -1,4 +1,4 @@
-"""Tensor operations that both graphs use."""
+"""Tensor operations that several graphs use."""
 
 import torch
 from torch import Tensor
@@ -18,12 +18,3 @@ def create_dct_basis(size: int) -> Tensor:
     """Returns the orthonormal DCT-II as [frequency, position]."""
     angles = torch.outer(torch.arange(size), torch.arange(size) + 0.5) * torch.pi / size
     return torch.nn.functional.normalize(angles.cos())
-
-
-def compute_half_spectrum(planes: Tensor) -> Tensor:
-    """Maps [..., n, n] to the real and imaginary parts [..., n, n / 2 + 1, 2]."""
-    return torch.view_as_real(torch.fft.rfft2(planes))
-
-
-def compute_power(spectrum: Tensor) -> Tensor:
-    return (spectrum * spectrum).sum(-1)

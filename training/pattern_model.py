@@ -5,18 +5,23 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 from operations import create_dct_basis
-from pattern_filter import SIZE
 from pattern_spectrum import COEFFICIENTS, compute_pattern_spectrum
 
 QUANTIZATION_STEPS_PER_DEVIATION = 2
 # A mirror image has the opposite sign at every odd horizontal coefficient.
 MIRROR_SIGNS = 1 - 2 * (COEFFICIENTS % 2)
-# The crop search uses this many coefficients on each axis, and as many image rows.
-CROP_SPECTRUM_SIZE = 352
-# A square cut from a 16:9 image loses 224 of 512 columns.
-MAX_REMOVED_LENGTH = 230
+# The crop search pairs each image row with each template row, so its time is their product.
+IMAGE_ROW_COUNT = 320
+TEMPLATE_ROW_COUNT = 448
+ROW_COEFFICIENT_COUNT = 272
+# In template rows. A square cut from a 16:9 image loses 196.
+MAX_REMOVED_LENGTH = 204
 # The share of the removed length that precedes the visible part.
 CROP_ALIGNMENTS = (0.0, 0.5, 1.0)
+INVERSE_BASES = {
+    row_count: create_dct_basis(row_count)[:IMAGE_ROW_COUNT].T.contiguous()
+    for row_count in (IMAGE_ROW_COUNT, TEMPLATE_ROW_COUNT)
+}
 
 
 class PatternModel(nn.Module):
@@ -42,20 +47,23 @@ class AxisCropModel(nn.Module):
 
     def __init__(self, watermarks: list[Tensor]) -> None:
         super().__init__()
-        spectra = torch.stack(watermarks)[:, :CROP_SPECTRUM_SIZE, :CROP_SPECTRUM_SIZE]
-        template_basis = create_dct_basis(SIZE)[:CROP_SPECTRUM_SIZE]
-        # [axis, watermark, coefficient along the row, template row]
-        self.template_rows = quantize_templates(torch.stack([spectra.mT, spectra]) @ template_basis)
-        self.inverse_basis = create_dct_basis(CROP_SPECTRUM_SIZE).T.contiguous()
+        rows = [list_rows(watermark, TEMPLATE_ROW_COUNT) for watermark in watermarks]
+        # [axis, watermark, coefficient, template row]
+        self.template_rows = quantize_templates(torch.stack(rows, 1).mT.contiguous())
 
     def forward(self, spectrum: Tensor) -> Tensor:
-        spectrum = spectrum[:CROP_SPECTRUM_SIZE, :CROP_SPECTRUM_SIZE]
-        image_rows = self.inverse_basis @ torch.stack([spectrum, spectrum.T])
+        image_rows = list_rows(spectrum, IMAGE_ROW_COUNT)
         row_products = (image_rows.unsqueeze(1) @ self.template_rows.float()).flatten(2)
         # A crop is a straight line through [image row, template row].
         indices = list_crop_indices().flatten().expand(*row_products.shape[:2], -1)
-        lines = row_products.gather(2, indices).unflatten(2, (-1, CROP_SPECTRUM_SIZE))
+        lines = row_products.gather(2, indices).unflatten(2, (-1, IMAGE_ROW_COUNT))
         return torch.amax(lines.sum(3) / torch.sqrt((lines * lines).sum(3) + 1e-20), (0, 2))
+
+
+def list_rows(spectrum: Tensor, row_count: int) -> Tensor:
+    """Returns [axis, row, coefficient]: the spectra of the rows, and those of the columns."""
+    spectra = [axis[:IMAGE_ROW_COUNT, :ROW_COEFFICIENT_COUNT] for axis in (spectrum, spectrum.T)]
+    return INVERSE_BASES[row_count] @ torch.stack(spectra)
 
 
 def quantize_templates(templates: Tensor) -> Tensor:
@@ -66,6 +74,6 @@ def list_crop_indices() -> Tensor:
     """Returns [crop, image row]: the flat index of each image row's pair with its template row."""
     removed_lengths = torch.arange(1, MAX_REMOVED_LENGTH + 1).reshape(-1, 1, 1)
     starts = removed_lengths * torch.tensor(CROP_ALIGNMENTS).unsqueeze(1)
-    image_rows = torch.arange(CROP_SPECTRUM_SIZE)
-    template_rows = starts + (image_rows + 0.5) * (SIZE - removed_lengths) / CROP_SPECTRUM_SIZE
-    return (image_rows * SIZE + template_rows.long()).flatten(0, 1)
+    image_rows = torch.arange(IMAGE_ROW_COUNT)
+    template_rows = starts + (image_rows + 0.5) * (TEMPLATE_ROW_COUNT - removed_lengths) / IMAGE_ROW_COUNT
+    return (image_rows * TEMPLATE_ROW_COUNT + template_rows.long()).flatten(0, 1)

@@ -25,8 +25,8 @@ COEFFICIENT_COUNT = 2 * FINE_FREQUENCY_COUNT
 # The crop's spectrum is sampled this much more finely, so that scaling it needs no interpolation.
 OVERSAMPLING = 2
 CANDIDATE_COUNT = 2
-# As shares of the original's side.
-COARSE_STARTS = torch.linspace(0, 1 - MIN_SCALE, 80)
+# From the original's centre to the crop's, as shares of the original's side.
+COARSE_OFFSETS = torch.linspace(-1, 1, 80) * (1 - MIN_SCALE) / 2
 FINE_OFFSETS = torch.linspace(-0.005, 0.005, 9)
 FINE_SCALES = torch.exp(SCALE_STEP * torch.cartesian_prod(*[torch.tensor([-0.4, 0, 0.4])] * 2))
 
@@ -43,12 +43,12 @@ class FreeCropModel(nn.Module):
         """`scales` is [proposal, axis], vertical first. Returns each watermark's z-score."""
         image = convert_to_fourier(spectrum, self.basis).transpose(1, 2).reshape(4, -1)
         scaled_images = scale_spectrum(image, scales, COARSE_FREQUENCY_COUNT)
-        # [proposal, axis, offset]: the crop's centre, from the original's centre.
-        offsets = COARSE_STARTS - (1 - scales.unsqueeze(2)) / 2
+        fits_inside = COARSE_OFFSETS.abs() <= (1 - scales.unsqueeze(2)) / 2 + FINE_OFFSETS[-1]
+        offset_mask = fits_inside[:, 0, :, None].float() * fits_inside[:, 1, None, :].float()
         best_scores = []
         for template in self.templates.float():
-            scores = correlate_spectra(scaled_images, template, offsets)
-            fine_scales, fine_offsets = refine_candidates(scores, scales, offsets)
+            scores = correlate_spectra(scaled_images, template, COARSE_OFFSETS.expand(1, 2, -1))
+            fine_scales, fine_offsets = refine_candidates(scores * offset_mask, scales)
             fine_images = scale_spectrum(image, fine_scales, FINE_FREQUENCY_COUNT)
             best_scores.append(correlate_spectra(fine_images, template, fine_offsets).max())
         return torch.stack(best_scores)
@@ -75,11 +75,11 @@ def scale_spectrum(image: Tensor, scales: Tensor, frequency_count: int) -> Tenso
     """Maps [part, oversampled bin] to [part, proposal, frequency, frequency] of the original."""
     indices = (scales.unsqueeze(2) * OVERSAMPLING * torch.arange(frequency_count)).round().long()
     bins = indices[:, 0, :, None] * (FINE_FREQUENCY_COUNT * OVERSAMPLING) + indices[:, 1, None, :]
-    return image.index_select(1, bins.flatten()).reshape(4, -1, frequency_count, frequency_count)
+    return image.gather(1, bins.flatten().expand(4, -1)).reshape(4, -1, frequency_count, frequency_count)
 
 
 def correlate_spectra(images: Tensor, template: Tensor, offsets: Tensor) -> Tensor:
-    """Returns the z-scores [proposal, vertical offset, horizontal offset]."""
+    """Maps `offsets` [proposal, axis, offset] to z-scores [proposal, offset, offset]."""
     frequency_count = images.shape[3]
     template = template[:, :frequency_count, :, :frequency_count]
     # By the angle sum identities, each sine part pairs with the template a quarter period later.
@@ -92,7 +92,7 @@ def correlate_spectra(images: Tensor, template: Tensor, offsets: Tensor) -> Tens
     products = sum(other_terms, first_term).reshape(-1, 2 * frequency_count, 2 * frequency_count)
     waves = compute_waves(offsets, torch.arange(frequency_count))
     deviations = torch.sqrt((products * products).sum((1, 2), keepdim=True) / 4 + 1e-6)
-    return waves[:, 0] / deviations @ products @ waves[:, 1].mT
+    return waves[:, 0] @ products @ waves[:, 1].mT / deviations
 
 
 def shift_quarter_period(spectrum: Tensor, dimension: int) -> Tensor:
@@ -100,12 +100,12 @@ def shift_quarter_period(spectrum: Tensor, dimension: int) -> Tensor:
     return torch.stack([sines, -cosines], dimension)
 
 
-def refine_candidates(scores: Tensor, scales: Tensor, offsets: Tensor) -> tuple[Tensor, Tensor]:
+def refine_candidates(scores: Tensor, scales: Tensor) -> tuple[Tensor, Tensor]:
     """Returns the scales and offsets that surround the peaks of the best proposals."""
     indices = scores.amax((1, 2)).topk(CANDIDATE_COUNT).indices
-    scores, scales, offsets = (values.index_select(0, indices) for values in (scores, scales, offsets))
+    scores, scales = scores.index_select(0, indices), scales.index_select(0, indices)
     peak_indices = torch.stack([scores.amax(2), scores.amax(1)], 1).argmax(2, keepdim=True)
-    fine_offsets = offsets.gather(2, peak_indices) + FINE_OFFSETS
+    fine_offsets = COARSE_OFFSETS[peak_indices] + FINE_OFFSETS
     return (
         (FINE_SCALES.unsqueeze(1) * scales).flatten(0, 1).clamp(max=1),
         fine_offsets.repeat(len(FINE_SCALES), 1, 1),

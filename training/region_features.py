@@ -64,10 +64,15 @@ def compute_axis_features(scanlines: Tensor) -> AxisFeatures:
     )
 
 
+def average_colors(planes: Tensor) -> Tensor:
+    """Equals `planes.mean(0)`, which ONNX Runtime computes several times more slowly."""
+    return (planes[0] + planes[1] + planes[2]) / 3
+
+
 def describe_steps(scanlines: Tensor) -> tuple[Tensor, Tensor]:
     """Returns [channel, segment, step] and [step] for the steps between neighbouring pixels."""
     planes = scanlines.permute(2, 0, 1)[:3].float().unflatten(1, (GRID_SIZE, -1))
-    steps = (planes[..., 1:] - planes[..., :-1]).abs().mean(0)
+    steps = average_colors((planes[..., 1:] - planes[..., :-1]).abs())
     # A resampled edge is two steps wide, so the comparison skips the adjacent step.
     padded_steps = functional.pad(steps, (2, 2), value=255)
     side_steps = torch.minimum(padded_steps[..., :-4], padded_steps[..., 4:])
@@ -75,7 +80,7 @@ def describe_steps(scanlines: Tensor) -> tuple[Tensor, Tensor]:
     sharpness = ((steps - side_steps) / (steps + side_steps + FAINT_STEP)).amin(1).relu()
     contrast = (steps / (steps + CLEAR_STEP)).mean(1)
 
-    grey = planes.mean(0)
+    grey = average_colors(planes)
     brightness = grey.mean(1, keepdim=True)
     deviations = (grey - brightness).abs().mean(1)
     pixel_channels = torch.stack([deviations / (deviations + FAINT_STEP), brightness[:, 0] / 255])

@@ -5,13 +5,13 @@ import random
 import torch
 from torch import Tensor, nn
 
-from block_statistics import compute_sign_biases
+from block_statistics import MACROBLOCK_SIZE, compute_sign_biases
 from classifier import Classifier
 from export_model import export_model
-from frequency_samples import Sample, load_samples
+from frequency_samples import MAX_REGION_SIDE, MIN_IMAGE_SIDE, Sample, load_samples
 from sources import parse_arguments, read_sources
 from texture_statistics import compute_texture_statistics
-from tiles import compute_log_power, extract_tiles
+from tiles import TILE_SIZE, compute_log_power, extract_tiles
 
 FOLD_COUNT = 10
 # The rate of any other score is interpolated between these two on a logarithmic scale.
@@ -48,8 +48,23 @@ def main() -> None:
     recall = (scores[is_whole & is_ai] > thresholds[0]).float().mean()
     print(f"Out-of-fold recall: {recall:.1%} at a false-positive rate of {HIGH_RATE:.0%}")
 
-    model = FrequencyModel(Classifier(samples), thresholds)
-    export_model(model, "frequency", ["logPower", "falsePositiveRate"])
+    export_frequency_model(FrequencyModel(Classifier(samples), thresholds))
+
+
+def export_frequency_model(model: FrequencyModel) -> None:
+    export_model(
+        model,
+        "frequency",
+        {"pixels": torch.zeros(600, 800, 4, dtype=torch.uint8)},
+        [{0: "height", 1: "width"}],
+        ["logPower", "falsePositiveRate"],
+        {
+            "minImageSide": MIN_IMAGE_SIDE,
+            "maxRegionSide": MAX_REGION_SIDE,
+            "macroblockSize": MACROBLOCK_SIZE,
+            "tileSize": TILE_SIZE,
+        },
+    )
 
 
 def score_out_of_fold(samples: list[Sample], seed: int) -> Tensor:

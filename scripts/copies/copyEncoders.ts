@@ -18,7 +18,7 @@ const REDUCE_ONLY = { fit: "inside", withoutEnlargement: true } as const;
 const REPOST_QUALITY = 88;
 
 /** Each starts from the `chat` copy. Its layout varies with the picture. */
-export const REPOST_ENCODERS = {
+const REPOST_ENCODERS = {
   feed: createLayoutEncoder(createFeedLayout),
   bubble: createLayoutEncoder(createChatLayout),
   story: createLayoutEncoder(createStoryLayout),
@@ -43,9 +43,11 @@ export const COPY_ENCODERS = {
   ...REPOST_ENCODERS,
 } satisfies Record<string, EncodeCopy>;
 
+export type CopyName = keyof typeof COPY_ENCODERS;
+
 function openImage(original: Uint8Array): Sharp {
   // Converting the colour profile would change the pixels.
-  return sharp(original, { autoOrient: true, ignoreIcc: true });
+  return sharp(original, { autoOrient: true, ignoreIcc: true, failOn: "none" });
 }
 
 function encodeChatCopy(original: Uint8Array): Promise<Uint8Array> {

@@ -1,20 +1,20 @@
+import manifest from "../../../../assets/models/frequency.json";
+import { hasGeneratorSize } from "../../rules/findWeakEvidence";
 import type { DetectorContext, DetectorResult, DetectorScore, Scene } from "../Detector";
+import { getPixelCount } from "../geometry";
 import type { PixelSize, Spectrum } from "../types";
 import { findGrid } from "./findGrid";
 import {
-  MAX_REGION_SIDE,
   NYQUIST_FREQUENCY,
   runFrequencyModel,
   TILE_SIZE,
   type FrequencyAnalysis,
 } from "./runFrequencyModel";
 
-/** The classifier is trained on no smaller image. */
-const MIN_IMAGE_SIDE = 384;
-/** Larger images are mostly camera originals, whose own patterns the classifier often matches. */
-const MAX_CLASSIFIED_SIDE = 1600;
 /** How much more often the classifier errs on an image that the model sees only a crop of. */
 const CROP_RATE_FACTOR = 4;
+/** Above this, its errors grow with about the cube of the pixel count. */
+const LARGE_PIXEL_COUNT = 2_000_000;
 /** The share of non-AI images whose most prominent grid reaches REFERENCE_PROMINENCE. */
 const REFERENCE_PEAK_RATE = 0.002;
 const REFERENCE_PROMINENCE = 2;
@@ -31,26 +31,28 @@ export async function detectFrequencyArtifacts(
   const artifacts = { spectrum: createSpectrum(analysis) };
   // A video codec removes noise and adds its own block grid, so the calibration does not hold.
   if (origin === "video") return { status: "not_applicable", scores: [], artifacts };
-  if (Math.min(image.width, image.height) < MIN_IMAGE_SIDE) {
+  if (Math.min(image.width, image.height) < manifest.minImageSide) {
     return { status: "too_small", scores: [], artifacts };
   }
   const scores = [scoreTexture(analysis, image), scorePeaks(analysis)];
   return { status: "completed", scores, artifacts };
 }
 
-function scoreTexture(
-  { falsePositiveRate }: FrequencyAnalysis,
-  { width, height }: PixelSize,
-): DetectorScore {
-  const longSide = Math.max(width, height);
-  const sizeFactor = longSide > MAX_REGION_SIDE ? CROP_RATE_FACTOR : 1;
+function scoreTexture({ falsePositiveRate }: FrequencyAnalysis, size: PixelSize): DetectorScore {
   return {
     finding: "texture_statistics",
     field: "Pixels › Texture statistics",
-    value: `${width} × ${height} px`,
+    value: `${size.width} × ${size.height} px`,
     detectorName: null,
-    falsePositiveRate: longSide > MAX_CLASSIFIED_SIDE ? 1 : falsePositiveRate * sizeFactor,
+    falsePositiveRate: falsePositiveRate * getRateFactor(size),
   };
+}
+
+/** Most large images are camera originals, whose own patterns the classifier often matches. */
+function getRateFactor({ width, height }: PixelSize): number {
+  const isSeenWhole = Math.max(width, height) <= manifest.maxRegionSide;
+  if (isSeenWhole || hasGeneratorSize({ mediaType: "image", width, height })) return 1;
+  return CROP_RATE_FACTOR * Math.max(1, getPixelCount({ width, height }) / LARGE_PIXEL_COUNT) ** 3;
 }
 
 function scorePeaks({ getLogPower }: FrequencyAnalysis): DetectorScore {

@@ -1,12 +1,10 @@
+import manifest from "../../../../assets/models/frequency.json";
 import { convertToTensor } from "../convertToTensor";
 import type { DecodedImage, PixelRect, PixelSize, RunModel } from "../types";
 
 /** The side of the tiles whose spectra the model averages. Frequencies are in cycles per tile. */
-export const TILE_SIZE = 128;
+export const TILE_SIZE = manifest.tileSize;
 export const NYQUIST_FREQUENCY = TILE_SIZE / 2;
-
-export const MAX_REGION_SIDE = 1280;
-const MACROBLOCK_SIZE = 16;
 
 export interface FrequencyAnalysis {
   /** The estimated share of non-AI images that the classifier scores higher. */
@@ -30,15 +28,15 @@ export async function runFrequencyModel(
 
 /** Resampling would erase a periodic pattern, and an unaligned crop would shift its phase. */
 function getCentralRegion(imageSize: PixelSize): PixelRect {
-  const width = Math.min(imageSize.width, MAX_REGION_SIDE);
-  const height = Math.min(imageSize.height, MAX_REGION_SIDE);
+  const width = Math.min(imageSize.width, manifest.maxRegionSide);
+  const height = Math.min(imageSize.height, manifest.maxRegionSide);
   const x = alignToMacroblock((imageSize.width - width) / 2);
   const y = alignToMacroblock((imageSize.height - height) / 2);
   return { x, y, width, height };
 }
 
 function alignToMacroblock(offset: number): number {
-  return offset - (offset % MACROBLOCK_SIZE);
+  return offset - (offset % manifest.macroblockSize);
 }
 
 /** The spectrum of a real image is point-symmetric, so the model returns only its right half. */

@@ -15,18 +15,17 @@ export function computeChromaBand(pixels: RgbaImage, channelOrder: ChannelOrder)
   const rowLength = pixels.width * 4;
   const values = new Float32Array(width * height);
 
-  function sumCell(offset: number): number {
-    const nextRowOffset = offset + rowLength;
-    return data[offset]! + data[offset + 4]! + data[nextRowOffset]! + data[nextRowOffset + 4]!;
-  }
-
-  const redIndex = channelOrder.indexOf("r");
-  const blueIndex = channelOrder.indexOf("b");
+  const isRgb = channelOrder === "rgb";
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
-      const offset = 2 * y * rowLength + 8 * x;
-      const blue = sumCell(offset + blueIndex);
-      const luma = 0.299 * sumCell(offset + redIndex) + 0.587 * sumCell(offset + 1) + 0.114 * blue;
+      // Hermes inlines no function, and this loop runs 200,000 times for a picture.
+      const top = 2 * y * rowLength + 8 * x;
+      const bottom = top + rowLength;
+      const first = data[top]! + data[top + 4]! + data[bottom]! + data[bottom + 4]!;
+      const green = data[top + 1]! + data[top + 5]! + data[bottom + 1]! + data[bottom + 5]!;
+      const third = data[top + 2]! + data[top + 6]! + data[bottom + 2]! + data[bottom + 6]!;
+      const blue = isRgb ? third : first;
+      const luma = 0.299 * (isRgb ? first : third) + 0.587 * green + 0.114 * blue;
       values[y * width + x] = (0.492 * (blue - luma) + 4 * 128) / 2;
     }
   }

@@ -7,7 +7,9 @@ import type { DecodedImage, PixelRect, RunModel, Tensor } from "../types";
 
 /** Each region costs every detector another run. */
 const MAX_REGION_COUNT = 3;
-const MIN_REGION_PROBABILITY = 0.04;
+const MIN_REGION_PROBABILITY = 0.01;
+/** Relative to the probability that the whole image is the picture. Keeps plain pictures fast. */
+const MIN_RELATIVE_PROBABILITY = 0.06;
 /** The screens crop a framed picture, so a frame or a window in a photo must not pass. */
 const MIN_FRAMED_PROBABILITY = 0.8;
 /** Rectangles that overlap this much are alternative outlines of one picture. */
@@ -23,17 +25,23 @@ export async function findPictureRegions(
   image: DecodedImage,
   runModel: RunModel,
 ): Promise<PictureRegions> {
-  const candidates = (await listCandidates(image, runModel)).filter(
-    ({ rect }) => getPixelCount(rect) < getPixelCount(image) && !isTooSmall(rect),
+  const candidates = await listCandidates(image, runModel);
+  const wholeImage = candidates.find(({ rect }) => getPixelCount(rect) === getPixelCount(image));
+  const minProbability = Math.max(
+    MIN_REGION_PROBABILITY,
+    MIN_RELATIVE_PROBABILITY * (wholeImage?.probability ?? 0),
   );
-  const regions = candidates
-    .filter(({ probability }) => probability >= MIN_REGION_PROBABILITY)
+  const pictures = candidates.filter(
+    (candidate) => candidate !== wholeImage && !isTooSmall(candidate.rect),
+  );
+  const regions = pictures
+    .filter(({ probability }) => probability >= minProbability)
     .slice(0, MAX_REGION_COUNT)
     .map(({ rect }) => rect);
   const [firstRegion] = regions;
   if (!firstRegion) return { regions, isFramed: false };
 
-  const pictureProbability = candidates
+  const pictureProbability = pictures
     .filter(({ rect }) => computeOverlap(rect, firstRegion) >= MIN_SAME_PICTURE_OVERLAP)
     .reduce((sum, { probability }) => sum + probability, 0);
   return { regions, isFramed: pictureProbability >= MIN_FRAMED_PROBABILITY };
