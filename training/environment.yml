@@ -4,11 +4,9 @@ channels:
 dependencies:
   - python=3.12
   - ffmpeg
-  - mypy
   - numpy=2.5
   - onnx=1.21
   - onnxscript=0.5
   - pillow=12.3
   - pytorch-cpu=2.10
-  - ruff
   - scipy=1.18

@@ -4,13 +4,16 @@ from collections.abc import Callable
 from functools import partial
 from multiprocessing import Pool
 from pathlib import Path
+from typing import TypeVar
 
 import torch
 
 from sources import Source
 
+Features = TypeVar("Features")
 
-def load_features[Features](
+
+def load_features(
     compute_features: Callable[[Source], Features], sources: list[Source], directory: Path
 ) -> dict[Source, Features]:
     directory.mkdir(parents=True, exist_ok=True)

@@ -34,7 +34,7 @@ def train_filter(samples: list[FilterSample], random: Random) -> PatternFilter:
         scores = compute_scores(pattern_filter.filter_planes(lumas), watermarks)
         optimizer.zero_grad()
         # A concave gain favours faint patterns over those that are found anyway.
-        torch.autograd.backward(functional.softplus(-scores / 4).mean())
+        functional.softplus(-scores / 4).mean().backward()
         optimizer.step()
         schedule.step()
     return pattern_filter

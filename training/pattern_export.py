@@ -43,7 +43,11 @@ def export_pattern_models(
 ) -> None:
     pixels = torch.zeros(600, 800, 4, dtype=torch.uint8)
     export_model(
-        pattern_filter, "patternResidual", {"pixels": pixels}, [{0: "height", 1: "width"}], ["residual"]
+        pattern_filter,
+        "patternResidual",
+        {"pixels": pixels},
+        [{0: "height", 1: "width"}],
+        ["residual"],
     )
     export_templates(templates_by_vendor)
     export_crop_searches([watermark for watermark, *_ in templates_by_vendor])
@@ -53,7 +57,10 @@ def export_templates(templates_by_vendor: list[list[Tensor]]) -> None:
     """The template groups are those of VENDORS, then Google's watermark as Veo's clips keep it."""
     video_template = templates_by_vendor[0][0] * torch.exp(-((RADII / VIDEO_BANDWIDTH) ** 2) / 2)
     groups = [
-        *({"vendor": vendor.name, "products": vendor.products, "isVideo": False} for vendor in VENDORS),
+        *(
+            {"vendor": vendor.name, "products": vendor.products, "isVideo": False}
+            for vendor in VENDORS
+        ),
         {"vendor": VENDORS[0].name, "products": "Veo", "isVideo": True},
     ]
     export_model(

@@ -33,7 +33,7 @@ class PatternModel(nn.Module):
         self.norms = self.templates.float().norm(dim=1)
 
     def forward(self, residuals: Tensor) -> tuple[Tensor, Tensor, Tensor]:
-        """Pools [frame, 512, 512]. Returns each group's upright and mirrored score, and the spectrum."""
+        """Pools [frame, 512, 512]. Returns the groups' scores, mirrored too, and the spectrum."""
         spectrum = compute_pattern_spectrum(residuals.sum(0))
         views = torch.stack([spectrum, spectrum * MIRROR_SIGNS]).flatten(1)
         scores = functional.linear(views, self.templates.float()) / self.norms
@@ -75,5 +75,7 @@ def list_crop_indices() -> Tensor:
     removed_lengths = torch.arange(1, MAX_REMOVED_LENGTH + 1).reshape(-1, 1, 1)
     starts = removed_lengths * torch.tensor(CROP_ALIGNMENTS).unsqueeze(1)
     image_rows = torch.arange(IMAGE_ROW_COUNT)
-    template_rows = starts + (image_rows + 0.5) * (TEMPLATE_ROW_COUNT - removed_lengths) / IMAGE_ROW_COUNT
+    template_rows = (
+        starts + (image_rows + 0.5) * (TEMPLATE_ROW_COUNT - removed_lengths) / IMAGE_ROW_COUNT
+    )
     return (image_rows * TEMPLATE_ROW_COUNT + template_rows.long()).flatten(0, 1)

@@ -75,7 +75,9 @@ def scale_spectrum(image: Tensor, scales: Tensor, frequency_count: int) -> Tenso
     """Maps [part, oversampled bin] to [part, proposal, frequency, frequency] of the original."""
     indices = (scales.unsqueeze(2) * OVERSAMPLING * torch.arange(frequency_count)).round().long()
     bins = indices[:, 0, :, None] * (FINE_FREQUENCY_COUNT * OVERSAMPLING) + indices[:, 1, None, :]
-    return image.gather(1, bins.flatten().expand(4, -1)).reshape(4, -1, frequency_count, frequency_count)
+    return image.gather(1, bins.flatten().expand(4, -1)).reshape(
+        4, -1, frequency_count, frequency_count
+    )
 
 
 def correlate_spectra(images: Tensor, template: Tensor, offsets: Tensor) -> Tensor:

@@ -11,8 +11,8 @@ from typing import NamedTuple
 
 from PIL import Image, ImageDraw, ImageEnhance, ImageFilter, ImageFont, ImageOps
 
-type Color = tuple[int, ...]
-type Size = tuple[int, int]
+Color = tuple[int, ...]
+Size = tuple[int, int]
 
 
 class Box(NamedTuple):
@@ -46,7 +46,9 @@ def draw_layout(pictures: list[Image.Image], random: Random) -> tuple[Image.Imag
         canvas.paste(picture.resize(mask.size), box[:2], mask)
     if random.random() < 0.4:
         draw_overlay(canvas, boxes[0], random)
-    return canvas, [box._replace(top=max(box.top, 0), bottom=min(box.bottom, size[1])) for box in boxes]
+    return canvas, [
+        box._replace(top=max(box.top, 0), bottom=min(box.bottom, size[1])) for box in boxes
+    ]
 
 
 def arrange_screen(aspect_ratios: list[float], random: Random) -> tuple[Size, list[Box]]:
@@ -64,7 +66,7 @@ def arrange_screen(aspect_ratios: list[float], random: Random) -> tuple[Size, li
     left = random.choice([free_width // 2, free_width // 2, margin, free_width - margin])
     top = round((height - picture_width / aspect_ratios[0]) * random.uniform(-0.03, 1.03))
 
-    boxes = []
+    boxes: list[Box] = []
     for aspect_ratio in aspect_ratios[: random.choice([1, 1, 1, 2])]:
         bottom = top + round(picture_width / aspect_ratio)
         if not boxes or top < 0.95 * height:

@@ -132,7 +132,9 @@ class RectangleRanker(nn.Module):
 
     def embed_areas(self, context: Tensor, vertical: Sides, horizontal: Sides) -> Tensor:
         sums = vertical.coverage.unsqueeze(1) @ context @ horizontal.coverage.mT.unsqueeze(1)
-        areas = vertical.coverage.sum(2)[:, None, :, None] * horizontal.coverage.sum(2)[:, None, None]
+        areas = (
+            vertical.coverage.sum(2)[:, None, :, None] * horizontal.coverage.sum(2)[:, None, None]
+        )
         log_heights, log_widths = (
             (sides.spans[..., 1] - sides.spans[..., 0]).clamp(min=1).log()
             for sides in (vertical, horizontal)
@@ -148,7 +150,7 @@ class RectangleRanker(nn.Module):
             vertical.centering[:, None, :, None].expand_as(areas),
             horizontal.centering[:, None, None].expand_as(areas),
         ]
-        return self.area_layer.forward(torch.cat(features, 1).permute(0, 2, 3, 1))
+        return self.area_layer(torch.cat(features, 1).permute(0, 2, 3, 1))
 
 
 class RegionModel(nn.Module):
@@ -163,7 +165,9 @@ class RegionModel(nn.Module):
             stack_features([compute_axis_features(columns)]),
         )
         probabilities, indices = ranking.rectangle_logits.flatten().softmax(0).topk(OUTPUT_COUNT)
-        spans = torch.broadcast_tensors(ranking.horizontal.spans, ranking.vertical.spans[0, :, None])
+        spans = torch.broadcast_tensors(
+            ranking.horizontal.spans, ranking.vertical.spans[0, :, None]
+        )
         return torch.cat(spans, 2).flatten(0, 1).index_select(0, indices), probabilities
 
 

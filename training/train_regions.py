@@ -17,7 +17,7 @@ from region_layouts import Box, draw_layout, draw_overlay
 from region_model import Ranking, RectangleRanker, RegionModel, compute_coverage, stack_features
 from sources import Source, parse_arguments, read_sources
 
-SAMPLE_COUNT = 5000
+SAMPLE_COUNT = 4200
 PLAIN_PROBABILITY = 0.22
 # These hold pictures of their own, whose rectangles are not known.
 EXCLUDED_GENERATORS = {"meme", "screenshot"}
@@ -46,7 +46,7 @@ def main() -> None:
         sources,
         arguments.cache_directory / "regions",
     )
-    export_ranker(train_ranker([Sample(*sample) for sample in samples.values()]))
+    export_ranker(train_ranker(list(samples.values())))
 
 
 def create_sample(source: Source, sources: list[Source], cache_directory: Path) -> Sample:
