@@ -20,8 +20,9 @@ export async function analyzePixels(
   metadata: MediaMetadata,
   pixelPlatform: PixelPlatform,
   checkCancellation: CheckCancellation,
+  signal?: AbortSignal,
 ): Promise<PixelAnalysis> {
-  const platform = guardPlatform(pixelPlatform, checkCancellation);
+  const platform = guardPlatform(pixelPlatform, checkCancellation, signal);
   const selection = selectScenes(metadata, platform);
   if (!selection) {
     const counts = { analyzedImageCount: 0, skippedImageCount: 0, frameTimesSec: [] };

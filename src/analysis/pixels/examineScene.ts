@@ -46,10 +46,7 @@ async function examineFrames(
 ): Promise<SceneOutcome> {
   const frameSet = new FrameSet();
   try {
-    for (const frameSource of frameSources) {
-      await context.checkCancellation();
-      await frameSet.addFrame(frameSource);
-    }
+    for (const frameSource of frameSources) await frameSet.addFrame(frameSource);
     const { skippedFrameCount } = frameSet;
     const [firstFrame, ...laterFrames] = frameSet.frames;
     if (!firstFrame) return { scene: null, skippedFrameCount };

@@ -1,8 +1,7 @@
 import type { CheckCancellation } from "../cancellation";
+import { CancelledError } from "../errors";
 import { throwPixelError } from "./PixelError";
 import type { DecodedImage, PixelPlatform } from "./types";
-
-const CANCELLATION_POLL_INTERVAL_MS = 50;
 
 /**
  * Returns a platform whose calls reject only with PixelError or CancelledError. Native work cannot
@@ -11,33 +10,35 @@ const CANCELLATION_POLL_INTERVAL_MS = 50;
 export function guardPlatform(
   platform: PixelPlatform,
   checkCancellation: CheckCancellation,
+  signal?: AbortSignal,
 ): PixelPlatform {
-  function waitForResult<Result>(call: Promise<Result>): Promise<Result> {
-    let pollTimer: ReturnType<typeof setInterval>;
-    return new Promise<Result>((resolve, reject) => {
-      pollTimer = setInterval(
-        () => checkCancellation().catch(reject),
-        CANCELLATION_POLL_INTERVAL_MS,
-      );
-      call.catch(throwPixelError).then(resolve, reject);
-    }).finally(() => clearInterval(pollTimer));
-  }
-
-  async function waitForImage(call: Promise<DecodedImage>): Promise<DecodedImage> {
-    try {
-      return await waitForResult(call);
-    } catch (error) {
-      call.then(disposeImage, () => undefined);
-      throw error;
-    }
+  async function runCall<Result>(
+    startCall: () => Promise<Result>,
+    discardResult?: (result: Result) => void,
+  ): Promise<Result> {
+    await checkCancellation();
+    return new Promise((resolve, reject) => {
+      const cancelCall = () =>
+        reject(new CancelledError("`signal` was aborted during a pixel call"));
+      signal?.addEventListener("abort", cancelCall);
+      startCall()
+        .catch(throwPixelError)
+        .finally(() => signal?.removeEventListener("abort", cancelCall))
+        .then((result) => {
+          if (!signal?.aborted) return resolve(result);
+          discardResult?.(result);
+          cancelCall();
+        }, reject);
+    });
   }
 
   return {
-    decodeImage: (description) => waitForImage(platform.decodeImage(description)),
+    decodeImage: (description) => runCall(() => platform.decodeImage(description), disposeImage),
     decodeVideoFrame: (timeSec, sampleTimesSec) =>
-      waitForImage(platform.decodeVideoFrame(timeSec, sampleTimesSec)),
-    decodeEmbeddedImage: (imageData) => waitForImage(platform.decodeEmbeddedImage(imageData)),
-    runModel: (modelName, inputs) => waitForResult(platform.runModel(modelName, inputs)),
+      runCall(() => platform.decodeVideoFrame(timeSec, sampleTimesSec), disposeImage),
+    decodeEmbeddedImage: (imageData) =>
+      runCall(() => platform.decodeEmbeddedImage(imageData), disposeImage),
+    runModel: (modelName, inputs) => runCall(() => platform.runModel(modelName, inputs)),
   };
 }
 

@@ -3,11 +3,15 @@ import { CancelledError } from "../../errors";
 import { guardPlatform } from "../guardPlatform";
 import { PixelError } from "../PixelError";
 
-function startCancelledDecoding() {
+async function startCancelledDecoding() {
   let finishDecoding;
   const decodeImage = () => new Promise((resolve) => (finishDecoding = resolve));
-  const platform = guardPlatform({ decodeImage }, createCancellationCheck(AbortSignal.abort()));
-  return { decoding: platform.decodeImage(), finishDecoding };
+  const controller = new AbortController();
+  const platform = guardPlatform({ decodeImage }, createCancellationCheck(), controller.signal);
+  const decoding = platform.decodeImage();
+  await new Promise(setImmediate);
+  controller.abort();
+  return { decoding, finishDecoding };
 }
 
 test("converts a rejection with a string to PixelError", async () => {
@@ -18,14 +22,14 @@ test("converts a rejection with a string to PixelError", async () => {
 });
 
 test("notices a cancellation while the decoder is still running", async () => {
-  const { decoding } = startCancelledDecoding();
+  const { decoding } = await startCancelledDecoding();
 
   await expect(decoding).rejects.toBeInstanceOf(CancelledError);
 });
 
 test("disposes an image that arrives after the cancellation", async () => {
   const image = { dispose: jest.fn() };
-  const { decoding, finishDecoding } = startCancelledDecoding();
+  const { decoding, finishDecoding } = await startCancelledDecoding();
   await Promise.allSettled([decoding]);
 
   finishDecoding(image);

@@ -99,12 +99,11 @@ async function matchTemplates(
 async function computeResiduals(
   frames: DecodedImage[],
   region: PixelRect,
-  { runModel, checkCancellation }: DetectorContext,
+  { runModel }: DetectorContext,
 ): Promise<Tensor> {
   const { residualSize } = manifest;
   const data = new Float32Array(frames.length * residualSize ** 2);
   for (const [frameIndex, frame] of frames.entries()) {
-    await checkCancellation();
     const pixels = convertToTensor(readPixels(frame, region));
     const { residual } = await runModel("patternResidual", { pixels });
     data.set(residual!.data, frameIndex * residualSize ** 2);

@@ -1,5 +1,5 @@
 import { createEncoder } from "../../../../../test/pixels/createEncoder";
-import { createPixels } from "../../../../../test/pixels/createPixels";
+import { createPixels, getPixel } from "../../../../../test/pixels/createPixels";
 import { createScenePixels } from "../../../../../test/pixels/createScenePixels";
 import { embedPattern } from "../../../../../test/pixels/embedPattern";
 import { runDetector } from "../../../../../test/pixels/runDetector";
@@ -73,6 +73,32 @@ test("the pattern is found in the region that bounds its picture", async () => {
   const evidence = await detectPatterns(await meme.png().toBuffer(), { regions });
 
   expect(evidence).toMatchObject([{ pictureRegion: { x: 0, y: 0.5, width: 1, height: 0.5 } }]);
+});
+
+describe("a pattern in a small patch of a video", () => {
+  function createFrame(seed) {
+    const scene = createScenePixels(SIZE, seed);
+    return embedPattern(scene, "google").then((marked) =>
+      createPixels(SIZE, (x, y) => getPixel(Math.max(x, y) < 36 ? marked : scene, x, y)),
+    );
+  }
+
+  async function detectInClip(seeds) {
+    const frames = await Promise.all(seeds.map(createFrame));
+    return (await runDetector(detectWatermarkPatterns, frames, { origin: "video" })).evidence;
+  }
+
+  test("is not strong in one frame", async () => {
+    expect(await detectInClip([1])).not.toContainEqual(
+      expect.objectContaining({ strength: "strong" }),
+    );
+  });
+
+  test("is strong in eight frames", async () => {
+    const evidence = await detectInClip([1, 2, 3, 4, 5, 6, 7, 8].map((index) => index ** 7));
+
+    expect(evidence).toMatchObject([{ detectorName: "Google AI", strength: "strong" }]);
+  });
 });
 
 test.each([

@@ -48,8 +48,8 @@ test.each([
   expect(regions).toContainEqual(layout.picture);
 });
 
-test("finds the main picture in a screenshot", async () => {
-  const { image, layout } = await createRepost(createChatLayout);
+test("finds the main picture in a screenshot's thumbnail", async () => {
+  const { image, layout } = await createRepost(createFeedLayout, 500);
   const expected = convertToRelativeRect(layout.picture, layout);
 
   const region = await findMainPictureRegion(image, runModel);
