@@ -1,7 +1,6 @@
 import { toArray, type UnknownRecord } from "./encoding/values";
 import { getAssertionLabel, getManifestLabel } from "./manifest/jumbfUri";
 import { listIngredients, type Ingredient } from "./manifest/listIngredients";
-import { listProvenance } from "./manifest/listProvenance";
 import { isHashAssertion } from "./manifest/readManifest";
 import type { Assertion, Manifest, ManifestStore } from "./ManifestStore";
 import { readClaimSignature } from "./signature/readClaimSignature";
@@ -25,24 +24,28 @@ export async function verifyIngredientLinks(
   store: ManifestStore,
   context: ValidationContext,
 ): Promise<IngredientLinks | null> {
-  const redactions = listRedactedAssertions(store);
   const links: IngredientLinks = new Map();
+  const redactions = new Set<Assertion>();
+  // A link that fails without a redaction can pass once the manifest that declares it is reached.
+  const failedManifests = new Set<Manifest>();
+  const passedManifests = new Set<Manifest>();
   // Iteration over a Set includes the entries that are added meanwhile.
   const manifests = new Set([store.activeManifest]);
   for (const manifest of manifests) {
+    for (const assertion of listRedactedAssertions(store, manifest)) redactions.add(assertion);
     for (const ingredient of listIngredients(store, manifest)) {
       if (!ingredient.manifestLabel || ingredient.hasRecordedFailure) continue;
       if (!ingredient.manifest) return null;
       if (manifests.has(ingredient.manifest)) continue;
       const link = { ...ingredient, manifest: ingredient.manifest, claim: manifest.claim };
       const status = await verifyLink(link, redactions, context);
-      if (status === "invalid") return null;
-      if (status === "unchecked") continue;
+      (status === "invalid" ? failedManifests : passedManifests).add(ingredient.manifest);
+      if (status !== "valid") continue;
       manifests.add(ingredient.manifest);
       links.set(ingredient.manifest, manifest);
     }
   }
-  return links;
+  return [...failedManifests].every((manifest) => passedManifests.has(manifest)) ? links : null;
 }
 
 /**
@@ -103,10 +106,9 @@ async function verifyLink(
   return isClaimSigned ? assertionStatus : "invalid";
 }
 
-/** Lists the assertions that a claim declares as redacted and that may be so, if they are blank. */
-function listRedactedAssertions(store: ManifestStore): Set<Assertion> {
-  const assertions = listProvenance(store)
-    .flatMap(({ manifest }) => toArray(manifest.claim.redacted_assertions))
+/** Lists the blank, redactable assertions that an authenticated `claim` declares as redacted. */
+function listRedactedAssertions(store: ManifestStore, { claim }: Manifest): Assertion[] {
+  return toArray(claim.redacted_assertions)
     .flatMap((url) => {
       const manifest = store.manifestsByLabel.get(getManifestLabel({ url }) ?? "");
       const label = getAssertionLabel({ url });
@@ -114,5 +116,4 @@ function listRedactedAssertions(store: ManifestStore): Set<Assertion> {
     })
     .filter((assertion) => assertion.baseLabel !== "c2pa.actions" && !isHashAssertion(assertion))
     .filter((assertion) => Object.keys(assertion.content).length === 0);
-  return new Set(assertions);
 }

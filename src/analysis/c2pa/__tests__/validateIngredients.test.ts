@@ -85,3 +85,46 @@ test("is invalid if the actions of an ingredient are redacted", async () => {
 
   expect((await validateStore(store)).signatureStatus).toBe("invalid");
 });
+
+describe("a version 1 ingredient with a redacted assertion", () => {
+  const redactedAssertions = ["self#jumbf=/c2pa/edit-0/c2pa.assertions/note"];
+
+  function buildRedactedEdit(options) {
+    const store = buildEdit(
+      { assertions: { note: { text: "Private" } } },
+      { claimVersion: 1, ...options },
+    );
+    return overwriteText(store, "\xa1dtextgPrivate", "\0".repeat(14));
+  }
+
+  test("is accepted if the active manifest declares the redaction", async () => {
+    const store = buildRedactedEdit({ redactedAssertions });
+
+    expect((await validateStore(store)).signatureStatus).toBe("valid");
+  });
+
+  test("is accepted if a later ingredient that also references it declares the redaction", async () => {
+    const c2pa_manifest = { url: "self#jumbf=/c2pa/edit-0", hash: new Uint8Array(32) };
+    const ingredients = [
+      { relationship: "parentOf", assertions: { note: { text: "Private" } } },
+      {
+        relationship: "componentOf",
+        redactedAssertions,
+        assertions: { "c2pa.ingredient": { c2pa_manifest } },
+      },
+    ];
+
+    expect((await validateStore(buildRedactedEdit({ ingredients }))).signatureStatus).toBe("valid");
+  });
+
+  test("is invalid if only its own replacement declares the redaction", async () => {
+    const replacement = buildManifestStore({
+      label: "edit-0",
+      assertions: { note: {} },
+      redactedAssertions,
+    });
+    const edit = overwriteText(buildEdit({}, { claimVersion: 1 }), "edit-0", "edit-9");
+
+    expect((await validateStore(joinBytes(replacement, edit))).signatureStatus).toBe("invalid");
+  });
+});
