@@ -132,6 +132,14 @@ describe("what to do next", () => {
     expect(screen.getByText("Call the person on a number you know")).toBeOnTheScreen();
   });
 
+  test("advises picking the file after a paste that lost its tags", async () => {
+    await renderApp();
+
+    await pickInput({ ...STRIPPED_PHOTO, name: "", isReencoded: true }, "Paste");
+
+    expect(screen.getByText("Save it, then pick it from Photos or Files")).toBeOnTheScreen();
+  });
+
   test("opens the Paywall when a free user asks for Deep Detection", async () => {
     await renderApp();
     await pickInput(STRIPPED_PHOTO);

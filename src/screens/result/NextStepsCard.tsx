@@ -19,6 +19,7 @@ interface StepProps {
 
 const STEP_ROWS: Record<NextStep, (props: StepProps) => ReactNode> = {
   call_back: CallBackRow,
+  pick_file: PickFileRow,
   ask_original: AskOriginalRow,
   deep_detection: DeepDetectionRow,
   find_source: FindSourceRow,
@@ -46,6 +47,17 @@ function CallBackRow(): ReactNode {
       icon="call-outline"
       title={t("steps.callBack.title")}
       body={t("steps.callBack.body")}
+    />
+  );
+}
+
+function PickFileRow(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ActionRow
+      icon="download-outline"
+      title={t("steps.pickFile.title")}
+      body={t("steps.pickFile.body")}
     />
   );
 }

@@ -2,7 +2,8 @@ import { getCredentialsState } from "../../analysis/c2pa/credentialsState";
 import type { Check } from "../../checks/Check";
 import { listGroupEvidence } from "../../checks/evidenceGroups";
 
-export type NextStep = "call_back" | "ask_original" | "deep_detection" | "find_source";
+export type NextStep =
+  "call_back" | "pick_file" | "ask_original" | "deep_detection" | "find_source";
 
 /** Their output is music, which impersonates nobody. */
 const MUSIC_GENERATOR =
@@ -12,6 +13,7 @@ const MUSIC_GENERATOR =
 export function listNextSteps(check: Check, hasPicture: boolean): NextStep[] {
   const steps: NextStep[] = [];
   if (mayBeSpeech(check)) steps.push("call_back");
+  if (check.coverage.isReencoded && check.source === "clipboard") steps.push("pick_file");
   if (mayHaveBetterOriginal(check)) steps.push("ask_original");
   if (isDeepDetectionRelevant(check)) steps.push("deep_detection");
   if (hasPicture) steps.push("find_source");
