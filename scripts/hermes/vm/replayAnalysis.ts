@@ -42,7 +42,11 @@ export async function replayAnalysis({ size, results, pixels }: Recording): Prom
       hashSegments: replayCall,
     },
     pixelPlatform,
-    signal: { aborted: false } as AbortSignal,
+    signal: {
+      aborted: false,
+      addEventListener() {},
+      removeEventListener() {},
+    } as unknown as AbortSignal,
   }).catch(getRejectionCause);
 
   const endTime = Date.now();
