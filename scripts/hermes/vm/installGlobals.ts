@@ -8,7 +8,4 @@ Object.assign(globalThis, {
   TextDecoder,
   TextEncoder,
   atob: (text: string) => decodeLatin1(fromBase64(text)),
-  // The engine polls for Cancel while a native call is pending, and a replayed call never is.
-  setInterval: () => 0,
-  clearInterval: () => undefined,
 });

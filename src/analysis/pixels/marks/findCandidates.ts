@@ -1,5 +1,5 @@
 import cornerManifest from "../../../../assets/models/cornerMarks.json";
-import { getBounds } from "../geometry";
+import { getBounds, getPixelCount } from "../geometry";
 import type { DecodedImage, PixelRect, RunModel } from "../types";
 import { type Corner, MARK_LAYOUTS, type MarkLayout } from "./markLayouts";
 import { createVector, getBox, getScaledBounds, mapBox, readFrames } from "./markTensors";
@@ -17,6 +17,8 @@ const CORNER_LAYOUTS = MARK_LAYOUTS.filter(({ position }) => position);
 const MOVING_LAYOUTS = MARK_LAYOUTS.filter(({ position }) => !position);
 /** The graphs return two rows for each layout, in this order. */
 const MIRROR_STATES = [false, true];
+/** Bounds the memory of the search. Only an image over 26 times as long as wide exceeds it. */
+const MAX_SEARCH_PIXEL_COUNT = 1_000_000;
 
 /** Returns the best box of each corner layout in `picture`, from all `frames` together. */
 export async function findCornerCandidates(
@@ -55,6 +57,7 @@ export async function findMovingCandidates(
     const scale = layout.searchHeight / (layout.height[0] * shortSide);
     if (scale > 1 || aspectRatio < (layout.minImageAspectRatio ?? 1)) continue;
     const searchBounds = getScaledBounds(frame, scale);
+    if (getPixelCount(searchBounds) > MAX_SEARCH_PIXEL_COUNT) continue;
     const pixels = readFrames([frame], bounds, searchBounds);
     const { scores, boxes } = await runModel("movingMark", { pixels });
     MIRROR_STATES.forEach((isMirrored, row) => {

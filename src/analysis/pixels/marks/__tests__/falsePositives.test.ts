@@ -1,3 +1,5 @@
+import sharp from "sharp";
+
 import { createPixels } from "../../../../../test/pixels/createPixels";
 import { detectInJpeg, IMAGE_SIZE } from "./detectInJpeg";
 import {
@@ -49,6 +51,24 @@ test.each([
 ])("ignores the text %j", async (text, fontSize, left, top) => {
   expect(await detectInJpeg([drawText(text, fontSize, left, top)])).toEqual([]);
 });
+
+test.each([
+  ["Neo", 32, 26],
+  ["Voo", 32, 26],
+  ["vevo", 32, 26],
+  ["subway", 30, 42],
+])(
+  "ignores the translucent word %j at the margins of a similar mark",
+  async (text, fontSize, margin) => {
+    const { data, info } = await sharp(drawText(text, fontSize, 0, 0).input)
+      .png()
+      .toBuffer({ resolveWithObject: true });
+    const input = await sharp(data).linear([1, 1, 1, 0.5], [0, 0, 0, 0]).toBuffer();
+    const word = { input, left: 1024 - margin - info.width, top: 1024 - margin - info.height };
+
+    expect(await detectInJpeg([word])).toEqual([]);
+  },
+);
 
 test("ignores television colour bars at the position of the DALL·E 2 strip", async () => {
   const colorBars = drawStrip(["#FFFF00", "#00FFFF", "#00FF00", "#FF00FF", "#0000FF"]);
