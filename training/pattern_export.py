@@ -84,7 +84,7 @@ def export_crop_searches(watermarks: list[Tensor]) -> None:
         "axisCrops",
         {"spectrum": spectrum},
         [{}],
-        ["scores"],
+        ["uprightScores", "mirroredScores"],
         {"hypothesisCount": 2 * len(watermarks) * len(list_crop_indices())},
     )
     export_model(
@@ -92,6 +92,6 @@ def export_crop_searches(watermarks: list[Tensor]) -> None:
         "freeCrops",
         {"spectrum": spectrum, "scales": torch.ones(40, 2)},
         [{}, {0: "proposal"}],
-        ["scores"],
+        ["uprightScores"],
         {"minScale": MIN_SCALE, "scaleStep": SCALE_STEP, "minProposalCount": CANDIDATE_COUNT},
     )

@@ -51,13 +51,24 @@ class AxisCropModel(nn.Module):
         # [axis, watermark, coefficient, template row]
         self.template_rows = quantize_templates(torch.stack(rows, 1).mT.contiguous())
 
-    def forward(self, spectrum: Tensor) -> Tensor:
-        image_rows = list_rows(spectrum, IMAGE_ROW_COUNT)
-        row_products = (image_rows.unsqueeze(1) @ self.template_rows.float()).flatten(2)
-        # A crop is a straight line through [image row, template row].
-        indices = list_crop_indices().flatten().expand(*row_products.shape[:2], -1)
-        lines = row_products.gather(2, indices).unflatten(2, (-1, IMAGE_ROW_COUNT))
-        return torch.amax(lines.sum(3) / torch.sqrt((lines * lines).sum(3) + 1e-20), (0, 2))
+    def forward(self, spectrum: Tensor) -> tuple[Tensor, Tensor]:
+        """Returns each watermark's upright and mirrored score."""
+        image_rows = list_rows(spectrum, IMAGE_ROW_COUNT).unsqueeze(1)
+        even, odd = (
+            image_rows[..., parity::2] @ self.template_rows[:, :, parity::2].float()
+            for parity in (0, 1)
+        )
+        upright = even + odd
+        # Mirroring negates the odd coefficients of each row, and reverses the columns' order.
+        mirrored = torch.stack([even[0] - odd[0], upright[1].flip(1)])
+        return score_crops(upright), score_crops(mirrored)
+
+
+def score_crops(row_products: Tensor) -> Tensor:
+    """In [axis, watermark, image row, template row], a crop is a straight line."""
+    indices = list_crop_indices().flatten().expand(*row_products.shape[:2], -1)
+    lines = row_products.flatten(2).gather(2, indices).unflatten(2, (-1, IMAGE_ROW_COUNT))
+    return (lines.sum(3) / torch.sqrt((lines * lines).sum(3) + 1e-20)).amax((0, 2))
 
 
 def list_rows(spectrum: Tensor, row_count: int) -> Tensor:

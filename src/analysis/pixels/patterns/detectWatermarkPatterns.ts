@@ -1,4 +1,3 @@
-import axisCropManifest from "../../../../assets/models/axisCrops.json";
 import manifest from "../../../../assets/models/patterns.json";
 import { convertToTensor } from "../convertToTensor";
 import {
@@ -9,21 +8,9 @@ import {
   type Scene,
 } from "../Detector";
 import { getBounds, getPixelCount } from "../geometry";
-import type { DecodedImage, PixelRect, PixelSize, RgbaImage, Tensor } from "../types";
+import type { DecodedImage, PixelRect, RgbaImage, RunModel, Tensor } from "../types";
 import { listCropScales } from "./cropScales";
-
-/** Without a pattern, each hypothesis of a search has a normally distributed z-score. */
-interface NullDistribution {
-  hypothesisCount: number;
-  /** The standard deviation measured on non-AI files, plus a safety margin. */
-  deviation: number;
-}
-
-const STILL_SEARCH = { hypothesisCount: manifest.stillTemplateCount, deviation: 1.2 };
-const VIDEO_SEARCH = { hypothesisCount: 1, deviation: 1.12 };
-const AXIS_CROP_SEARCH = { hypothesisCount: axisCropManifest.hypothesisCount, deviation: 1.05 };
-/** Two watermarks, at up to 100 scales and 6,400 offsets. */
-const FREE_CROP_SEARCH = { hypothesisCount: 1_280_000, deviation: 1.15 };
+import { AXIS_CROP_SEARCH, convertZScores, FREE_CROP_SEARCH, TEMPLATE_SEARCH } from "./zScores";
 
 /** No number of views or scenes makes such a match weaker than strong, so the search can stop. */
 const MAX_CLEAR_RATE = MAX_STRONG_RATE / 1000;
@@ -42,64 +29,53 @@ export async function detectWatermarkPatterns(
   scene: Scene,
   context: DetectorContext,
 ): Promise<DetectorResult> {
-  return { status: "completed", scores: await searchScene(scene, context), artifacts: {} };
+  return { status: "completed", scores: await searchScene(scene, context.runModel), artifacts: {} };
 }
 
 /** Runs the cheapest searches first, and stops at a clear match. */
-async function searchScene(scene: Scene, context: DetectorContext): Promise<DetectorScore[]> {
+async function searchScene(
+  { origin, frames, regions, isFramed }: Scene,
+  runModel: RunModel,
+): Promise<DetectorScore[]> {
   const scores: DetectorScore[] = [];
   const views: View[] = [];
-  for (const pictureRegion of [undefined, ...scene.regions]) {
-    const match = await matchTemplates(scene, pictureRegion, context);
-    scores.push(...match.scores);
+  for (const pictureRegion of [undefined, ...regions]) {
+    const residuals = await computeResiduals(
+      frames,
+      pictureRegion ?? getBounds(frames[0]),
+      runModel,
+    );
+    const outputs = await runModel("patterns", { residuals });
+    scores.push(...convertZScores(outputs, TEMPLATE_SEARCH, { origin, pictureRegion }));
     if (scores.some(isClearMatch)) return scores;
-    views.push({ pictureRegion, spectrum: match.spectrum });
+    views.push({ pictureRegion, spectrum: outputs.spectrum! });
   }
 
-  const croppedViews = views.slice(scene.isFramed ? 1 : 0, 2);
-  for (const view of croppedViews) {
-    scores.push(...(await searchAxisCrops(view, context)));
+  // Crop searches are slow: they take the first region, and the whole frame unless it is a border.
+  const croppedViews = views.slice(isFramed ? 1 : 0, 2);
+  for (const { pictureRegion, spectrum } of croppedViews) {
+    const outputs = await runModel("axisCrops", { spectrum });
+    scores.push(...convertZScores(outputs, AXIS_CROP_SEARCH, { origin, pictureRegion }));
     if (scores.some(isClearMatch)) return scores;
   }
+
+  const { pictureRegion, spectrum } = croppedViews[0]!;
   // A video's pattern is too faint for this many hypotheses.
-  if (scene.origin === "video") return scores;
-  const view = croppedViews[0]!;
-  return [
-    ...scores,
-    ...(await searchFreeCrops(view, view.pictureRegion ?? scene.frames[0], context)),
-  ];
+  const cropScales = origin === "video" ? [] : listCropScales(pictureRegion ?? frames[0]);
+  if (cropScales.length === 0) return scores;
+  const scales = { data: new Float32Array(cropScales.flat()), dimensions: [cropScales.length, 2] };
+  const outputs = await runModel("freeCrops", { spectrum, scales });
+  return [...scores, ...convertZScores(outputs, FREE_CROP_SEARCH, { origin, pictureRegion })];
 }
 
 function isClearMatch({ falsePositiveRate }: DetectorScore): boolean {
   return falsePositiveRate <= MAX_CLEAR_RATE;
 }
 
-async function matchTemplates(
-  { origin, frames }: Scene,
-  pictureRegion: PixelRect | undefined,
-  context: DetectorContext,
-): Promise<{ scores: DetectorScore[]; spectrum: Tensor }> {
-  const residuals = await computeResiduals(frames, pictureRegion ?? getBounds(frames[0]), context);
-  const outputs = await context.runModel("patterns", { residuals });
-  const scores = manifest.templateGroups.flatMap(({ isVideo }, groupIndex) => {
-    if (isVideo && origin !== "video") return [];
-    const search = isVideo ? VIDEO_SEARCH : STILL_SEARCH;
-    return [
-      { ...createScore(outputs.uprightScores!, groupIndex, search), pictureRegion },
-      {
-        ...createScore(outputs.mirroredScores!, groupIndex, search),
-        pictureRegion,
-        isMirrored: true,
-      },
-    ];
-  });
-  return { scores, spectrum: outputs.spectrum! };
-}
-
 async function computeResiduals(
   frames: DecodedImage[],
   region: PixelRect,
-  { runModel }: DetectorContext,
+  runModel: RunModel,
 ): Promise<Tensor> {
   const { residualSize } = manifest;
   const data = new Float32Array(frames.length * residualSize ** 2);
@@ -118,53 +94,4 @@ function readPixels(image: DecodedImage, region: PixelRect): RgbaImage {
     width: Math.ceil(region.width * scale),
     height: Math.ceil(region.height * scale),
   });
-}
-
-async function searchAxisCrops(
-  view: View,
-  { runModel }: DetectorContext,
-): Promise<DetectorScore[]> {
-  const { scores } = await runModel("axisCrops", { spectrum: view.spectrum });
-  return createCropScores(scores!, view, AXIS_CROP_SEARCH);
-}
-
-async function searchFreeCrops(
-  view: View,
-  size: PixelSize,
-  { runModel }: DetectorContext,
-): Promise<DetectorScore[]> {
-  const cropScales = listCropScales(size);
-  if (cropScales.length === 0) return [];
-  const scales = { data: new Float32Array(cropScales.flat()), dimensions: [cropScales.length, 2] };
-  const { scores } = await runModel("freeCrops", { spectrum: view.spectrum, scales });
-  return createCropScores(scores!, view, FREE_CROP_SEARCH);
-}
-
-function createCropScores(
-  zScores: Tensor,
-  { pictureRegion }: View,
-  search: NullDistribution,
-): DetectorScore[] {
-  return Array.from(zScores.data, (_, groupIndex) => ({
-    ...createScore(zScores, groupIndex, search),
-    pictureRegion,
-  }));
-}
-
-/** `zScores` is in the order of the manifest's template groups. */
-function createScore(zScores: Tensor, groupIndex: number, search: NullDistribution): DetectorScore {
-  const { vendor, products } = manifest.templateGroups[groupIndex]!;
-  const standardScore = zScores.data[groupIndex]! / search.deviation;
-  return {
-    finding: "watermark_pattern",
-    field: "Pixels › Phase template",
-    value: products,
-    detectorName: vendor,
-    falsePositiveRate: Math.min(1, search.hypothesisCount * boundNormalTail(standardScore)),
-  };
-}
-
-/** Mills's upper bound on the probability that a standard normal variable exceeds `value`. */
-function boundNormalTail(value: number): number {
-  return value > 0 ? Math.exp(-(value ** 2) / 2) / (value * Math.sqrt(2 * Math.PI)) : 1;
 }

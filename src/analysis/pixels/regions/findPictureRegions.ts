@@ -11,7 +11,7 @@ const MIN_REGION_PROBABILITY = 0.01;
 /** Relative to the probability that the whole image is the picture. Keeps plain pictures fast. */
 const MIN_RELATIVE_PROBABILITY = 0.06;
 /** The screens crop a framed picture, so a frame or a window in a photo must not pass. */
-const MIN_FRAMED_PROBABILITY = 0.8;
+const MIN_FRAMED_PROBABILITY = 0.7;
 /** Rectangles that overlap this much are alternative outlines of one picture. */
 const MIN_SAME_PICTURE_OVERLAP = 0.8;
 
