@@ -1,5 +1,7 @@
 import type { VideoTiming } from "./MediaMetadata";
 
+const PIXEL_SOURCES = ["frequency", "invisible_watermark", "visible_watermark"] as const;
+
 export type EvidenceSource =
   | "c2pa"
   | "aigc_label"
@@ -7,15 +9,13 @@ export type EvidenceSource =
   | "xmp"
   | "dimensions"
   | "media_tag"
-  | "frequency"
-  | "invisible_watermark"
-  | "visible_watermark"
-  | "missing_camera";
+  | "missing_camera"
+  | (typeof PIXEL_SOURCES)[number];
 
 export type EvidenceKind = "proof" | "indication";
 export type EvidenceStrength = "strong" | "moderate" | "weak";
 
-/** What an evidence item states. The screens choose their wording by it. */
+/** What an evidence item states. `verdict/findings.ts` defines its rank, group and reason. */
 export type Finding =
   /** A digital source type or another explicit statement of AI origin. */
   | "ai_declaration"
@@ -84,4 +84,8 @@ export interface Evidence {
   pictureRegion?: RelativeRect;
   /** The item matched the mirror image. */
   isMirrored?: boolean;
+}
+
+export function isPixelEvidence({ source }: Evidence): boolean {
+  return PIXEL_SOURCES.some((pixelSource) => pixelSource === source);
 }

@@ -1,6 +1,5 @@
 import type { ByteRange, ByteSource } from "./bytes/ByteSource";
 import type { SkipCause } from "./errors";
-import type { RgbaImage } from "./pixels/types";
 
 export type MediaType = "image" | "video" | "audio" | "pdf";
 
@@ -9,6 +8,16 @@ export type ImageFormat =
 export type VideoFormat = "mp4" | "mov" | "3gp" | "webm" | "mkv" | "avi";
 export type AudioFormat = "mp3" | "wav" | "m4a" | "ogg" | "flac" | "aac" | "aiff" | "amr" | "caf";
 export type FileFormat = ImageFormat | VideoFormat | AudioFormat | "pdf";
+
+export interface PixelSize {
+  width: number;
+  height: number;
+}
+
+/** Row-major 8-bit RGBA, not premultiplied. */
+export interface RgbaImage extends PixelSize {
+  data: Uint8Array;
+}
 
 export interface FileDescription {
   format: FileFormat;
@@ -101,7 +110,7 @@ export interface DocumentContents {
   attachments: Attachment[];
 }
 
-/** Data that a limit or a fault kept from being examined, wholly or in part. */
+/** Data that a limit or an error kept from being examined, wholly or in part. */
 export interface SkippedPart {
   /** A block name that needs no translation, such as `PNG zTXt`, or an attachment's file name. */
   part: string;

@@ -1,20 +1,22 @@
 import type { Analysis, AnalysisRequest, Coverage } from "./Analysis";
 import { createBufferedSource } from "./bytes/createBufferedSource";
 import { type CheckCancellation, createCancellationCheck } from "./cancellation";
-import { describeCoverage } from "./describeCoverage";
 import { describeFileDetails } from "./details/describeFileDetails";
 import { FileRejectedError } from "./errors";
 import type { Evidence } from "./Evidence";
 import { examineMetadata } from "./examineMetadata";
 import { readMediaMetadata } from "./formats/readMediaMetadata";
 import { MAX_FILE_BYTES } from "./limits";
-import type { MediaMetadata } from "./MediaMetadata";
+import type { MediaMetadata, MetadataField, SkippedPart } from "./MediaMetadata";
 import type { PixelAnalysis } from "./pixels/analyzePixels";
 import { findWeakEvidence } from "./rules/findWeakEvidence";
-import { computeVerdict } from "./verdict/computeVerdict";
+import { computeVerdict, selectReason } from "./verdict/computeVerdict";
 import { rankEvidence } from "./verdict/rankEvidence";
-import { selectReason } from "./verdict/selectReason";
 import { truncateEvidence } from "./verdict/truncateEvidence";
+
+/** What an encoder or a muxer writes into every file, besides its own name. */
+const TECHNICAL_KEY =
+  /(?:^|\.)(?:creation[_ ]?(?:date|time)|©day|duration|(?:major_|compatible_)brands?|(?:minor_)?version|iTun(?:SMPB|NORM)|encoder_options|handler_name|language)$/i;
 
 /** Checks one file. Rejects with FileRejectedError or CancelledError. */
 export async function analyzeFile(request: AnalysisRequest): Promise<Analysis> {
@@ -80,4 +82,42 @@ async function runPixelStage(
   request.onStageStart?.("pixels");
   const { analyzePixels } = await import("./pixels/analyzePixels");
   return analyzePixels(metadata, request.pixelPlatform, checkCancellation);
+}
+
+/** Lists what the stages examined or skipped. `pixels` is null without Deep Detection. */
+function describeCoverage(
+  { fields, manifestStore, skipped, document }: MediaMetadata,
+  skippedCredentials: SkippedPart[],
+  pixels: PixelAnalysis | null,
+): Pick<Coverage, "hasRemoteCredentials" | "hasTags" | "skipped" | "pages" | "pixels"> {
+  return {
+    hasRemoteCredentials: !manifestStore && fields.some(isRemoteManifestUrl),
+    hasTags: fields.some(isDescriptiveTag) || manifestStore !== undefined,
+    skipped: removeDuplicates([...skipped, ...skippedCredentials]),
+    pages: document
+      ? {
+          totalCount: document.pageCount,
+          checkedCount: document.checkedPageCount,
+          imageCount: document.images.length,
+        }
+      : null,
+    pixels: pixels?.coverage ?? {
+      status: "not_run",
+      analyzedImageCount: 0,
+      skippedImageCount: 0,
+      frameTimesSec: [],
+    },
+  };
+}
+
+function isDescriptiveTag({ role, key }: MetadataField): boolean {
+  return role !== "software" && !TECHNICAL_KEY.test(key);
+}
+
+function isRemoteManifestUrl({ key, value }: MetadataField): boolean {
+  return key === "dcterms:provenance" && /^https?:/i.test(value);
+}
+
+function removeDuplicates(parts: SkippedPart[]): SkippedPart[] {
+  return [...new Map(parts.map((entry) => [`${entry.cause} ${entry.part}`, entry])).values()];
 }

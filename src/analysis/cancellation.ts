@@ -15,6 +15,6 @@ export function createCancellationCheck(signal?: AbortSignal): CheckCancellation
       await new Promise((resolve) => setTimeout(resolve, 0));
       lastYieldTime = Date.now();
     }
-    if (signal.aborted) throw new CancelledError("The abort signal is set");
+    if (signal.aborted) throw new CancelledError("signal.aborted is true");
   };
 }

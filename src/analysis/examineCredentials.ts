@@ -1,13 +1,12 @@
+import { concatBytes } from "./bytes/byteArrays";
 import { type ByteSource, createMemorySource } from "./bytes/ByteSource";
-import { concatBytes } from "./bytes/concatBytes";
 import type { Hasher } from "./bytes/Hasher";
 import type { Asset } from "./c2pa/binding/Asset";
 import { findZeroedLocation } from "./c2pa/binding/findZeroedLocation";
 import { listManifestFields } from "./c2pa/listManifestFields";
 import { listSkipCauses, readManifestStore } from "./c2pa/readManifestStore";
-import type { CredentialsReport, ManifestField } from "./c2pa/types";
+import type { CredentialsReport, ManifestField, ValidationContext } from "./c2pa/types";
 import { validateCredentials } from "./c2pa/validateCredentials";
-import type { ValidationContext } from "./c2pa/ValidationContext";
 import { FileRejectedError, FormatError, type SkipCause } from "./errors";
 import { readMediaMetadata } from "./formats/readMediaMetadata";
 import type { Attachment, EmbeddedImage, MediaMetadata } from "./MediaMetadata";

@@ -1,5 +1,4 @@
-import { getCredentialsState } from "./c2pa/credentialsState";
-import { findStateEvidence } from "./c2pa/findStateEvidence";
+import { findStateEvidence, getCredentialsState } from "./c2pa/credentialsState";
 import type { CredentialsReport } from "./c2pa/types";
 import type { Evidence } from "./Evidence";
 import type { CredentialsContext } from "./examineCredentials";

@@ -1,4 +1,4 @@
-import { computeCrc8 } from "../../src/analysis/formats/flac/lacksLastFrame";
+import { computeCrc8 } from "../../src/analysis/formats/flac/audioStream";
 import { buildVorbisComments } from "./buildVorbisComments";
 import { joinBytes, uint16BE, uint32BE } from "./joinBytes";
 

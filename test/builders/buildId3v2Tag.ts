@@ -29,7 +29,7 @@ export function buildId3v2Tag({
   for (const [name, text] of Object.entries(frames)) {
     const [frameId = "", description = ""] = name.split(":");
     const content = buildFrameContent(frameId, description, text, encoding);
-    const data = isUnsynchronised && version === 4 ? unsynchronise(content) : content;
+    const data = isUnsynchronised && version === 4 ? applyUnsynchronisation(content) : content;
     parts.push(buildId3v2Frame(frameId, data, version));
   }
   if (manifestStore) {
@@ -38,7 +38,7 @@ export function buildId3v2Tag({
   }
 
   const joinedParts = joinBytes(...parts);
-  const body = isUnsynchronised && version < 4 ? unsynchronise(joinedParts) : joinedParts;
+  const body = isUnsynchronised && version < 4 ? applyUnsynchronisation(joinedParts) : joinedParts;
   const header = [version, 0, flags, ...encodeSyncsafe(body.length)];
   return joinBytes("ID3", header, body, flags & ID3_FLAGS.footer ? joinBytes("3DI", header) : []);
 }
@@ -75,6 +75,6 @@ function encodeSyncsafe(value: number): number[] {
   return [21, 14, 7, 0].map((shift) => (value >> shift) & 0x7f);
 }
 
-function unsynchronise(bytes: Uint8Array): Uint8Array {
+function applyUnsynchronisation(bytes: Uint8Array): Uint8Array {
   return joinBytes([...bytes].flatMap((byte) => (byte === 0xff ? [0xff, 0] : [byte])));
 }

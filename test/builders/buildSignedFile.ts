@@ -11,7 +11,7 @@ const STORE_FRAMES = [
 const EXCLUDED_BOX_TYPES = ["ftyp", "uuid", "free"];
 
 export interface SignedFileOptions extends ManifestOptions {
-  /** Bytes of the file that the data hash leaves out besides the store. */
+  /** Bytes of the file that the data hash excludes in addition to the store. */
   excludedBytes?: Uint8Array;
 }
 
@@ -40,7 +40,9 @@ export function buildSignedFile(
 
 function computeDataHash(file: Buffer, store: Uint8Array, excludedBytes?: Uint8Array) {
   const storeOffset = file.indexOf(store);
-  if (storeOffset === -1) throw new Error("embedStore must keep the store contiguous");
+  if (storeOffset === -1) {
+    throw new Error(`embedStore split the store of ${store.length} bytes, expected one range`);
+  }
   const frame = STORE_FRAMES.find(({ signature }) => file.indexOf(signature, 0, "latin1") === 0);
   const { headerLength = 0, trailerLength = 0 } = frame ?? {};
   const exclusions = [

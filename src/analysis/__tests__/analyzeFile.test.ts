@@ -35,9 +35,14 @@ test("describes the file between the metadata and credentials stages", async () 
 test("runs the pixel stage when the request has a pixel platform", async () => {
   const onStageStart = jest.fn();
 
-  const { coverage } = await analyzeBytes(buildWav(), { pixelPlatform: {}, onStageStart });
+  await analyzeBytes(buildWav(), { pixelPlatform: {}, onStageStart });
 
   expect(onStageStart).toHaveBeenLastCalledWith("pixels");
+});
+
+test("reports the coverage of the pixel stage", async () => {
+  const { coverage } = await analyzeBytes(buildWav(), { pixelPlatform: {} });
+
   expect(coverage.pixels.status).toBe("no_images");
 });
 

@@ -134,13 +134,17 @@ test("does not trust a self-signed certificate that names a known company", asyn
   expect(analysis.credentials).toMatchObject({ signerName: "OpenAI", signerStatus: "unknown" });
 });
 
-test("keeps the declaration beside a malformed assertion, and lists the loss", async () => {
+describe("with a malformed assertion", () => {
   const assertions = { "org.example.notes": buildBox("cbor", [0xa1]) };
+  const png = buildSignedPng({ actions: [GENERATION], assertions });
 
-  const analysis = await analyzeBytes(buildSignedPng({ actions: [GENERATION], assertions }));
+  test("keeps the declaration of another assertion", async () => {
+    expect((await analyzeBytes(png)).verdict).toBe("ai_generated");
+  });
 
-  expect(analysis).toMatchObject({
-    verdict: "ai_generated",
-    coverage: { skipped: [{ part: "C2PA", cause: "malformed" }] },
+  test("lists C2PA as skipped", async () => {
+    const { coverage } = await analyzeBytes(png);
+
+    expect(coverage.skipped).toEqual([{ part: "C2PA", cause: "malformed" }]);
   });
 });

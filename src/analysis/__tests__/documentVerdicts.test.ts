@@ -3,7 +3,7 @@ import { buildJpeg } from "../../../test/builders/buildJpeg";
 import { buildSourceTypeUri } from "../../../test/builders/buildManifestStore";
 import { buildPdf, buildPdfImage } from "../../../test/builders/buildPdf";
 import { buildSignedFile } from "../../../test/builders/buildSignedFile";
-import { overwriteText } from "../c2pa/__tests__/overwriteText";
+import { overwriteText } from "../../../test/builders/overwriteText";
 
 const AI_JPEG = buildJpeg({ exif: { Software: "Midjourney" } });
 
@@ -64,7 +64,7 @@ describe("the credentials of a picture", () => {
     });
   });
 
-  test("do not speak for the document if a camera signed them", async () => {
+  test("are not reported for the document if they declare a capture", async () => {
     const pdf = buildPdfWithImage(buildSignedJpeg("digitalCapture"), 1);
 
     expect(await analyzeBytes(pdf)).toMatchObject({ verdict: "no_traces", credentials: null });

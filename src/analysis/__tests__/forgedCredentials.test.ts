@@ -12,11 +12,11 @@ import { buildPng, buildPngChunk } from "../../../test/builders/buildPng";
 import { buildSignedFile } from "../../../test/builders/buildSignedFile";
 import { buildWav } from "../../../test/builders/buildWav";
 import { joinBytes } from "../../../test/builders/joinBytes";
+import { overwriteText } from "../../../test/builders/overwriteText";
 import { padBytes } from "../../../test/builders/padBytes";
-import { parseBytes } from "../../../test/parseBytes";
-import { overwriteText } from "../c2pa/__tests__/overwriteText";
+import { parseMedia } from "../../../test/parseMedia";
 import { getCredentialsState } from "../c2pa/credentialsState";
-import { isHashAssertion } from "../c2pa/manifest/readManifest";
+import { isHashAssertion } from "../c2pa/ManifestStore";
 import { readManifestStore } from "../c2pa/readManifestStore";
 import { mockTrustAnchor } from "../c2pa/trust/__tests__/mockTrustAnchor";
 import { FileRejectedError } from "../errors";
@@ -55,12 +55,12 @@ async function readState(bytes) {
   }
 }
 
-async function expectNotVouchedFor(bytes) {
+async function expectValidationFailure(bytes) {
   expect((await readState(bytes)) ?? "absent").not.toMatch(/verified|intact|, match/);
 }
 
 async function readStoreBytes(file) {
-  return joinBytes(...(await parseBytes(file)).manifestStore.parts);
+  return joinBytes(...(await parseMedia(file)).manifestStore.parts);
 }
 
 async function readActiveManifest(file) {
@@ -84,7 +84,7 @@ function listOffsets(file, part) {
 }
 
 /** Generates copies of `file` in which the byte at one of `offsets` differs. */
-function generateFlips(file, offsets) {
+function generateByteMutations(file, offsets) {
   return fc
     .tuple(fc.constantFrom(...offsets), fc.integer({ min: 1, max: 255 }))
     .map(([offset, mask]) => spliceBytes(file, offset, 1, [file[offset] ^ mask]));
@@ -106,13 +106,13 @@ describe.each(Object.entries(EMBEDDERS))("a signed %s", (format, embedStore) => 
     expect(await readState(file)).toBe("verified, match");
   });
 
-  test("is not vouched for with a changed byte of content", async () => {
-    const copies = generateFlips(file, await listContentOffsets());
+  test("fails validation with a changed byte of content", async () => {
+    const copies = generateByteMutations(file, await listContentOffsets());
 
-    await fc.assert(fc.asyncProperty(copies, expectNotVouchedFor), PROPERTY_OPTIONS);
+    await fc.assert(fc.asyncProperty(copies, expectValidationFailure), PROPERTY_OPTIONS);
   });
 
-  test("is not vouched for with inserted, deleted or appended content", async () => {
+  test("fails validation with inserted, deleted or appended content", async () => {
     const offsets = fc.oneof(
       fc.constantFrom(...(await listContentOffsets())),
       fc.constant(file.length),
@@ -122,18 +122,18 @@ describe.each(Object.entries(EMBEDDERS))("a signed %s", (format, embedStore) => 
       .map((edit) => spliceBytes(file, ...edit))
       .filter((copy) => copy.length !== file.length);
 
-    await fc.assert(fc.asyncProperty(copies, expectNotVouchedFor), PROPERTY_OPTIONS);
+    await fc.assert(fc.asyncProperty(copies, expectValidationFailure), PROPERTY_OPTIONS);
   });
 
-  test("is not vouched for with a changed byte of an assertion or the claim", async () => {
+  test("fails validation with a changed byte of an assertion or the claim", async () => {
     const { assertions, claimBytes } = await readActiveManifest(file);
     const parts = [claimBytes, ...assertions.map(({ hashedBytes }) => hashedBytes)];
-    const copies = generateFlips(
+    const copies = generateByteMutations(
       file,
       parts.flatMap((part) => listOffsets(file, part)),
     );
 
-    await fc.assert(fc.asyncProperty(copies, expectNotVouchedFor), PROPERTY_OPTIONS);
+    await fc.assert(fc.asyncProperty(copies, expectValidationFailure), PROPERTY_OPTIONS);
   });
 
   test("is changed if its store is moved to other content", async () => {
@@ -170,9 +170,9 @@ test.each(["JPEG", "PNG"])(
   async (format) => {
     const embedStore = EMBEDDERS[format];
     const file = buildSignedFile(embedStore, { ...CAMERA_MANIFEST, paddingLength: 2000 });
-    const otherPicture = embedStore(await buildUnpaddedStore(file), 1);
+    const otherImage = embedStore(await buildUnpaddedStore(file), 1);
 
-    const forgery = spliceBytes(file, 0, otherPicture.length, otherPicture);
+    const forgery = spliceBytes(file, 0, otherImage.length, otherImage);
 
     expect(await readState(forgery)).toBe("changed, mismatch");
   },

@@ -67,7 +67,7 @@ test.each([
   expect(analysis.evidence[0]).toMatchObject({ detectorName });
 });
 
-test("only suspects a photo that a ComfyUI graph resized", async () => {
+test("gives only Suspicious for a photo that a ComfyUI graph resized", async () => {
   const prompt = '{"1": {"inputs": {}, "class_type": "ImageScale"}}';
   const workflow = '{"last_node_id": 1, "nodes": [{"type": "ImageScale"}]}';
 

@@ -4,7 +4,7 @@ import { buildJpeg, buildJpegSegment } from "../../../test/builders/buildJpeg";
 import { buildMp4 } from "../../../test/builders/buildMp4";
 import { buildSignedFile } from "../../../test/builders/buildSignedFile";
 import { joinBytes, uint16BE, uint32BE } from "../../../test/builders/joinBytes";
-import { overwriteText } from "../c2pa/__tests__/overwriteText";
+import { overwriteText } from "../../../test/builders/overwriteText";
 import { getCredentialsState } from "../c2pa/credentialsState";
 
 const LATITUDE = "latitude".repeat(3);
@@ -37,7 +37,7 @@ async function readState(bytes) {
   return getCredentialsState((await analyzeBytes(bytes)).credentials);
 }
 
-test("zeroed coordinates explain a mismatch", async () => {
+test("zeroed coordinates give location_removed", async () => {
   expect(await readState(zeroText(buildGeotaggedJpeg(), COORDINATES))).toBe("location_removed");
 });
 
@@ -48,7 +48,7 @@ test("a removed location is no evidence", async () => {
 });
 
 test.each(["free", "\0\0\0\0"])(
-  "a zeroed MP4 location of type %j explains a mismatch",
+  "a zeroed MP4 location of type %j gives location_removed",
   async (type) => {
     const location = "\0\x12\x15\xc7+48.8577+002.2950/";
     const movieBoxes = [buildBox("udta", buildBox("©xyz", location))];
@@ -60,11 +60,11 @@ test.each(["free", "\0\0\0\0"])(
   },
 );
 
-test("other coordinates are a change", async () => {
+test("a zeroed latitude alone gives changed", async () => {
   expect(await readState(zeroText(buildGeotaggedJpeg(), LATITUDE))).toBe("changed");
 });
 
-test("zeroed coordinates that the hash leaves out explain no change", async () => {
+test("zeroed coordinates outside the hash give changed for other pixels", async () => {
   const jpeg = buildGeotaggedJpeg({ excludedBytes: joinBytes(COORDINATES) });
 
   const forgery = overwriteText(zeroText(jpeg, COORDINATES), "pixels", "forged");
@@ -72,7 +72,7 @@ test("zeroed coordinates that the hash leaves out explain no change", async () =
   expect(await readState(forgery)).toBe("changed");
 });
 
-test("zeroed coordinates do not explain a store that has moved", async () => {
+test("zeroed coordinates give changed if the store has moved", async () => {
   const jpeg = zeroText(buildGeotaggedJpeg(), COORDINATES);
 
   const forgery = joinBytes(
@@ -84,7 +84,7 @@ test("zeroed coordinates do not explain a store that has moved", async () => {
   expect(await readState(forgery)).toBe("changed");
 });
 
-test("zeroed coordinates do not explain a failed signature", async () => {
+test("zeroed coordinates give invalid if the signature fails", async () => {
   const jpeg = zeroText(buildGeotaggedJpeg(), COORDINATES);
 
   expect(await readState(overwriteText(jpeg, "Camera", "Forger"))).toBe("invalid");

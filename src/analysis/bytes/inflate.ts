@@ -2,26 +2,26 @@ import { Gunzip, Unzlib } from "fflate";
 
 import type { CheckCancellation } from "../cancellation";
 import { FormatError } from "../errors";
-import { ByteBudget } from "./ByteBudget";
-import { concatBytes } from "./concatBytes";
+import { Budget } from "../limits";
+import { concatBytes } from "./byteArrays";
 
 /** Deflate expands at most 1032-fold, so one step overshoots the budget by at most 4 MiB. */
 const INPUT_STEP_BYTES = 4 * 1024;
 
 // Each function throws FormatError if the data is invalid or its output exceeds the budget.
 
-export function inflateZlib(bytes: Uint8Array, budget = new ByteBudget()): Uint8Array {
+export function inflateZlib(bytes: Uint8Array, budget = new Budget()): Uint8Array {
   return concatBytes([...inflateInSteps(new Unzlib(), bytes, budget, true)]);
 }
 
 export function inflateGzip(bytes: Uint8Array): Uint8Array {
-  return concatBytes([...inflateInSteps(new Gunzip(), bytes, new ByteBudget(), true)]);
+  return concatBytes([...inflateInSteps(new Gunzip(), bytes, new Budget(), true)]);
 }
 
 /** Inflates a long zlib stream as far as `bytes` reach, whether or not it ends there. */
 export async function inflateZlibPrefix(
   bytes: Uint8Array,
-  budget: ByteBudget,
+  budget: Budget,
   checkCancellation: CheckCancellation,
 ): Promise<Uint8Array> {
   const parts: Uint8Array[] = [];
@@ -35,7 +35,7 @@ export async function inflateZlibPrefix(
 function* inflateInSteps(
   stream: Unzlib | Gunzip,
   bytes: Uint8Array,
-  budget: ByteBudget,
+  budget: Budget,
   isComplete: boolean,
 ): Generator<Uint8Array> {
   const pendingParts: Uint8Array[] = [];

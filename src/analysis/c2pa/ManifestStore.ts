@@ -40,3 +40,7 @@ export interface Assertion {
   /** Why `content` is incomplete. */
   skipCause?: SkipCause;
 }
+
+export function isHashAssertion({ label }: Assertion): boolean {
+  return label.startsWith("c2pa.hash.");
+}

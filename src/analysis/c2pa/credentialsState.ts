@@ -1,9 +1,21 @@
+import type { Evidence } from "../Evidence";
 import type { CredentialsReport } from "./types";
 
+const CAPTURE_SOURCE_TYPE = /^(?:digital|computational)Capture$/;
+const GENERATIVE_SOURCE_TYPE = /trainedAlgorithmic|synthetic/i;
+const INGREDIENT_ACTIONS = ["c2pa.opened", "c2pa.placed"];
+
+const WEAK_INDICATION = {
+  source: "c2pa",
+  kind: "indication",
+  strength: "weak",
+  detectorName: null,
+} as const;
+
 export type CredentialsState =
-  /** Valid signature, matching content and a listed signer. */
+  /** Valid signature, matching content and a trusted signer. */
   | "verified"
-  /** The same with an unlisted or expired signer, whose name is only a claim. */
+  /** The same with an untrusted or expired signer, whose name is only a claim. */
   | "intact"
   /** The signature is valid, but for other content. */
   | "changed"
@@ -19,10 +31,6 @@ type CredentialsStatuses = Pick<
   "signatureStatus" | "bindingStatus" | "signerStatus" | "isLocationRemoved"
 >;
 
-const CAPTURE_SOURCE_TYPE = /^(?:digital|computational)Capture$/;
-const GENERATIVE_SOURCE_TYPE = /trainedAlgorithmic|synthetic/i;
-const INGREDIENT_ACTIONS = ["c2pa.opened", "c2pa.placed"];
-
 /** Derives the one state that every screen, card and export shows. */
 export function getCredentialsState(report: CredentialsStatuses): CredentialsState {
   if (report.signatureStatus !== "valid") return report.signatureStatus;
@@ -36,7 +44,7 @@ export function getCredentialsState(report: CredentialsStatuses): CredentialsSta
   }
 }
 
-/** Tests whether a listed signer captured the file itself, and the file is unchanged since. */
+/** Tests whether a trusted signer captured the file itself, and the file is unchanged since. */
 export function isSignedByCamera(report: CredentialsReport): boolean {
   const { actions, isEmbedded, hasIngredients } = report;
   if (getCredentialsState(report) !== "verified" || isEmbedded || hasIngredients) return false;
@@ -49,4 +57,30 @@ export function isSignedByCamera(report: CredentialsReport): boolean {
       INGREDIENT_ACTIONS.includes(action) || GENERATIVE_SOURCE_TYPE.test(sourceType ?? ""),
   );
   return isCaptured && !hasOtherOrigin;
+}
+
+/** Returns the evidence of changed or invalid credentials. No other state has any. */
+export function findStateEvidence(report: CredentialsReport): Evidence[] {
+  switch (getCredentialsState(report)) {
+    case "changed":
+      return [
+        {
+          ...WEAK_INDICATION,
+          finding: "credentials_changed",
+          field: "C2PA › hard binding",
+          value: "mismatch",
+        },
+      ];
+    case "invalid":
+      return [
+        {
+          ...WEAK_INDICATION,
+          finding: "credentials_invalid",
+          field: "C2PA › claim signature",
+          value: "invalid",
+        },
+      ];
+    default:
+      return [];
+  }
 }

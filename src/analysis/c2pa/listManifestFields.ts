@@ -1,12 +1,15 @@
 import type { AiInvolvement } from "../Evidence";
 import type { FieldRole } from "../MediaMetadata";
 import { toArray, toRecord, toText } from "./encoding/values";
-import { listActions, type Action } from "./manifest/listActions";
-import { listClaimGenerators } from "./manifest/listClaimGenerators";
-import { listIngredients, type Ingredient } from "./manifest/listIngredients";
-import { listProvenance, type ProvenanceEntry } from "./manifest/listProvenance";
+import { type Action, listActions, listClaimGenerators } from "./manifest/actions";
+import {
+  type Ingredient,
+  listIngredients,
+  listProvenance,
+  type ProvenanceEntry,
+} from "./manifest/ingredients";
 import type { Assertion, Manifest, ManifestStore } from "./ManifestStore";
-import { readClaimSignature } from "./signature/readClaimSignature";
+import { readClaimSignature } from "./signature/claimSignature";
 import type { ManifestField } from "./types";
 
 const SOURCE_TYPE_KEY = "digitalSourceType";
@@ -21,7 +24,7 @@ const PROPERTY_ROLES: [RegExp, FieldRole][] = [
 ];
 
 /** A field before the manifest's defaults are applied. One with a null value is dropped. */
-interface FieldDraft {
+interface PartialField {
   key: string;
   role: FieldRole;
   value: string | null;
@@ -46,26 +49,32 @@ function listEntryFields(store: ManifestStore, entry: ProvenanceEntry): Manifest
     !ingredients.some((ingredient) => ingredient.isParent);
   const defaultInvolvement = isCreation ? "made" : "edited";
 
-  const drafts: FieldDraft[] = [
+  const partialFields: PartialField[] = [
     ...actions.flatMap(describeAction),
     ...ingredients.map(describeIngredient),
-    ...generators.map((value): FieldDraft => ({ key: "claim_generator", role: "software", value })),
+    ...generators.map((value): PartialField => ({
+      key: "claim_generator",
+      role: "software",
+      value,
+    })),
     ...manifest.assertions.flatMap(describeAssertion),
     ...describeSigner(manifest),
   ];
-  return drafts.flatMap(({ key, role, value, involvement = defaultInvolvement, agentName }) => {
-    const isComponentCamera = isComponent && (role === "cameraMake" || role === "cameraModel");
-    if (value === null || isComponentCamera) return [];
-    return {
-      source: "c2pa",
-      block: manifest === store.activeManifest ? "C2PA" : "C2PA ingredient",
-      key,
-      role,
-      value,
-      involvement: isComponent ? "contains" : involvement,
-      agentName: agentName ?? generators[0] ?? null,
-    };
-  });
+  return partialFields.flatMap(
+    ({ key, role, value, involvement = defaultInvolvement, agentName }) => {
+      const isComponentCamera = isComponent && (role === "cameraMake" || role === "cameraModel");
+      if (value === null || isComponentCamera) return [];
+      return {
+        source: "c2pa",
+        block: manifest === store.activeManifest ? "C2PA" : "C2PA ingredient",
+        key,
+        role,
+        value,
+        involvement: isComponent ? "contains" : involvement,
+        agentName: agentName ?? generators[0] ?? null,
+      };
+    },
+  );
 }
 
 function getInvolvement(action: Action): AiInvolvement {
@@ -73,7 +82,7 @@ function getInvolvement(action: Action): AiInvolvement {
   return action.name === "c2pa.placed" ? "contains" : "edited";
 }
 
-function describeAction(action: Action): FieldDraft[] {
+function describeAction(action: Action): PartialField[] {
   const context = { involvement: getInvolvement(action), agentName: action.softwareAgent };
   return [
     { key: SOURCE_TYPE_KEY, role: "sourceType", value: action.digitalSourceType, ...context },
@@ -83,14 +92,14 @@ function describeAction(action: Action): FieldDraft[] {
   ];
 }
 
-function describeIngredient({ digitalSourceType, isParent }: Ingredient): FieldDraft {
+function describeIngredient({ digitalSourceType, isParent }: Ingredient): PartialField {
   const involvement = isParent ? "made" : "contains";
   return { key: SOURCE_TYPE_KEY, role: "sourceType", value: digitalSourceType, involvement };
 }
 
-function describeAssertion({ baseLabel, content }: Assertion): FieldDraft[] {
+function describeAssertion({ baseLabel, content }: Assertion): PartialField[] {
   if (STRUCTURAL_LABEL_PATTERN.test(baseLabel)) return [];
-  const properties = Object.entries(content).map(([name, values]): FieldDraft => {
+  const properties = Object.entries(content).map(([name, values]): PartialField => {
     const role = PROPERTY_ROLES.find(([pattern]) => pattern.test(name))?.[1] ?? "other";
     const key = role === "sourceType" ? SOURCE_TYPE_KEY : `${baseLabel}/${name}`;
     const [value] = toArray(values);
@@ -100,7 +109,7 @@ function describeAssertion({ baseLabel, content }: Assertion): FieldDraft[] {
   return [{ key: "assertion", role: "other", value: baseLabel }, ...properties];
 }
 
-function describeSigner(manifest: Manifest): FieldDraft[] {
+function describeSigner(manifest: Manifest): PartialField[] {
   const subject = readClaimSignature(manifest)?.signer.subject;
   if (!subject) return [];
   return [

@@ -1,3 +1,5 @@
+import type { Hasher } from "../bytes/Hasher";
+import type { CheckCancellation } from "../cancellation";
 import type { AiInvolvement } from "../Evidence";
 import type { MetadataField } from "../MediaMetadata";
 
@@ -24,8 +26,8 @@ export interface CredentialsAction {
   /** The action's own description, such as `Applied imperceptible SynthID watermark.` */
   description?: string;
   /**
-   * The manifest that states the action verifies as the active one does, so the action has the
-   * standing that the credentials state gives. If false, it is only a claim in every state.
+   * The manifest that states the action verifies as the active one does, so the credentials
+   * state applies to the action. If false, the action is unverified in every state.
    */
   isConfirmed: boolean;
 }
@@ -52,4 +54,9 @@ export interface CredentialsReport {
   pageNumber?: number;
   /** The file name of that attachment. */
   attachmentName?: string;
+}
+
+export interface ValidationContext {
+  hasher: Hasher;
+  checkCancellation: CheckCancellation;
 }

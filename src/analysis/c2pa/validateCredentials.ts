@@ -1,15 +1,17 @@
 import type { Asset } from "./binding/Asset";
 import { type BindingReport, validateBinding } from "./binding/validateBinding";
-import { listActionHistory, MAX_REPORTED_TEXT_LENGTH } from "./manifest/listActionHistory";
-import { listIngredients } from "./manifest/listIngredients";
+import { listActionHistory, MAX_REPORTED_TEXT_LENGTH } from "./manifest/actions";
+import { verifyHashedUris } from "./manifest/hashedUris";
+import { listIngredients } from "./manifest/ingredients";
 import type { Manifest, ManifestStore } from "./ManifestStore";
-import { type ClaimSignature, readClaimSignature } from "./signature/readClaimSignature";
-import { verifyClaimSignature } from "./signature/verifyClaimSignature";
-import { verifyHashedUris } from "./signature/verifyHashedUris";
+import {
+  type ClaimSignature,
+  readClaimSignature,
+  verifyClaimSignature,
+} from "./signature/claimSignature";
 import { type SignerReport, validateSigner } from "./trust/validateSigner";
-import type { CredentialsReport, SignatureStatus } from "./types";
+import type { CredentialsReport, SignatureStatus, ValidationContext } from "./types";
 import { listConfirmedManifests, verifyIngredientLinks } from "./validateIngredients";
-import type { ValidationContext } from "./ValidationContext";
 
 interface SignatureValidation extends SignerReport {
   signatureStatus: SignatureStatus;
@@ -42,7 +44,7 @@ export async function validateCredentials(
   const signerName = subject?.organization ?? subject?.commonName;
   return {
     ...statuses,
-    // Anyone can compute the hash of other content, so an unsigned hash says nothing.
+    // Anyone can compute the hash of other content, so only a signed hash is reported.
     ...(binding && signedManifests.has(boundManifest) ? binding : UNCHECKED_BINDING),
     signerName: signerName?.slice(0, MAX_REPORTED_TEXT_LENGTH) ?? null,
     actions: listActionHistory(store, confirmedManifests),
@@ -90,7 +92,7 @@ async function validateSignatures(
   };
 }
 
-/** Certificates are public, so one that did not sign all of the store says nothing about it. */
+/** Certificates are public, so one that did not sign all of the store is not reported as trusted. */
 function createFailedValidation(signatureStatus: SignatureStatus): SignatureValidation {
   return {
     signatureStatus,

@@ -1,19 +1,20 @@
 import { toArray, type UnknownRecord } from "./encoding/values";
-import { getAssertionLabel, getManifestLabel } from "./manifest/jumbfUri";
-import { listIngredients, type Ingredient } from "./manifest/listIngredients";
-import { isHashAssertion } from "./manifest/readManifest";
-import type { Assertion, Manifest, ManifestStore } from "./ManifestStore";
-import { readClaimSignature } from "./signature/readClaimSignature";
-import { verifyClaimSignature } from "./signature/verifyClaimSignature";
-import { verifyHashedUris } from "./signature/verifyHashedUris";
+import { getAssertionLabel, getManifestLabel, verifyHashedUris } from "./manifest/hashedUris";
+import { type Ingredient, listIngredients } from "./manifest/ingredients";
+import {
+  type Assertion,
+  isHashAssertion,
+  type Manifest,
+  type ManifestStore,
+} from "./ManifestStore";
+import { readClaimSignature, verifyClaimSignature } from "./signature/claimSignature";
 import { isSignerTrusted } from "./trust/validateSigner";
-import type { SignatureStatus } from "./types";
-import type { ValidationContext } from "./ValidationContext";
+import type { SignatureStatus, ValidationContext } from "./types";
 
 /** Each costs up to three signature verifications. Further manifests stay unconfirmed. */
 const MAX_CONFIRMED_MANIFEST_COUNT = 32;
 
-/** Maps the manifest of an ingredient to the manifest that hashes it, users before ingredients. */
+/** Maps the manifest of an ingredient to the manifest that hashes it, in breadth-first order. */
 export type IngredientLinks = Map<Manifest, Manifest>;
 
 /**
@@ -49,8 +50,8 @@ export async function verifyIngredientLinks(
 }
 
 /**
- * Selects the manifests whose statements count as those of `activeManifest` do. A listed signer
- * does not vouch for an unlisted one, and an unlisted signer can attach any listed manifest.
+ * Selects the manifests whose statements count as those of `activeManifest` do. A trusted signer
+ * confers no trust on an untrusted one, which can itself attach any trusted manifest.
  */
 export async function listConfirmedManifests(
   activeManifest: Manifest,
@@ -59,8 +60,8 @@ export async function listConfirmedManifests(
   context: ValidationContext,
 ): Promise<Set<Manifest>> {
   const confirmedManifests = new Set([activeManifest]);
-  for (const [manifest, user] of [...links].slice(0, MAX_CONFIRMED_MANIFEST_COUNT)) {
-    const signature = confirmedManifests.has(user) && readClaimSignature(manifest);
+  for (const [manifest, referrer] of [...links].slice(0, MAX_CONFIRMED_MANIFEST_COUNT)) {
+    const signature = confirmedManifests.has(referrer) && readClaimSignature(manifest);
     const isConfirmed =
       signature &&
       (await isSignerTrusted(signature, context)) === isActiveTrusted &&
@@ -76,7 +77,7 @@ interface Link extends Ingredient {
   claim: UnknownRecord;
 }
 
-/** The status is `unchecked` if the manifest was faulty already when it was hashed. */
+/** The status is `unchecked` if the manifest was already invalid when it was hashed. */
 async function verifyLink(
   { manifest, manifestReference, signatureReference, claim }: Link,
   redactions: Set<Assertion>,

@@ -1,12 +1,12 @@
 // MP3, AAC and AMR files are bare sequences of frames, each of which gives only its own length.
 import type { ByteSource } from "../bytes/ByteSource";
 
-/** The first length holds a few frames; the second allows for padding or junk before them. */
+/** The first length holds a few frames; the second allows for padding or other data before them. */
 const SEARCH_LENGTHS = [4 * 1024, 256 * 1024];
 /** The two sync bytes occur by chance in any data; this many chained frames do not. */
 const MIN_FRAME_COUNT = 3;
 /** A video container also holds short runs of frames, between its own packets. */
-const MIN_FRAME_COUNT_AFTER_JUNK = 32;
+const MIN_FRAME_COUNT_AFTER_RESYNC = 32;
 /** A recording of a broadcast can start inside a frame. */
 const MAX_PARTIAL_FRAME_LENGTH = 1440;
 const MAX_MEASURED_LENGTH = 1024 * 1024;
@@ -37,8 +37,8 @@ export async function findFrameStream(
 
     let offset = bytes.indexOf(0xff);
     for (; offset !== -1 && offset <= maxOffset; offset = bytes.indexOf(0xff, offset + 1)) {
-      const isAfterJunk = !isKnownAudio && offset > dataOffset;
-      const expectedCount = isAfterJunk ? MIN_FRAME_COUNT_AFTER_JUNK : MIN_FRAME_COUNT;
+      const isResync = !isKnownAudio && offset > dataOffset;
+      const expectedCount = isResync ? MIN_FRAME_COUNT_AFTER_RESYNC : MIN_FRAME_COUNT;
       for (const parseFrame of parsers) {
         if (hasFrameRun(bytes, offset, parseFrame, expectedCount)) return { offset, parseFrame };
       }

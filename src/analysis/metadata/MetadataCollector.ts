@@ -1,8 +1,12 @@
-import { ByteBudget } from "../bytes/ByteBudget";
 import type { ByteRange, ByteSource } from "../bytes/ByteSource";
-import { readMetadataBlock } from "../bytes/readMetadataBlock";
+import { readMetadataBlock } from "../bytes/rangeReads";
 import { FormatError, type SkipCause } from "../errors";
-import { MAX_ENTRY_COUNT, MAX_RETAINED_METADATA_LENGTH, MAX_METADATA_TOTAL_BYTES } from "../limits";
+import {
+  Budget,
+  MAX_ENTRY_COUNT,
+  MAX_METADATA_TOTAL_BYTES,
+  MAX_RETAINED_METADATA_LENGTH,
+} from "../limits";
 import type {
   EmbeddedManifestStore,
   FileDescription,
@@ -12,25 +16,27 @@ import type {
   VideoTiming,
 } from "../MediaMetadata";
 
-/** Accumulates a file's metadata, so that a limit or a fault loses one part and is recorded. */
+/** Fewer bytes cannot hold the header of a chunk or a box. */
+const MIN_ENTRY_SIZE = 8;
+
+/** Accumulates a file's metadata, so that a limit or an error skips one part and is recorded. */
 export class MetadataCollector {
   readonly fields: MetadataField[] = [];
   readonly skipped: SkippedPart[] = [];
-  readonly decompressionBudget: ByteBudget;
+  readonly decompressionBudget: Budget;
   isIncomplete = false;
   manifestStore?: EmbeddedManifestStore;
   exifSource?: ByteSource;
   exifOffset?: number;
   videoTiming?: VideoTiming;
   creationTime?: string;
-  private readonly retentionBudget: ByteBudget;
+  private readonly retentionBudget: Budget;
   private readonly fieldCountByPart: Map<string, number>;
 
   /** The collector of an embedded file shares the limits of its container's, `parent`. */
   constructor(parent?: MetadataCollector) {
-    this.decompressionBudget =
-      parent?.decompressionBudget ?? new ByteBudget(MAX_METADATA_TOTAL_BYTES);
-    this.retentionBudget = parent?.retentionBudget ?? new ByteBudget(MAX_RETAINED_METADATA_LENGTH);
+    this.decompressionBudget = parent?.decompressionBudget ?? new Budget(MAX_METADATA_TOTAL_BYTES);
+    this.retentionBudget = parent?.retentionBudget ?? new Budget(MAX_RETAINED_METADATA_LENGTH);
     this.fieldCountByPart = parent?.fieldCountByPart ?? new Map();
   }
 
@@ -141,4 +147,17 @@ export class MetadataCollector {
     this.skipPart(part, error.skipCause);
     return undefined;
   }
+}
+
+/** Records `part` if `remainder`, which follows a list of `entryCount` entries, is not padding. */
+export async function recordUnlistedData(
+  part: string,
+  source: ByteSource,
+  { remainder, entryCount }: { remainder: ByteRange; entryCount: number },
+  collector: MetadataCollector,
+): Promise<void> {
+  if (remainder.length <= MIN_ENTRY_SIZE) return;
+  const header = await source.readRange(remainder.offset, MIN_ENTRY_SIZE);
+  if (header.every((byte) => byte === 0)) return;
+  collector.skipPart(part, entryCount >= MAX_ENTRY_COUNT ? "too_many" : "malformed");
 }

@@ -1,9 +1,8 @@
 import type { ManifestField } from "../c2pa/types";
 import type { Evidence } from "../Evidence";
 import type { MediaType, MetadataField, SkippedPart } from "../MediaMetadata";
-import { createEvidence } from "./createEvidence";
-import { findManifestEvidence } from "./findManifestEvidence";
-import { findAigcProducerName, findProductName } from "./generatorNames";
+import { createEvidence, findManifestEvidence } from "./createEvidence";
+import { findGeneratorName } from "./generatorNames";
 import { indexFields } from "./indexFields";
 import { matchSignatureRules, type RuleMatch } from "./matchSignatureRules";
 
@@ -35,23 +34,4 @@ export function examineFields(
     matches,
     skipped: truncatedFields.map(({ block }) => ({ part: block, cause: "too_large" })),
   };
-}
-
-/** A source type or a bare label names no generator, but another field can. */
-function findGeneratorName(
-  item: Evidence,
-  evidence: Evidence[],
-  fields: MetadataField[],
-): string | null {
-  if (item.finding === "aigc_label") {
-    const producer = fields.find(({ key }) => key.endsWith("ContentProducer"));
-    return producer ? findAigcProducerName(`ContentProducer: ${producer.value}`) : null;
-  }
-  if (item.finding !== "ai_declaration") return null;
-  const namedItem = evidence.find(
-    ({ detectorName, strength, involvement }) =>
-      detectorName && strength === "strong" && involvement === item.involvement,
-  );
-  const publisher = fields.find(({ key }) => key === "dc:publisher")?.value ?? "";
-  return namedItem?.detectorName ?? findProductName(publisher);
 }

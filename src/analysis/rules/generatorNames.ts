@@ -1,3 +1,5 @@
+import type { Evidence } from "../Evidence";
+import type { MetadataField } from "../MediaMetadata";
 import aigcProducers from "./aigcProducers.json";
 import { matchToolName } from "./matchSignatureRules";
 import vendorNames from "./vendorNames.json";
@@ -33,4 +35,23 @@ export function findAigcProducerName(label: string): string | null {
   const [, companyCode, producerName] = AIGC_PRODUCER.exec(label) ?? [];
   const producer = companyCode ?? producerName;
   return producer ? (AIGC_PRODUCER_NAMES[producer.toUpperCase()] ?? null) : null;
+}
+
+/** A source type or a bare label names no generator, but another field can. */
+export function findGeneratorName(
+  item: Evidence,
+  evidence: Evidence[],
+  fields: MetadataField[],
+): string | null {
+  if (item.finding === "aigc_label") {
+    const producer = fields.find(({ key }) => key.endsWith("ContentProducer"));
+    return producer ? findAigcProducerName(`ContentProducer: ${producer.value}`) : null;
+  }
+  if (item.finding !== "ai_declaration") return null;
+  const namedItem = evidence.find(
+    ({ detectorName, strength, involvement }) =>
+      detectorName && strength === "strong" && involvement === item.involvement,
+  );
+  const publisher = fields.find(({ key }) => key === "dc:publisher")?.value ?? "";
+  return namedItem?.detectorName ?? findProductName(publisher);
 }

@@ -109,7 +109,7 @@ function isStructuredText(text: string): boolean {
   return text.includes('"') || text.includes(": ") || text.includes("; ");
 }
 
-/** Cuts the middle out of the longest texts until all fit in `maxLength`. Returns their fields. */
+/** Removes the middle of the longest texts until all fit in `maxLength`. Returns their fields. */
 function truncateTexts<Field>(targets: MatchTarget<Field>[], maxLength: number): Field[] {
   const truncatedFields: Field[] = [];
   const sortedTargets = [...targets].sort(

@@ -1,7 +1,7 @@
-import type { Verdict } from "../Analysis";
-import type { Evidence, EvidenceSource } from "../Evidence";
-
-const PIXEL_SOURCES: EvidenceSource[] = ["frequency", "invisible_watermark", "visible_watermark"];
+import type { Analysis, ReasonKey, Verdict } from "../Analysis";
+import { type Evidence, isPixelEvidence } from "../Evidence";
+import type { MediaType } from "../MediaMetadata";
+import { FINDINGS } from "./findings";
 
 export function computeVerdict(evidence: Evidence[]): Verdict {
   if (evidence.some(isStrongProof)) return "ai_generated";
@@ -12,6 +12,36 @@ export function computeVerdict(evidence: Evidence[]): Verdict {
 }
 
 /** Pixel evidence is never proof, whatever kind a detector gives it. */
-function isStrongProof({ kind, strength, source }: Evidence): boolean {
-  return kind === "proof" && strength === "strong" && !PIXEL_SOURCES.includes(source);
+function isStrongProof(item: Evidence): boolean {
+  return item.kind === "proof" && item.strength === "strong" && !isPixelEvidence(item);
+}
+
+/** Derives the one-line reason from the top-ranked evidence item. */
+export function selectReason(
+  topItem: Evidence | undefined,
+  mediaType: MediaType,
+): Pick<Analysis, "reasonKey" | "reasonParams"> {
+  if (!topItem) return { reasonKey: "no_traces", reasonParams: { mediaType } };
+  const { pageNumber, attachmentName } = topItem;
+  return {
+    reasonKey: selectReasonKey(topItem),
+    reasonParams: {
+      mediaType,
+      ...(pageNumber !== undefined && { pageNumber }),
+      ...(attachmentName !== undefined && { attachmentName }),
+    },
+  };
+}
+
+function selectReasonKey(item: Evidence): ReasonKey {
+  const { source, kind, finding, involvement = "made" } = item;
+  const { group, reasonKey } = FINDINGS[finding];
+  if (group === "credentials") return reasonKey;
+  if (item.pageNumber !== undefined || item.attachmentName !== undefined) {
+    return kind === "proof" ? "document_contains" : "document_suggests";
+  }
+  if (kind === "indication") return reasonKey;
+  if (source === "c2pa") return `credentials_${involvement}`;
+  if (source === "aigc_label") return "label_declares";
+  return finding === "generation_parameters" ? finding : `metadata_${involvement}`;
 }

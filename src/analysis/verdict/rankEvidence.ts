@@ -1,30 +1,14 @@
 import type { AiInvolvement, Evidence, EvidenceKind, EvidenceStrength, Finding } from "../Evidence";
+import { FINDINGS } from "./findings";
 
 const KIND_RANKS: Record<EvidenceKind, number> = { proof: 0, indication: 1 };
 const STRENGTH_RANKS: Record<EvidenceStrength, number> = { strong: 0, moderate: 1, weak: 2 };
 const INVOLVEMENT_RANKS: Record<AiInvolvement, number> = { made: 0, edited: 1, contains: 2 };
-const FINDING_RANKS: Record<Finding, number> = {
-  credentials_invalid: 0,
-  credentials_changed: 1,
-  ai_declaration: 2,
-  aigc_label: 3,
-  generator_tag: 4,
-  generation_parameters: 5,
-  watermark_payload: 6,
-  visible_mark: 7,
-  watermark_pattern: 8,
-  generator_credit: 9,
-  spectrum_peaks: 10,
-  texture_statistics: 11,
-  generator_size: 12,
-  generator_length: 13,
-  missing_camera: 14,
-};
 
 /** These all state that a generator had a part in the file. */
 const ORIGIN_FINDINGS: Finding[] = ["ai_declaration", "generator_tag", "generator_credit"];
 
-/** Sorts `evidence` by significance and keeps the most significant item of each fact. */
+/** Sorts `evidence` by significance and removes the duplicates of more significant items. */
 export function rankEvidence(evidence: Evidence[]): Evidence[] {
   const distinctItems: Evidence[] = [];
   for (const item of [...evidence].sort(compareSignificance)) {
@@ -40,7 +24,7 @@ function compareSignificance(first: Evidence, second: Evidence): number {
     STRENGTH_RANKS[first.strength] - STRENGTH_RANKS[second.strength] ||
     (first.pageNumber ?? 0) - (second.pageNumber ?? 0) ||
     Number(second.source === "c2pa") - Number(first.source === "c2pa") ||
-    FINDING_RANKS[first.finding] - FINDING_RANKS[second.finding] ||
+    FINDINGS[first.finding].rank - FINDINGS[second.finding].rank ||
     INVOLVEMENT_RANKS[first.involvement ?? "made"] - INVOLVEMENT_RANKS[second.involvement ?? "made"]
   );
 }

@@ -1,9 +1,9 @@
 import type { ByteSource } from "../bytes/ByteSource";
 import { listAiffChunks, readAiffStream } from "../formats/aiff/readAiffMetadata";
 import { listCafChunks, readCafStream } from "../formats/caf/readCafMetadata";
-import { collectLeadingTags } from "../formats/mp3/collectLeadingTags";
+import { collectLeadingTags } from "../formats/mp3/streamTags";
 import { listWavChunks } from "../formats/wav/listWavChunks";
-import { readWavStream } from "../formats/wav/readWavStream";
+import { readWavStream } from "../formats/wav/readWavMetadata";
 import type { FileDescription, FileFormat } from "../MediaMetadata";
 import { MetadataCollector } from "../metadata/MetadataCollector";
 import { ignoreFormatError } from "../tryParse";

@@ -1,10 +1,8 @@
 // Each function locates the packets of a container's audio track. All reject with FormatError.
-import { assertEntryCount } from "../assertEntryCount";
 import { ByteReader } from "../bytes/ByteReader";
 import type { ByteRange, ByteSource } from "../bytes/ByteSource";
 import { hasSignature } from "../bytes/hasSignature";
-import { readMetadataBlock } from "../bytes/readMetadataBlock";
-import { readPrefix } from "../bytes/readPrefix";
+import { readMetadataBlock, readPrefix } from "../bytes/rangeReads";
 import { parseAdtsFrame } from "../formats/aac/readAacMetadata";
 import type { CafStream } from "../formats/caf/readCafMetadata";
 import { findFrameStream } from "../formats/frameStreams";
@@ -16,11 +14,11 @@ import {
   requireBox,
   VERSION_AND_FLAGS_SIZE,
 } from "../formats/isobmff/boxes";
-import { getEndOffset, readElementHeader } from "../formats/matroska/elementHeaders";
-import { ELEMENT_IDS } from "../formats/matroska/elementIds";
+import { ELEMENT_IDS, getEndOffset, readElementHeader } from "../formats/matroska/elements";
 import { readMovie } from "../formats/mp4/readMovie";
 import { listSampleTableBoxes } from "../formats/mp4/sampleTable";
 import { readPage } from "../formats/ogg/pages";
+import { assertEntryCount } from "../limits";
 import { MetadataCollector } from "../metadata/MetadataCollector";
 
 export interface PacketTrack {

@@ -2,7 +2,7 @@
 import type { ByteRange } from "../bytes/ByteSource";
 import type { AiffStream } from "../formats/aiff/readAiffMetadata";
 import type { CafStream } from "../formats/caf/readCafMetadata";
-import type { WavStream } from "../formats/wav/readWavStream";
+import type { WavStream } from "../formats/wav/readWavMetadata";
 
 export interface PcmStream {
   sampleType: "signed" | "unsigned" | "float";

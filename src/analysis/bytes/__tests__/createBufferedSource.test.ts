@@ -39,10 +39,17 @@ test("returns all of a range that crosses the end of a buffer", async () => {
   expect(await source.readRange(offset, 8)).toEqual(FILE.slice(offset, offset + 8));
 });
 
-test("reads and counts only the bytes before the end of the file", async () => {
+test("returns only the bytes before the end of the file", async () => {
   const { source } = createSources();
 
   expect(await source.readRange(FILE.length - 3, 8)).toHaveLength(3);
+});
+
+test("counts no read-ahead past the end of the file in bytesRead", async () => {
+  const { source } = createSources();
+
+  await source.readRange(FILE.length - 3, 8);
+
   expect(source.bytesRead).toBe(3);
 });
 

@@ -3,8 +3,7 @@ import { deflateSync, gzipSync } from "node:zlib";
 import { joinBytes } from "../../../../test/builders/joinBytes";
 import { createCancellationCheck } from "../../cancellation";
 import { FormatError } from "../../errors";
-import { MAX_METADATA_BLOCK_BYTES } from "../../limits";
-import { ByteBudget } from "../ByteBudget";
+import { Budget, MAX_METADATA_BLOCK_BYTES } from "../../limits";
 import { inflateGzip, inflateZlib, inflateZlibPrefix } from "../inflate";
 
 const DATA = joinBytes(Array.from({ length: 20_000 }, (_, index) => index * index).join());
@@ -30,7 +29,7 @@ test("rejects data that inflates past the limit", () => {
 test("inflates a prefix that lacks the checksum", async () => {
   const prefix = deflateSync(DATA).subarray(0, -4);
 
-  const output = await inflateZlibPrefix(prefix, new ByteBudget(), createCancellationCheck());
+  const output = await inflateZlibPrefix(prefix, new Budget(), createCancellationCheck());
 
   expect(Buffer.compare(output, DATA)).toBe(0);
 });

@@ -9,10 +9,10 @@ import {
   buildSuperbox,
 } from "../../../../test/builders/buildManifestStore";
 import { joinBytes, uint32BE } from "../../../../test/builders/joinBytes";
+import { overwriteText } from "../../../../test/builders/overwriteText";
 import { FormatError } from "../../errors";
 import { MAX_METADATA_BLOCK_BYTES } from "../../limits";
 import { listSkipCauses, readManifestStore } from "../readManifestStore";
-import { overwriteText } from "./overwriteText";
 
 const NOTE = { text: "Reviewed" };
 const LARGE_CONTENT = { values: new Array(300_000).fill(0) };
@@ -63,8 +63,10 @@ test("merges an original store and an update store", async () => {
   expect([...store.manifestsByLabel.keys()]).toEqual(["original", "update"]);
 });
 
-test.each(["cbor", "json"])("loses only the assertion with a malformed %s box", async (type) => {
-  const bytes = buildManifestStore({ assertions: { bad: buildBox(type, [0xa1]), note: NOTE } });
+test.each(["cbor", "json"])("skips only the assertion with a malformed %s box", async (type) => {
+  const bytes = buildManifestStore({
+    assertions: { malformed: buildBox(type, [0xa1]), note: NOTE },
+  });
 
   expect(await readContents(bytes)).toEqual([{}, NOTE]);
 });
@@ -96,14 +98,19 @@ test("rejects a store with more than 1,000 manifests", async () => {
   );
 });
 
-test.each([
+describe.each([
   ["CBOR", LARGE_CONTENT],
   ["JSON", buildJsonBox(LARGE_CONTENT)],
-])("keeps the assertion after a %s one that exceeds the entry limit", async (_, large) => {
-  const store = await readManifestStore(buildManifestStore({ assertions: { large, note: NOTE } }));
+])("with a %s assertion that exceeds the entry limit", (_, large) => {
+  const bytes = buildManifestStore({ assertions: { large, note: NOTE } });
 
-  expect(store.activeManifest.assertions[1].content).toEqual(NOTE);
-  expect(listSkipCauses(store)).toEqual(["too_many"]);
+  test("keeps the next assertion", async () => {
+    expect((await readContents(bytes))[1]).toEqual(NOTE);
+  });
+
+  test("lists the cause too_many", async () => {
+    expect(listSkipCauses(await readManifestStore(bytes))).toEqual(["too_many"]);
+  });
 });
 
 test("reads a JSON assertion of several mebibytes", async () => {
@@ -112,7 +119,7 @@ test("reads a JSON assertion of several mebibytes", async () => {
   expect(await readContents(buildManifestStore({ assertions: { large } }))).toMatchObject([NOTE]);
 });
 
-test("keeps the values that precede a fault in a CBOR assertion", async () => {
+test("keeps the values that precede an error in a CBOR assertion", async () => {
   const note = buildBox("cbor", encodeCbor({ ...NOTE, truncated: "value" }).subarray(0, -1));
 
   expect(await readContents(buildManifestStore({ assertions: { note } }))).toEqual([NOTE]);

@@ -1,5 +1,5 @@
 import { analyzeBytes } from "../../../../test/analyzeBytes";
-import { assertSurvivesCorruption } from "../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../test/assertThrowsOnlyInputErrors";
 import { buildCertificate, TIMESTAMPING_USAGE } from "../../../../test/builders/buildCertificate";
 import { buildJpeg } from "../../../../test/builders/buildJpeg";
 import { buildManifestStore } from "../../../../test/builders/buildManifestStore";
@@ -58,7 +58,7 @@ test.each([
   const ingredients = [{ relationship: "parentOf" as const }];
   const store = buildManifestStore({ ...options, actions, ingredients });
 
-  await assertSurvivesCorruption(store, async (bytes) => {
+  await assertThrowsOnlyInputErrors(store, async (bytes) => {
     listManifestFields(await readManifestStore(bytes));
     await expect(validateStore(bytes)).resolves.toHaveProperty("signatureStatus");
   });

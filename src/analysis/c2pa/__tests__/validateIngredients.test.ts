@@ -1,15 +1,15 @@
 import { buildCertificate } from "../../../../test/builders/buildCertificate";
 import { buildManifestStore } from "../../../../test/builders/buildManifestStore";
 import { joinBytes } from "../../../../test/builders/joinBytes";
+import { overwriteText } from "../../../../test/builders/overwriteText";
 import { mockTrustAnchor } from "../trust/__tests__/mockTrustAnchor";
-import { overwriteText } from "./overwriteText";
 import { validateStore } from "./validateStore";
 
 jest.mock("../trust/loadTrustAnchors");
 
 const root = buildCertificate({ commonName: "Root", isAuthority: true });
-const listedSigner = buildCertificate({ issuer: root });
-const unlistedSigner = buildCertificate();
+const trustedSigner = buildCertificate({ issuer: root });
+const untrustedSigner = buildCertificate();
 
 beforeEach(() => mockTrustAnchor(root));
 
@@ -29,8 +29,8 @@ async function listConfirmedActions(store) {
 }
 
 test.each([
-  ["listed", listedSigner],
-  ["unlisted", unlistedSigner],
+  ["trusted", trustedSigner],
+  ["untrusted", untrustedSigner],
 ])("confirms an ingredient if both signers are %s", async (_, signer) => {
   const store = buildEdit({ signer }, { signer });
 
@@ -43,13 +43,13 @@ test("confirms an ingredient whose recorded status is only about trust", async (
   expect(await listConfirmedActions(buildEdit({ assertionFields }))).toContain("c2pa.created");
 });
 
-const faultySigner = { ...unlistedSigner, signBytes: () => new Uint8Array(64) };
+const invalidSigner = { ...untrustedSigner, signBytes: () => new Uint8Array(64) };
 const failure = [{ code: "assertion.dataHash.mismatch" }];
 
 test.each([
-  ["whose own signature fails", { signer: faultySigner }, {}],
-  ["that is self-signed under a listed signer", {}, { signer: listedSigner }],
-  ["that is listed under a self-signed manifest", { signer: listedSigner }, {}],
+  ["whose own signature fails", { signer: invalidSigner }, {}],
+  ["that is self-signed under a trusted signer", {}, { signer: trustedSigner }],
+  ["that is trusted under a self-signed manifest", { signer: trustedSigner }, {}],
   ["with a recorded failure", { assertionFields: { validationStatus: failure } }, {}],
   [
     "with a recorded failure of version 3",
@@ -63,7 +63,7 @@ test.each([
 test("does not confirm a valid manifest behind an unconfirmed one", async () => {
   const ingredients = [{ relationship: "parentOf", actions: [{ action: "c2pa.resized" }] }];
 
-  const store = buildEdit({ signer: faultySigner, ingredients });
+  const store = buildEdit({ signer: invalidSigner, ingredients });
 
   expect(await listConfirmedActions(store)).toEqual(["c2pa.cropped"]);
 });

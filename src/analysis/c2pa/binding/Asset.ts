@@ -1,12 +1,25 @@
 import { equalBytes } from "@noble/curves/utils.js";
 
-import { createRangeSource, type ByteRange, type ByteSource } from "../../bytes/ByteSource";
+import { type ByteRange, type ByteSource, createRangeSource } from "../../bytes/ByteSource";
 import type { HashSegment } from "../../bytes/Hasher";
 import type { EmbeddedManifestStore, FileFormat, NamedBox } from "../../MediaMetadata";
 import { requireBytes, type UnknownRecord } from "../encoding/values";
 import { requireHashAlgorithm } from "../signature/algorithms";
-import type { ValidationContext } from "../ValidationContext";
+import type { ValidationContext } from "../types";
 import { getEndOffset, isOverlapping } from "./ranges";
+
+export const STORE_BOX_NAME = "C2PA";
+
+/** Boxes that hold no picture and no sound, by format: JPEG, PNG, RIFF and GIF. */
+const METADATA_BOX_NAME = new RegExp(
+  `^(?:${[
+    STORE_BOX_NAME,
+    "SOI|APP\\d+|COM",
+    "eXIf|iTXt|tEXt|tIME|zTXt",
+    "AVI |WAVE|WEBP|EXIF|XMP |JUNK|ID3 |id3 |bext|iXML",
+    "21FE|21FF",
+  ].join("|")})$`,
+);
 
 /** The content that a hard binding covers: a file, or one part of it. */
 export interface Asset extends ValidationContext {
@@ -65,4 +78,8 @@ export function createPartAsset(asset: Asset, part: ByteRange): Asset {
       ((endOffset = part.length) => listBoxes(part.offset + endOffset).then(selectPartBoxes)),
     redactedRange: redactedRange && toRelative(redactedRange),
   };
+}
+
+export function isMetadataBox({ name }: NamedBox): boolean {
+  return METADATA_BOX_NAME.test(name);
 }

@@ -2,8 +2,7 @@ import type { ByteRange } from "../../bytes/ByteSource";
 import { FormatError } from "../../errors";
 import type { NamedBox } from "../../MediaMetadata";
 import { requireUint, toArray, toRecords, type UnknownRecord } from "../encoding/values";
-import { matchSegments, type Asset } from "./Asset";
-import { isMetadataBox, STORE_BOX_NAME } from "./excludedRanges";
+import { type Asset, isMetadataBox, matchSegments, STORE_BOX_NAME } from "./Asset";
 import { createRange, getEndOffset, readExclusion, subtractRanges } from "./ranges";
 
 const PNG_SIGNATURE_BOX_NAME = "PNGh";
@@ -13,8 +12,8 @@ const TRAILER_BOX_NAME = "c2pa.after";
 export async function matchBoxHash(binding: UnknownRecord, asset: Asset): Promise<boolean> {
   const entries = toRecords(binding.boxes);
   const names = entries.flatMap((entry) => toArray(entry.names));
-  if (names.length === 0) throw new FormatError("The box hash names no box");
-  if (!asset.listBoxes) throw new FormatError("The file format has no box hash");
+  if (names.length === 0) throw new FormatError(`${entries.length} box hash entries have no names`);
+  if (!asset.listBoxes) throw new FormatError(`Format ${asset.format} has no box hash`);
 
   const { size } = asset.source;
   const boxes = selectHashedBoxes(await asset.listBoxes(size), names, size);

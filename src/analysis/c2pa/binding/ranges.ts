@@ -1,5 +1,5 @@
 import type { ByteRange } from "../../bytes/ByteSource";
-import { FormatError } from "../../errors";
+import { assertEntryCount } from "../../limits";
 import { requireUint, toRecords, type UnknownRecord } from "../encoding/values";
 
 const MAX_EXCLUSION_COUNT = 100;
@@ -24,9 +24,7 @@ export function isOverlapping(first: ByteRange, second: ByteRange): boolean {
 
 export function listExclusions(binding: UnknownRecord): UnknownRecord[] {
   const exclusions = toRecords(binding.exclusions);
-  if (exclusions.length > MAX_EXCLUSION_COUNT) {
-    throw new FormatError(`Exclusion count ${exclusions.length} exceeds ${MAX_EXCLUSION_COUNT}`);
-  }
+  assertEntryCount(exclusions.length, "Exclusion", MAX_EXCLUSION_COUNT);
   return exclusions;
 }
 

@@ -1,11 +1,11 @@
 import { FormatError } from "../../errors";
-import { listBoxHeaders, type BoxHeader } from "../../formats/isobmff/boxes";
-import { requireUint, toRecord, toRecords, type UnknownRecord } from "../encoding/values";
-import { getAssertionLabel } from "../manifest/jumbfUri";
-import type { Assertion, Manifest } from "../ManifestStore";
+import { type BoxHeader, listBoxHeaders } from "../../formats/isobmff/boxes";
 import { ignoreFormatError } from "../../tryParse";
+import { requireUint, toRecord, toRecords, type UnknownRecord } from "../encoding/values";
+import { getAssertionLabel } from "../manifest/hashedUris";
+import type { Assertion, Manifest } from "../ManifestStore";
 import type { CredentialsReport } from "../types";
-import { createPartAsset, type Asset } from "./Asset";
+import { type Asset, createPartAsset } from "./Asset";
 import { matchBmffHash } from "./matchBmffHash";
 import { matchBoxHash } from "./matchBoxHash";
 import { matchDataHash } from "./matchDataHash";
@@ -13,7 +13,7 @@ import { createRange } from "./ranges";
 
 export type BindingReport = Pick<CredentialsReport, "bindingStatus" | "isLocationRemoved">;
 
-/** Rejects with FormatError if `binding` is malformed or unsupported, or leaves content out. */
+/** Rejects with FormatError if `binding` is malformed or unsupported, or excludes content. */
 type BindingMatcher = (binding: UnknownRecord, asset: Asset) => Promise<boolean>;
 type PartLocation = Omit<BoxHeader, "type">;
 
@@ -58,15 +58,15 @@ function matchWholeAsset(manifest: Manifest, asset: Asset): Promise<boolean> {
 
 async function matchAssertion(
   assertion: Assertion | undefined,
-  { claim }: Manifest,
+  manifest: Manifest,
   asset: Asset,
 ): Promise<boolean> {
-  if (!assertion) throw new FormatError("The hash assertion is missing");
+  if (!assertion) throw new FormatError(`Manifest ${manifest.label} lacks the hash assertion`);
   const { label, content, skipCause } = assertion;
   if (skipCause) throw new FormatError(`Hash assertion ${label} is ${skipCause}`);
   const matchBinding = MATCHERS_BY_LABEL.get(label.replace(PART_SUFFIX_PATTERN, ""));
   if (!matchBinding) throw new FormatError(`Hash assertion ${label} is not supported`);
-  return matchBinding({ ...content, alg: content.alg ?? claim.alg }, asset);
+  return matchBinding({ ...content, alg: content.alg ?? manifest.claim.alg }, asset);
 }
 
 /** Checks `c2pa.hash.multi-asset`, with which a motion photo still matches without its video. */

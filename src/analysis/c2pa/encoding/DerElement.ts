@@ -3,6 +3,7 @@ import { bytesToNumberBE } from "@noble/curves/utils.js";
 import { ByteReader } from "../../bytes/ByteReader";
 import { decodeLatin1, decodeUtf16, decodeUtf8 } from "../../bytes/text";
 import { FormatError } from "../../errors";
+import { assertEntryCount } from "../../limits";
 
 export const DerTag = {
   BOOLEAN: 0x01,
@@ -50,9 +51,7 @@ export class DerElement {
     const reader = new ByteReader(this.content);
     const children: DerElement[] = [];
     while (reader.remainingLength > 0) {
-      if (children.length === MAX_CHILD_COUNT) {
-        throw new FormatError(`DER child count exceeds MAX_CHILD_COUNT ${MAX_CHILD_COUNT}`);
-      }
+      assertEntryCount(children.length + 1, "DER child", MAX_CHILD_COUNT);
       children.push(new DerElement(reader));
     }
     this.children = children;
@@ -71,7 +70,9 @@ export class DerElement {
 
   readUnsignedInteger(): bigint {
     if (this.content.length > MAX_INTEGER_LENGTH) {
-      throw new FormatError(`DER integer length ${this.content.length} exceeds the limit`);
+      throw new FormatError(
+        `DER integer length ${this.content.length} exceeds limit ${MAX_INTEGER_LENGTH}`,
+      );
     }
     return bytesToNumberBE(this.content);
   }
@@ -125,7 +126,7 @@ function readLength(reader: ByteReader): number {
     length = length * 256 + reader.readUint8();
   }
   if (length > MAX_ENCODED_LENGTH) {
-    throw new FormatError(`DER length ${length} exceeds MAX_ENCODED_LENGTH ${MAX_ENCODED_LENGTH}`);
+    throw new FormatError(`DER length ${length} exceeds limit ${MAX_ENCODED_LENGTH}`);
   }
   return length;
 }

@@ -1,9 +1,9 @@
 import { ByteReader } from "../../bytes/ByteReader";
 import { decodeUtf8 } from "../../bytes/text";
 import { FormatError } from "../../errors";
-import { parseBoxes, type Box } from "../../formats/isobmff/boxes";
+import { type Box, parseBoxes } from "../../formats/isobmff/boxes";
+import type { Budget } from "../../limits";
 import { tryParse } from "../../tryParse";
-import type { EntryCounter } from "./EntryCounter";
 
 const TYPE_LENGTH = 4;
 const UUID_LENGTH = 16;
@@ -21,10 +21,10 @@ export interface Superbox {
 }
 
 /** Parses the superboxes among `boxes` and skips the malformed ones. */
-export function parseSuperboxes(boxes: Box[], counter: EntryCounter): Superbox[] {
+export function parseSuperboxes(boxes: Box[], budget: Budget): Superbox[] {
   return boxes.flatMap(({ type, data }) => {
     const superbox = type === "jumb" ? tryParse(() => parseSuperbox(data)) : null;
-    counter.addEntries(1 + (superbox?.children.length ?? 0));
+    budget.consume(1 + (superbox?.children.length ?? 0));
     return superbox ?? [];
   });
 }

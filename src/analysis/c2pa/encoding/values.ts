@@ -5,12 +5,6 @@ import { FormatError } from "../../errors";
 
 export type UnknownRecord = Record<string, unknown>;
 
-/** A decoded value. With `error`, it holds only what preceded the fault. */
-export interface DecodedPrefix {
-  value: unknown;
-  error?: FormatError;
-}
-
 export function toRecord(value: unknown): UnknownRecord {
   const isRecord =
     typeof value === "object" &&
@@ -42,5 +36,7 @@ export function requireBytes(value: unknown, fieldName: string): Uint8Array {
 
 export function requireUint(value: unknown, fieldName: string): number {
   if (typeof value === "number" && Number.isSafeInteger(value) && value >= 0) return value;
-  throw new FormatError(`Field ${fieldName} is not an unsigned integer`);
+  throw new FormatError(
+    `Field ${fieldName} has type ${typeof value}, expected an unsigned integer`,
+  );
 }

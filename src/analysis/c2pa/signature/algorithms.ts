@@ -1,15 +1,7 @@
 import type { HashAlgorithm } from "../../bytes/Hasher";
 import { FormatError } from "../../errors";
-import { DerTag, type DerElement } from "../encoding/DerElement";
+import { type DerElement, DerTag } from "../encoding/DerElement";
 import { toText } from "../encoding/values";
-
-/** COSE writes an ECDSA signature as r and s side by side; X.509 and CMS wrap them in DER. */
-type SignatureScheme = "ecdsa-compact" | "ecdsa-der" | "ed25519" | "rsa-pkcs1" | "rsa-pss";
-
-export interface SignatureAlgorithm {
-  scheme: SignatureScheme;
-  hash: HashAlgorithm;
-}
 
 export const EC_KEY_OID = "1.2.840.10045.2.1";
 export const ED25519_OID = "1.3.101.112";
@@ -51,6 +43,29 @@ const SIGNATURES_BY_OID: Record<string, SignatureAlgorithm> = {
   "1.2.840.113549.1.1.13": { scheme: "rsa-pkcs1", hash: "SHA-512" },
   [ED25519_OID]: { scheme: "ed25519", hash: "SHA-512" },
 };
+
+/** COSE writes an ECDSA signature as r and s side by side; X.509 and CMS wrap them in DER. */
+type SignatureScheme = "ecdsa-compact" | "ecdsa-der" | "ed25519" | "rsa-pkcs1" | "rsa-pss";
+
+export interface SignatureAlgorithm {
+  scheme: SignatureScheme;
+  hash: HashAlgorithm;
+}
+
+export interface SignedMessage {
+  /** Undefined if the algorithm is not supported. */
+  algorithm: SignatureAlgorithm | undefined;
+  message: Uint8Array;
+  signature: Uint8Array;
+}
+
+export interface SignedDigest {
+  algorithm: SignatureAlgorithm;
+  digest: Uint8Array;
+  signature: Uint8Array;
+  /** The `subjectPublicKey` field of the signer's SubjectPublicKeyInfo. */
+  key: Uint8Array;
+}
 
 /** Resolves the `alg` field of a claim or an assertion. Throws FormatError if it is unknown. */
 export function requireHashAlgorithm(alg: unknown): HashAlgorithm {

@@ -5,8 +5,8 @@ import { bitLen } from "@noble/curves/utils.js";
 const GUARD_BITS = 32;
 
 /**
- * Returns `baseField` with Barrett reduction in place of `%`, since Hermes divides a BigInt one bit
- * at a time. It is not constant-time: use it for public values only.
+ * Returns `baseField` with Barrett reduction in place of `%`. Hermes 250829098.0.17 divides a BigInt
+ * one bit at a time (`APInt::tcDivide`). The field is not constant-time: use it for public values.
  */
 export function createBarrettField(baseField: IField<bigint>): IField<bigint> {
   const modulus = baseField.ORDER;

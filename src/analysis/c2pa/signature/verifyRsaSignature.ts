@@ -7,12 +7,12 @@ import {
   numberToBytesBE,
 } from "@noble/curves/utils.js";
 
-import { concatBytes } from "../../bytes/concatBytes";
+import { concatBytes } from "../../bytes/byteArrays";
 import type { HashAlgorithm, Hasher } from "../../bytes/Hasher";
 import { FormatError } from "../../errors";
 import { DerElement } from "../encoding/DerElement";
+import type { SignedDigest } from "./algorithms";
 import { createBarrettField } from "./createBarrettField";
-import type { SignedDigest } from "./SignedMessage";
 
 const MIN_MODULUS_BITS = 2048;
 const MAX_MODULUS_BITS = 8192;

@@ -1,17 +1,42 @@
-import type { ECDSA } from "@noble/curves/abstract/weierstrass.js";
+import { eddsa, edwards } from "@noble/curves/abstract/edwards.js";
+import { ecdsa, type ECDSA, weierstrass } from "@noble/curves/abstract/weierstrass.js";
+import { ed25519 } from "@noble/curves/ed25519.js";
+import { p256, p384, p521 } from "@noble/curves/nist.js";
+import { sha256, sha384, sha512 } from "@noble/hashes/sha2.js";
+import type { CHash } from "@noble/hashes/utils.js";
 
 import { FormatError } from "../../errors";
 import { DerElement } from "../encoding/DerElement";
-import type { ValidationContext } from "../ValidationContext";
-import { EC_KEY_OID, ED25519_OID, RSA_KEY_OID, RSA_PSS_OID } from "./algorithms";
-import { ECDSA_CURVES_BY_OID, ED25519_CURVE } from "./curves";
-import type { SignedDigest, SignedMessage } from "./SignedMessage";
+import type { ValidationContext } from "../types";
+import {
+  EC_KEY_OID,
+  ED25519_OID,
+  RSA_KEY_OID,
+  RSA_PSS_OID,
+  type SignedDigest,
+  type SignedMessage,
+} from "./algorithms";
+import { createBarrettField } from "./createBarrettField";
 import { verifyRsaSignature } from "./verifyRsaSignature";
 
 const ED25519_KEY_LENGTH = 32;
 const ED25519_SIGNATURE_LENGTH = 64;
 /** Ed25519 hashes its message itself, in JavaScript. Claims have a few KiB. */
 const MAX_ED25519_MESSAGE_LENGTH = 128 * 1024;
+
+// The library's curves, rebuilt from their own parameters on fields that are fast on Hermes.
+const ECDSA_CURVES_BY_OID: Record<string, ECDSA> = {
+  "1.2.840.10045.3.1.7": createEcdsaCurve(p256, sha256),
+  "1.3.132.0.34": createEcdsaCurve(p384, sha384),
+  "1.3.132.0.35": createEcdsaCurve(p521, sha512),
+};
+
+const ED25519_CURVE = eddsa(
+  edwards(ed25519.Point.CURVE(), { Fp: createBarrettField(ed25519.Point.Fp) }),
+  sha512,
+);
+// Window size 1 turns off a lookup table that takes longer to build than several verifications.
+ED25519_CURVE.Point.BASE.precompute(1);
 
 /**
  * Verifies a signature with a DER SubjectPublicKeyInfo.
@@ -22,9 +47,9 @@ export async function verifySignature(
   publicKeyInfo: Uint8Array,
   { hasher, checkCancellation }: ValidationContext,
 ): Promise<boolean> {
-  if (!algorithm) throw new FormatError("The signature algorithm is not supported");
   const keyInfo = DerElement.parse(publicKeyInfo);
   const keyType = keyInfo.getChild(0).getChild(0).readOid();
+  if (!algorithm) throw new FormatError(`Unsupported signature algorithm for key type ${keyType}`);
   const key = keyInfo.getChild(1).readBitString();
   const digest = await hasher.hashBytes(algorithm.hash, message);
 
@@ -74,4 +99,8 @@ function verifyEd25519Signature(
     signature.length === ED25519_SIGNATURE_LENGTH &&
     ED25519_CURVE.verify(signature, message, key, { zip215: false })
   );
+}
+
+function createEcdsaCurve({ Point }: ECDSA, hash: CHash): ECDSA {
+  return ecdsa(weierstrass(Point.CURVE(), { Fp: createBarrettField(Point.Fp) }), hash);
 }

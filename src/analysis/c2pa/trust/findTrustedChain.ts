@@ -1,10 +1,10 @@
 import { fromBase64 } from "@exodus/bytes/base64.js";
 import { bytesToHex } from "@noble/curves/utils.js";
 
-import { concatBytes } from "../../bytes/concatBytes";
-import { verifySignature } from "../signature/verifySignature";
+import { concatBytes } from "../../bytes/byteArrays";
 import { ignoreFormatError } from "../../tryParse";
-import type { ValidationContext } from "../ValidationContext";
+import { verifySignature } from "../signature/verifySignature";
+import type { ValidationContext } from "../types";
 import { canIssue, canSign, type CertificatePurpose } from "./certificateConstraints";
 import { loadTrustAnchors } from "./loadTrustAnchors";
 import type { Certificate, DistinguishedName } from "./readCertificate";

@@ -1,8 +1,7 @@
+import { tryParse } from "../../tryParse";
 import { DerElement, DerTag } from "../encoding/DerElement";
 import { toText } from "../encoding/values";
-import { findDerSignatureAlgorithm } from "../signature/algorithms";
-import type { SignedMessage } from "../signature/SignedMessage";
-import { tryParse } from "../../tryParse";
+import { findDerSignatureAlgorithm, type SignedMessage } from "../signature/algorithms";
 
 const MAX_CERTIFICATE_COUNT = 10;
 const COMMON_NAME_OID = "2.5.4.3";

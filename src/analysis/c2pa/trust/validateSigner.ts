@@ -1,11 +1,10 @@
-import type { ClaimSignature } from "../signature/readClaimSignature";
 import { ignoreFormatError } from "../../tryParse";
-import type { CredentialsReport } from "../types";
-import type { ValidationContext } from "../ValidationContext";
+import type { ClaimSignature } from "../signature/claimSignature";
+import type { CredentialsReport, ValidationContext } from "../types";
 import { isChainValidAt } from "./certificateConstraints";
 import { findTrustedChain } from "./findTrustedChain";
 import { type Certificate, readCertificates } from "./readCertificate";
-import { verifyTimestamp, type Timestamp } from "./verifyTimestamp";
+import { type Timestamp, verifyTimestamp } from "./verifyTimestamp";
 
 export type SignerReport = Pick<CredentialsReport, "signerStatus" | "signedAt">;
 
@@ -17,8 +16,8 @@ export async function validateSigner(
   const trustedChain = await findSignerChain(claimSignature, context);
 
   let timestamp = await verifyTimestamp(claimSignature, context).catch(ignoreFormatError);
-  // Anyone can replace a timestamp, so a listed signer needs one from a listed authority. All that
-  // an unlisted signer states is reported as unverified, whichever authority attests the time.
+  // The timestamp is in the unprotected header, so a trusted signer needs a trusted authority. All
+  // that an untrusted signer states is reported as unverified, whichever authority attests it.
   if (trustedChain && timestamp && !(await isTimestampTrusted(timestamp, context))) {
     timestamp = null;
   }

@@ -1,4 +1,4 @@
-import { assertSurvivesCorruption } from "../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../test/assertThrowsOnlyInputErrors";
 import {
   buildAac,
   buildAiff,
@@ -9,7 +9,7 @@ import {
 import { buildId3v2Tag } from "../../../../test/builders/buildId3v2Tag";
 import { buildXmp } from "../../../../test/builders/buildXmp";
 import { joinBytes, uint16BE } from "../../../../test/builders/joinBytes";
-import { parseBytes } from "../../../../test/parseBytes";
+import { parseMedia } from "../../../../test/parseMedia";
 
 const ID3_TAG = buildId3v2Tag({ frames: { COMM: "Take 1" } });
 
@@ -26,7 +26,7 @@ test.each([
   ["streamed CAF", buildCaf({ isStreamed: true }), "audio/x-caf", 1],
   ["Opus in CAF", buildCaf({ isCompressed: true }), "audio/x-caf", 2],
 ])("describes %s", async (_, bytes, mimeType, durationSec) => {
-  const { description } = await parseBytes(bytes);
+  const { description } = await parseMedia(bytes);
 
   expect(description).toMatchObject({
     mediaType: "audio",
@@ -48,7 +48,7 @@ test.each([
     }),
   ],
 ])("reads the comment in %s", async (_, bytes) => {
-  expect((await parseBytes(bytes)).fields).toMatchObject([{ role: "comment", value: "Take 1" }]);
+  expect((await parseMedia(bytes)).fields).toMatchObject([{ role: "comment", value: "Take 1" }]);
 });
 
 test.each([
@@ -60,7 +60,7 @@ test.each([
     }),
   ],
 ])("reads the software in %s", async (_, bytes) => {
-  expect((await parseBytes(bytes)).fields).toMatchObject([{ role: "software", value: "Mixer" }]);
+  expect((await parseMedia(bytes)).fields).toMatchObject([{ role: "software", value: "Mixer" }]);
 });
 
 test.each([
@@ -69,5 +69,5 @@ test.each([
   ["AIFF", buildAiff({ samples: new Uint8Array(8), chunks: [buildAiffChunk("ANNO", "Take")] })],
   ["CAF", buildCaf({ samples: new Uint8Array(8), isCompressed: true, info: { title: "Take" } })],
 ])("throws only input errors for corrupt %s", async (_, bytes) => {
-  await assertSurvivesCorruption(bytes, parseBytes);
+  await assertThrowsOnlyInputErrors(bytes, parseMedia);
 });

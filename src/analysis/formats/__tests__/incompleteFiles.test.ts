@@ -21,7 +21,7 @@ import { buildRiffChunk } from "../../../../test/builders/buildRiffChunk";
 import { buildWav } from "../../../../test/builders/buildWav";
 import { buildWebp } from "../../../../test/builders/buildWebp";
 import { joinBytes, uint32BE, uint32LE } from "../../../../test/builders/joinBytes";
-import { parseBytes } from "../../../../test/parseBytes";
+import { parseMedia } from "../../../../test/parseMedia";
 
 const AI_XMP = { "TC260:AIGC": '{"Label":"1"}' };
 const CREDIT = "Made with Suno";
@@ -129,7 +129,7 @@ test.each([
   ["an MP3 that ends inside a later frame", buildMp3().subarray(0, -100)],
   ["an Ogg that ends between pages", truncateBefore(buildOgg(), "OggS")],
 ])("reads %s as complete", async (_, bytes) => {
-  expect(await parseBytes(bytes)).toMatchObject({ isIncomplete: false, skipped: [] });
+  expect(await parseMedia(bytes)).toMatchObject({ isIncomplete: false, skipped: [] });
 });
 
 test.each(
@@ -150,7 +150,7 @@ test.each(
     PDF: buildPdf,
   }),
 )("reads a %s file with trailing text as complete", async (_, buildFile) => {
-  const metadata = await parseBytes(joinBytes(buildFile(), TRAILER));
+  const metadata = await parseMedia(joinBytes(buildFile(), TRAILER));
 
   expect(metadata).toMatchObject({ isIncomplete: false, skipped: [] });
 });

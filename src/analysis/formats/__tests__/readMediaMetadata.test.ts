@@ -9,7 +9,7 @@ import { buildOgg } from "../../../../test/builders/buildOgg";
 import { buildPdf } from "../../../../test/builders/buildPdf";
 import { joinBytes } from "../../../../test/builders/joinBytes";
 import { padBytes } from "../../../../test/builders/padBytes";
-import { parseBytes } from "../../../../test/parseBytes";
+import { parseMedia } from "../../../../test/parseMedia";
 
 const MPEG_VIDEO = joinBytes(padBytes("\0\0\x01\xba", 32), buildMpegFrames(100));
 
@@ -24,7 +24,7 @@ test.each([
   ["an image without pixels", buildGif({ width: 0 })],
   ["a TIFF structure without an image", buildTiff({ Make: "Canon" })],
 ])("rejects %s as unreadable", async (_, bytes) => {
-  await expect(parseBytes(bytes)).rejects.toMatchObject({ rejectionCause: "unreadable" });
+  await expect(parseMedia(bytes)).rejects.toMatchObject({ rejectionCause: "unreadable" });
 });
 
 test.each([
@@ -45,7 +45,7 @@ test.each([
     buildOgg({ codec: { identification: joinBytes("OVP80"), commentPrefix: "" } }),
   ],
 ])("names %s as %s", async (_, formatName, bytes) => {
-  await expect(parseBytes(bytes)).rejects.toMatchObject({
+  await expect(parseMedia(bytes)).rejects.toMatchObject({
     rejectionCause: "unsupported_format",
     formatName,
   });

@@ -3,7 +3,7 @@ import { type ByteSource, createRangeSource } from "../../bytes/ByteSource";
 import type { MediaMetadata } from "../../MediaMetadata";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { type AudioFrame, findFrameStream, measureFrameStream } from "../frameStreams";
-import { collectTrailingTags } from "../mp3/collectTrailingTags";
+import { collectTrailingTags } from "../mp3/streamTags";
 
 const HEADER_SIZE = 7;
 const CRC_SIZE = 2;

@@ -1,11 +1,10 @@
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
-import { readMetadataBlock } from "../../bytes/readMetadataBlock";
-import { readPrefix } from "../../bytes/readPrefix";
+import { readMetadataBlock, readPrefix } from "../../bytes/rangeReads";
 import { decodeUtf8 } from "../../bytes/text";
 import { FormatError } from "../../errors";
 import type { FieldRole, MediaMetadata } from "../../MediaMetadata";
-import { createTagFields } from "../../metadata/mediaTags/createTagFields";
+import { createTagFields } from "../../metadata/fields";
 import { readUntypedFields } from "../../metadata/mediaTags/readUntypedFields";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { collectXmpRange } from "../../metadata/xmp/collectXmp";

@@ -3,7 +3,7 @@ import { hasSignature } from "../../bytes/hasSignature";
 import type { MediaMetadata } from "../../MediaMetadata";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { measureFrameStream } from "../frameStreams";
-import { collectTrailingTags } from "../mp3/collectTrailingTags";
+import { collectTrailingTags } from "../mp3/streamTags";
 
 const FRAMES_PER_SECOND = 50;
 

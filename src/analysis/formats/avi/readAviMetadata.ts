@@ -1,13 +1,12 @@
 import type { ByteSource } from "../../bytes/ByteSource";
-import { readPrefix } from "../../bytes/readPrefix";
+import { readPrefix } from "../../bytes/rangeReads";
 import { FormatError } from "../../errors";
 import type { FileDescription, MediaMetadata } from "../../MediaMetadata";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
-import { computeDuration } from "../timing";
 import { type Chunk, findChunk, LIST_HEADER_SIZE, listChunks, listSubchunks } from "../riff/chunks";
-import { collectChunkMetadata } from "../riff/collectChunkMetadata";
-import { collectManifestChunk } from "../riff/collectManifestChunk";
+import { collectChunkMetadata, collectManifestChunk } from "../riff/collectChunkMetadata";
 import { examineFormEnd } from "../riff/examineFormEnd";
+import { computeDuration } from "../timing";
 
 const STREAM_CHUNK_NAMES = ["avih", "idx1", "RIFF"];
 const MAIN_HEADER_WIDTH_OFFSET = 32;
@@ -45,7 +44,11 @@ async function readDescription(source: ByteSource, chunks: Chunk[]): Promise<Fil
   }
   const stream = streams.find(({ isVideo }) => isVideo) ?? streams[0];
   const mainHeader = findChunk(chunks, "avih");
-  if (!mainHeader || !stream) throw new FormatError("AVI file lacks an avih chunk or a stream");
+  if (!mainHeader || !stream) {
+    throw new FormatError(
+      `None of ${chunks.length} header chunks is ${mainHeader ? "strl" : "avih"}`,
+    );
+  }
 
   const description: FileDescription = {
     format: "avi",

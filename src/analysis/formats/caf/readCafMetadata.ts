@@ -1,12 +1,10 @@
-import { assertEntryCount } from "../../assertEntryCount";
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
-import { readMetadataBlock } from "../../bytes/readMetadataBlock";
-import { readPrefix } from "../../bytes/readPrefix";
+import { readMetadataBlock, readPrefix } from "../../bytes/rangeReads";
 import { decodeUtf8 } from "../../bytes/text";
-import { MAX_ENTRY_COUNT } from "../../limits";
+import { assertEntryCount, MAX_ENTRY_COUNT } from "../../limits";
 import type { MediaMetadata } from "../../MediaMetadata";
-import { createTagFields } from "../../metadata/mediaTags/createTagFields";
+import { createTagFields } from "../../metadata/fields";
 import { readUntypedFields } from "../../metadata/mediaTags/readUntypedFields";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { findBox, requireBox } from "../isobmff/boxes";

@@ -1,15 +1,14 @@
 import { ByteReader } from "../../bytes/ByteReader";
 import { type ByteRange, type ByteSource, createRangeSource } from "../../bytes/ByteSource";
-import { readPrefix } from "../../bytes/readPrefix";
+import { readPrefix } from "../../bytes/rangeReads";
 import { FormatError } from "../../errors";
 import { MAX_ENTRY_COUNT } from "../../limits";
 import type { MediaMetadata } from "../../MediaMetadata";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { collectVorbisComments } from "../../metadata/vorbis/collectVorbisComments";
-import { collectTrailingTags } from "../mp3/collectTrailingTags";
+import { collectTrailingTags } from "../mp3/streamTags";
 import { computeDuration } from "../timing";
-import { lacksLastFrame } from "./lacksLastFrame";
-import { parseStreamInfo } from "./parseStreamInfo";
+import { lacksLastFrame, parseStreamInfo } from "./audioStream";
 
 const SIGNATURE_SIZE = 4;
 const BLOCK_HEADER_SIZE = 4;

@@ -1,20 +1,20 @@
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
 import { hasSignature } from "../../bytes/hasSignature";
-import { readMetadataBlock } from "../../bytes/readMetadataBlock";
+import { readMetadataBlock } from "../../bytes/rangeReads";
 import { decodeUtf8 } from "../../bytes/text";
 import type { MediaMetadata, MetadataField, NamedBox } from "../../MediaMetadata";
-import { createTextFields } from "../../metadata/createTextFields";
+import { createTextFields } from "../../metadata/fields";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { collectXmpRange } from "../../metadata/xmp/collectXmp";
 import {
   C2PA_EXTENSION_HEADER,
   EXTENSION_HEADER_SIZE,
+  joinSubBlocks,
   listGifBlocks,
   recordMissingTrailer,
   SIGNATURE_SIZE,
-} from "./listGifBlocks";
-import { joinSubBlocks } from "./subBlocks";
+} from "./blocks";
 
 const XMP_EXTENSION_HEADER = "\x21\xff\x0bXMP DataXMP";
 /** XMP is not split into sub-blocks. This trailer leads any sub-block walk to a terminator. */

@@ -1,12 +1,11 @@
-import { type ByteSource, createMemorySource } from "../../bytes/ByteSource";
-import { createSegmentedSource } from "../../bytes/createSegmentedSource";
+import { type ByteSource, createMemorySource, createSegmentedSource } from "../../bytes/ByteSource";
 import { inflateZlib } from "../../bytes/inflate";
-import { readMetadataBlock } from "../../bytes/readMetadataBlock";
+import { readMetadataBlock } from "../../bytes/rangeReads";
 import { FormatError } from "../../errors";
+import type { PixelSize } from "../../MediaMetadata";
 import { collectExif } from "../../metadata/exif/collectExif";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { collectXmp } from "../../metadata/xmp/collectXmp";
-import type { PixelSize } from "../../pixels/types";
 import {
   type Box,
   type BoxHeader,
@@ -16,8 +15,7 @@ import {
   requireBox,
   VERSION_AND_FLAGS_SIZE,
 } from "../isobmff/boxes";
-import { listMetadataItems } from "./listMetadataItems";
-import { parseItemLocations } from "./parseItemLocations";
+import { listMetadataItems, parseItemLocations } from "./items";
 import { parsePrimaryItemSize } from "./parsePrimaryItemSize";
 
 export const HEIF_BLOCK = "HEIF";

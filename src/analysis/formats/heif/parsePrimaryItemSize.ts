@@ -1,6 +1,7 @@
-import { assertEntryCount } from "../../assertEntryCount";
 import { ByteReader } from "../../bytes/ByteReader";
 import { FormatError } from "../../errors";
+import { assertEntryCount } from "../../limits";
+import type { PixelSize } from "../../MediaMetadata";
 import {
   type Box,
   findBox,
@@ -9,7 +10,6 @@ import {
   requireBox,
   VERSION_AND_FLAGS_SIZE,
 } from "../isobmff/boxes";
-import type { PixelSize } from "../../pixels/types";
 
 const WIDE_INDEX_FLAG = 0x1;
 

@@ -1,7 +1,9 @@
-import { assertEntryCount } from "../../assertEntryCount";
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
+import { findInTail } from "../../bytes/rangeReads";
 import { FormatError } from "../../errors";
+import { assertEntryCount, MAX_ENTRY_COUNT } from "../../limits";
+import type { MetadataCollector } from "../../metadata/MetadataCollector";
 
 /** A full box starts its data with a version byte and 24 bits of flags. */
 export const VERSION_AND_FLAGS_SIZE = 4;
@@ -10,6 +12,13 @@ const HEADER_SIZE = 8;
 const LARGE_HEADER_SIZE = 16;
 const SIZE_TO_PARENT_END = 0;
 const SIZE_IS_64_BIT = 1;
+
+const LEADING_FRAGMENT_COUNT = 16;
+const FRAGMENT_TAIL_LENGTH = 1024 * 1024;
+/** The type of a movie fragment and the header of its first child. */
+const FRAGMENT_SIGNATURE = "moof\0\0\0\x10mfhd";
+/** A trailer also parses as a truncated box, but not as one of these. */
+const CONTENT_TYPE_PATTERN = /^(ftyp|moov|moof|mdat|meta|udta|uuid|jxl.|jbrd|brob|jumb|Exif|xml )$/;
 
 /** The position of a box in a file. The 16-byte user type of a `uuid` box counts as its data. */
 export interface BoxHeader {
@@ -131,4 +140,33 @@ export function getDataRange(box: BoxHeader): ByteRange {
 export function readVersionAndFlags(reader: ByteReader): { version: number; flags: number } {
   const bits = reader.readUint32BE();
   return { version: bits >>> 24, flags: bits & 0xffffff };
+}
+
+/**
+ * Lists the top-level boxes. A fragmented movie can have thousands of them, and keeps its metadata
+ * before the first fragment or after the last, so the fragments in its middle are omitted.
+ */
+export async function listTopLevelBoxes(
+  source: ByteSource,
+  collector: MetadataCollector,
+): Promise<BoxHeader[]> {
+  const boxes: BoxHeader[] = [];
+  let fragmentCount = 0;
+  let box = await readBoxHeader(source, 0, source.size);
+  while (box && boxes.length <= MAX_ENTRY_COUNT) {
+    boxes.push(box);
+    collector.isIncomplete = box.isTruncated && CONTENT_TYPE_PATTERN.test(box.type);
+    let nextOffset = box.endOffset;
+    if (box.type === "moof" && ++fragmentCount === LEADING_FRAGMENT_COUNT) {
+      nextOffset = Math.max(nextOffset, await findLastFragment(source));
+    }
+    box = await readBoxHeader(source, nextOffset, source.size);
+  }
+  return collector.limitEntries("ISO BMFF", boxes);
+}
+
+/** Returns 0 if the last fragment exceeds the tail; fragments that large are few enough to walk. */
+async function findLastFragment(source: ByteSource): Promise<number> {
+  const typeOffset = await findInTail(source, FRAGMENT_TAIL_LENGTH, FRAGMENT_SIGNATURE, () => true);
+  return typeOffset === null ? 0 : typeOffset - BOX_SIZE_LENGTH;
 }

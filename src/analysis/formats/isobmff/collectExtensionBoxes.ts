@@ -1,8 +1,7 @@
 import { toHex } from "@exodus/bytes/hex.js";
 
 import { type ByteRange, type ByteSource, createRangeSource } from "../../bytes/ByteSource";
-import { readMetadataBlock } from "../../bytes/readMetadataBlock";
-import { readPrefix } from "../../bytes/readPrefix";
+import { readMetadataBlock, readPrefix } from "../../bytes/rangeReads";
 import { decodeLatin1 } from "../../bytes/text";
 import { FormatError } from "../../errors";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";

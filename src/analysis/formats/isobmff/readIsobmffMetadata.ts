@@ -1,12 +1,11 @@
 import type { ByteSource } from "../../bytes/ByteSource";
-import { readPrefix } from "../../bytes/readPrefix";
+import { readPrefix } from "../../bytes/rangeReads";
 import type { FileDescription, MediaMetadata, MediaType } from "../../MediaMetadata";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { collectHeifImage } from "../heif/collectHeifImage";
 import { collectMovie, type MovieContent } from "../mp4/collectMovie";
-import { type BoxHeader, findBox, getDataRange } from "./boxes";
+import { type BoxHeader, findBox, getDataRange, listTopLevelBoxes } from "./boxes";
 import { collectExtensionBoxes } from "./collectExtensionBoxes";
-import { listTopLevelBoxes } from "./listTopLevelBoxes";
 
 const AVIF_BRANDS = ["avif", "avis"];
 const IMAGE_BRAND_PATTERN = /^(avi[fs]|mif[12]|msf1|he[iv][cxms])$/;

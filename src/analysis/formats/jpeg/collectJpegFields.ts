@@ -1,16 +1,14 @@
+import { concatBytes, decodeUintBE } from "../../bytes/byteArrays";
 import type { ByteSource } from "../../bytes/ByteSource";
-import { concatBytes } from "../../bytes/concatBytes";
-import { decodeUintBE } from "../../bytes/decodeUintBE";
 import { hasSignature } from "../../bytes/hasSignature";
 import { decodeLatin1, decodeUtf8 } from "../../bytes/text";
-import { createTextFields } from "../../metadata/createTextFields";
 import { collectExif, EXIF_HEADER_SIZE, EXIF_SIGNATURE } from "../../metadata/exif/collectExif";
 import { TIFF_SIGNATURES } from "../../metadata/exif/TiffDecoder";
+import { createTextFields } from "../../metadata/fields";
 import { collectIptc, PHOTOSHOP_SIGNATURE } from "../../metadata/iptc/collectIptc";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { collectXmp, collectXmpRange, XMP_SIGNATURE } from "../../metadata/xmp/collectXmp";
-import { readPayloadParts } from "./readPayloadParts";
-import type { JpegSegment } from "./segments";
+import { type JpegSegment, readPayloadParts } from "./segments";
 
 const EXTENDED_XMP_SIGNATURE = "http://ns.adobe.com/xmp/extension/\0";
 /** The signature is followed by a 32-character digest, the full length and the part's offset. */

@@ -2,19 +2,17 @@ import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
 import { hasSignature } from "../../bytes/hasSignature";
 import { FormatError } from "../../errors";
-import type { MediaMetadata } from "../../MediaMetadata";
+import type { MediaMetadata, PixelSize } from "../../MediaMetadata";
 import { applyOrientation, findOrientation } from "../../metadata/exif/orientation";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { collectSamsungTrailer } from "../../metadata/samsung/collectSamsungTrailer";
-import type { PixelSize } from "../../pixels/types";
 import { collectJpegFields } from "./collectJpegFields";
-import { listJpegBoxes } from "./listJpegBoxes";
-import { findManifestSegments, readManifestParts } from "./manifestSegments";
+import { findManifestSegments, listJpegBoxes, readManifestParts } from "./manifestStore";
 import { isImageDataIncomplete } from "./scans/isImageDataIncomplete";
 import { type JpegSegment, listSegments } from "./segments";
 
-/** The most that a wrong segment length can leave unaccounted for. */
-const MAX_STRAY_BYTES = 64 * 1024;
+/** The longest gap that a wrong segment length can leave between two segments. */
+const MAX_GAP_LENGTH = 64 * 1024;
 const END_MARKER = "\xff\xd9";
 
 export async function readJpegMetadata(
@@ -52,7 +50,7 @@ async function recordMissingEnd(
     await collector.tryReadBlock("JPEG", async () => {
       collector.isIncomplete = await isImageDataIncomplete(source, headerLength);
     });
-  } else if (lastSegment?.name !== "EOI" && source.size - headerLength < MAX_STRAY_BYTES) {
+  } else if (lastSegment?.name !== "EOI" && source.size - headerLength < MAX_GAP_LENGTH) {
     collector.isIncomplete = true;
   } else {
     collector.skipPart("JPEG", "malformed");
@@ -61,7 +59,7 @@ async function recordMissingEnd(
 
 /** Lists the segments through the header of the first scan. */
 export function listHeaderSegments(source: ByteSource): Promise<JpegSegment[]> {
-  return listSegments(source, 0, "SOS", MAX_STRAY_BYTES);
+  return listSegments(source, 0, "SOS", MAX_GAP_LENGTH);
 }
 
 export function hasScanHeader(headerSegments: JpegSegment[]): boolean {

@@ -1,5 +1,6 @@
-import { assertEntryCount } from "../../assertEntryCount";
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
+import { readMetadataBlock } from "../../bytes/rangeReads";
+import { assertEntryCount, Budget } from "../../limits";
 
 const MARKER_PREFIX = 0xff;
 const FIRST_MARKER = 0xc0;
@@ -31,7 +32,7 @@ export interface JpegSegment {
 
 /**
  * Lists the segments from `startOffset` through the first one named `lastName`. Like a decoder, it
- * skips fill bytes, stray bytes and entropy-coded data, but stops at a gap over `maxGapLength`.
+ * skips fill bytes, extraneous bytes and entropy-coded data, but stops at a gap over `maxGapLength`.
  */
 export async function listSegments(
   source: ByteSource,
@@ -97,4 +98,20 @@ function parseSegment(
     payload,
     prefix,
   };
+}
+
+/** Reads the parts of a block that spans `segments`, omitting the header of each payload. */
+export async function readPayloadParts(
+  source: ByteSource,
+  segments: JpegSegment[],
+  getHeaderSize: (segment: JpegSegment) => number,
+): Promise<Uint8Array[]> {
+  const budget = new Budget();
+  const parts: Uint8Array[] = [];
+  for (const segment of segments) {
+    budget.consume(segment.payload.length);
+    const payload = await readMetadataBlock(source, segment.payload);
+    parts.push(payload.subarray(getHeaderSize(segment)));
+  }
+  return parts;
 }

@@ -1,5 +1,5 @@
 import { FormatError } from "../../errors";
-import type { PixelSize } from "../../pixels/types";
+import type { PixelSize } from "../../MediaMetadata";
 
 /** For each value of a two-bit selector, the value's base and the number of bits that add to it. */
 export interface IntegerCoding {

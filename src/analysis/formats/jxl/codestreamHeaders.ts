@@ -1,9 +1,9 @@
-// Field names are those of ISO/IEC 18181-1.
 import type { ByteSource } from "../../bytes/ByteSource";
 import { hasSignature } from "../../bytes/hasSignature";
 import { FormatError } from "../../errors";
+import { assertEntryCount } from "../../limits";
+import type { PixelSize } from "../../MediaMetadata";
 import { applyOrientation } from "../../metadata/exif/orientation";
-import type { PixelSize } from "../../pixels/types";
 import { CodestreamReader } from "./CodestreamReader";
 
 export const CODESTREAM_SIGNATURE = "\xff\x0a";
@@ -165,9 +165,7 @@ function sumSectionLengths(reader: CodestreamReader, { size, groupWidth }: Frame
   const groupCount = countGroups(groupWidth);
   // Two global sections, and a low-frequency group for each 8 × 8 groups.
   const sectionCount = groupCount === 1 ? 1 : 2 + countGroups(8 * groupWidth) + groupCount;
-  if (sectionCount > MAX_SECTION_COUNT) {
-    throw new FormatError(`Section count ${sectionCount} exceeds limit ${MAX_SECTION_COUNT}`);
-  }
+  assertEntryCount(sectionCount, "Section", MAX_SECTION_COUNT);
   reader.assertField("permuted_toc", 1, 0);
   reader.skipPadding();
   let length = 0;

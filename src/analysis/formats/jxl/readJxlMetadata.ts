@@ -1,19 +1,16 @@
 import { latin1fromString } from "@exodus/bytes/single-byte.js";
 
-import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
-import { createSegmentedSource } from "../../bytes/createSegmentedSource";
-import { decompressBrotli } from "../../bytes/decompressBrotli";
+import { decompressBrotli } from "../../bytes/brotli";
+import { type ByteRange, type ByteSource, createSegmentedSource } from "../../bytes/ByteSource";
 import { hasSignature } from "../../bytes/hasSignature";
-import { readMetadataBlock } from "../../bytes/readMetadataBlock";
-import { readPrefix } from "../../bytes/readPrefix";
+import { readMetadataBlock, readPrefix } from "../../bytes/rangeReads";
 import { decodeLatin1 } from "../../bytes/text";
 import type { MediaMetadata } from "../../MediaMetadata";
 import { collectExif } from "../../metadata/exif/collectExif";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { collectXmp } from "../../metadata/xmp/collectXmp";
 import { ignoreFormatError } from "../../tryParse";
-import { type BoxHeader, getDataRange } from "../isobmff/boxes";
-import { listTopLevelBoxes } from "../isobmff/listTopLevelBoxes";
+import { type BoxHeader, getDataRange, listTopLevelBoxes } from "../isobmff/boxes";
 import { CODESTREAM_SIGNATURE, parseImageSize, readDeclaredLength } from "./codestreamHeaders";
 
 export const JXL_SIGNATURES = [CODESTREAM_SIGNATURE, "\0\0\0\x0cJXL \r\n\x87\n"];

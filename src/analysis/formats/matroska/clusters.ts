@@ -1,14 +1,14 @@
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
-import { readPrefix } from "../../bytes/readPrefix";
+import { readPrefix } from "../../bytes/rangeReads";
 import {
+  ELEMENT_IDS,
   type ElementHeader,
   findLastElement,
   getEndOffset,
+  MasterElement,
   readElementHeader,
-} from "./elementHeaders";
-import { ELEMENT_IDS } from "./elementIds";
-import { MasterElement } from "./MasterElement";
+} from "./elements";
 
 const MAX_LEADING_ELEMENT_COUNT = 64;
 const CLUSTER_TAIL_LENGTH = 1536 * 1024;

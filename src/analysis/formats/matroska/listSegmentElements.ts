@@ -1,14 +1,14 @@
 import type { ByteSource } from "../../bytes/ByteSource";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import {
+  ELEMENT_IDS,
   type ElementHeader,
   findLastElement,
   getEndOffset,
+  MasterElement,
   MAX_HEADER_SIZE,
   readElementHeader,
-} from "./elementHeaders";
-import { ELEMENT_IDS } from "./elementIds";
-import { MasterElement } from "./MasterElement";
+} from "./elements";
 import { MATROSKA_BLOCK } from "./tagFields";
 
 const MAX_ELEMENT_COUNT = 256;

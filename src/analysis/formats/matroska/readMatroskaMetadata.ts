@@ -1,25 +1,43 @@
 import type { ByteSource } from "../../bytes/ByteSource";
 import { FormatError } from "../../errors";
-import type { MediaMetadata } from "../../MediaMetadata";
+import type { MediaMetadata, PixelSize } from "../../MediaMetadata";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
-import { collectSeiUserData, SEI_BLOCK } from "../../metadata/sei/collectSeiUserData";
+import {
+  collectSeiUserData,
+  type NalStream,
+  SEI_BLOCK,
+} from "../../metadata/sei/collectSeiUserData";
 import { computeDuration, computeVideoTiming, formatCreationTime } from "../timing";
 import { locateFirstFrame, readLastTimestamp } from "./clusters";
 import {
+  ELEMENT_IDS,
   type ElementHeader,
   getEndOffset,
+  MasterElement,
   MAX_HEADER_SIZE,
   readElementHeader,
-} from "./elementHeaders";
-import { ELEMENT_IDS } from "./elementIds";
-import { findVideoTrack } from "./findVideoTrack";
+} from "./elements";
 import { listSegmentElements } from "./listSegmentElements";
-import { MasterElement } from "./MasterElement";
 import { collectTags, findTrackDuration, listInfoFields, MATROSKA_BLOCK } from "./tagFields";
 
 const NANOSECONDS_PER_SECOND = 1e9;
 const DEFAULT_TIMESTAMP_SCALE = 1e6;
 const EPOCH_MS = Date.UTC(2001, 0, 1);
+
+const VIDEO_TRACK_TYPE = 1;
+const NAL_CODEC_NAMES = new Map<string, NalStream["codecName"]>([
+  ["V_MPEG4/ISO/AVC", "H.264"],
+  ["V_MPEGH/ISO/HEVC", "H.265"],
+]);
+
+interface VideoTrack {
+  trackNumber: number;
+  trackUid: number;
+  /** 0 if the frame rate varies. */
+  frameDurationNs: number;
+  size: PixelSize;
+  nalStream: NalStream | undefined;
+}
 
 /** Reads a Matroska or WebM file. */
 export async function readMatroskaMetadata(
@@ -37,7 +55,7 @@ export async function readMatroskaMetadata(
 
   const elements = await listSegmentElements(source, segment, collector);
   const tracks = elements.find(({ id }) => id === ELEMENT_IDS.tracks);
-  if (!tracks) throw new FormatError("Segment lacks a Tracks element");
+  if (!tracks) throw new FormatError(`None of ${elements.length} Segment children is Tracks`);
   const videoTrack = findVideoTrack(await MasterElement.read(source, tracks));
 
   const info = elements.find(({ id }) => id === ELEMENT_IDS.info);
@@ -90,4 +108,29 @@ async function collectInfo(
   // A live recorder cannot seek back to store the duration.
   const tickCount = info.getFloat(ELEMENT_IDS.duration) || (await readLastTimestamp(source));
   return computeDuration(tickCount * timestampScale, NANOSECONDS_PER_SECOND);
+}
+
+function findVideoTrack(tracks: MasterElement): VideoTrack | null {
+  const entry = tracks
+    .listMasters(ELEMENT_IDS.trackEntry)
+    .find((track) => track.getUnsigned(ELEMENT_IDS.trackType) === VIDEO_TRACK_TYPE);
+  if (!entry) return null;
+
+  const codecName = NAL_CODEC_NAMES.get(entry.getText(ELEMENT_IDS.codecId));
+  return {
+    trackNumber: entry.getUnsigned(ELEMENT_IDS.trackNumber),
+    trackUid: entry.getUnsigned(ELEMENT_IDS.trackUid),
+    frameDurationNs: entry.getUnsigned(ELEMENT_IDS.defaultDuration),
+    size: getDisplayedSize(entry.getMaster(ELEMENT_IDS.video)),
+    nalStream: codecName && { codecName, configuration: entry.getBytes(ELEMENT_IDS.codecPrivate) },
+  };
+}
+
+function getDisplayedSize(video: MasterElement): PixelSize {
+  const width = video.getUnsigned(ELEMENT_IDS.pixelWidth);
+  const height = video.getUnsigned(ELEMENT_IDS.pixelHeight);
+  const rollDegrees = video
+    .getMaster(ELEMENT_IDS.projection)
+    .getFloat(ELEMENT_IDS.projectionPoseRoll);
+  return Math.abs(rollDegrees) === 90 ? { width: height, height: width } : { width, height };
 }

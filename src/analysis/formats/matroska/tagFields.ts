@@ -1,10 +1,8 @@
-import { assertEntryCount } from "../../assertEntryCount";
-import { MAX_NESTING_DEPTH } from "../../limits";
+import { assertEntryCount, MAX_NESTING_DEPTH } from "../../limits";
 import type { MetadataField } from "../../MediaMetadata";
-import { createTagFields } from "../../metadata/mediaTags/createTagFields";
+import { createTagFields } from "../../metadata/fields";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
-import { ELEMENT_IDS } from "./elementIds";
-import { MasterElement } from "./MasterElement";
+import { ELEMENT_IDS, MasterElement } from "./elements";
 
 export const MATROSKA_BLOCK = "Matroska";
 

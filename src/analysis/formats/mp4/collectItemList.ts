@@ -1,12 +1,12 @@
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
-import { readMetadataBlock } from "../../bytes/readMetadataBlock";
+import { readMetadataBlock } from "../../bytes/rangeReads";
 import { decodeUtf16, decodeUtf8 } from "../../bytes/text";
 import { MAX_ENTRY_COUNT } from "../../limits";
 import type { MetadataField } from "../../MediaMetadata";
-import { createTagFields } from "../../metadata/mediaTags/createTagFields";
+import { createTagFields } from "../../metadata/fields";
 import { isText } from "../../metadata/mediaTags/readUntypedFields";
-import type { MetadataCollector } from "../../metadata/MetadataCollector";
+import { type MetadataCollector, recordUnlistedData } from "../../metadata/MetadataCollector";
 import {
   type Box,
   type BoxHeader,
@@ -17,7 +17,6 @@ import {
   readBoxHeader,
   VERSION_AND_FLAGS_SIZE,
 } from "../isobmff/boxes";
-import { recordUnlistedData } from "../recordUnlistedData";
 
 export const MP4_BLOCK = "MP4";
 const KEYS_HEADER_SIZE = 8;
@@ -47,7 +46,7 @@ export async function collectItemList(
   }
 }
 
-/** Lists the children of `parent` up to a fault or the entry limit, which `collector` records. */
+/** Lists the children of `parent` up to an error or the entry limit, which `collector` records. */
 export async function listReadableChildren(
   source: ByteSource,
   parent: BoxHeader,

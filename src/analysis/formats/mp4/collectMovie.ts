@@ -1,17 +1,24 @@
-import type { ByteSource } from "../../bytes/ByteSource";
-import { decodeUintBE } from "../../bytes/decodeUintBE";
+import { decodeUintBE } from "../../bytes/byteArrays";
+import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
 import { FormatError } from "../../errors";
-import type { FileDescription, MediaType } from "../../MediaMetadata";
-import { createTagFields } from "../../metadata/mediaTags/createTagFields";
+import type { FileDescription, MediaType, PixelSize } from "../../MediaMetadata";
+import { createTagFields } from "../../metadata/fields";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
+import { collectSeiUserData, SEI_BLOCK } from "../../metadata/sei/collectSeiUserData";
 import { collectHeifImage, HEIF_BLOCK } from "../heif/collectHeifImage";
-import { BOX_SIZE_LENGTH, type BoxHeader, findBox } from "../isobmff/boxes";
+import { BOX_SIZE_LENGTH, type BoxHeader, findBox, requireBox } from "../isobmff/boxes";
 import { MP4_BLOCK } from "./collectItemList";
 import { collectMovieTags } from "./collectMovieTags";
 import { collectMovieTiming } from "./collectMovieTiming";
-import { collectVideoTrack } from "./collectVideoTrack";
-import { readMovie, type Track, TRACK_BLOCK } from "./readMovie";
-import { listSampleTableBoxes, readLastChunkOffset } from "./sampleTable";
+import { readTrackHeader } from "./headerBoxes";
+import { readMovie, type Track, TRACK_BLOCK, type VideoTrack } from "./readMovie";
+import { readTrackFragments } from "./readTrackFragments";
+import {
+  listSampleTableBoxes,
+  locateFirstSample,
+  readLastChunkOffset,
+  readVisualSampleEntry,
+} from "./sampleTable";
 
 /** By handler type, in the order in which tracks decide what a file is. */
 const MEDIA_TYPES = new Map<string, MediaType>([
@@ -19,6 +26,9 @@ const MEDIA_TYPES = new Map<string, MediaType>([
   ["pict", "image"],
   ["soun", "audio"],
 ]);
+
+/** Some muxers give each track its own fragments, so video need not be in the first. */
+const MAX_SEARCHED_FRAGMENT_COUNT = 8;
 
 export type MovieContent = Omit<FileDescription, "format" | "mimeType">;
 
@@ -67,7 +77,7 @@ function selectMainTrack(tracks: Track[]): { track: Track; mediaType: MediaType 
   throw new FormatError(`None of ${tracks.length} tracks is video, images or audio`);
 }
 
-/** Finds the truncations that leave no box cut short. */
+/** Detects a truncation at a box boundary, or inside an `mdat` of size 0. */
 async function lacksMediaData(
   source: ByteSource,
   topLevelBoxes: BoxHeader[],
@@ -78,4 +88,42 @@ async function lacksMediaData(
   if (lastBox?.type !== "mdat") return true;
   const isStreamed = decodeUintBE(await source.readRange(lastBox.offset, BOX_SIZE_LENGTH)) === 0;
   return isStreamed && (await readLastChunkOffset(source, tableBoxes)) >= source.size;
+}
+
+/** Collects the SEI user data of the track's first sample and returns its displayed size. */
+async function collectVideoTrack(
+  source: ByteSource,
+  track: VideoTrack,
+  fragmentBoxes: BoxHeader[],
+  collector: MetadataCollector,
+): Promise<PixelSize> {
+  const header = await readTrackHeader(source, requireBox(track.trackBoxes, "tkhd"));
+  const { tableBoxes } = track;
+  const { nalStream, ...codedSize } = await readVisualSampleEntry(source, tableBoxes);
+
+  if (nalStream) {
+    await collector.tryReadBlock(SEI_BLOCK, async () => {
+      const sample =
+        (await locateFirstSample(source, tableBoxes)) ??
+        (await locateFirstFragmentSample(source, fragmentBoxes, header.trackId));
+      if (sample) await collectSeiUserData(source, sample, nalStream, collector);
+    });
+  }
+
+  // The track header accounts for non-square pixels, but some muxers leave its size at 0.
+  const { width, height } = header.width > 0 && header.height > 0 ? header : codedSize;
+  return header.isQuarterTurned ? { width: height, height: width } : { width, height };
+}
+
+async function locateFirstFragmentSample(
+  source: ByteSource,
+  fragmentBoxes: BoxHeader[],
+  trackId: number,
+): Promise<ByteRange | null> {
+  for (const fragmentBox of fragmentBoxes.slice(0, MAX_SEARCHED_FRAGMENT_COUNT)) {
+    const fragments = await readTrackFragments(source, fragmentBox);
+    const sample = fragments.find((fragment) => fragment.trackId === trackId)?.firstSample;
+    if (sample) return sample;
+  }
+  return null;
 }

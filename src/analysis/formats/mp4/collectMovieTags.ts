@@ -1,10 +1,10 @@
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
 import { hasSignature } from "../../bytes/hasSignature";
-import { readMetadataBlock } from "../../bytes/readMetadataBlock";
+import { readMetadataBlock } from "../../bytes/rangeReads";
 import { decodeUtf16, decodeUtf8 } from "../../bytes/text";
 import type { MetadataField } from "../../MediaMetadata";
-import { createTagFields } from "../../metadata/mediaTags/createTagFields";
+import { createTagFields } from "../../metadata/fields";
 import { readUntypedFields } from "../../metadata/mediaTags/readUntypedFields";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { collectXmpRange } from "../../metadata/xmp/collectXmp";

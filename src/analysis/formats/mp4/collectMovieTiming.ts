@@ -25,7 +25,7 @@ export async function collectMovieTiming(
     return computeDuration(header.duration, header.timescale);
   }
 
-  // The headers do not count fragments, so a fragmented movie is timed by its last one.
+  // The headers do not count fragments, so the last fragment gives the duration.
   const defaultDurations = await readDefaultSampleDurations(source, movie);
   const fragments = await readTrackFragments(source, lastFragmentBox, defaultDurations);
   let durationSec = 0;

@@ -1,6 +1,6 @@
 import type { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
-import { readPrefix } from "../../bytes/readPrefix";
+import { readPrefix } from "../../bytes/rangeReads";
 import { type BoxHeader, getDataRange, readVersionAndFlags } from "../isobmff/boxes";
 
 const UNKNOWN_DURATIONS = [2 ** 32 - 1, 2 ** 64];

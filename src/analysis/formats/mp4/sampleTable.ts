@@ -1,6 +1,6 @@
+import { decodeUintBE } from "../../bytes/byteArrays";
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
-import { decodeUintBE } from "../../bytes/decodeUintBE";
-import { readPrefix } from "../../bytes/readPrefix";
+import { readPrefix } from "../../bytes/rangeReads";
 import { FormatError } from "../../errors";
 import type { NalStream } from "../../metadata/sei/collectSeiUserData";
 import {

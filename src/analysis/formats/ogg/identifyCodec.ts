@@ -1,8 +1,8 @@
+import { decodeUintBE } from "../../bytes/byteArrays";
 import { ByteReader } from "../../bytes/ByteReader";
-import { decodeUintBE } from "../../bytes/decodeUintBE";
 import { hasSignature } from "../../bytes/hasSignature";
-import type { PixelSize } from "../../pixels/types";
-import { parseStreamInfo } from "../flac/parseStreamInfo";
+import type { PixelSize } from "../../MediaMetadata";
+import { parseStreamInfo } from "../flac/audioStream";
 import { computeDuration } from "../timing";
 
 const OPUS_GRANULE_RATE = 48000;

@@ -1,6 +1,6 @@
-import { assertEntryCount } from "../../assertEntryCount";
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
 import { FormatError } from "../../errors";
+import { assertEntryCount } from "../../limits";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { MAX_PAGE_SIZE, readPage } from "./pages";
 
@@ -56,11 +56,7 @@ async function addHeaderPages(source: ByteSource, streams: LogicalStream[]): Pro
 function findOrAddStream(streams: LogicalStream[], serialNumber: number): LogicalStream {
   const knownStream = streams.find((stream) => stream.serialNumber === serialNumber);
   if (knownStream) return knownStream;
-  if (streams.length === MAX_STREAM_COUNT) {
-    throw new FormatError(`Ogg stream count exceeds limit ${MAX_STREAM_COUNT}`, {
-      skipCause: "too_many",
-    });
-  }
+  assertEntryCount(streams.length + 1, "Ogg stream", MAX_STREAM_COUNT);
   const stream = { serialNumber, packets: [], pendingParts: [] };
   streams.push(stream);
   return stream;

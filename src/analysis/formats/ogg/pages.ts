@@ -1,7 +1,7 @@
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
-import { findInTail } from "../../bytes/findInTail";
 import { hasSignature } from "../../bytes/hasSignature";
+import { findInTail } from "../../bytes/rangeReads";
 
 /** The capture pattern and the version. */
 const PAGE_SIGNATURE = "OggS\0";

@@ -1,5 +1,9 @@
-import { type ByteRange, type ByteSource, createRangeSource } from "../../bytes/ByteSource";
-import { createSegmentedSource } from "../../bytes/createSegmentedSource";
+import {
+  type ByteRange,
+  type ByteSource,
+  createRangeSource,
+  createSegmentedSource,
+} from "../../bytes/ByteSource";
 import { hasSignature } from "../../bytes/hasSignature";
 import { FormatError } from "../../errors";
 import type { MediaMetadata } from "../../MediaMetadata";

@@ -1,23 +1,42 @@
-import { ByteBudget } from "../../bytes/ByteBudget";
-import { assertEntryCount } from "../../assertEntryCount";
 import type { ByteSource } from "../../bytes/ByteSource";
+import { decodeLatin1 } from "../../bytes/text";
 import type { CheckCancellation } from "../../cancellation";
 import { FormatError } from "../../errors";
-import { MAX_METADATA_TOTAL_BYTES, MAX_NESTING_DEPTH } from "../../limits";
+import {
+  assertEntryCount,
+  Budget,
+  MAX_METADATA_TOTAL_BYTES,
+  MAX_NESTING_DEPTH,
+} from "../../limits";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
-import type { Decryptor, PdfFile } from "./PdfFile";
-import { type ObjectStream, readObjectStream } from "./streams/readObjectStream";
-import { type PdfObject, PdfReference } from "./syntax/objects";
+import { readStream } from "./streams/readStream";
+import {
+  type Decryptor,
+  type PdfFile,
+  type PdfObject,
+  PdfReference,
+  PdfStream,
+  toUnsignedInteger,
+} from "./syntax/objects";
 import { PdfParser } from "./syntax/PdfParser";
-import { readIndirectObject } from "./syntax/readIndirectObject";
-import type { CrossReference } from "./xref/CrossReference";
+import { readIndirectObject } from "./syntax/sourceReads";
 import { rebuildCrossReference } from "./xref/rebuildCrossReference";
+import type { CrossReference } from "./xref/sections";
+
+/** An object number and that object's offset from the first object. */
+const HEADER_ENTRY_PATTERN = /\s*(\d+)\s+(\d+)/y;
+
+interface ObjectStream {
+  text: string;
+  /** Indexes into `text`, by object number. */
+  offsets: Map<number, number>;
+}
 
 /** Loads each indirect object once, on demand. Calls to `resolve` must not overlap. */
 export class ObjectStore implements PdfFile {
   readonly source: ByteSource;
   readonly checkCancellation: CheckCancellation;
-  readonly streamBudget = new ByteBudget(MAX_METADATA_TOTAL_BYTES);
+  readonly streamBudget = new Budget(MAX_METADATA_TOTAL_BYTES);
   decryptor?: Decryptor;
   private readonly crossReference: CrossReference;
   private readonly collector: MetadataCollector;
@@ -109,4 +128,23 @@ export class ObjectStore implements PdfFile {
     this.objectStreams.set(streamNumber, objectStream);
     return objectStream;
   }
+}
+
+async function readObjectStream(file: PdfFile, streamNumber: number): Promise<ObjectStream> {
+  const stream = await file.resolve(new PdfReference(streamNumber, 0));
+  if (!(stream instanceof PdfStream))
+    throw new FormatError(`Object ${streamNumber} is not a stream`);
+  const objectCount = toUnsignedInteger(await file.resolve(stream.dictionary.get("N"))) ?? 0;
+  const firstOffset = toUnsignedInteger(await file.resolve(stream.dictionary.get("First"))) ?? 0;
+  assertEntryCount(objectCount, "Compressed object");
+
+  const text = decodeLatin1(await readStream(file, stream));
+  const parser = new PdfParser(text);
+  const offsets = new Map<number, number>();
+  for (let index = 0; index < objectCount; index++) {
+    const entry = parser.readPattern(HEADER_ENTRY_PATTERN);
+    if (!entry) break;
+    offsets.set(Number(entry[1]), firstOffset + Number(entry[2]));
+  }
+  return { text, offsets };
 }

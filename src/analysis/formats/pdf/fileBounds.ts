@@ -1,7 +1,7 @@
 // Download scripts and mail gateways put other data before a PDF's header and after its end.
 import type { ByteSource } from "../../bytes/ByteSource";
 import { decodeLatin1 } from "../../bytes/text";
-import { findPattern } from "./syntax/findPattern";
+import { findPattern } from "./syntax/sourceReads";
 
 const HEADER_PATTERN = /%PDF-\d/;
 /** Every reader accepts this many bytes before the header. */

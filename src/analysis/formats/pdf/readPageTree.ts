@@ -1,8 +1,13 @@
 import { FormatError } from "../../errors";
 import { MAX_NESTING_DEPTH, MAX_PDF_PAGE_COUNT } from "../../limits";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
-import type { PdfFile } from "./PdfFile";
-import { type PdfDictionary, type PdfObject, toArray, toUnsignedInteger } from "./syntax/objects";
+import {
+  type PdfDictionary,
+  type PdfFile,
+  type PdfObject,
+  toArray,
+  toUnsignedInteger,
+} from "./syntax/objects";
 
 export const PAGES_BLOCK_NAME = "PDF Pages";
 
@@ -18,7 +23,7 @@ export interface Page extends Drawing {
 
 interface PageTree {
   pageCount: number;
-  /** The pages up to the limit, or up to the first damaged node. */
+  /** The pages up to the limit, or up to the first corrupt node. */
   firstPages: Page[];
 }
 

@@ -1,15 +1,15 @@
-import type { ByteBudget } from "../../bytes/ByteBudget";
+import { decodeHex } from "../../bytes/byteArrays";
 import { ByteReader } from "../../bytes/ByteReader";
-import { decodeHex } from "../../bytes/decodeHex";
 import { hasSignature } from "../../bytes/hasSignature";
 import { inflateZlib } from "../../bytes/inflate";
 import { decodeLatin1, decodeUtf8 } from "../../bytes/text";
+import type { Budget } from "../../limits";
 import type { FieldRole } from "../../MediaMetadata";
-import { createTextFields } from "../../metadata/createTextFields";
 import { collectExif } from "../../metadata/exif/collectExif";
+import { createTextFields } from "../../metadata/fields";
 import { collectIptc } from "../../metadata/iptc/collectIptc";
-import { isSourceTypeName } from "../../metadata/mediaTags/getTagRole";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
+import { isSourceTypeName } from "../../metadata/tagRoles";
 import { collectXmp, XMP_SIGNATURE } from "../../metadata/xmp/collectXmp";
 
 /** `comf` is a private chunk of animated files that has the layout of `tEXt`. */
@@ -76,7 +76,7 @@ function collectRawProfile(
   else collectProfile(bytes, collector);
 }
 
-function readTextBytes(type: string, reader: ByteReader, budget: ByteBudget): Uint8Array {
+function readTextBytes(type: string, reader: ByteReader, budget: Budget): Uint8Array {
   if (type === "zTXt") {
     reader.skipBytes(1); // Compression method
     return inflateZlib(reader.readRemainingBytes(), budget.createBlockBudget());

@@ -1,17 +1,14 @@
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
-import { readMetadataBlock } from "../../bytes/readMetadataBlock";
+import { readMetadataBlock } from "../../bytes/rangeReads";
 import { FormatError } from "../../errors";
-import type { MediaMetadata } from "../../MediaMetadata";
+import type { MediaMetadata, PixelSize } from "../../MediaMetadata";
 import { collectExifRange } from "../../metadata/exif/collectExif";
 import { applyOrientation, findOrientation } from "../../metadata/exif/orientation";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { collectSamsungTrailer } from "../../metadata/samsung/collectSamsungTrailer";
-import type { PixelSize } from "../../pixels/types";
-import type { PngChunk } from "./chunks";
+import { listChunks, listPngBoxes, type PngChunk, recordMissingEnd } from "./chunks";
 import { collectTextChunk, TEXT_CHUNK_TYPES } from "./collectTextChunk";
-import { listChunks, recordMissingEnd } from "./listChunks";
-import { listPngBoxes } from "./listPngBoxes";
 
 export async function readPngMetadata(
   source: ByteSource,

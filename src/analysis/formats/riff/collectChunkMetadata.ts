@@ -1,14 +1,13 @@
 import { type ByteSource, createRangeSource } from "../../bytes/ByteSource";
-import { readMetadataBlock } from "../../bytes/readMetadataBlock";
+import { readMetadataBlock } from "../../bytes/rangeReads";
 import { decodeUtf8 } from "../../bytes/text";
-import type { MetadataField } from "../../MediaMetadata";
+import type { MetadataField, NamedBox } from "../../MediaMetadata";
+import { createTagFields } from "../../metadata/fields";
 import { collectId3v2Tags } from "../../metadata/id3/collectId3v2Tags";
-import { createTagFields } from "../../metadata/mediaTags/createTagFields";
 import { readUntypedFields } from "../../metadata/mediaTags/readUntypedFields";
-import type { MetadataCollector } from "../../metadata/MetadataCollector";
+import { type MetadataCollector, recordUnlistedData } from "../../metadata/MetadataCollector";
 import { collectXmpRange } from "../../metadata/xmp/collectXmp";
-import { recordUnlistedData } from "../recordUnlistedData";
-import { type Chunk, getDataEndOffset, listSubchunks } from "./chunks";
+import { type Chunk, findChunk, getDataEndOffset, LIST_HEADER_SIZE, listSubchunks } from "./chunks";
 
 const INFO_BLOCK = "RIFF INFO";
 
@@ -66,4 +65,27 @@ async function collectInfoList(
   const offset = lastChunk ? getDataEndOffset(lastChunk) : list.data.offset;
   const remainder = { offset, length: getDataEndOffset(list) - offset };
   await recordUnlistedData(INFO_BLOCK, source, { remainder, entryCount: chunks.length }, collector);
+}
+
+/** Collects the `C2PA` chunk among the top-level `chunks` of a file of `formType`. */
+export async function collectManifestChunk(
+  source: ByteSource,
+  formType: string,
+  chunks: Chunk[],
+  collector: MetadataCollector,
+): Promise<void> {
+  const chunk = findChunk(chunks, "C2PA");
+  if (!chunk) return;
+  collector.manifestStore ??= await collector.tryReadBlock("C2PA", async () => ({
+    parts: [await readMetadataBlock(source, chunk.data)],
+    // A box hash counts the file header as a box that is named after the form type.
+    listBoxes: async () => [
+      { name: formType, offset: 0, length: LIST_HEADER_SIZE },
+      ...chunks.map(toNamedBox),
+    ],
+  }));
+}
+
+function toNamedBox({ name, offset, data }: Chunk): NamedBox {
+  return { name, offset, length: data.offset - offset + data.length + (data.length % 2) };
 }

@@ -1,8 +1,7 @@
 import type { ByteSource } from "../../bytes/ByteSource";
-import { readPrefix } from "../../bytes/readPrefix";
+import { readPrefix } from "../../bytes/rangeReads";
 import { collectId3v2Tags } from "../../metadata/id3/collectId3v2Tags";
-import type { MetadataCollector } from "../../metadata/MetadataCollector";
-import { recordUnlistedData } from "../recordUnlistedData";
+import { type MetadataCollector, recordUnlistedData } from "../../metadata/MetadataCollector";
 import {
   type ByteOrder,
   type Chunk,

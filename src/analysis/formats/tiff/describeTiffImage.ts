@@ -1,8 +1,7 @@
 import { hasSignature } from "../../bytes/hasSignature";
-import type { FileDescription } from "../../MediaMetadata";
+import type { FileDescription, PixelSize } from "../../MediaMetadata";
 import { applyOrientation } from "../../metadata/exif/orientation";
 import { findEntry, type Ifd } from "../../metadata/exif/TiffDecoder";
-import type { PixelSize } from "../../pixels/types";
 
 export const SIGNATURE_LENGTH = 10;
 const PANASONIC_SIGNATURE = "IIU\0";

@@ -1,6 +1,5 @@
-import { assertEntryCount } from "../../assertEntryCount";
 import type { ByteSource } from "../../bytes/ByteSource";
-import { MAX_FILE_BYTES, MAX_METADATA_BLOCK_BYTES } from "../../limits";
+import { assertEntryCount, MAX_FILE_BYTES, MAX_METADATA_BLOCK_BYTES } from "../../limits";
 import type { MediaMetadata } from "../../MediaMetadata";
 import {
   collectEntryValue,
@@ -126,8 +125,8 @@ async function readImageEndOffset(reader: TiffReader, ifd: Ifd): Promise<number>
     const length = await reader.readLastInteger(lengths);
     // Decoders ignore a length that no image of this size can have.
     const { width, height } = getImageSize(ifd);
-    const isPlausible = length <= width * height * MAX_PIXEL_SIZE || width === 0;
-    return (await reader.readLastInteger(offsets)) + (isPlausible ? length : 0);
+    const isLengthValid = length <= width * height * MAX_PIXEL_SIZE || width === 0;
+    return (await reader.readLastInteger(offsets)) + (isLengthValid ? length : 0);
   }
   return 0;
 }

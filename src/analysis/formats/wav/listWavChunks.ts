@@ -1,7 +1,6 @@
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
-import { findInTail } from "../../bytes/findInTail";
-import { readPrefix } from "../../bytes/readPrefix";
+import { findInTail, readPrefix } from "../../bytes/rangeReads";
 import { MAX_ENTRY_COUNT } from "../../limits";
 import {
   type Chunk,

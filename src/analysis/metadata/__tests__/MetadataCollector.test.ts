@@ -23,7 +23,7 @@ test("records a malformed block and keeps the others", async () => {
   });
 });
 
-test("does not hide a programming error", async () => {
+test("rethrows an error other than FormatError", async () => {
   const result = new MetadataCollector().tryAddFields("XMP", () => Promise.reject(new TypeError()));
 
   await expect(result).rejects.toThrow(TypeError);

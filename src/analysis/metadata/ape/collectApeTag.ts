@@ -1,11 +1,11 @@
-import { assertEntryCount } from "../../assertEntryCount";
 import { ByteReader } from "../../bytes/ByteReader";
 import { type ByteSource, createRangeSource } from "../../bytes/ByteSource";
 import { hasSignature } from "../../bytes/hasSignature";
-import { readMetadataBlock } from "../../bytes/readMetadataBlock";
+import { readMetadataBlock } from "../../bytes/rangeReads";
 import { decodeLatin1, decodeUtf8 } from "../../bytes/text";
 import { FormatError } from "../../errors";
-import { createTagFields } from "../mediaTags/createTagFields";
+import { assertEntryCount } from "../../limits";
+import { createTagFields } from "../fields";
 import type { MetadataCollector } from "../MetadataCollector";
 
 const BLOCK = "APE";

@@ -1,7 +1,7 @@
-import { assertEntryCount } from "../../assertEntryCount";
 import type { ByteRange } from "../../bytes/ByteSource";
 import { hasSignature } from "../../bytes/hasSignature";
 import { FormatError } from "../../errors";
+import { assertEntryCount } from "../../limits";
 
 export const TIFF_SIGNATURES = ["II*\0", "MM\0*", "II+\0", "MM\0+"];
 const BIG_TIFF_VERSION = 43;

@@ -1,10 +1,9 @@
-import { ByteBudget } from "../../bytes/ByteBudget";
+import { decodeUintBE } from "../../bytes/byteArrays";
 import { type ByteRange, type ByteSource, createMemorySource } from "../../bytes/ByteSource";
-import { decodeUintBE } from "../../bytes/decodeUintBE";
 import { hasSignature } from "../../bytes/hasSignature";
 import { FormatError } from "../../errors";
-import { MAX_RETAINED_METADATA_LENGTH } from "../../limits";
-import { createTextFields } from "../createTextFields";
+import { Budget, MAX_RETAINED_METADATA_LENGTH } from "../../limits";
+import { createTextFields } from "../fields";
 import { collectIptc } from "../iptc/collectIptc";
 import type { MetadataCollector } from "../MetadataCollector";
 import { collectXmp } from "../xmp/collectXmp";
@@ -94,7 +93,7 @@ export function findExifIfdOffset(firstIfd: Ifd, firstIfdOffset: number): number
 export function listValueEntries(ifds: Ifd[], collector: MetadataCollector): IfdEntry[] {
   const valueEntries: IfdEntry[] = [];
   // Entries can overlap, so the source size does not bound their sum.
-  const budget = new ByteBudget(MAX_RETAINED_METADATA_LENGTH);
+  const budget = new Budget(MAX_RETAINED_METADATA_LENGTH);
   for (const ifd of ifds) {
     if (ifd.isTruncated || ifd.outOfRangeEntries.some(holdsMetadata)) {
       collector.skipPart("EXIF", "incomplete");

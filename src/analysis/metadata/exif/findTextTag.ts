@@ -1,18 +1,11 @@
-import { decodeUtf16, decodeUtf8 } from "../../bytes/text";
+import { decodeLatin1, decodeUtf16, decodeUtf8 } from "../../bytes/text";
 import type { FieldRole } from "../../MediaMetadata";
-import { decodeUserComment } from "./decodeUserComment";
 import type { IfdEntry } from "./TiffDecoder";
 
 const ASCII_TYPE = 2;
 const UTF8_TYPE = 129;
 /** Shorter values are dates, serial numbers and lens names. */
 const MIN_UNNAMED_TEXT_LENGTH = 64;
-
-export interface TextTag {
-  key: string;
-  role: FieldRole;
-  decodeValue: (bytes: Uint8Array) => string;
-}
 
 const TEXT_TAGS = new Map<number, TextTag>([
   [0x000b, { key: "ProcessingSoftware", role: "software", decodeValue: decodeString }],
@@ -35,6 +28,19 @@ const TEXT_TAGS = new Map<number, TextTag>([
   [0xa43b, { key: "ImageEditingSoftware", role: "software", decodeValue: decodeString }],
 ]);
 
+const CHARACTER_CODE_SIZE = 8;
+const UNICODE_CODE_PATTERN = /^UNICODE[\0 ]$/i;
+const SINGLE_BYTE_CODE_PATTERN = /^(ASCII|JIS)?[\0 ]+$/;
+const BYTE_ORDER_SAMPLE_SIZE = 4096;
+/** Five ASCII characters, from the low byte of the first. The second and third differ. */
+const ASCII_RUN_PATTERN = /[ -~]\0([ -~])\0(?!\1)[ -~]\0[ -~]\0[ -~]/;
+
+interface TextTag {
+  key: string;
+  role: FieldRole;
+  decodeValue: (bytes: Uint8Array) => string;
+}
+
 /** Returns undefined for a tag that holds no text. An unnamed text tag is keyed by its number. */
 export function findTextTag({ tag, type, length }: IfdEntry): TextTag | undefined {
   const textTag = TEXT_TAGS.get(tag);
@@ -55,4 +61,33 @@ function decodeString(bytes: Uint8Array): string {
 /** The XP tags are UTF-16LE in either TIFF byte order. */
 function decodeWindowsString(bytes: Uint8Array): string {
   return decodeUtf16(bytes, true);
+}
+
+function decodeUserComment(bytes: Uint8Array): string {
+  const characterCode = decodeLatin1(bytes.subarray(0, CHARACTER_CODE_SIZE));
+  const textBytes = bytes.subarray(CHARACTER_CODE_SIZE);
+  if (UNICODE_CODE_PATTERN.test(characterCode)) {
+    return decodeUtf16(textBytes, isUtf16LittleEndian(textBytes));
+  }
+  // An "ASCII" comment often holds UTF-8, and some writers omit the character code.
+  return decodeUtf8(SINGLE_BYTE_CODE_PATTERN.test(characterCode) ? textBytes : bytes);
+}
+
+/**
+ * Writers ignore the TIFF byte order. Only the right order gives runs of ASCII; single zero bytes
+ * also occur in characters such as U+4E00. In other text, a script's high bytes take few values.
+ */
+function isUtf16LittleEndian(bytes: Uint8Array): boolean {
+  if (bytes[0] === 0xff && bytes[1] === 0xfe) return true;
+  if (bytes[0] === 0xfe && bytes[1] === 0xff) return false;
+
+  const asciiRun = ASCII_RUN_PATTERN.exec(decodeLatin1(bytes));
+  if (asciiRun) return asciiRun.index % 2 === 0;
+  return countDistinctBytes(bytes, 1) < countDistinctBytes(bytes, 0);
+}
+
+/** Counts the values other than 0 among every second byte from `startIndex`. */
+function countDistinctBytes(bytes: Uint8Array, startIndex: number): number {
+  const sample = bytes.subarray(0, BYTE_ORDER_SAMPLE_SIZE);
+  return new Set(sample.filter((byte, index) => byte !== 0 && index % 2 === startIndex)).size;
 }

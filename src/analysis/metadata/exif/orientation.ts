@@ -1,5 +1,4 @@
-import type { MetadataField } from "../../MediaMetadata";
-import type { PixelSize } from "../../pixels/types";
+import type { MetadataField, PixelSize } from "../../MediaMetadata";
 import { findEntry, type Ifd } from "./TiffDecoder";
 
 export const ORIENTATION_TAG = 0x0112;

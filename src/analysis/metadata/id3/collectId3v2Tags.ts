@@ -1,15 +1,15 @@
-import { assertEntryCount } from "../../assertEntryCount";
 import { ByteReader } from "../../bytes/ByteReader";
 import { type ByteSource, createMemorySource, createRangeSource } from "../../bytes/ByteSource";
-import { readMetadataBlock } from "../../bytes/readMetadataBlock";
+import { readMetadataBlock } from "../../bytes/rangeReads";
+import { assertEntryCount } from "../../limits";
 import type { MetadataCollector } from "../MetadataCollector";
 import { collectPrivateFrame, extractManifestStore, getFrameParser } from "./frameContents";
 import { type Id3v2Frame, readFrameContent, readFrameHeader } from "./id3v2Frames";
 import {
   decodeSyncsafe,
   type Id3v2Header,
-  removeUnsynchronisation,
   readId3v2Header,
+  removeUnsynchronisation,
 } from "./id3v2Header";
 
 const MAX_TAG_COUNT = 1000;

@@ -1,10 +1,10 @@
-import type { ByteBudget } from "../../bytes/ByteBudget";
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
 import { inflateZlib } from "../../bytes/inflate";
-import { readMetadataBlock } from "../../bytes/readMetadataBlock";
+import { readMetadataBlock } from "../../bytes/rangeReads";
 import { decodeLatin1 } from "../../bytes/text";
 import { FormatError } from "../../errors";
+import type { Budget } from "../../limits";
 import { decodeSyncsafe, type Id3v2Header, removeUnsynchronisation } from "./id3v2Header";
 
 const V22_FRAME_HEADER_SIZE = 6;
@@ -86,7 +86,7 @@ export async function readFrameContent(
   body: ByteSource,
   frame: Id3v2Frame,
   header: Id3v2Header,
-  decompressionBudget: ByteBudget,
+  decompressionBudget: Budget,
 ): Promise<Uint8Array> {
   const isV24 = header.version === 4;
   const masks = isV24 ? V24_FLAGS : V23_FLAGS;

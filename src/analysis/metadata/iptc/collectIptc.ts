@@ -1,10 +1,10 @@
-import { assertEntryCount } from "../../assertEntryCount";
+import { decodeUintBE } from "../../bytes/byteArrays";
 import { ByteReader } from "../../bytes/ByteReader";
-import { decodeUintBE } from "../../bytes/decodeUintBE";
 import { hasSignature } from "../../bytes/hasSignature";
 import { decodeLatin1, decodeUtf8 } from "../../bytes/text";
+import { assertEntryCount } from "../../limits";
 import type { FieldRole } from "../../MediaMetadata";
-import { createTextFields } from "../createTextFields";
+import { createTextFields } from "../fields";
 import type { MetadataCollector } from "../MetadataCollector";
 
 export const PHOTOSHOP_SIGNATURE = "Photoshop 3.0\0";

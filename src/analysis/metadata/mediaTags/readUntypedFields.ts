@@ -1,8 +1,8 @@
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
-import { readMetadataBlock } from "../../bytes/readMetadataBlock";
+import { readMetadataBlock } from "../../bytes/rangeReads";
 import { decodeUtf8 } from "../../bytes/text";
 import type { MetadataField } from "../../MediaMetadata";
-import { createTagFields } from "./createTagFields";
+import { createTagFields } from "../fields";
 
 const SAMPLE_LENGTH = 32;
 const TAB = 0x09;

@@ -1,13 +1,12 @@
-import { assertEntryCount } from "../../assertEntryCount";
-import { ByteBudget } from "../../bytes/ByteBudget";
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
 import { hasSignature } from "../../bytes/hasSignature";
-import { readMetadataBlock } from "../../bytes/readMetadataBlock";
+import { readMetadataBlock } from "../../bytes/rangeReads";
 import { decodeUtf8 } from "../../bytes/text";
 import { FormatError } from "../../errors";
+import { assertEntryCount, Budget } from "../../limits";
 import type { MetadataField } from "../../MediaMetadata";
-import { createTextFields } from "../createTextFields";
+import { createTextFields } from "../fields";
 import type { MetadataCollector } from "../MetadataCollector";
 
 const BLOCK = "Samsung trailer";
@@ -32,7 +31,7 @@ export async function collectSamsungTrailer(
     parseDirectory(await readMetadataBlock(source, { offset, length }), offset),
   );
   // Entries can overlap, so the source size does not bound their sum.
-  const budget = new ByteBudget();
+  const budget = new Budget();
   for (const range of ranges ?? []) {
     await collector.tryAddFields(BLOCK, async () => {
       const sampleRange = { offset: range.offset, length: Math.min(range.length, SAMPLE_LENGTH) };

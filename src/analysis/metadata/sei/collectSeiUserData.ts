@@ -1,12 +1,11 @@
 import { toHex } from "@exodus/bytes/hex.js";
 
-import { assertEntryCount } from "../../assertEntryCount";
+import { decodeUintBE, removeEscapeBytes } from "../../bytes/byteArrays";
 import { ByteReader } from "../../bytes/ByteReader";
 import { type ByteRange, type ByteSource, createRangeSource } from "../../bytes/ByteSource";
-import { decodeUintBE } from "../../bytes/decodeUintBE";
-import { removeEscapeBytes } from "../../bytes/removeEscapeBytes";
 import { decodeUtf8 } from "../../bytes/text";
-import { createTagFields } from "../mediaTags/createTagFields";
+import { assertEntryCount } from "../../limits";
+import { createTagFields } from "../fields";
 import { isText } from "../mediaTags/readUntypedFields";
 import type { MetadataCollector } from "../MetadataCollector";
 

@@ -1,10 +1,10 @@
-import { assertEntryCount } from "../../assertEntryCount";
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
-import { readMetadataBlock } from "../../bytes/readMetadataBlock";
+import { readMetadataBlock } from "../../bytes/rangeReads";
 import { decodeLatin1, decodeUtf8 } from "../../bytes/text";
+import { assertEntryCount } from "../../limits";
 import type { MetadataField } from "../../MediaMetadata";
-import { createTagFields } from "../mediaTags/createTagFields";
+import { createTagFields } from "../fields";
 import type { MetadataCollector } from "../MetadataCollector";
 
 const BLOCK = "Vorbis comment";

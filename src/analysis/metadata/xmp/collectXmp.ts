@@ -79,7 +79,7 @@ function decodePacket(packet: Uint8Array): string {
   return isBigEndian ? decodeUtf16(packet, false) : decodeUtf8(packet);
 }
 
-/** Kilobytes of white space or NULs follow the root element, as room for edits. */
+/** Kilobytes of white space or NULs follow the root element, as padding for in-place edits. */
 function removePadding(packet: string): string {
   const endTagIndex = packet.indexOf(ROOT_END_TAG);
   if (endTagIndex !== -1) return packet.slice(0, endTagIndex + ROOT_END_TAG.length);

@@ -7,7 +7,7 @@ import {
 } from "./parseCredit";
 import { hasClass, type Phrase, type Sentence, splitComment } from "./splitComment";
 
-/** How much of a comment a credit makes up. */
+/** The part of a comment that a credit covers. */
 export type CreditExtent =
   /** The comment says nothing else. */
   | "whole"

@@ -1,4 +1,4 @@
-import { assertSurvivesCorruption } from "../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../test/assertThrowsOnlyInputErrors";
 import { buildAiff, buildCaf } from "../../../../test/builders/buildAudioFiles";
 import { buildMpegFrame } from "../../../../test/builders/buildMp3";
 import { buildOgg, OGG_CODECS } from "../../../../test/builders/buildOgg";
@@ -90,8 +90,11 @@ describe("for WAV", () => {
     expect(source.bytesRead).toBeLessThan(4_000_000);
   });
 
-  test("throws only input errors for a corrupted file", async () => {
-    await assertSurvivesCorruption(buildWav({ samples: new Uint8Array(32) }), computeFileWaveform);
+  test("throws only input errors for corrupt data", async () => {
+    await assertThrowsOnlyInputErrors(
+      buildWav({ samples: new Uint8Array(32) }),
+      computeFileWaveform,
+    );
   });
 });
 
@@ -138,8 +141,8 @@ describe("for MP3", () => {
     expect(await computeFileWaveform(mp3)).toEqual([1, 0, 0, 0]);
   });
 
-  test("throws only input errors for a corrupted file", async () => {
-    await assertSurvivesCorruption(buildBar({ frameCount: 4 }), computeFileWaveform);
+  test("throws only input errors for corrupt data", async () => {
+    await assertThrowsOnlyInputErrors(buildBar({ frameCount: 4 }), computeFileWaveform);
   });
 });
 

@@ -1,4 +1,4 @@
-import { assertSurvivesCorruption } from "../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../test/assertThrowsOnlyInputErrors";
 import { buildAac, buildCaf } from "../../../../test/builders/buildAudioFiles";
 import { buildBox, buildFullBox } from "../../../../test/builders/buildBox";
 import { buildHandlerBox } from "../../../../test/builders/buildMp4Tags";
@@ -104,8 +104,8 @@ describe.each([
     expect(await computeLevels(format, file)).toEqual([0, 1, 0.5]);
   });
 
-  test("throws only input errors for a corrupted file", async () => {
-    await assertSurvivesCorruption(file, (bytes) => computeLevels(format, bytes));
+  test("throws only input errors for corrupt data", async () => {
+    await assertThrowsOnlyInputErrors(file, (bytes) => computeLevels(format, bytes));
   });
 });
 

@@ -1,6 +1,6 @@
 import { encode as encodeCbor } from "cborg";
 
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildBox } from "../../../../../test/builders/buildBox";
 import { buildMp4 } from "../../../../../test/builders/buildMp4";
 import { checkBinding } from "./checkBinding";
@@ -24,14 +24,14 @@ test.each([
   ["c2pa.hash.boxes", { boxes: [{ names: ["ALL"], exclusions, hash }] }],
   ["c2pa.hash.bmff.v3", BMFF_BINDING],
 ])("gives a status for every corruption of a %s assertion", async (label, binding) => {
-  await assertSurvivesCorruption(encodeCbor(binding), async (bytes) => {
+  await assertThrowsOnlyInputErrors(encodeCbor(binding), async (bytes) => {
     const status = checkBinding({ [label]: buildBox("cbor", bytes) }, FILE, BOXES);
     await expect(status).resolves.toMatch(STATUS_PATTERN);
   });
 });
 
 test("gives a status for every corruption of an ISOBMFF file", async () => {
-  await assertSurvivesCorruption(FILE, async (bytes) => {
+  await assertThrowsOnlyInputErrors(FILE, async (bytes) => {
     const status = checkBinding({ "c2pa.hash.bmff.v3": BMFF_BINDING }, bytes);
     await expect(status).resolves.toMatch(STATUS_PATTERN);
   });

@@ -1,6 +1,6 @@
 import { buildManifestStore } from "../../../../../test/builders/buildManifestStore";
 import { joinBytes } from "../../../../../test/builders/joinBytes";
-import { overwriteText } from "../../__tests__/overwriteText";
+import { overwriteText } from "../../../../../test/builders/overwriteText";
 import { validateStore } from "../../__tests__/validateStore";
 import { readManifestStore } from "../../readManifestStore";
 import { hashParts } from "./checkBinding";

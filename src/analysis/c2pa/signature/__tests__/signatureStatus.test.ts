@@ -1,7 +1,7 @@
 import { buildBox } from "../../../../../test/builders/buildBox";
 import { buildCertificate } from "../../../../../test/builders/buildCertificate";
 import { buildManifestStore } from "../../../../../test/builders/buildManifestStore";
-import { overwriteText } from "../../__tests__/overwriteText";
+import { overwriteText } from "../../../../../test/builders/overwriteText";
 import { validateStore } from "../../__tests__/validateStore";
 
 const ALGORITHMS = ["ES256", "ES384", "ES512", "PS256", "PS384", "PS512", "Ed25519"] as const;
@@ -23,9 +23,9 @@ describe.each(ALGORITHMS)("%s", (algorithm) => {
   });
 
   test("is invalid for a signature of the wrong length", async () => {
-    const faultySigner = { ...signer, signBytes: () => new Uint8Array(10) };
+    const invalidSigner = { ...signer, signBytes: () => new Uint8Array(10) };
 
-    expect(await getStatus(buildManifestStore({ signer: faultySigner }))).toBe("invalid");
+    expect(await getStatus(buildManifestStore({ signer: invalidSigner }))).toBe("invalid");
   });
 });
 

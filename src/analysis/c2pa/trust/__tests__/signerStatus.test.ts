@@ -1,10 +1,10 @@
 import {
   buildCertificate,
-  SERVER_AUTHENTICATION_USAGE,
   type CertificateOptions,
+  SERVER_AUTHENTICATION_USAGE,
 } from "../../../../../test/builders/buildCertificate";
 import { buildManifestStore } from "../../../../../test/builders/buildManifestStore";
-import { overwriteText } from "../../__tests__/overwriteText";
+import { overwriteText } from "../../../../../test/builders/overwriteText";
 import { validateStore } from "../../__tests__/validateStore";
 import { mockTrustAnchor } from "./mockTrustAnchor";
 
@@ -69,7 +69,7 @@ test.each([
   expect(await getStatus({ issuer: root, ...options })).toBe("unknown");
 });
 
-test("does not trust a listed certificate that did not sign the claim", async () => {
+test("does not trust a trusted certificate that did not sign the claim", async () => {
   const signer = buildCertificate({ issuer: root });
   const store = buildManifestStore({ signer, claimGenerator: "Original" });
 
@@ -78,11 +78,11 @@ test("does not trust a listed certificate that did not sign the claim", async ()
   expect(report.signerStatus).toBe("unknown");
 });
 
-test("reports an expired listed certificate", async () => {
+test("reports an expired trusted certificate", async () => {
   expect(await getStatus({ issuer: root, notAfter: "2021-01-01" })).toBe("expired");
 });
 
-test("reports an expired unlisted certificate", async () => {
+test("reports an expired untrusted certificate", async () => {
   expect(await getStatus({ notAfter: "2021-01-01" })).toBe("expired");
 });
 

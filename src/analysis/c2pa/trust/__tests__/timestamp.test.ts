@@ -1,11 +1,11 @@
 import {
   buildCertificate,
-  TIMESTAMPING_USAGE,
   type CertificateOptions,
+  TIMESTAMPING_USAGE,
 } from "../../../../../test/builders/buildCertificate";
 import { buildManifestStore } from "../../../../../test/builders/buildManifestStore";
 import { joinBytes } from "../../../../../test/builders/joinBytes";
-import { overwriteText } from "../../__tests__/overwriteText";
+import { overwriteText } from "../../../../../test/builders/overwriteText";
 import { validateStore } from "../../__tests__/validateStore";
 import { mockTrustAnchor } from "./mockTrustAnchor";
 
@@ -41,10 +41,10 @@ test("reports a signer that had expired at the attested time", async () => {
 });
 
 test.each([
-  ["is unlisted", { issuer: undefined }],
+  ["is untrusted", { issuer: undefined }],
   ["is not for timestamping", { extendedKeyUsage: undefined }],
   ["was not valid at the attested time", { notBefore: "2023-01-01" }],
-])("ignores a listed signer's timestamp if the authority %s", async (_, options) => {
+])("ignores a trusted signer's timestamp if the authority %s", async (_, options) => {
   const timestamp = { authority: buildAuthority(options), time };
 
   const report = await validateStore(buildManifestStore({ signer, timestamp }));
@@ -76,7 +76,7 @@ test("ignores a timestamp that another key signed", async () => {
   expect(report).toMatchObject(WITHOUT_TIMESTAMP);
 });
 
-test("uses an unlisted authority's time for an unlisted signer", async () => {
+test("uses an untrusted authority's time for an untrusted signer", async () => {
   const store = buildManifestStore({
     signer: buildCertificate({ notAfter: "2021-01-01" }),
     timestamp: { authority: buildAuthority({ issuer: undefined }), time },

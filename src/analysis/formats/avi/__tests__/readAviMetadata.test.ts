@@ -1,4 +1,4 @@
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildAvi } from "../../../../../test/builders/buildAvi";
 import { joinBytes } from "../../../../../test/builders/joinBytes";
 import { parseMedia } from "../../../../../test/parseMedia";
@@ -31,6 +31,6 @@ test("extracts the manifest store", async () => {
   expect(manifestStore.parts).toEqual([joinBytes("store")]);
 });
 
-test("survives corruption", async () => {
-  await assertSurvivesCorruption(buildAvi({ info: { ISFT: "Editor" } }), parseMedia);
+test("throws only input errors for corrupt data", async () => {
+  await assertThrowsOnlyInputErrors(buildAvi({ info: { ISFT: "Editor" } }), parseMedia);
 });

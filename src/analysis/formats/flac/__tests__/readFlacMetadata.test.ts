@@ -1,4 +1,4 @@
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildFlac } from "../../../../../test/builders/buildFlac";
 import { buildId3v2Tag } from "../../../../../test/builders/buildId3v2Tag";
 import { joinBytes } from "../../../../../test/builders/joinBytes";
@@ -15,12 +15,11 @@ test("describes the file", async () => {
   });
 });
 
-test("reads the vendor and the comments", async () => {
-  const { values } = await parseMedia(
-    buildFlac({ vendor: "Encoder", comments: { DESCRIPTION: "id=é" } }),
-  );
-
-  expect(values).toEqual({ Vendor: "Encoder", DESCRIPTION: "id=é" });
+test.each([
+  ["the vendor", { vendor: "Encoder" }, { Vendor: "Encoder" }],
+  ["a comment", { comments: { DESCRIPTION: "id=é" } }, { DESCRIPTION: "id=é" }],
+])("reads %s", async (_, options, expectedValues) => {
+  expect((await parseMedia(buildFlac(options))).values).toEqual(expectedValues);
 });
 
 test("reads a file whose manifest store is in a leading ID3v2 tag", async () => {
@@ -58,8 +57,8 @@ test("skips cover art without reading it", async () => {
   expect(media.bytesRead).toBeLessThan(100_000);
 });
 
-test("survives corruption", async () => {
-  await assertSurvivesCorruption(
+test("throws only input errors for corrupt data", async () => {
+  await assertThrowsOnlyInputErrors(
     buildFlac({ comments: { ARTIST: "Ada", TITLE: "Morning" } }),
     parseMedia,
   );

@@ -1,4 +1,4 @@
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildBox } from "../../../../../test/builders/buildBox";
 import { buildExif } from "../../../../../test/builders/buildExif";
 import { buildHeif } from "../../../../../test/builders/buildHeif";
@@ -32,8 +32,8 @@ test("reads a file with an ftyp box of 52 bytes", async () => {
 });
 
 test.each([
-  ["a quarter turn", buildBox("irot", [3]), { width: 200, height: 300 }],
-  ["a half turn", buildBox("irot", [2]), { width: 300, height: 200 }],
+  ["a rotation of 270 degrees", buildBox("irot", [3]), { width: 200, height: 300 }],
+  ["a rotation of 180 degrees", buildBox("irot", [2]), { width: 300, height: 200 }],
   [
     "a clean aperture",
     buildBox("clap", [299, 1, 398, 2].flatMap(uint32BE)),
@@ -61,7 +61,7 @@ test("reads an EXIF item that lacks the TIFF header offset", async () => {
   expect((await parseMedia(heif)).values).toEqual({ Software: "Editor" });
 });
 
-test("loses only a malformed item", async () => {
+test("skips only a malformed item", async () => {
   const heif = buildHeif({ items: [{ type: "Exif", data: joinBytes("not TIFF") }], xmp: XMP });
 
   expect(await parseMedia(heif)).toMatchObject({
@@ -70,11 +70,11 @@ test("loses only a malformed item", async () => {
   });
 });
 
-test("survives corruption", async () => {
+test("throws only input errors for corrupt data", async () => {
   const heif = buildHeif({
     exif: { Software: "Editor" },
     manifestStore: buildBox("jumb", "store"),
   });
 
-  await assertSurvivesCorruption(heif, parseMedia);
+  await assertThrowsOnlyInputErrors(heif, parseMedia);
 });

@@ -45,7 +45,7 @@ test("appends an update store to the original", async () => {
   expect((await parseMedia(mp4)).manifestStore.parts).toEqual([STORE, update]);
 });
 
-test("does not take a Merkle box for a store", async () => {
+test("does not read a Merkle box as a store", async () => {
   const { manifestStore } = await parseMedia(joinBytes(buildMp4(), buildC2paBox(STORE, "merkle")));
 
   expect(manifestStore).toBeUndefined();

@@ -2,10 +2,10 @@ import { createHash } from "node:crypto";
 
 import sharp from "sharp";
 
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildJpeg } from "../../../../../test/builders/buildJpeg";
 import { joinBytes } from "../../../../../test/builders/joinBytes";
-import { parseBytes } from "../../../../../test/parseBytes";
+import { parseMedia } from "../../../../../test/parseMedia";
 
 const RAW_LAYOUT = { width: 301, height: 203, channels: 3 } as const;
 const RESTART_INTERVAL_SEGMENT = "\xff\xdd\0\x04\0\x04";
@@ -38,13 +38,13 @@ describe.each([
   ],
 ])("a %s JPEG", (_, buildFile) => {
   test("is complete without its EOI marker", async () => {
-    const metadata = await parseBytes((await buildFile()).subarray(0, -2));
+    const metadata = await parseMedia((await buildFile()).subarray(0, -2));
 
     expect(metadata).toMatchObject({ isIncomplete: false, skipped: [] });
   });
 
   test("is incomplete without the last byte of its scan", async () => {
-    expect((await parseBytes((await buildFile()).subarray(0, -3))).isIncomplete).toBe(true);
+    expect((await parseMedia((await buildFile()).subarray(0, -3))).isIncomplete).toBe(true);
   });
 });
 
@@ -52,13 +52,13 @@ test("a progressive JPEG is incomplete without its last scan", async () => {
   const jpeg = await encodeJpeg({ progressive: true });
   const lastTableOffset = jpeg.lastIndexOf(Buffer.of(0xff, 0xc4));
 
-  expect((await parseBytes(jpeg.subarray(0, lastTableOffset))).isIncomplete).toBe(true);
+  expect((await parseMedia(jpeg.subarray(0, lastTableOffset))).isIncomplete).toBe(true);
 });
 
 test("a motion photo is complete without a search of its scan or its video", async () => {
   const jpeg = buildJpeg({ scanData: new Uint8Array(1_000_000), trailer: createNoise(1_000_000) });
 
-  const { isIncomplete, bytesRead } = await parseBytes(jpeg);
+  const { isIncomplete, bytesRead } = await parseMedia(jpeg);
 
   expect(isIncomplete).toBe(false);
   expect(bytesRead).toBeLessThan(100_000);
@@ -68,7 +68,7 @@ test("lists an arithmetic-coded JPEG without EOI, whose blocks are not counted",
   const jpeg = Buffer.from(buildJpeg().subarray(0, -2));
   const arithmeticJpeg = joinBytes(jpeg.toString("latin1").replace("\xff\xc0", "\xff\xc9"));
 
-  expect(await parseBytes(arithmeticJpeg)).toMatchObject({
+  expect(await parseMedia(arithmeticJpeg)).toMatchObject({
     isIncomplete: false,
     skipped: [{ part: "JPEG", cause: "incomplete" }],
   });
@@ -77,5 +77,5 @@ test("lists an arithmetic-coded JPEG without EOI, whose blocks are not counted",
 test("throws only input errors for corrupt scans", async () => {
   const jpeg = await encodeJpeg({ progressive: true }, { ...RAW_LAYOUT, width: 16, height: 16 });
 
-  await assertSurvivesCorruption(jpeg.subarray(0, -2), parseBytes);
+  await assertThrowsOnlyInputErrors(jpeg.subarray(0, -2), parseMedia);
 });

@@ -1,7 +1,7 @@
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildJpeg, buildJumbfSegments } from "../../../../../test/builders/buildJpeg";
 import { joinBytes, uint32BE } from "../../../../../test/builders/joinBytes";
-import { parseBytes } from "../../../../../test/parseBytes";
+import { parseMedia } from "../../../../../test/parseMedia";
 
 function buildSuperbox(type: string, contentLength: number) {
   const descriptionBox = joinBytes(uint32BE(25), "jumd", type, new Uint8Array(13));
@@ -10,14 +10,14 @@ function buildSuperbox(type: string, contentLength: number) {
 }
 
 async function listBoxes(jpeg: Uint8Array) {
-  return (await parseBytes(jpeg)).manifestStore?.listBoxes();
+  return (await parseMedia(jpeg)).manifestStore?.listBoxes();
 }
 
 const SMALL_STORE = buildSuperbox("c2pa", 10);
 const LARGE_STORE = buildSuperbox("c2pa", 150_000);
 
 test("reassembles a store that spans several segments", async () => {
-  const { manifestStore } = await parseBytes(buildJpeg({ manifestStore: LARGE_STORE }));
+  const { manifestStore } = await parseMedia(buildJpeg({ manifestStore: LARGE_STORE }));
 
   expect(Buffer.compare(Buffer.concat(manifestStore.parts), LARGE_STORE)).toBe(0);
 });
@@ -25,7 +25,7 @@ test("reassembles a store that spans several segments", async () => {
 test("ignores a JUMBF box of another standard", async () => {
   const segments = [buildJumbfSegments(buildSuperbox("json", 10), 2)];
 
-  const { manifestStore } = await parseBytes(buildJpeg({ manifestStore: SMALL_STORE, segments }));
+  const { manifestStore } = await parseMedia(buildJpeg({ manifestStore: SMALL_STORE, segments }));
 
   expect(manifestStore.parts).toEqual([SMALL_STORE]);
 });
@@ -50,6 +50,6 @@ test("lists the segments of an image that follows EOI", async () => {
   expect(boxes.filter(({ name }) => name === "EOI")).toHaveLength(2);
 });
 
-test("survives corruption", async () => {
-  await assertSurvivesCorruption(buildJpeg({ manifestStore: SMALL_STORE }), listBoxes);
+test("throws only input errors for corrupt data", async () => {
+  await assertThrowsOnlyInputErrors(buildJpeg({ manifestStore: SMALL_STORE }), listBoxes);
 });

@@ -1,10 +1,10 @@
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildExif, CAMERA_EXIF } from "../../../../../test/builders/buildExif";
 import { buildJpeg, buildJpegSegment } from "../../../../../test/builders/buildJpeg";
 import { buildSamsungTrailer } from "../../../../../test/builders/buildSamsungTrailer";
 import { buildXmp } from "../../../../../test/builders/buildXmp";
 import { joinBytes, uint32BE } from "../../../../../test/builders/joinBytes";
-import { parseBytes } from "../../../../../test/parseBytes";
+import { parseMedia } from "../../../../../test/parseMedia";
 
 function buildExtendedXmpSegment(packet: Uint8Array, startOffset: number, endOffset?: number) {
   const header = joinBytes(
@@ -21,7 +21,7 @@ function buildExtendedXmpSegment(packet: Uint8Array, startOffset: number, endOff
 }
 
 test("describes the image", async () => {
-  const { description } = await parseBytes(buildJpeg({ width: 640, height: 480 }));
+  const { description } = await parseMedia(buildJpeg({ width: 640, height: 480 }));
 
   expect(description).toEqual({
     format: "jpeg",
@@ -35,7 +35,7 @@ test("describes the image", async () => {
 test("transposes the size of a rotated photo", async () => {
   const jpeg = buildJpeg({ width: 640, height: 480, exif: { Orientation: 6 } });
 
-  expect((await parseBytes(jpeg)).description).toMatchObject({ width: 480, height: 640 });
+  expect((await parseMedia(jpeg)).description).toMatchObject({ width: 480, height: 640 });
 });
 
 test.each([
@@ -44,37 +44,37 @@ test.each([
   ["OriginatingProgram", { iptc: { OriginatingProgram: "Editor" } }],
   ["Comment", { comment: "Editor" }],
 ])("reads %s", async (key, options) => {
-  expect((await parseBytes(buildJpeg(options))).values).toEqual({ [key]: "Editor" });
+  expect((await parseMedia(buildJpeg(options))).values).toEqual({ [key]: "Editor" });
 });
 
 test("joins extended XMP in the order of its offsets", async () => {
   const packet = buildXmp({ "dc:title": "Harbour" });
   const segments = [buildExtendedXmpSegment(packet, 700), buildExtendedXmpSegment(packet, 0, 700)];
 
-  expect((await parseBytes(buildJpeg({ segments }))).values).toEqual({ "dc:title": "Harbour" });
+  expect((await parseMedia(buildJpeg({ segments }))).values).toEqual({ "dc:title": "Harbour" });
 });
 
 test("reads an AIGC label in an application segment", async () => {
   const jpeg = buildJpeg({ segments: [buildJpegSegment("APP9", 'AIGC{"Label":"1"}\0')] });
 
-  const { fields } = await parseBytes(jpeg);
+  const { fields } = await parseMedia(jpeg);
 
   expect(fields).toMatchObject([{ block: "JPEG APP9", key: "AIGC", value: '{"Label":"1"}' }]);
 });
 
 test.each([
   ["fill bytes", [0xff, 0xff, 0xff]],
-  ["stray bytes", new Uint8Array(5000)],
+  ["extraneous bytes", new Uint8Array(5000)],
 ])("skips %s between segments", async (_, gap) => {
   const jpeg = buildJpeg({ exif: {}, segments: [gap, buildJpegSegment("COM", "Harbour")] });
 
-  expect((await parseBytes(jpeg)).values).toEqual({ Comment: "Harbour" });
+  expect((await parseMedia(jpeg)).values).toEqual({ Comment: "Harbour" });
 });
 
 test("reads the Samsung trailer", async () => {
   const jpeg = buildJpeg({ trailer: buildSamsungTrailer({ PEg_Info: "{}" }) });
 
-  expect((await parseBytes(jpeg)).values).toEqual({ PEg_Info: "{}" });
+  expect((await parseMedia(jpeg)).values).toEqual({ PEg_Info: "{}" });
 });
 
 test("keeps the other blocks if EXIF is malformed", async () => {
@@ -83,7 +83,7 @@ test("keeps the other blocks if EXIF is malformed", async () => {
     segments: [buildJpegSegment("APP1", "Exif\0\0junk")],
   });
 
-  expect(await parseBytes(jpeg)).toMatchObject({
+  expect(await parseMedia(jpeg)).toMatchObject({
     values: { Comment: "Harbour" },
     skipped: [{ part: "EXIF", cause: "malformed" }],
   });
@@ -92,7 +92,7 @@ test("keeps the other blocks if EXIF is malformed", async () => {
 test("does not read the image data", async () => {
   const jpeg = buildJpeg({ scanData: new Uint8Array(5_000_000) });
 
-  expect((await parseBytes(jpeg)).bytesRead).toBeLessThan(50_000);
+  expect((await parseMedia(jpeg)).bytesRead).toBeLessThan(50_000);
 });
 
 test("joins an EXIF block that spans segments", async () => {
@@ -102,10 +102,10 @@ test("joins an EXIF block that spans segments", async () => {
     buildJpegSegment("APP1", "Exif\0\0", part),
   );
 
-  expect((await parseBytes(buildJpeg({ segments }))).values).toEqual({ UserComment });
+  expect((await parseMedia(buildJpeg({ segments }))).values).toEqual({ UserComment });
 });
 
-test("survives corruption", async () => {
+test("throws only input errors for corrupt data", async () => {
   const jpeg = buildJpeg({
     exif: CAMERA_EXIF,
     iptc: { Credit: "Agency" },
@@ -113,5 +113,5 @@ test("survives corruption", async () => {
     segments: [buildExtendedXmpSegment(joinBytes("<a>b</a>"), 0)],
   });
 
-  await assertSurvivesCorruption(jpeg, parseBytes);
+  await assertThrowsOnlyInputErrors(jpeg, parseMedia);
 });

@@ -10,10 +10,13 @@ const MARKER_PREFIX = 0xff;
 /** For each value of the next 16 bits, the code's length in the high byte and its symbol in the low. */
 export type CodeLookup = Uint16Array;
 
-export function buildCodeLookup(table: HuffmanTable | undefined): CodeLookup {
+export function buildCodeLookup(table: HuffmanTable | undefined, scanOffset: number): CodeLookup {
   // A Motion JPEG frame leaves its tables to the decoder.
-  if (!table)
-    throw new FormatError("Scan lacks EOI and a DHT segment", { skipCause: "incomplete" });
+  if (!table) {
+    throw new FormatError(`Scan at offset ${scanOffset} lacks EOI and a DHT segment`, {
+      skipCause: "incomplete",
+    });
+  }
   const lookup = new Uint16Array(2 ** MAX_CODE_LENGTH).fill(MAX_CODE_LENGTH << 8);
   let lookupIndex = 0;
   let symbolIndex = 0;

@@ -33,11 +33,13 @@ class ScanWalker {
   /** Returns false if the data ends before the last unit does. */
   async skipUnits(): Promise<boolean> {
     const { reader } = this;
-    const { firstIndex, lastIndex, isRefinement, restartInterval, unitCount } = this.scan;
+    const { dataOffset, firstIndex, lastIndex, isRefinement, restartInterval, unitCount } =
+      this.scan;
     const blocks = this.scan.unitParts.flatMap(({ blockCount, dcTable, acTable }) =>
       new Array<{ dcLookup?: CodeLookup; acLookup?: CodeLookup }>(blockCount).fill({
-        dcLookup: firstIndex === 0 && !isRefinement ? buildCodeLookup(dcTable) : undefined,
-        acLookup: lastIndex > 0 ? buildCodeLookup(acTable) : undefined,
+        dcLookup:
+          firstIndex === 0 && !isRefinement ? buildCodeLookup(dcTable, dataOffset) : undefined,
+        acLookup: lastIndex > 0 ? buildCodeLookup(acTable, dataOffset) : undefined,
       }),
     );
 

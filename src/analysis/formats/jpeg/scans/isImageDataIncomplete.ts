@@ -1,5 +1,5 @@
 import type { ByteSource } from "../../../bytes/ByteSource";
-import { findInTail } from "../../../bytes/findInTail";
+import { findInTail } from "../../../bytes/rangeReads";
 import { FormatError } from "../../../errors";
 import { listSegments } from "../segments";
 import { hasAllBlocks } from "./hasAllBlocks";

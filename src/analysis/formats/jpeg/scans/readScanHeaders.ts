@@ -1,6 +1,6 @@
 import { ByteReader } from "../../../bytes/ByteReader";
 import type { ByteSource } from "../../../bytes/ByteSource";
-import { readMetadataBlock } from "../../../bytes/readMetadataBlock";
+import { readMetadataBlock } from "../../../bytes/rangeReads";
 import { FormatError } from "../../../errors";
 import { MAX_PIXEL_COUNT } from "../../../limits";
 import type { JpegSegment } from "../segments";

@@ -1,4 +1,4 @@
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildMatroska } from "../../../../../test/builders/buildMatroska";
 import { parseMedia } from "../../../../../test/parseMedia";
 
@@ -43,7 +43,7 @@ test("finds tags after clusters of unknown size", async () => {
   expect((await parseMedia(buildMatroska({ tags: TAGS, isLive: true }))).values).toEqual(TAGS);
 });
 
-test("times a live recording by its last block", async () => {
+test("reads the duration of a live recording from its last block", async () => {
   const { description } = await parseMedia(buildMatroska({ isLive: true, clusterCount: 4 }));
 
   expect(description.durationSec).toBe(3.5);
@@ -60,12 +60,15 @@ test.each([false, true])("skips 20,000 clusters when isLive is %s", async (isLiv
   expect(media.bytesRead).toBeLessThan(100_000);
 });
 
-test("times the video track by its default frame duration", async () => {
+test("derives videoTiming from the default frame duration", async () => {
   const { videoTiming } = await parseMedia(buildMatroska({ frameRate: 25 }));
 
   expect(videoTiming).toEqual({ frameCount: 50, frameRate: 25 });
 });
 
-test.each([false, true])("survives corruption when isLive is %s", async (isLive) => {
-  await assertSurvivesCorruption(buildMatroska({ tags: TAGS, sei: SEI, isLive }), parseMedia);
-});
+test.each([false, true])(
+  "throws only input errors for corrupt data when isLive is %s",
+  async (isLive) => {
+    await assertThrowsOnlyInputErrors(buildMatroska({ tags: TAGS, sei: SEI, isLive }), parseMedia);
+  },
+);

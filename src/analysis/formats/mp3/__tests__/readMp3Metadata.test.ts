@@ -1,4 +1,4 @@
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildId3v2Tag, ID3_FLAGS } from "../../../../../test/builders/buildId3v2Tag";
 import {
   buildMpegFrame,
@@ -35,7 +35,7 @@ test.each(Object.keys(MPEG_FORMATS))("describes an untagged %s stream", async (f
 
 test.each([
   ["padding", new Uint8Array(10_000)],
-  ["junk with a false sync word", joinBytes("junk\xff\xfb\x90\x01junk")],
+  ["unknown data with a false sync word", joinBytes("junk\xff\xfb\x90\x01junk")],
 ])("finds the first frame after %s", async (_, prefix) => {
   const { description } = await parseMedia(joinBytes(prefix, buildMpegFrames(125)));
 
@@ -104,10 +104,13 @@ test.each([
   await expect(parseMedia(bytes)).rejects.toThrow(FileRejectedError);
 });
 
-test("survives corruption", async () => {
+test("throws only input errors for corrupt data", async () => {
   const summary = buildMpegFrame(joinBytes(SIDE_INFO, "Xing", uint32BE(5), uint32BE(2)));
   const appendedTag = buildId3v2Tag({ frames: { TPE1: "Ada" }, flags: ID3_FLAGS.footer });
   const trailingTags = joinBytes(appendedTag, buildApeTag("Artist", "Ada"), LYRICS3_TAG, ID3V1_TAG);
 
-  await assertSurvivesCorruption(joinBytes(summary, buildMpegFrames(2), trailingTags), parseMedia);
+  await assertThrowsOnlyInputErrors(
+    joinBytes(summary, buildMpegFrames(2), trailingTags),
+    parseMedia,
+  );
 });

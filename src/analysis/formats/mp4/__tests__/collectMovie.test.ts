@@ -1,4 +1,4 @@
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildBox, buildC2paBox } from "../../../../../test/builders/buildBox";
 import { buildFragment, buildMovieBox, buildMp4 } from "../../../../../test/builders/buildMp4";
 import { joinBytes, uint32BE } from "../../../../../test/builders/joinBytes";
@@ -42,13 +42,16 @@ test("applies the track's rotation to the size", async () => {
   expect(description).toMatchObject({ width: 720, height: 1280 });
 });
 
-test.each([3, 100])("times a movie of %i fragments by its last one", async (fragmentCount) => {
-  expect((await parseMedia(buildMp4({ fragmentCount }))).description.durationSec).toBe(
-    fragmentCount,
-  );
-});
+test.each([3, 100])(
+  "reads the duration of %i fragments from the last one",
+  async (fragmentCount) => {
+    expect((await parseMedia(buildMp4({ fragmentCount }))).description.durationSec).toBe(
+      fragmentCount,
+    );
+  },
+);
 
-test("loses only a malformed track", async () => {
+test("skips only a malformed track", async () => {
   const mp4 = buildMp4({ tags: TAGS, movieBoxes: [buildBox("trak")] });
 
   expect(await parseMedia(mp4)).toMatchObject({
@@ -108,7 +111,7 @@ test.each([
 test.each([
   ["a movie", { frameCount: 121, durationSec: 121 / 24 }, { frameCount: 121, frameRate: 24 }],
   ["a fragmented movie", { fragmentCount: 3 }, { frameCount: 3, frameRate: 1 }],
-])("times the video track of %s", async (_, options, expectedTiming) => {
+])("reads the videoTiming of %s", async (_, options, expectedTiming) => {
   expect((await parseMedia(buildMp4(options))).videoTiming).toEqual(expectedTiming);
 });
 
@@ -119,8 +122,11 @@ test.each([
   expect((await parseMedia(buildMp4({ creationTime }))).creationTime).toBe(expectedTime);
 });
 
-test.each([0, 2])("survives corruption of a movie with %i fragments", async (fragmentCount) => {
-  const mp4 = buildMp4({ fragmentCount, tags: TAGS, keys: { AIGC: "{}" }, sei: SEI });
+test.each([0, 2])(
+  "throws only input errors for a corrupt movie with %i fragments",
+  async (fragmentCount) => {
+    const mp4 = buildMp4({ fragmentCount, tags: TAGS, keys: { AIGC: "{}" }, sei: SEI });
 
-  await assertSurvivesCorruption(mp4, parseMedia);
-});
+    await assertThrowsOnlyInputErrors(mp4, parseMedia);
+  },
+);

@@ -1,4 +1,4 @@
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildBox, buildFullBox } from "../../../../../test/builders/buildBox";
 import { buildMp4 } from "../../../../../test/builders/buildMp4";
 import {
@@ -69,7 +69,7 @@ test("ignores a binary item", async () => {
   );
 });
 
-test("loses only a malformed item", async () => {
+test("skips only a malformed item", async () => {
   const list = buildItemList(buildBox("©nam", buildBox("data")), buildTextItem("©ART", "Ada"));
 
   const media = await parseMedia(buildMp4({ movieBoxes: [list] }));
@@ -101,8 +101,8 @@ test("lists the items after a box of invalid size as skipped", async () => {
   });
 });
 
-test("survives corruption", async () => {
-  await assertSurvivesCorruption(
+test("throws only input errors for corrupt data", async () => {
+  await assertThrowsOnlyInputErrors(
     buildMp4({ movieBoxes: TAG_LAYOUTS.map(([, box]) => box) }),
     parseMedia,
   );

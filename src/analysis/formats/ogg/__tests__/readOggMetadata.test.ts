@@ -1,4 +1,4 @@
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildOgg, OGG_CODECS } from "../../../../../test/builders/buildOgg";
 import { joinBytes, uint32BE } from "../../../../../test/builders/joinBytes";
 import { padBytes } from "../../../../../test/builders/padBytes";
@@ -72,8 +72,8 @@ test("describes a Theora stream as video", async () => {
   });
 });
 
-test("survives corruption", async () => {
-  await assertSurvivesCorruption(
+test("throws only input errors for corrupt data", async () => {
+  await assertThrowsOnlyInputErrors(
     buildOgg({ comments: { ARTIST: "Ada" }, manifestStore: joinBytes("store") }),
     parseMedia,
   );

@@ -1,13 +1,13 @@
 import { deflateSync } from "node:zlib";
 
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildEncryptedPdf } from "../../../../../test/builders/buildEncryptedPdf";
 import { buildJpeg } from "../../../../../test/builders/buildJpeg";
 import { buildMp3 } from "../../../../../test/builders/buildMp3";
 import { buildPdf, buildPdfObjects } from "../../../../../test/builders/buildPdf";
 import { buildPdfFile } from "../../../../../test/builders/buildPdfFile";
 import { joinBytes } from "../../../../../test/builders/joinBytes";
-import { parseBytes } from "../../../../../test/parseBytes";
+import { parseMedia } from "../../../../../test/parseMedia";
 import { MAX_PDF_PAGE_COUNT } from "../../../limits";
 import { MAX_ATTACHMENT_COUNT } from "../attachments/listEmbeddedFiles";
 
@@ -20,7 +20,7 @@ test.each([
   ["a clip", buildMp3({ frames: { TSSE: "Editor" } }), "audio"],
   ["the image of another PDF", buildPdf({ pages: [{ images: [JPEG] }] }), "image"],
 ])("reads the metadata of %s in an attachment", async (_, file, mediaType) => {
-  const { document } = await parseBytes(buildPdf({ attachments: { example: file } }));
+  const { document } = await parseMedia(buildPdf({ attachments: { example: file } }));
 
   expect(document.attachments.at(-1)).toMatchObject({
     name: "example",
@@ -40,7 +40,7 @@ test.each([
     90: { entries: "", data: JPEG },
   });
 
-  expect((await parseBytes(pdf)).document.attachments).toMatchObject([{ name: "harbour.jpg" }]);
+  expect((await parseMedia(pdf)).document.attachments).toMatchObject([{ name: "harbour.jpg" }]);
 });
 
 test.each([
@@ -50,7 +50,7 @@ test.each([
   ["a PDF with attachments", buildPdf({ attachments: { "photo.jpg": JPEG } }), "unsupported"],
   ["a long PDF", buildPdf({ pages: new Array(MAX_PDF_PAGE_COUNT + 1).fill({}) }), "too_many"],
 ])("lists an attachment that is %s as skipped", async (_, file, cause) => {
-  const metadata = await parseBytes(buildPdf({ attachments: { example: file } }));
+  const metadata = await parseMedia(buildPdf({ attachments: { example: file } }));
 
   expect(metadata).toMatchObject({ isIncomplete: false, skipped: [{ part: "example", cause }] });
 });
@@ -58,7 +58,7 @@ test.each([
 test("reads attachments up to the limit", async () => {
   const entries = Array.from({ length: MAX_ATTACHMENT_COUNT + 1 }, (_, index) => [index, JPEG]);
 
-  const { document, skipped } = await parseBytes(
+  const { document, skipped } = await parseMedia(
     buildPdf({ attachments: Object.fromEntries(entries) }),
   );
 
@@ -67,11 +67,11 @@ test("reads attachments up to the limit", async () => {
 });
 
 test("does not list the manifest store as an attachment", async () => {
-  const metadata = await parseBytes(buildPdf({ manifestStore: joinBytes("store") }));
+  const metadata = await parseMedia(buildPdf({ manifestStore: joinBytes("store") }));
 
   expect(metadata).toMatchObject({ document: { attachments: [] }, skipped: [] });
 });
 
-test("throws only input errors for corrupt files", async () => {
-  await assertSurvivesCorruption(buildPdf({ attachments: { "photo.jpg": JPEG } }), parseBytes);
+test("throws only input errors for corrupt data", async () => {
+  await assertThrowsOnlyInputErrors(buildPdf({ attachments: { "photo.jpg": JPEG } }), parseMedia);
 });

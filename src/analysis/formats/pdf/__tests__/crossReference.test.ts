@@ -10,7 +10,7 @@ import {
   replaceInPdf,
 } from "../../../../../test/builders/buildPdfFile";
 import { joinBytes } from "../../../../../test/builders/joinBytes";
-import { parseBytes } from "../../../../../test/parseBytes";
+import { parseMedia } from "../../../../../test/parseMedia";
 
 const OPTIONS = { info: { Title: "Draft" }, xmp: { "pdf:Producer": "Writer" } };
 const VALUES = { Title: "Draft", "pdf:Producer": "Writer" };
@@ -18,7 +18,7 @@ const PDF = buildPdf(OPTIONS);
 const COMPRESSED_PDF = buildPdf({ ...OPTIONS, isCompressed: true });
 
 async function readValues(pdf: Uint8Array) {
-  return (await parseBytes(pdf)).values;
+  return (await parseMedia(pdf)).values;
 }
 
 /** Appends an unlisted Info object, which only a rebuilt cross-reference would select. */

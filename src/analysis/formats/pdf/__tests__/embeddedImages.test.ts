@@ -3,12 +3,12 @@ import { buildPdf, buildPdfImage } from "../../../../../test/builders/buildPdf";
 import { buildPdfFile, replaceInPdf } from "../../../../../test/builders/buildPdfFile";
 import { buildXmp } from "../../../../../test/builders/buildXmp";
 import { joinBytes } from "../../../../../test/builders/joinBytes";
-import { parseBytes } from "../../../../../test/parseBytes";
+import { parseMedia } from "../../../../../test/parseMedia";
 
 const JPEG = buildJpeg({ exif: { Software: "Editor" } });
 
 async function readImages(pdf: Uint8Array) {
-  return (await parseBytes(pdf)).document.images;
+  return (await parseMedia(pdf)).document.images;
 }
 
 function buildOnePagePdf(resources: string, content: string, otherObjects, contentEntries = "") {
@@ -65,7 +65,7 @@ test("returns an image that several pages draw once", async () => {
 test("checks page 20 but not page 21", async () => {
   const pages = [...new Array(19).fill({}), { images: [JPEG] }, { images: [JPEG] }];
 
-  const { document } = await parseBytes(buildPdf({ pages }));
+  const { document } = await parseMedia(buildPdf({ pages }));
 
   expect(document).toMatchObject({
     pageCount: 21,
@@ -109,7 +109,7 @@ test("uses the page's resources if its content cannot be decoded", async () => {
 test("keeps the other images if one is malformed", async () => {
   const pdf = buildPdf({ pages: [{ images: [joinBytes("junk"), JPEG] }] });
 
-  const { document, skipped } = await parseBytes(pdf);
+  const { document, skipped } = await parseMedia(pdf);
 
   expect(document.images[1].fields).toMatchObject([{ value: "Editor" }]);
   expect(skipped).toEqual([{ part: "PDF XObject", cause: "malformed" }]);
@@ -118,7 +118,7 @@ test("keeps the other images if one is malformed", async () => {
 test("does not read pixel data", async () => {
   const jpeg = buildJpeg({ scanData: new Uint8Array(3_000_000) });
 
-  const { bytesRead } = await parseBytes(buildPdf({ pages: [{ images: [jpeg, jpeg] }] }));
+  const { bytesRead } = await parseMedia(buildPdf({ pages: [{ images: [jpeg, jpeg] }] }));
 
   expect(bytesRead).toBeLessThan(150_000);
 });

@@ -1,10 +1,10 @@
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildEncryptedPdf } from "../../../../../test/builders/buildEncryptedPdf";
 import { buildJpeg } from "../../../../../test/builders/buildJpeg";
 import { buildPdfObjects, INFO_TRAILER_ENTRY } from "../../../../../test/builders/buildPdf";
 import { buildPdfFile } from "../../../../../test/builders/buildPdfFile";
 import { joinBytes } from "../../../../../test/builders/joinBytes";
-import { parseBytes } from "../../../../../test/parseBytes";
+import { parseMedia } from "../../../../../test/parseMedia";
 import { applyRc4 } from "../encryption/ciphers";
 
 const OPTIONS = {
@@ -22,20 +22,20 @@ describe.each([
   ["AES-256", 6],
 ] as const)("%s", (_, revision) => {
   test("decrypts strings and streams without a password", async () => {
-    const { values } = await parseBytes(buildEncryptedPdf(OPTIONS, revision));
+    const { values } = await parseMedia(buildEncryptedPdf(OPTIONS, revision));
 
     expect(values).toEqual({ Title: "Report", "pdf:Producer": "Writer" });
   });
 
   test("reads an image's metadata without its pixel data", async () => {
-    const { document, bytesRead } = await parseBytes(buildEncryptedPdf(OPTIONS, revision));
+    const { document, bytesRead } = await parseMedia(buildEncryptedPdf(OPTIONS, revision));
 
     expect(document.images[0].fields).toMatchObject([{ value: "Editor" }]);
     expect(bytesRead).toBeLessThan(100_000);
   });
 
   test("decrypts a document whose owner password is empty", async () => {
-    const { values } = await parseBytes(
+    const { values } = await parseMedia(
       buildEncryptedPdf({ info: OPTIONS.info }, revision, "secret", ""),
     );
 
@@ -43,7 +43,7 @@ describe.each([
   });
 
   test("rejects a document that needs a user password", async () => {
-    const result = parseBytes(buildEncryptedPdf({}, revision, "secret"));
+    const result = parseMedia(buildEncryptedPdf({}, revision, "secret"));
 
     await expect(result).rejects.toMatchObject({ rejectionCause: "password_protected" });
   });
@@ -52,7 +52,7 @@ describe.each([
 test("decrypts an attachment", async () => {
   const attachments = { "photo.jpg": buildJpeg({ exif: { Software: "Editor" } }) };
 
-  const { document } = await parseBytes(buildEncryptedPdf({ attachments }, 4));
+  const { document } = await parseMedia(buildEncryptedPdf({ attachments }, 4));
 
   expect(document.attachments).toMatchObject([{ fields: [{ value: "Editor" }] }]);
 });
@@ -69,7 +69,7 @@ test.each([
     trailerEntries,
   });
 
-  expect(await parseBytes(pdf)).toMatchObject({
+  expect(await parseMedia(pdf)).toMatchObject({
     values: { Title: "Report" },
     skipped: [{ part: "photo.jpg", cause: "encrypted" }],
   });
@@ -81,6 +81,6 @@ test("applyRc4 matches a known test vector", () => {
   expect(Buffer.from(ciphertext).toString("hex")).toBe("bbf316e8d940af0ad3");
 });
 
-test("survives corruption", async () => {
-  await assertSurvivesCorruption(buildEncryptedPdf({ info: OPTIONS.info }, 4), parseBytes);
+test("throws only input errors for corrupt data", async () => {
+  await assertThrowsOnlyInputErrors(buildEncryptedPdf({ info: OPTIONS.info }, 4), parseMedia);
 });

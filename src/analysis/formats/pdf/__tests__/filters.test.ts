@@ -1,11 +1,9 @@
 import sharp from "sharp";
 
 import { joinBytes } from "../../../../../test/builders/joinBytes";
-import { ByteBudget } from "../../../bytes/ByteBudget";
 import { createCancellationCheck } from "../../../cancellation";
-import { decodeAscii85 } from "../streams/decodeAscii85";
-import { decodeLzw } from "../streams/decodeLzw";
-import { decodeRunLength } from "../streams/decodeRunLength";
+import { Budget } from "../../../limits";
+import { decodeAscii85, decodeLzw, decodeRunLength } from "../streams/filters";
 import { reversePredictor } from "../streams/reversePredictor";
 
 test.each([
@@ -47,7 +45,7 @@ test.each([
 );
 
 describe("run-length decoding", () => {
-  const decodeBytes = (bytes, budget = new ByteBudget()) =>
+  const decodeBytes = (bytes, budget = new Budget()) =>
     decodeRunLength(joinBytes(bytes), budget, createCancellationCheck());
 
   test("expands literal and repeated runs up to the end marker", async () => {
@@ -55,7 +53,7 @@ describe("run-length decoding", () => {
   });
 
   test("stops at the budget", async () => {
-    await expect(decodeBytes([129, 0], new ByteBudget(100))).rejects.toThrow(/exceeds limit 100/);
+    await expect(decodeBytes([129, 0], new Budget(100))).rejects.toThrow(/exceeds limit 100/);
   });
 });
 
@@ -73,10 +71,10 @@ describe("LZW decoding", () => {
   }
 
   test("restores data that fills the table several times", async () => {
-    expect(Buffer.compare(await decodeSamples(new ByteBudget()), samples)).toBe(0);
+    expect(Buffer.compare(await decodeSamples(new Budget()), samples)).toBe(0);
   });
 
   test("stops at the budget", async () => {
-    await expect(decodeSamples(new ByteBudget(100_000))).rejects.toThrow(/exceeds limit/);
+    await expect(decodeSamples(new Budget(100_000))).rejects.toThrow(/exceeds limit/);
   });
 });

@@ -1,10 +1,10 @@
 import { deflateSync } from "node:zlib";
 
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildJpeg } from "../../../../../test/builders/buildJpeg";
 import { buildPdf, buildPdfImage } from "../../../../../test/builders/buildPdf";
 import { joinBytes } from "../../../../../test/builders/joinBytes";
-import { parseBytes } from "../../../../../test/parseBytes";
+import { parseMedia } from "../../../../../test/parseMedia";
 import { CancelledError, FormatError } from "../../../errors";
 
 function buildFlatePdf(samples: number[], entries: string) {
@@ -16,7 +16,7 @@ function buildFlatePdf(samples: number[], entries: string) {
 }
 
 async function readImageData(pdf: Uint8Array) {
-  return (await parseBytes(pdf)).document?.images[0]?.readImageData?.();
+  return (await parseMedia(pdf)).document?.images[0]?.readImageData?.();
 }
 
 test("returns the bytes of a JPEG image", async () => {
@@ -82,7 +82,7 @@ test.each([
   ["/ColorSpace [/DeviceN [/Gold /Black] /DeviceCMYK << >>]", "DeviceN"],
   ["/Height 99999999", "2 × 99999999, 8 bit"],
 ])("names what prevents decoding an image with %s", async (entries, unsupportedEncoding) => {
-  const { document } = await parseBytes(buildFlatePdf([1, 2], entries));
+  const { document } = await parseMedia(buildFlatePdf([1, 2], entries));
 
   expect(document.images[0]).toMatchObject({ unsupportedEncoding });
 });
@@ -93,15 +93,15 @@ test("rejects an image with too few samples", async () => {
 
 test("stops decoding after an abort", async () => {
   const controller = new AbortController();
-  const { document } = await parseBytes(buildFlatePdf([1, 2], ""), controller.signal);
+  const { document } = await parseMedia(buildFlatePdf([1, 2], ""), controller.signal);
 
   controller.abort();
 
   await expect(document.images[0].readImageData()).rejects.toThrow(CancelledError);
 });
 
-test("throws only input errors for a corrupted file", async () => {
+test("throws only input errors for corrupt data", async () => {
   const pdf = buildFlatePdf([4, 1, 2], "/DecodeParms << /Predictor 15 /Columns 2 >>");
 
-  await assertSurvivesCorruption(pdf, readImageData);
+  await assertThrowsOnlyInputErrors(pdf, readImageData);
 });

@@ -1,16 +1,16 @@
 import { FormatError } from "../../../errors";
 import { MAX_NESTING_DEPTH } from "../../../limits";
 import type { MetadataCollector } from "../../../metadata/MetadataCollector";
-import { decodeTextString } from "../collectInfo";
-import type { PdfFile } from "../PdfFile";
 import type { Page } from "../readPageTree";
 import {
   type PdfDictionary,
+  type PdfFile,
   type PdfObject,
   PdfStream,
   toArray,
   toDictionary,
 } from "../syntax/objects";
+import { decodeTextString } from "../syntax/strings";
 
 const BLOCK = "PDF EmbeddedFiles";
 export const MAX_ATTACHMENT_COUNT = 64;

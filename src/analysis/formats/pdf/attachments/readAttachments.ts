@@ -1,4 +1,3 @@
-import { ByteBudget } from "../../../bytes/ByteBudget";
 import { type ByteSource, createMemorySource, createRangeSource } from "../../../bytes/ByteSource";
 import {
   FileRejectedError,
@@ -6,13 +5,11 @@ import {
   type RejectionCause,
   type SkipCause,
 } from "../../../errors";
-import { MAX_METADATA_BLOCK_BYTES, MAX_METADATA_TOTAL_BYTES } from "../../../limits";
+import { Budget, MAX_METADATA_BLOCK_BYTES, MAX_METADATA_TOTAL_BYTES } from "../../../limits";
 import type { Attachment, MediaMetadata } from "../../../MediaMetadata";
 import type { MetadataCollector } from "../../../metadata/MetadataCollector";
-import type { PdfFile } from "../PdfFile";
-import { locateStreamData } from "../streams/locateStreamData";
-import { listFilterNames, readStream } from "../streams/readStream";
-import type { PdfStream } from "../syntax/objects";
+import { listFilterNames, locateStreamData, readStream } from "../streams/readStream";
+import type { PdfFile, PdfStream } from "../syntax/objects";
 import type { EmbeddedFile } from "./listEmbeddedFiles";
 
 const SKIP_CAUSES: Record<RejectionCause, SkipCause> = {
@@ -35,9 +32,9 @@ export async function readAttachments(
 ): Promise<Attachment[]> {
   const attachments: Attachment[] = [];
   // A budget counts a stream twice: as stored and as decoded.
-  const totalBudget = new ByteBudget(2 * MAX_METADATA_TOTAL_BYTES);
+  const totalBudget = new Budget(2 * MAX_METADATA_TOTAL_BYTES);
   for (const { name, stream } of embeddedFiles) {
-    const budget = new ByteBudget(2 * MAX_METADATA_BLOCK_BYTES, totalBudget);
+    const budget = new Budget(2 * MAX_METADATA_BLOCK_BYTES, "bytes", totalBudget);
     const metadata = await collector.tryReadBlock(name, async () =>
       readAttachedFile(await openStream(file, stream, budget)).catch(convertRejection),
     );
@@ -62,11 +59,7 @@ export async function readAttachments(
 }
 
 /** A stream that is stored verbatim is read in ranges, whatever its length. */
-async function openStream(
-  file: PdfFile,
-  stream: PdfStream,
-  budget: ByteBudget,
-): Promise<ByteSource> {
+async function openStream(file: PdfFile, stream: PdfStream, budget: Budget): Promise<ByteSource> {
   const isStoredVerbatim = !file.decryptor && (await listFilterNames(file, stream)).length === 0;
   return isStoredVerbatim
     ? createRangeSource(file.source, await locateStreamData(file, stream))

@@ -1,17 +1,17 @@
 import { md5 } from "@noble/hashes/legacy.js";
 
 import { FileRejectedError, FormatError } from "../../../errors";
-import type { Decryptor, PdfFile } from "../PdfFile";
 import {
+  type Decryptor,
   type PdfDictionary,
+  type PdfFile,
   type PdfObject,
   type PdfReference,
   toArray,
   toDictionary,
 } from "../syntax/objects";
 import { applyRc4, decryptAes } from "./ciphers";
-import { deriveMd5FileKey } from "./deriveMd5FileKey";
-import { deriveSha2FileKey } from "./deriveSha2FileKey";
+import { deriveMd5FileKey, deriveSha2FileKey } from "./fileKeys";
 
 /** "sAlT" */
 const AES_KEY_SALT = [0x73, 0x41, 0x6c, 0x54];
@@ -22,7 +22,7 @@ type Decrypt = (bytes: Uint8Array, owner: PdfReference) => Uint8Array;
 export async function createDecryptor(file: PdfFile, trailer: PdfDictionary): Promise<Decryptor> {
   const encryption = await file.resolve(trailer.get("Encrypt"));
   if (!(encryption instanceof Map)) {
-    throw new FormatError("The trailer's Encrypt is not a dictionary");
+    throw new FormatError(`Encrypt has type ${typeof encryption}, expected a dictionary`);
   }
   const fileKey = await deriveFileKey(file, trailer, encryption);
   const getCipherName = await readCipherNames(file, encryption);
@@ -31,7 +31,7 @@ export async function createDecryptor(file: PdfFile, trailer: PdfDictionary): Pr
   if (!fileKey && (stringCipherName !== "None" || getCipherName(streamFilter) !== "None")) {
     throw new FileRejectedError(
       "password_protected",
-      "Neither the user nor the owner password is empty",
+      `Security handler ${encryption.get("Filter")} with V ${encryption.get("V")} needs a password`,
     );
   }
 

@@ -1,16 +1,20 @@
-import { ByteBudget } from "../../../bytes/ByteBudget";
 import { decodeLatin1 } from "../../../bytes/text";
 import { FormatError } from "../../../errors";
-import { MAX_NESTING_DEPTH } from "../../../limits";
+import { Budget, MAX_NESTING_DEPTH } from "../../../limits";
 import type { MetadataCollector } from "../../../metadata/MetadataCollector";
 import { ignoreFormatError } from "../../../tryParse";
-import type { PdfFile } from "../PdfFile";
 import { type Drawing, PAGES_BLOCK_NAME } from "../readPageTree";
-import { locateStreamData } from "../streams/locateStreamData";
-import { readStream } from "../streams/readStream";
-import { unescapeName } from "../syntax/escapes";
-import { type PdfObject, PdfReference, PdfStream, toArray, toDictionary } from "../syntax/objects";
+import { locateStreamData, readStream } from "../streams/readStream";
+import {
+  type PdfFile,
+  type PdfObject,
+  PdfReference,
+  PdfStream,
+  toArray,
+  toDictionary,
+} from "../syntax/objects";
 import { REGULAR_CHARACTER } from "../syntax/PdfParser";
+import { unescapeName } from "../syntax/strings";
 
 /** `Do` draws an image or a form. `scn` fills with a pattern, as picture backgrounds do. */
 const DRAW_OPERATOR_PATTERN = new RegExp(`/(${REGULAR_CHARACTER}+)\\s+(?:Do|scn)`, "g");
@@ -27,7 +31,7 @@ export class ImageFinder {
   private readonly collector: MetadataCollector;
   private readonly visitedNumbers = new Set<number>();
   /** Separate from the file's budget, so that page content cannot displace metadata. */
-  private readonly contentBudget = new ByteBudget();
+  private readonly contentBudget = new Budget();
   private remainingContentLength = MAX_CONTENT_BYTES;
 
   constructor(file: PdfFile, collector: MetadataCollector) {

@@ -1,8 +1,5 @@
-import { ByteBudget } from "../../../bytes/ByteBudget";
-import { MAX_METADATA_BLOCK_BYTES } from "../../../limits";
-import type { EmbeddedImage } from "../../../MediaMetadata";
-import type { PixelSize } from "../../../pixels/types";
-import type { PdfFile } from "../PdfFile";
+import { Budget, MAX_METADATA_BLOCK_BYTES } from "../../../limits";
+import type { EmbeddedImage, PixelSize } from "../../../MediaMetadata";
 import { decodeSamples, getRowLength, type SampleFormat } from "../pixels/decodeSamples";
 import {
   type ColorSpace,
@@ -12,7 +9,13 @@ import {
   readNumbers,
 } from "../pixels/readColorSpace";
 import { isSupportedFilter, JPEG_FILTER, listFilterNames, readStream } from "../streams/readStream";
-import { type PdfObject, PdfStream, toArray, toUnsignedInteger } from "../syntax/objects";
+import {
+  type PdfFile,
+  type PdfObject,
+  PdfStream,
+  toArray,
+  toUnsignedInteger,
+} from "../syntax/objects";
 
 type ImageDataReader = Pick<EmbeddedImage, "readImageData" | "unsupportedEncoding">;
 
@@ -92,6 +95,6 @@ async function readPalette(file: PdfFile, colorSpace: ColorSpace): Promise<Uint8
 
 /** Each image has a budget of its own, for its stored and its decompressed bytes. */
 function readPixelStream(file: PdfFile, stream: PdfStream): Promise<Uint8Array> {
-  const budget = new ByteBudget(MAX_METADATA_BLOCK_BYTES + MAX_SAMPLE_BYTES);
+  const budget = new Budget(MAX_METADATA_BLOCK_BYTES + MAX_SAMPLE_BYTES);
   return readStream(file, stream, { budget });
 }

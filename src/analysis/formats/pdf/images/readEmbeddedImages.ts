@@ -6,12 +6,10 @@ import {
   hasScanHeader,
   listHeaderSegments,
 } from "../../jpeg/readJpegMetadata";
-import { collectAttachedMetadata } from "../collectAttachedMetadata";
-import type { PdfFile } from "../PdfFile";
+import { collectAttachedMetadata } from "../metadataObjects";
 import type { Drawing } from "../readPageTree";
-import { locateStreamData } from "../streams/locateStreamData";
-import { JPEG_FILTER, listFilterNames, readStream } from "../streams/readStream";
-import { type PdfStream, toUnsignedInteger } from "../syntax/objects";
+import { JPEG_FILTER, listFilterNames, locateStreamData, readStream } from "../streams/readStream";
+import { type PdfFile, type PdfStream, toUnsignedInteger } from "../syntax/objects";
 import { createImageDataReader } from "./createImageDataReader";
 import { ImageFinder } from "./ImageFinder";
 

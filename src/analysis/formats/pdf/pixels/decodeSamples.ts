@@ -1,6 +1,6 @@
 import type { CheckCancellation } from "../../../cancellation";
 import { FormatError } from "../../../errors";
-import type { PixelSize, RgbaImage } from "../../../pixels/types";
+import type { PixelSize, RgbaImage } from "../../../MediaMetadata";
 import { convertColors } from "./colorConversion";
 import { type ColorSpace, getComponentCount } from "./readColorSpace";
 

@@ -1,5 +1,5 @@
-import type { PdfFile } from "../PdfFile";
 import {
+  type PdfFile,
   type PdfObject,
   PdfStream,
   toArray,

@@ -1,33 +1,26 @@
-import type { ByteBudget } from "../../../bytes/ByteBudget";
-import { decodeHex } from "../../../bytes/decodeHex";
+import { decodeHex } from "../../../bytes/byteArrays";
+import type { ByteRange, ByteSource } from "../../../bytes/ByteSource";
 import { inflateZlibPrefix } from "../../../bytes/inflate";
-import { readMetadataBlock } from "../../../bytes/readMetadataBlock";
+import { readMetadataBlock } from "../../../bytes/rangeReads";
 import { decodeLatin1 } from "../../../bytes/text";
 import type { CheckCancellation } from "../../../cancellation";
 import { FormatError } from "../../../errors";
-import type { PdfFile } from "../PdfFile";
+import { type Budget, MAX_METADATA_BLOCK_BYTES } from "../../../limits";
 import {
   type PdfDictionary,
+  type PdfFile,
   type PdfObject,
   type PdfStream,
   toArray,
   toDictionary,
+  toUnsignedInteger,
 } from "../syntax/objects";
-import { decodeAscii85 } from "./decodeAscii85";
-import { decodeLzw } from "./decodeLzw";
-import { decodeRunLength } from "./decodeRunLength";
-import { locateStreamData } from "./locateStreamData";
+import { findPattern } from "../syntax/sourceReads";
+import { decodeAscii85, decodeLzw, decodeRunLength } from "./filters";
 import { reversePredictor } from "./reversePredictor";
 
 export const JPEG_FILTER = "DCTDecode";
 const MAX_FILTER_COUNT = 4;
-
-type DecodeFilter = (
-  bytes: Uint8Array,
-  parameters: PdfDictionary,
-  budget: ByteBudget,
-  checkCancellation: CheckCancellation,
-) => Uint8Array | Promise<Uint8Array>;
 
 const FILTERS = new Map<PdfObject, DecodeFilter>([
   ["FlateDecode", decodeFlate],
@@ -40,6 +33,17 @@ const FILTERS = new Map<PdfObject, DecodeFilter>([
   // JPEG data stays encoded for the JPEG parser and the platform's decoder.
   [JPEG_FILTER, (bytes) => bytes],
 ]);
+
+const END_KEYWORD_PATTERN = /\r?\n?endstream/;
+/** The keyword and the white space before it. */
+const END_KEYWORD_WINDOW_BYTES = 16;
+
+type DecodeFilter = (
+  bytes: Uint8Array,
+  parameters: PdfDictionary,
+  budget: Budget,
+  checkCancellation: CheckCancellation,
+) => Uint8Array | Promise<Uint8Array>;
 
 export async function listFilterNames(file: PdfFile, stream: PdfStream): Promise<PdfObject[]> {
   const names: PdfObject[] = [];
@@ -86,7 +90,7 @@ export async function readStream(
 async function decodeFlate(
   bytes: Uint8Array,
   parameters: PdfDictionary,
-  budget: ByteBudget,
+  budget: Budget,
   checkCancellation: CheckCancellation,
 ): Promise<Uint8Array> {
   const inflatedBytes = await inflateZlibPrefix(bytes, budget, checkCancellation);
@@ -96,10 +100,28 @@ async function decodeFlate(
 async function decodePredictedLzw(
   bytes: Uint8Array,
   parameters: PdfDictionary,
-  budget: ByteBudget,
+  budget: Budget,
   checkCancellation: CheckCancellation,
 ): Promise<Uint8Array> {
   const earlyChange = parameters.get("EarlyChange") === 0 ? 0 : 1;
   const decodedBytes = await decodeLzw(bytes, earlyChange, budget, checkCancellation);
   return await reversePredictor(decodedBytes, parameters, checkCancellation);
+}
+
+/** Uses the stream's Length if `endstream` follows it, and otherwise searches for that keyword. */
+export async function locateStreamData(file: PdfFile, stream: PdfStream): Promise<ByteRange> {
+  const offset = stream.dataOffset;
+  const length = toUnsignedInteger(await file.resolve(stream.dictionary.get("Length")));
+  if (length !== undefined && (await isStreamEnd(file.source, offset + length))) {
+    return { offset, length };
+  }
+  const searchRange = { offset, length: MAX_METADATA_BLOCK_BYTES };
+  const keyword = await findPattern(file.source, searchRange, END_KEYWORD_PATTERN);
+  if (!keyword) throw new FormatError(`Stream at offset ${offset} has no endstream keyword`);
+  return { offset, length: keyword.offset - offset };
+}
+
+export async function isStreamEnd(source: ByteSource, offset: number): Promise<boolean> {
+  const bytes = await source.readRange(offset, END_KEYWORD_WINDOW_BYTES);
+  return decodeLatin1(bytes).trimStart().startsWith("endstream");
 }

@@ -1,11 +1,10 @@
 import { latin1fromString } from "@exodus/bytes/single-byte.js";
 
-import { assertEntryCount } from "../../../assertEntryCount";
-import { decodeHex } from "../../../bytes/decodeHex";
+import { decodeHex } from "../../../bytes/byteArrays";
 import { FormatError } from "../../../errors";
-import { MAX_NESTING_DEPTH } from "../../../limits";
-import { unescapeName, unescapeString } from "./escapes";
+import { assertEntryCount, MAX_NESTING_DEPTH } from "../../../limits";
 import { type PdfDictionary, type PdfObject, PdfReference } from "./objects";
+import { unescapeName, unescapeString } from "./strings";
 
 /** A character of a name, a number or a keyword. */
 export const REGULAR_CHARACTER = "[^\\0\\t\\n\\f\\r ()<>[\\]{}/%]";

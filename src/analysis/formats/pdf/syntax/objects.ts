@@ -1,3 +1,7 @@
+import type { ByteSource } from "../../../bytes/ByteSource";
+import type { CheckCancellation } from "../../../cancellation";
+import type { Budget } from "../../../limits";
+
 /** A name is a `string`, a string is a `Uint8Array`, and null or a missing object is undefined. */
 export type PdfObject =
   | undefined
@@ -11,6 +15,23 @@ export type PdfObject =
   | PdfStream;
 
 export type PdfDictionary = Map<string, PdfObject>;
+
+export interface Decryptor {
+  decryptString(bytes: Uint8Array, owner: PdfReference): Uint8Array;
+  decryptStream(bytes: Uint8Array, stream: PdfStream): Uint8Array;
+}
+
+/** Access to the objects of one document. */
+export interface PdfFile {
+  source: ByteSource;
+  checkCancellation: CheckCancellation;
+  /** Covers the stored and inflated size of the streams that hold objects and metadata. */
+  streamBudget: Budget;
+  /** Returns the target of a reference, or any other object as it is. */
+  resolve(object: PdfObject): Promise<PdfObject>;
+  /** Absent unless the document is encrypted. */
+  decryptor?: Decryptor;
+}
 
 export class PdfReference {
   readonly objectNumber: number;

@@ -1,13 +1,10 @@
-import { ByteBudget } from "../../../bytes/ByteBudget";
 import type { ByteSource } from "../../../bytes/ByteSource";
 import { decodeLatin1 } from "../../../bytes/text";
 import type { CheckCancellation } from "../../../cancellation";
 import { FormatError } from "../../../errors";
-import type { PdfFile } from "../PdfFile";
-import { toUnsignedInteger } from "../syntax/objects";
-import type { CrossReference } from "./CrossReference";
-import { readXrefStream } from "./readXrefStream";
-import { readXrefTable } from "./readXrefTable";
+import { assertEntryCount, Budget } from "../../../limits";
+import { type PdfFile, toUnsignedInteger } from "../syntax/objects";
+import { type CrossReference, readXrefStream, readXrefTable } from "./sections";
 
 const TAIL_BYTES = 2048;
 const START_KEYWORD = "startxref";
@@ -18,7 +15,7 @@ const MAX_SECTION_COUNT = 1024;
 
 /**
  * Reads the chain of sections that incremental updates and linearisation produce. The newest
- * section that lists an object locates it. Throws FormatError if the chain is damaged.
+ * section that lists an object locates it. Throws FormatError if the chain is corrupt.
  */
 export async function readCrossReference(
   source: ByteSource,
@@ -28,16 +25,14 @@ export async function readCrossReference(
   const file: PdfFile = {
     source,
     checkCancellation,
-    streamBudget: new ByteBudget(),
+    streamBudget: new Budget(),
     resolve: async (object) => object,
   };
   const sections: CrossReference[] = [];
   // Iteration visits offsets that are added meanwhile, each once, so a cyclic chain ends.
   const offsets = new Set([await readStartOffset(source)]);
   for (const offset of offsets) {
-    if (sections.length >= MAX_SECTION_COUNT) {
-      throw new FormatError(`Cross-reference section count exceeds limit ${MAX_SECTION_COUNT}`);
-    }
+    assertEntryCount(sections.length + 1, "Cross-reference section", MAX_SECTION_COUNT);
     const section = (await readXrefTable(source, offset)) ?? (await readXrefStream(file, offset));
     sections.push(section);
     for (const key of OLDER_SECTION_KEYS) {

@@ -2,12 +2,10 @@ import type { ByteSource } from "../../../bytes/ByteSource";
 import { FormatError } from "../../../errors";
 import { MAX_ENTRY_COUNT } from "../../../limits";
 import type { MetadataCollector } from "../../../metadata/MetadataCollector";
-import { isStreamEnd } from "../streams/locateStreamData";
-import { findPattern } from "../syntax/findPattern";
+import { isStreamEnd } from "../streams/readStream";
 import { type PdfDictionary, PdfStream, toDictionary, toUnsignedInteger } from "../syntax/objects";
-import { readIndirectObject } from "../syntax/readIndirectObject";
-import type { CrossReference } from "./CrossReference";
-import { readTrailer } from "./readXrefTable";
+import { findPattern, readIndirectObject } from "../syntax/sourceReads";
+import { type CrossReference, readTrailer } from "./sections";
 
 const BLOCK_NAME = "PDF xref";
 const HEADER_PATTERN = /\d{1,10}\s{1,2}\d{1,5}\s{1,2}obj|trailer/;
@@ -16,7 +14,7 @@ const MAX_SEARCH_BYTES = 64 * 1024 * 1024;
 /** Malformed objects are left out. Each can cost a read of the maximum object size. */
 const MAX_MALFORMED_COUNT = 64;
 
-/** Locates the objects of a damaged file by their headers. The last definition of each counts. */
+/** Locates the objects of a corrupt file by their headers. The last definition of each counts. */
 export async function rebuildCrossReference(
   source: ByteSource,
   collector: MetadataCollector,

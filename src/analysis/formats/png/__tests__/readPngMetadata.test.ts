@@ -1,13 +1,13 @@
 import { deflateSync } from "node:zlib";
 
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildExif, CAMERA_EXIF } from "../../../../../test/builders/buildExif";
 import { buildIptc } from "../../../../../test/builders/buildIptc";
 import { buildPng, buildPngChunk } from "../../../../../test/builders/buildPng";
 import { buildSamsungTrailer } from "../../../../../test/builders/buildSamsungTrailer";
 import { buildXmp } from "../../../../../test/builders/buildXmp";
 import { encodeUtf8, joinBytes } from "../../../../../test/builders/joinBytes";
-import { parseBytes } from "../../../../../test/parseBytes";
+import { parseMedia } from "../../../../../test/parseMedia";
 import { MAX_METADATA_BLOCK_BYTES } from "../../../limits";
 
 const XMP = buildXmp({ "dc:title": "Café" });
@@ -19,7 +19,7 @@ function buildRawProfile(type: string, bytes: Uint8Array) {
 }
 
 test("describes the image", async () => {
-  const { description } = await parseBytes(buildPng({ width: 30, height: 20 }));
+  const { description } = await parseMedia(buildPng({ width: 30, height: 20 }));
 
   expect(description).toMatchObject({ format: "png", width: 30, height: 20 });
 });
@@ -40,7 +40,7 @@ test.each([
   ],
   ["a raw IPTC profile", buildRawProfile("iptc", buildIptc({ OriginatingProgram: "Café" }))],
 ])("reads the software from %s", async (_, options) => {
-  const { fields } = await parseBytes(buildPng(options));
+  const { fields } = await parseMedia(buildPng(options));
 
   expect(fields).toMatchObject([{ role: "software", value: "Café" }]);
 });
@@ -50,19 +50,19 @@ test.each([
   ["tEXt", { chunks: [buildPngChunk("tEXt", "XML:com.adobe.xmp\0", XMP)] }],
   ["a raw profile", buildRawProfile("xmp", XMP)],
 ])("reads XMP from %s", async (_, options) => {
-  expect((await parseBytes(buildPng(options))).values).toEqual({ "dc:title": "Café" });
+  expect((await parseMedia(buildPng(options))).values).toEqual({ "dc:title": "Café" });
 });
 
 test("reads a text chunk after IEND", async () => {
   const png = joinBytes(buildPng(), buildPngChunk("tEXt", "Title\0Harbour"));
 
-  expect((await parseBytes(png)).values).toEqual({ Title: "Harbour" });
+  expect((await parseMedia(png)).values).toEqual({ Title: "Harbour" });
 });
 
 test("reads the Samsung trailer", async () => {
   const png = joinBytes(buildPng(), buildSamsungTrailer({ PEg_Info: "{}" }));
 
-  expect((await parseBytes(png)).values).toEqual({ PEg_Info: "{}" });
+  expect((await parseMedia(png)).values).toEqual({ PEg_Info: "{}" });
 });
 
 test("keeps the other chunks if one does not inflate", async () => {
@@ -71,7 +71,7 @@ test("keeps the other chunks if one does not inflate", async () => {
     textAfterImage: { Title: "Harbour" },
   });
 
-  expect(await parseBytes(png)).toMatchObject({
+  expect(await parseMedia(png)).toMatchObject({
     values: { Title: "Harbour" },
     skipped: [{ part: "PNG zTXt", cause: "malformed" }],
   });
@@ -81,7 +81,7 @@ test("inflates a chunk after one that exceeds the limit", async () => {
   const Comment = " ".repeat(MAX_METADATA_BLOCK_BYTES + 1);
 
   expect(
-    await parseBytes(buildPng({ compressedText: { Comment, Title: "Harbour" } })),
+    await parseMedia(buildPng({ compressedText: { Comment, Title: "Harbour" } })),
   ).toMatchObject({
     values: { Title: "Harbour" },
     skipped: [{ part: "PNG zTXt", cause: "too_large" }],
@@ -89,7 +89,7 @@ test("inflates a chunk after one that exceeds the limit", async () => {
 });
 
 test("gives a source type in a text chunk its role", async () => {
-  const { fields } = await parseBytes(buildPng({ text: { "Digital Source Type": "print" } }));
+  const { fields } = await parseMedia(buildPng({ text: { "Digital Source Type": "print" } }));
 
   expect(fields).toMatchObject([{ role: "sourceType" }]);
 });
@@ -98,20 +98,20 @@ test("reaches text after many image chunks without reading them", async () => {
   const chunks = new Array(1000).fill(buildPngChunk("IDAT", new Uint8Array(8192)));
   const png = buildPng({ chunks, textAfterImage: { workflow: "x".repeat(30_000) } });
 
-  const { values, bytesRead } = await parseBytes(png);
+  const { values, bytesRead } = await parseMedia(png);
 
   expect(values.workflow).toHaveLength(30_000);
   expect(bytesRead).toBeLessThan(png.length / 20);
 });
 
 test("returns the manifest store", async () => {
-  const { manifestStore } = await parseBytes(buildPng({ manifestStore: joinBytes("store") }));
+  const { manifestStore } = await parseMedia(buildPng({ manifestStore: joinBytes("store") }));
 
   expect(manifestStore.parts).toEqual([joinBytes("store")]);
 });
 
 test("lists the signature and the chunks as boxes", async () => {
-  const { manifestStore } = await parseBytes(buildPng({ manifestStore: joinBytes("store") }));
+  const { manifestStore } = await parseMedia(buildPng({ manifestStore: joinBytes("store") }));
 
   expect(await manifestStore.listBoxes()).toMatchObject([
     { name: "PNGh", offset: 0, length: 8 },
@@ -122,7 +122,7 @@ test("lists the signature and the chunks as boxes", async () => {
   ]);
 });
 
-test("survives corruption", async () => {
+test("throws only input errors for corrupt data", async () => {
   const png = buildPng({
     width: 1,
     height: 1,
@@ -132,7 +132,7 @@ test("survives corruption", async () => {
     ...buildRawProfile("iptc", buildIptc({ Credit: "Agency" })),
   });
 
-  await assertSurvivesCorruption(png, async (bytes) =>
-    (await parseBytes(bytes)).manifestStore?.listBoxes(),
+  await assertThrowsOnlyInputErrors(png, async (bytes) =>
+    (await parseMedia(bytes)).manifestStore?.listBoxes(),
   );
 });

@@ -1,15 +1,15 @@
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildTiff, CAMERA_EXIF } from "../../../../../test/builders/buildExif";
 import { buildIptc } from "../../../../../test/builders/buildIptc";
 import { buildXmp } from "../../../../../test/builders/buildXmp";
 import { joinBytes, uint16LE, uint32LE } from "../../../../../test/builders/joinBytes";
-import { parseBytes } from "../../../../../test/parseBytes";
+import { parseMedia } from "../../../../../test/parseMedia";
 
 const SIZE = { ImageWidth: 30, ImageLength: 20 };
 const STORE = joinBytes("manifest store");
 
 test("describes the image", async () => {
-  const { description } = await parseBytes(buildTiff(SIZE));
+  const { description } = await parseMedia(buildTiff(SIZE));
 
   expect(description).toMatchObject({ format: "tiff", width: 30, height: 20 });
 });
@@ -21,7 +21,7 @@ test("takes the size of a DNG from its full-resolution SubIFD", async () => {
     SubIFDs: { ImageWidth: 4032, ImageLength: 3024 },
   });
 
-  const { description } = await parseBytes(dng);
+  const { description } = await parseMedia(dng);
 
   expect(description).toMatchObject({ format: "dng", width: 4032, height: 3024 });
 });
@@ -32,7 +32,7 @@ test("describes a BigTIFF image", async () => {
     joinBytes(uint16LE(tag), uint16LE(3), uint64LE(1), uint64LE(value));
   const ifd = joinBytes(uint64LE(2), buildEntry(0x0100, 30), buildEntry(0x0101, 20), uint64LE(0));
 
-  const { description } = await parseBytes(joinBytes("II+\0\x08\0\0\0", uint64LE(16), ifd));
+  const { description } = await parseMedia(joinBytes("II+\0\x08\0\0\0", uint64LE(16), ifd));
 
   expect(description).toMatchObject({ format: "tiff", width: 30, height: 20 });
 });
@@ -42,14 +42,14 @@ test.each([
   ["xmp:CreatorTool", { XMP: buildXmp({ "xmp:CreatorTool": "Editor" }) }],
   ["OriginatingProgram", { IPTC: buildIptc({ OriginatingProgram: "Editor" }) }],
 ])("reads %s", async (key, tags) => {
-  expect((await parseBytes(buildTiff({ ...SIZE, ...tags }))).values).toEqual({ [key]: "Editor" });
+  expect((await parseMedia(buildTiff({ ...SIZE, ...tags }))).values).toEqual({ [key]: "Editor" });
 });
 
 test.each([
   ["the only directory", { C2PA: STORE }],
   ["the last directory", { nextIfd: { ...SIZE, nextIfd: { C2PA: STORE } } }],
 ])("finds the manifest store in %s", async (_, tags) => {
-  const { manifestStore } = await parseBytes(buildTiff({ ...SIZE, ...tags }));
+  const { manifestStore } = await parseMedia(buildTiff({ ...SIZE, ...tags }));
 
   expect(manifestStore.parts).toEqual([STORE]);
 });
@@ -57,20 +57,20 @@ test.each([
 test("reads a file whose directory chain is cyclic", async () => {
   const tiff = buildTiff({ ...SIZE, Software: "Editor", nextIfd: { ...SIZE, nextIfd: 8 } });
 
-  expect((await parseBytes(tiff)).values).toEqual({ Software: "Editor" });
+  expect((await parseMedia(tiff)).values).toEqual({ Software: "Editor" });
 });
 
 test("describes a CR2 file by the size in its EXIF directory", async () => {
   const ExifIFD = { PixelXDimension: 3000, PixelYDimension: 2000 };
   const cr2 = buildTiff({ ...SIZE, ExifIFD }, "II", "CR\x02\0\0\0\0\0");
 
-  expect((await parseBytes(cr2)).description).toMatchObject({ format: "raw", width: 3000 });
+  expect((await parseMedia(cr2)).description).toMatchObject({ format: "raw", width: 3000 });
 });
 
 test("describes a NEF or ARW file by its sensor data", async () => {
   const SubIFDs = { ImageWidth: 3000, ImageLength: 2000, PhotometricInterpretation: 32803 };
 
-  const { description } = await parseBytes(buildTiff({ ...SIZE, SubIFDs }));
+  const { description } = await parseMedia(buildTiff({ ...SIZE, SubIFDs }));
 
   expect(description).toMatchObject({ format: "raw", width: 3000 });
 });
@@ -78,13 +78,13 @@ test("describes a NEF or ARW file by its sensor data", async () => {
 test("ignores the stale EXIF size of a resized TIFF", async () => {
   const ExifIFD = { PixelXDimension: 3000, PixelYDimension: 2000 };
 
-  const { description } = await parseBytes(buildTiff({ ...SIZE, ExifIFD }));
+  const { description } = await parseMedia(buildTiff({ ...SIZE, ExifIFD }));
 
   expect(description).toMatchObject({ format: "tiff", width: 30 });
 });
 
-test("survives corruption", async () => {
+test("throws only input errors for corrupt data", async () => {
   const tiff = buildTiff({ ...SIZE, ...CAMERA_EXIF, SubIFDs: SIZE, nextIfd: { C2PA: STORE } });
 
-  await assertSurvivesCorruption(tiff, parseBytes);
+  await assertThrowsOnlyInputErrors(tiff, parseMedia);
 });

@@ -1,4 +1,4 @@
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildId3v2Tag } from "../../../../../test/builders/buildId3v2Tag";
 import { buildInfoList, buildRiffChunk } from "../../../../../test/builders/buildRiffChunk";
 import { buildWav, WAV_SAMPLE_RATE } from "../../../../../test/builders/buildWav";
@@ -92,7 +92,7 @@ test("takes the data size of an RF64 file from ds64", async () => {
   expect(media).toMatchObject({ description: { durationSec: 1 }, values: { note: "Take 1" } });
 });
 
-test("loses only a chunk that exceeds the limit", async () => {
+test("skips only a chunk that exceeds the limit", async () => {
   const wav = buildWav({
     info: { ISFT: "Mixer" },
     manifestStore: new Uint8Array(MAX_METADATA_BLOCK_BYTES + 2),
@@ -124,7 +124,7 @@ test("rejects a file without a format chunk", async () => {
   ).rejects.toThrow(FileRejectedError);
 });
 
-test("survives corruption", async () => {
+test("throws only input errors for corrupt data", async () => {
   const chunks = [buildRiffChunk("id3 ", ID3_TAG), buildRiffChunk("bext", "Take 1")];
   const leadingChunks = [buildRiffChunk("ds64", new Uint8Array(28))];
   const wav = buildWav({
@@ -135,5 +135,5 @@ test("survives corruption", async () => {
     manifestStore: joinBytes("store"),
   });
 
-  await assertSurvivesCorruption(wav, parseMedia);
+  await assertThrowsOnlyInputErrors(wav, parseMedia);
 });

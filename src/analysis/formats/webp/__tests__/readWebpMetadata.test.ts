@@ -1,4 +1,4 @@
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildRiffChunk } from "../../../../../test/builders/buildRiffChunk";
 import { buildWebp } from "../../../../../test/builders/buildWebp";
 import { buildXmp } from "../../../../../test/builders/buildXmp";
@@ -37,13 +37,11 @@ test("applies the EXIF orientation to the size", async () => {
   expect((await parseMedia(webp)).description).toMatchObject({ width: 200, height: 300 });
 });
 
-test("reads EXIF and XMP", async () => {
-  const webp = buildWebp({ exif: { Software: "Editor" }, xmp: { "xmp:CreatorTool": "Painter" } });
-
-  expect((await parseMedia(webp)).values).toEqual({
-    Software: "Editor",
-    "xmp:CreatorTool": "Painter",
-  });
+test.each([
+  ["exif", { Software: "Editor" }],
+  ["xmp", { "xmp:CreatorTool": "Painter" }],
+])("reads the %s chunk", async (blockName, values) => {
+  expect((await parseMedia(buildWebp({ [blockName]: values }))).values).toEqual(values);
 });
 
 test("reports an unknown binary chunk by its length", async () => {
@@ -62,7 +60,7 @@ test("lists the chunks with their padding for a box hash", async () => {
   ]);
 });
 
-test("loses only a malformed EXIF chunk", async () => {
+test("skips only a malformed EXIF chunk", async () => {
   const webp = buildWebp({
     chunks: [buildRiffChunk("EXIF", "not TIFF")],
     xmp: { "xmp:CreatorTool": "Painter" },
@@ -84,8 +82,8 @@ test("reads an XMP chunk whose id is padded with NUL", async () => {
   expect(values).toEqual(xmp);
 });
 
-test("survives corruption", async () => {
+test("throws only input errors for corrupt data", async () => {
   const webp = buildWebp({ exif: { Software: "Editor" }, manifestStore: joinBytes("store") });
 
-  await assertSurvivesCorruption(webp, parseMedia);
+  await assertThrowsOnlyInputErrors(webp, parseMedia);
 });

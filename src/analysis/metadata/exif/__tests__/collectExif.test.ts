@@ -1,8 +1,8 @@
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildExif, buildTiff, CAMERA_EXIF } from "../../../../../test/builders/buildExif";
 import { buildXmp } from "../../../../../test/builders/buildXmp";
 import { encodeUtf8, joinBytes } from "../../../../../test/builders/joinBytes";
-import { parseBlock } from "../../../../../test/parseBytes";
+import { parseBlock } from "../../../../../test/parseMedia";
 import { collectExif } from "../collectExif";
 
 const COMMENT = "一只猫, Steps: 20";
@@ -105,9 +105,9 @@ test("reads a directory that points to itself once", () => {
   expect(readExifFields(buildTiff({ Make: "Canon", ExifIFD: 8, nextIfd: 8 }))).toHaveLength(1);
 });
 
-test("survives corruption", async () => {
+test("throws only input errors for corrupt data", async () => {
   const UserComment = joinBytes("UNICODE\0", COMMENT_UTF16LE);
   const exif = buildExif({ ...CAMERA_EXIF, Orientation: 6, UserComment });
 
-  await assertSurvivesCorruption(exif, readExifFields);
+  await assertThrowsOnlyInputErrors(exif, readExifFields);
 });

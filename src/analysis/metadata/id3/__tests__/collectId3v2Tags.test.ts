@@ -1,6 +1,6 @@
 import { zlibSync } from "fflate";
 
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import {
   buildId3v2Frame,
   buildId3v2Tag,
@@ -139,7 +139,7 @@ test("reads consecutive tags", async () => {
   expect((await parseMedia(mp3)).values).toEqual({ TPE1: "Ada", TIT2: "Morning" });
 });
 
-test("loses only the malformed frame", async () => {
+test("skips only the malformed frame", async () => {
   const unknownEncodingFrame = buildId3v2Frame("TIT2", joinBytes("\x09Morning"));
 
   const media = await parseMedia(
@@ -161,10 +161,10 @@ test("skips cover art without reading it", async () => {
   expect(media.bytesRead).toBeLessThan(100_000);
 });
 
-test.each([2, 3, 4])("survives corruption of an ID3v2.%i tag", async (version) => {
+test.each([2, 3, 4])("throws only input errors for a corrupt ID3v2.%i tag", async (version) => {
   const frames =
     version === 2 ? { COM: "a", "TXX:b": "c" } : { COMM: "a", "TXXX:b": "c", "WXXX:d": "e" };
   const mp3 = buildMp3({ version, frames, encoding: "utf16", manifestStore: joinBytes("store") });
 
-  await assertSurvivesCorruption(mp3, parseMedia);
+  await assertThrowsOnlyInputErrors(mp3, parseMedia);
 });

@@ -1,4 +1,4 @@
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import {
   buildIptc,
   buildIptcDataset,
@@ -6,7 +6,7 @@ import {
   buildPhotoshopResource,
 } from "../../../../../test/builders/buildIptc";
 import { joinBytes, uint32BE } from "../../../../../test/builders/joinBytes";
-import { parseBlock } from "../../../../../test/parseBytes";
+import { parseBlock } from "../../../../../test/parseMedia";
 import { collectIptc } from "../collectIptc";
 
 function readIptcFields(bytes: Uint8Array) {
@@ -51,8 +51,8 @@ test("keeps the datasets before a malformed one", () => {
   });
 });
 
-test("survives corruption", async () => {
+test("throws only input errors for corrupt data", async () => {
   const resource = buildIptcResource({ Credit: "Agency", "By-line": "Ana" });
 
-  await assertSurvivesCorruption(resource, readIptcFields);
+  await assertThrowsOnlyInputErrors(resource, readIptcFields);
 });

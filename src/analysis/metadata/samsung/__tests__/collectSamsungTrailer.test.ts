@@ -1,4 +1,4 @@
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildSamsungTrailer } from "../../../../../test/builders/buildSamsungTrailer";
 import { joinBytes } from "../../../../../test/builders/joinBytes";
 import { createMemorySource } from "../../../bytes/ByteSource";
@@ -41,6 +41,6 @@ test("returns no field for a file without a trailer", async () => {
   expect(await readFields(joinBytes("image data"))).toEqual([]);
 });
 
-test("survives corruption", async () => {
-  await assertSurvivesCorruption(TRAILER, readFields);
+test("throws only input errors for corrupt data", async () => {
+  await assertThrowsOnlyInputErrors(TRAILER, readFields);
 });

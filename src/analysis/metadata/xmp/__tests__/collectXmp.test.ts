@@ -1,7 +1,7 @@
-import { assertSurvivesCorruption } from "../../../../../test/assertSurvivesCorruption";
+import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildXmp, buildXmpPacket } from "../../../../../test/builders/buildXmp";
 import { encodeUtf8 } from "../../../../../test/builders/joinBytes";
-import { parseBlock } from "../../../../../test/parseBytes";
+import { parseBlock } from "../../../../../test/parseMedia";
 import { collectXmp } from "../collectXmp";
 import { MAX_VALUE_COUNT_PER_PATH } from "../parseXmpProperties";
 
@@ -37,6 +37,29 @@ test("gives no role to a known name in another namespace", () => {
   const fields = readDescription('xmlns:shop="urn:shop" shop:DigitalSourceType="print"');
 
   expect(fields).toMatchObject([{ key: "shop:DigitalSourceType", role: "other" }]);
+});
+
+test("reads a property after more undeclared prefixes than the error limit", () => {
+  const xml = `<rdf:RDF>${"<shop:tag/>".repeat(2000)}<dc:title>Harbour</dc:title></rdf:RDF>`;
+
+  expect(parseBlock(collectXmp, encodeUtf8(xml))).toMatchObject({
+    values: { "dc:title": "Harbour" },
+    skipped: [],
+  });
+});
+
+test("ends a redeclared prefix with its element", () => {
+  const content = '<ns1:Stock xmlns:ns1="urn:shop"/><ns1:DigitalSourceType rdf:resource="print"/>';
+
+  expect(readDescription(`xmlns:ns1="${IPTC_NAMESPACE}"`, content)).toMatchObject([
+    { role: "sourceType" },
+  ]);
+});
+
+test("stops at nesting that exceeds the prefix lookup limit", () => {
+  const { skipped } = parseBlock(collectXmp, encodeUtf8("<a>".repeat(50_000)));
+
+  expect(skipped).toEqual([{ part: "XMP", cause: "too_many" }]);
 });
 
 test("returns one field for each item of an array", () => {
@@ -138,8 +161,8 @@ test("skips bytes that are not XML", () => {
   expect(skipped).toEqual([{ part: "XMP", cause: "malformed" }]);
 });
 
-test("survives corruption", async () => {
+test("throws only input errors for corrupt data", async () => {
   const xmp = buildXmp({ "dc:title": '"A" & B', "xmpMM:History": [{ "stEvt:action": "saved" }] });
 
-  await assertSurvivesCorruption(xmp, readXmpFields);
+  await assertThrowsOnlyInputErrors(xmp, readXmpFields);
 });

@@ -1,7 +1,0 @@
-import type { Hasher } from "../bytes/Hasher";
-import type { CheckCancellation } from "../cancellation";
-
-export interface ValidationContext {
-  hasher: Hasher;
-  checkCancellation: CheckCancellation;
-}

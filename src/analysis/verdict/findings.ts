@@ -1,0 +1,45 @@
+import type { ReasonKey } from "../Analysis";
+import type { Evidence, Finding } from "../Evidence";
+
+/** In the order of the report. */
+export const EVIDENCE_GROUPS = [
+  "credentials",
+  "metadata",
+  "dimensions",
+  "mediaTags",
+  "pixels",
+] as const;
+
+export type EvidenceGroup = (typeof EVIDENCE_GROUPS)[number];
+
+interface FindingDefinition {
+  /** Orders items of equal kind and strength. 0 is first. */
+  rank: number;
+  /** `getEvidenceGroup` overrides it for a field of a manifest or a media tag. */
+  group: EvidenceGroup;
+  /** The reason for an indication. That for a proof depends on its source and its involvement. */
+  reasonKey: ReasonKey;
+}
+
+export const FINDINGS: Record<Finding, FindingDefinition> = {
+  credentials_invalid: { rank: 0, group: "credentials", reasonKey: "credentials_invalid" },
+  credentials_changed: { rank: 1, group: "credentials", reasonKey: "credentials_changed" },
+  ai_declaration: { rank: 2, group: "metadata", reasonKey: "metadata_suggests" },
+  aigc_label: { rank: 3, group: "metadata", reasonKey: "label_suggests" },
+  generator_tag: { rank: 4, group: "metadata", reasonKey: "metadata_suggests" },
+  generation_parameters: { rank: 5, group: "metadata", reasonKey: "metadata_suggests" },
+  watermark_payload: { rank: 6, group: "pixels", reasonKey: "invisible_watermark" },
+  visible_mark: { rank: 7, group: "pixels", reasonKey: "visible_watermark" },
+  watermark_pattern: { rank: 8, group: "pixels", reasonKey: "invisible_watermark" },
+  generator_credit: { rank: 9, group: "metadata", reasonKey: "metadata_suggests" },
+  spectrum_peaks: { rank: 10, group: "pixels", reasonKey: "pixel_statistics" },
+  texture_statistics: { rank: 11, group: "pixels", reasonKey: "pixel_statistics" },
+  generator_size: { rank: 12, group: "dimensions", reasonKey: "generator_size" },
+  generator_length: { rank: 13, group: "dimensions", reasonKey: "generator_length" },
+  missing_camera: { rank: 14, group: "metadata", reasonKey: "missing_camera" },
+};
+
+export function getEvidenceGroup({ source, finding }: Evidence): EvidenceGroup {
+  if (source === "c2pa") return "credentials";
+  return source === "media_tag" ? "mediaTags" : FINDINGS[finding].group;
+}
