@@ -81,7 +81,7 @@ async function runPixelStage(
   if (!request.pixelPlatform) return null;
   request.onStageStart?.("pixels");
   const { analyzePixels } = await import("./pixels/analyzePixels");
-  return analyzePixels(metadata, request.pixelPlatform, checkCancellation);
+  return analyzePixels(metadata, request.pixelPlatform, checkCancellation, request.signal);
 }
 
 /** Lists what the stages examined or skipped. `pixels` is null without Deep Detection. */
