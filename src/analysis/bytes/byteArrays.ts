@@ -1,6 +1,12 @@
 import { fromHex } from "@exodus/bytes/hex.js";
 
-import { hasSignature } from "./hasSignature";
+/** Tests whether the bytes at `offset` equal the Latin-1 characters of `signature`. */
+export function hasSignature(bytes: Uint8Array, signature: string, offset = 0): boolean {
+  for (let index = 0; index < signature.length; index++) {
+    if (bytes[offset + index] !== signature.charCodeAt(index)) return false;
+  }
+  return true;
+}
 
 /** A single part is returned without a copy. */
 export function concatBytes(parts: readonly Uint8Array[]): Uint8Array {

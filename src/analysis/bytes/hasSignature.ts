@@ -1,7 +1,1 @@
-/** Tests whether the bytes at `offset` equal the Latin-1 characters of `signature`. */
-export function hasSignature(bytes: Uint8Array, signature: string, offset = 0): boolean {
-  for (let index = 0; index < signature.length; index++) {
-    if (bytes[offset + index] !== signature.charCodeAt(index)) return false;
-  }
-  return true;
-}
+export { hasSignature } from "./byteArrays";

@@ -1,8 +1,8 @@
 import { FormatError } from "../errors";
 import { MAX_METADATA_BLOCK_BYTES } from "../limits";
+import { hasSignature } from "./byteArrays";
 import { ByteReader } from "./ByteReader";
 import type { ByteRange, ByteSource } from "./ByteSource";
-import { hasSignature } from "./hasSignature";
 
 /** Covers the fixed-size fields of every header structure that the parsers decode. */
 const PREFIX_LENGTH = 128;

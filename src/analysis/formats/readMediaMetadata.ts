@@ -1,5 +1,5 @@
+import { hasSignature } from "../bytes/byteArrays";
 import type { ByteSource } from "../bytes/ByteSource";
-import { hasSignature } from "../bytes/hasSignature";
 import type { CheckCancellation } from "../cancellation";
 import { FileRejectedError, FormatError } from "../errors";
 import type { FileDescription, MediaMetadata } from "../MediaMetadata";

@@ -9,7 +9,13 @@ import { MetadataCollector } from "../metadata/MetadataCollector";
 import { ignoreFormatError } from "../tryParse";
 import { measureMp3Levels } from "./measureMp3Levels";
 import { measurePacketLevels } from "./measurePacketLevels";
-import { measurePcmLevels } from "./measurePcmLevels";
+import {
+  describeAiffSamples,
+  describeCafSamples,
+  describeWavSamples,
+  measurePcmLevels,
+  type PcmStream,
+} from "./measurePcmLevels";
 import {
   type PacketTrack,
   readAdtsTrack,
@@ -18,12 +24,6 @@ import {
   readMp4Track,
   readOggTrack,
 } from "./packetTracks";
-import {
-  describeAiffSamples,
-  describeCafSamples,
-  describeWavSamples,
-  type PcmStream,
-} from "./pcmStreams";
 
 type ReadAudio = (source: ByteSource) => Promise<PcmStream | PacketTrack | null>;
 

@@ -1,13 +1,31 @@
-import type { ByteSource } from "../bytes/ByteSource";
-import type { PcmStream } from "./pcmStreams";
+import type { ByteRange, ByteSource } from "../bytes/ByteSource";
+import type { AiffStream } from "../formats/aiff/readAiffMetadata";
+import type { CafStream } from "../formats/caf/readCafMetadata";
+import type { WavStream } from "../formats/wav/readWavMetadata";
 
 const WINDOWS_PER_BAR = 16;
 const MAX_WINDOW_LENGTH = 4 * 1024;
 const MAX_MEASURED_BLOCKS_PER_WINDOW = 64;
 const MAX_MEASURED_CHANNEL_COUNT = 2;
 
+const WAV_INTEGER_TAG = 1;
+const WAV_FLOAT_TAG = 3;
+const AIFF_INTEGER_TYPES = ["NONE", "twos", "sowt", "in24", "in32"];
+const AIFF_FLOAT_TYPE = /^fl(32|64)$/i;
+const CAF_FLOAT_FLAG = 1;
+const CAF_LITTLE_ENDIAN_FLAG = 2;
+
 /** Returns the sample at `offset`, on a scale that depends on the format. */
 type ReadSample = (view: DataView, offset: number) => number;
+
+export interface PcmStream {
+  sampleType: "signed" | "unsigned" | "float";
+  isLittleEndian: boolean;
+  channelCount: number;
+  /** Bytes of one sample of every channel. */
+  blockSize: number;
+  samples: ByteRange;
+}
 
 /** Measures the RMS level of each bar in a few windows. Returns null for an unusual sample size. */
 export async function measurePcmLevels(
@@ -68,4 +86,40 @@ function measurePower(bytes: Uint8Array, stream: PcmStream, readSample: ReadSamp
     }
   }
   return squareSum / sampleCount;
+}
+
+/** Returns null if the samples are compressed. */
+export function describeWavSamples(stream: WavStream): PcmStream | null {
+  const { formatTag, blockSize, channelCount } = stream;
+  if (formatTag === WAV_FLOAT_TAG) return { ...stream, sampleType: "float", isLittleEndian: true };
+  if (formatTag !== WAV_INTEGER_TAG) return null;
+  const sampleType = blockSize === channelCount ? "unsigned" : "signed";
+  return { ...stream, sampleType, isLittleEndian: true };
+}
+
+/** Returns null if the samples are compressed. */
+export function describeAiffSamples(stream: AiffStream): PcmStream | null {
+  const { compressionType, channelCount, bitsPerSample, samples } = stream;
+  const [, floatBitCount] = AIFF_FLOAT_TYPE.exec(compressionType) ?? [];
+  if (!floatBitCount && !AIFF_INTEGER_TYPES.includes(compressionType)) return null;
+  return {
+    sampleType: floatBitCount ? "float" : "signed",
+    isLittleEndian: compressionType === "sowt",
+    channelCount,
+    blockSize: channelCount * Math.ceil(Number(floatBitCount ?? bitsPerSample) / 8),
+    samples,
+  };
+}
+
+/** Returns null if the samples are compressed. */
+export function describeCafSamples(stream: CafStream): PcmStream | null {
+  const { formatId, formatFlags, bytesPerPacket, channelCount, samples } = stream;
+  if (formatId !== "lpcm") return null;
+  return {
+    sampleType: formatFlags & CAF_FLOAT_FLAG ? "float" : "signed",
+    isLittleEndian: (formatFlags & CAF_LITTLE_ENDIAN_FLAG) !== 0,
+    channelCount,
+    blockSize: bytesPerPacket,
+    samples,
+  };
 }

@@ -1,7 +1,7 @@
 // Each function locates the packets of a container's audio track. All reject with FormatError.
+import { hasSignature } from "../bytes/byteArrays";
 import { ByteReader } from "../bytes/ByteReader";
 import type { ByteRange, ByteSource } from "../bytes/ByteSource";
-import { hasSignature } from "../bytes/hasSignature";
 import { readMetadataBlock, readPrefix } from "../bytes/rangeReads";
 import { parseAdtsFrame } from "../formats/aac/readAacMetadata";
 import type { CafStream } from "../formats/caf/readCafMetadata";

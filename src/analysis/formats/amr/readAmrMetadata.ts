@@ -1,5 +1,5 @@
+import { hasSignature } from "../../bytes/byteArrays";
 import { type ByteSource, createRangeSource } from "../../bytes/ByteSource";
-import { hasSignature } from "../../bytes/hasSignature";
 import type { MediaMetadata } from "../../MediaMetadata";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { measureFrameStream } from "../frameStreams";

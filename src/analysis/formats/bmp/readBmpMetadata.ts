@@ -1,6 +1,6 @@
+import { hasSignature } from "../../bytes/byteArrays";
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
-import { hasSignature } from "../../bytes/hasSignature";
 import type { MediaMetadata } from "../../MediaMetadata";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 

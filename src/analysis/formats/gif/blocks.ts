@@ -1,6 +1,6 @@
+import { hasSignature } from "../../bytes/byteArrays";
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
-import { hasSignature } from "../../bytes/hasSignature";
 import { MAX_ENTRY_COUNT } from "../../limits";
 import type { NamedBox } from "../../MediaMetadata";
 import { type MetadataCollector, recordUnlistedData } from "../../metadata/MetadataCollector";

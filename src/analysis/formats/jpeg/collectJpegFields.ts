@@ -1,6 +1,5 @@
-import { concatBytes, decodeUintBE } from "../../bytes/byteArrays";
+import { concatBytes, decodeUintBE, hasSignature } from "../../bytes/byteArrays";
 import type { ByteSource } from "../../bytes/ByteSource";
-import { hasSignature } from "../../bytes/hasSignature";
 import { decodeLatin1, decodeUtf8 } from "../../bytes/text";
 import { collectExif, EXIF_HEADER_SIZE, EXIF_SIGNATURE } from "../../metadata/exif/collectExif";
 import { TIFF_SIGNATURES } from "../../metadata/exif/TiffDecoder";

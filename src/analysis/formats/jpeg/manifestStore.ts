@@ -1,5 +1,5 @@
+import { hasSignature } from "../../bytes/byteArrays";
 import type { ByteSource } from "../../bytes/ByteSource";
-import { hasSignature } from "../../bytes/hasSignature";
 import type { NamedBox } from "../../MediaMetadata";
 import { type JpegSegment, listSegments, readPayloadParts } from "./segments";
 

@@ -1,6 +1,6 @@
+import { hasSignature } from "../../bytes/byteArrays";
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
-import { hasSignature } from "../../bytes/hasSignature";
 import { FormatError } from "../../errors";
 import type { MediaMetadata, PixelSize } from "../../MediaMetadata";
 import { applyOrientation, findOrientation } from "../../metadata/exif/orientation";

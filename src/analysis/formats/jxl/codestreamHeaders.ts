@@ -1,5 +1,5 @@
+import { hasSignature } from "../../bytes/byteArrays";
 import type { ByteSource } from "../../bytes/ByteSource";
-import { hasSignature } from "../../bytes/hasSignature";
 import { FormatError } from "../../errors";
 import { assertEntryCount } from "../../limits";
 import type { PixelSize } from "../../MediaMetadata";

@@ -1,8 +1,8 @@
 import { latin1fromString } from "@exodus/bytes/single-byte.js";
 
 import { decompressBrotli } from "../../bytes/brotli";
+import { hasSignature } from "../../bytes/byteArrays";
 import { type ByteRange, type ByteSource, createSegmentedSource } from "../../bytes/ByteSource";
-import { hasSignature } from "../../bytes/hasSignature";
 import { readMetadataBlock, readPrefix } from "../../bytes/rangeReads";
 import { decodeLatin1 } from "../../bytes/text";
 import type { MediaMetadata } from "../../MediaMetadata";

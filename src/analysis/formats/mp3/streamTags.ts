@@ -1,5 +1,5 @@
+import { hasSignature } from "../../bytes/byteArrays";
 import { type ByteSource, createRangeSource } from "../../bytes/ByteSource";
-import { hasSignature } from "../../bytes/hasSignature";
 import { decodeLatin1 } from "../../bytes/text";
 import { collectApeTag } from "../../metadata/ape/collectApeTag";
 import { readFixedWidthFields } from "../../metadata/fields";

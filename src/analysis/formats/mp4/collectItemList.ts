@@ -4,8 +4,7 @@ import { readMetadataBlock } from "../../bytes/rangeReads";
 import { decodeUtf16, decodeUtf8 } from "../../bytes/text";
 import { MAX_ENTRY_COUNT } from "../../limits";
 import type { MetadataField } from "../../MediaMetadata";
-import { createTagFields } from "../../metadata/fields";
-import { isText } from "../../metadata/mediaTags/readUntypedFields";
+import { createTagFields, isText } from "../../metadata/fields";
 import { type MetadataCollector, recordUnlistedData } from "../../metadata/MetadataCollector";
 import {
   type Box,

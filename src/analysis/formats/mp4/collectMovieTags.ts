@@ -1,11 +1,10 @@
+import { hasSignature } from "../../bytes/byteArrays";
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteSource } from "../../bytes/ByteSource";
-import { hasSignature } from "../../bytes/hasSignature";
 import { readMetadataBlock } from "../../bytes/rangeReads";
 import { decodeUtf16, decodeUtf8 } from "../../bytes/text";
 import type { MetadataField } from "../../MediaMetadata";
-import { createTagFields } from "../../metadata/fields";
-import { readUntypedFields } from "../../metadata/mediaTags/readUntypedFields";
+import { createTagFields, readUntypedFields } from "../../metadata/fields";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { collectXmpRange } from "../../metadata/xmp/collectXmp";
 import { type BoxHeader, getDataRange, parseBoxes } from "../isobmff/boxes";

@@ -1,6 +1,5 @@
-import { decodeUintBE } from "../../bytes/byteArrays";
+import { decodeUintBE, hasSignature } from "../../bytes/byteArrays";
 import { ByteReader } from "../../bytes/ByteReader";
-import { hasSignature } from "../../bytes/hasSignature";
 import type { PixelSize } from "../../MediaMetadata";
 import { parseStreamInfo } from "../flac/audioStream";
 import { computeDuration } from "../timing";

@@ -1,6 +1,6 @@
+import { hasSignature } from "../../bytes/byteArrays";
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
-import { hasSignature } from "../../bytes/hasSignature";
 import { findInTail } from "../../bytes/rangeReads";
 
 /** The capture pattern and the version. */

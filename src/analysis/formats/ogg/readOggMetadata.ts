@@ -1,10 +1,10 @@
+import { hasSignature } from "../../bytes/byteArrays";
 import {
   type ByteRange,
   type ByteSource,
   createRangeSource,
   createSegmentedSource,
 } from "../../bytes/ByteSource";
-import { hasSignature } from "../../bytes/hasSignature";
 import { FormatError } from "../../errors";
 import type { MediaMetadata } from "../../MediaMetadata";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";

@@ -1,6 +1,5 @@
-import { decodeHex } from "../../bytes/byteArrays";
+import { decodeHex, hasSignature } from "../../bytes/byteArrays";
 import { ByteReader } from "../../bytes/ByteReader";
-import { hasSignature } from "../../bytes/hasSignature";
 import { inflateZlib } from "../../bytes/inflate";
 import { decodeLatin1, decodeUtf8 } from "../../bytes/text";
 import type { Budget } from "../../limits";

@@ -1,4 +1,4 @@
-import { hasSignature } from "../../bytes/hasSignature";
+import { hasSignature } from "../../bytes/byteArrays";
 import type { FileDescription, PixelSize } from "../../MediaMetadata";
 import { applyOrientation } from "../../metadata/exif/orientation";
 import { findEntry, type Ifd } from "../../metadata/exif/TiffDecoder";

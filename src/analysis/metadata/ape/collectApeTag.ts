@@ -1,6 +1,6 @@
+import { hasSignature } from "../../bytes/byteArrays";
 import { ByteReader } from "../../bytes/ByteReader";
 import { type ByteSource, createRangeSource } from "../../bytes/ByteSource";
-import { hasSignature } from "../../bytes/hasSignature";
 import { readMetadataBlock } from "../../bytes/rangeReads";
 import { decodeLatin1, decodeUtf8 } from "../../bytes/text";
 import { FormatError } from "../../errors";

@@ -1,6 +1,5 @@
-import { decodeUintBE } from "../../bytes/byteArrays";
+import { decodeUintBE, hasSignature } from "../../bytes/byteArrays";
 import { type ByteRange, type ByteSource, createMemorySource } from "../../bytes/ByteSource";
-import { hasSignature } from "../../bytes/hasSignature";
 import { FormatError } from "../../errors";
 import { Budget, MAX_RETAINED_METADATA_LENGTH } from "../../limits";
 import { createTextFields } from "../fields";

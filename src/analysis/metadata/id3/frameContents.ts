@@ -1,10 +1,9 @@
+import { hasSignature } from "../../bytes/byteArrays";
 import { ByteReader } from "../../bytes/ByteReader";
-import { hasSignature } from "../../bytes/hasSignature";
 import { decodeLatin1, decodeUtf16, decodeUtf8 } from "../../bytes/text";
 import { FormatError } from "../../errors";
 import type { MetadataField } from "../../MediaMetadata";
-import { createTagFields } from "../fields";
-import { isText } from "../mediaTags/readUntypedFields";
+import { createTagFields, isText } from "../fields";
 import type { MetadataCollector } from "../MetadataCollector";
 import { collectXmp } from "../xmp/collectXmp";
 

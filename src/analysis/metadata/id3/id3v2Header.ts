@@ -1,7 +1,6 @@
-import { removeEscapeBytes } from "../../bytes/byteArrays";
+import { hasSignature, removeEscapeBytes } from "../../bytes/byteArrays";
 import { ByteReader } from "../../bytes/ByteReader";
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
-import { hasSignature } from "../../bytes/hasSignature";
 
 /** A footer repeats the header under another signature. */
 const HEADER_SIZE = 10;

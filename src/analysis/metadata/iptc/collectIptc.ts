@@ -1,6 +1,5 @@
-import { decodeUintBE } from "../../bytes/byteArrays";
+import { decodeUintBE, hasSignature } from "../../bytes/byteArrays";
 import { ByteReader } from "../../bytes/ByteReader";
-import { hasSignature } from "../../bytes/hasSignature";
 import { decodeLatin1, decodeUtf8 } from "../../bytes/text";
 import { assertEntryCount } from "../../limits";
 import type { FieldRole } from "../../MediaMetadata";

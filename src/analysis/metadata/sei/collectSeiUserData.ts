@@ -5,8 +5,7 @@ import { ByteReader } from "../../bytes/ByteReader";
 import { type ByteRange, type ByteSource, createRangeSource } from "../../bytes/ByteSource";
 import { decodeUtf8 } from "../../bytes/text";
 import { assertEntryCount } from "../../limits";
-import { createTagFields } from "../fields";
-import { isText } from "../mediaTags/readUntypedFields";
+import { createTagFields, isText } from "../fields";
 import type { MetadataCollector } from "../MetadataCollector";
 
 export const SEI_BLOCK = "SEI";

@@ -1,5 +1,5 @@
+import { hasSignature } from "../../bytes/byteArrays";
 import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
-import { hasSignature } from "../../bytes/hasSignature";
 import { decodeUtf16, decodeUtf8 } from "../../bytes/text";
 import type { FieldRole } from "../../MediaMetadata";
 import type { MetadataCollector } from "../MetadataCollector";

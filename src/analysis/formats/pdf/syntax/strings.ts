@@ -1,4 +1,4 @@
-import { hasSignature } from "../../../bytes/hasSignature";
+import { hasSignature } from "../../../bytes/byteArrays";
 import { decodeLatin1, decodeUtf16, decodeUtf8 } from "../../../bytes/text";
 
 const NAME_ESCAPE_PATTERN = /#([0-9A-Fa-f]{2})/g;
