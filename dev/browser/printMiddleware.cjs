@@ -2,16 +2,19 @@ const { json } = require("node:stream/consumers");
 
 const findChromium = require("../findChromium.cjs");
 
+/** Launched on the first request. It exits with the dev server. */
+let pendingBrowser;
+
 async function renderPdf({ html, width, height, margin }) {
   const { chromium } = require("@playwright/test");
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  pendingBrowser ??= chromium.launch({ executablePath: findChromium() });
+  const page = await (await pendingBrowser).newPage({ javaScriptEnabled: false, offline: true });
   try {
-    const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
     const pageRule = `<style>@page { size: ${width}pt ${height}pt; margin: ${margin}pt }</style>`;
     await page.setContent(html + pageRule);
     return await page.pdf({ preferCSSPageSize: true });
   } finally {
-    await browser.close();
+    await page.close();
   }
 }
 

@@ -1,10 +1,12 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from "react";
+import { memo, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import type { Coordinates } from "../../analysis/details/location";
 import { AppText } from "../../components/common/AppText";
+import { Card } from "../../components/common/Card";
 import { MonospaceText } from "../../components/common/MonospaceText";
 import { RawValue } from "../../components/common/RawValue";
 import { SectionTitle } from "../../components/common/SectionTitle";
@@ -16,6 +18,8 @@ import { sizes } from "../../styles/tokens";
 import type { ListedTag, TagGroup } from "./tagGroups";
 
 const MAX_INLINE_VALUE_LENGTH = 80;
+/** About 10 cm. */
+const COORDINATE_DIGIT_COUNT = 6;
 
 type ListItem =
   | { type: "title"; key: string; title: string }
@@ -23,11 +27,15 @@ type ListItem =
 
 interface TagListProps {
   groups: TagGroup[];
-  header: ReactElement | null;
+  /** Shown above the groups. */
+  coordinates: Coordinates | null;
 }
 
-/** Draws each group as a card. It is virtualised, because an XMP history has thousands of tags. */
-export function TagList({ groups, header }: TagListProps): ReactNode {
+/**
+ * Draws each group as a card. It is virtualised, because an XMP history has thousands of tags, and
+ * memoised, so that a keystroke renders only the search field.
+ */
+export const TagList = memo(function TagList({ groups, coordinates }: TagListProps): ReactNode {
   const items = useMemo(() => groups.flatMap(listGroupItems), [groups]);
   const paddingBottom = useSafeAreaInsets().bottom + sizes.screenMargin;
   const listRef = useRef<FlashListRef<ListItem>>(null);
@@ -43,14 +51,14 @@ export function TagList({ groups, header }: TagListProps): ReactNode {
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={renderListItem}
-      ListHeaderComponent={header}
+      ListHeaderComponent={coordinates && <LocationCard {...coordinates} />}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom }}
     />
   );
-}
+});
 
 function listGroupItems({ title, tags }: TagGroup): ListItem[] {
   const tagItems = tags.map((tag, index): ListItem => {
@@ -97,7 +105,7 @@ function renderListItem({ item }: { item: ListItem }): ReactElement {
 }
 
 /** A tap copies `value`. */
-export function TagRow({ name, value }: { name: string; value: string }): ReactNode {
+function TagRow({ name, value }: { name: string; value: string }): ReactNode {
   const { t } = useTranslation();
   const copyText = useCopyText();
   const field = formatSingleLine(name);
@@ -113,5 +121,18 @@ export function TagRow({ name, value }: { name: string; value: string }): ReactN
       </AppText>
       <MonospaceText className="max-w-full shrink">{formatSingleLine(value)}</MonospaceText>
     </Touchable>
+  );
+}
+
+/** Shows the coordinates in the notation that map apps accept. */
+function LocationCard({ latitude, longitude }: Coordinates): ReactNode {
+  const { t } = useTranslation();
+  const angles = [latitude, longitude].map((angle) => angle.toFixed(COORDINATE_DIGIT_COUNT));
+  return (
+    <Column className="pt-3">
+      <Card>
+        <TagRow name={t("details.location")} value={angles.join(", ")} />
+      </Card>
+    </Column>
   );
 }

@@ -3,13 +3,12 @@ import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { isLocationField, type Coordinates } from "../../analysis/details/location";
+import { isLocationField } from "../../analysis/details/location";
 import type { FileTags } from "../../analysis/details/readFileTags";
 import type { Check } from "../../checks/Check";
 import { CheckLoader } from "../../components/check/CheckLoader";
 import { Button } from "../../components/common/Button";
 import { ButtonRow } from "../../components/common/ButtonRow";
-import { Card } from "../../components/common/Card";
 import { EmptyState } from "../../components/common/EmptyState";
 import { SearchField } from "../../components/common/SearchField";
 import { Spinner } from "../../components/common/Spinner";
@@ -23,11 +22,8 @@ import { formatCheckName } from "../../i18n/formatting/fileText";
 import { useIsPremium } from "../../store/AppContext";
 import { useOpenResult } from "../../store/useCheck";
 import { filterTagGroups, formatTagGroups, groupTags } from "./tagGroups";
-import { TagList, TagRow } from "./TagList";
+import { TagList } from "./TagList";
 import { useReopenedFile } from "./useReopenedFile";
-
-/** About 10 cm. */
-const COORDINATE_DIGIT_COUNT = 6;
 
 export function TagsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -96,7 +92,6 @@ function TagBrowser({ tags, location }: FileTags): ReactNode {
   const appliedQuery = useDeferredValue(query.trim());
   const allGroups = useMemo(() => groupTags(t, tags), [t, tags]);
   const groups = useMemo(() => filterTagGroups(allGroups, appliedQuery), [allGroups, appliedQuery]);
-  const { coordinates } = location;
 
   function copyTags(): void {
     const hasLocation = groups.some((group) => group.tags.some(isLocationField));
@@ -125,10 +120,7 @@ function TagBrowser({ tags, location }: FileTags): ReactNode {
         />
       </Column>
       {groups.length > 0 ? (
-        <TagList
-          groups={groups}
-          header={coordinates && !appliedQuery ? <LocationCard {...coordinates} /> : null}
-        />
+        <TagList groups={groups} coordinates={appliedQuery ? null : location.coordinates} />
       ) : (
         <EmptyState
           icon="search"
@@ -138,18 +130,5 @@ function TagBrowser({ tags, location }: FileTags): ReactNode {
         />
       )}
     </>
-  );
-}
-
-/** Shows the coordinates in the notation that map apps accept. */
-function LocationCard({ latitude, longitude }: Coordinates): ReactNode {
-  const { t } = useTranslation();
-  const angles = [latitude, longitude].map((angle) => angle.toFixed(COORDINATE_DIGIT_COUNT));
-  return (
-    <Column className="pt-3">
-      <Card>
-        <TagRow name={t("details.location")} value={angles.join(", ")} />
-      </Card>
-    </Column>
   );
 }

@@ -3,7 +3,7 @@ import { screen } from "expo-router/testing-library";
 import packageJson from "../../../../package.json";
 import { failOperations } from "../../../../test/app/operations";
 import { phone } from "../../../../test/app/phone";
-import { pickInput, pressControl, renderApp } from "../../../../test/app/renderApp";
+import { performAction, pickInput, pressControl, renderApp } from "../../../../test/app/renderApp";
 import { buildCheck, buildEvidence } from "../../../../test/builders/buildCheck";
 import { buildGeotaggedPhoto } from "../../../../test/builders/buildGeotaggedPhoto";
 import { buildPng } from "../../../../test/builders/buildPng";
@@ -49,6 +49,17 @@ test.each([
   });
 
   expect(html).toMatch(expectedText);
+});
+
+test("the PDF has a note that was saved while the file is open", async () => {
+  const { history } = await renderApp({ plan: "yearly" });
+  await pickInput(buildGeotaggedPhoto());
+  await pressControl("See full report");
+  const { recentChecks, saveNote } = history.getState();
+
+  await performAction(() => saveNote(recentChecks[0].id, "Posted in the town group"));
+
+  expect((await pressExport()).html).toContain("Posted in the town group");
 });
 
 test("the PDF embeds the picture", async () => {
