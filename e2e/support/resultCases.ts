@@ -36,7 +36,7 @@ async function buildForgedPhoto() {
   return bytes;
 }
 
-/** A dark feed with the square `jpeg` between a post's header and two comments. */
+/** A feed with the square `jpeg` between a post's header and two comments. */
 export function buildFeedScreenshot(jpeg) {
   const rows = [260, 1750, 2030].map(
     (y) => `<circle cx="90" cy="${y}" r="56"/>
@@ -44,7 +44,7 @@ export function buildFeedScreenshot(jpeg) {
       <rect x="34" y="${y + 100}" width="840" height="36" rx="18"/>`,
   );
   const feed = `<svg width="1080" height="2340">
-    <rect width="100%" height="100%"/><g fill="#2C2C30">${rows.join("")}</g>
+    <rect width="100%" height="100%" fill="white"/><g fill="#DCDCE0">${rows.join("")}</g>
   </svg>`;
   return sharp(Buffer.from(feed))
     .composite([{ input: jpeg, left: 28, top: 560 }])
