@@ -1,10 +1,10 @@
+import { hasSignature } from "../bytes/byteArrays";
 import type { ByteSource } from "../bytes/ByteSource";
-import { hasSignature } from "../bytes/hasSignature";
 import { decodeUtf8 } from "../bytes/text";
 import { TiffReader } from "../formats/tiff/TiffReader";
 import { findTextTag } from "../metadata/exif/findTextTag";
 import { findEntry, type IfdEntry } from "../metadata/exif/TiffDecoder";
-import { isText } from "../metadata/mediaTags/readUntypedFields";
+import { isText } from "../metadata/fields";
 import exifTagNames from "./exifTagNames.json";
 
 type ExifBlock = keyof typeof exifTagNames;

@@ -2,12 +2,9 @@ import type { TFunction } from "i18next";
 
 import type { CredentialsReport } from "../../analysis/c2pa/types";
 import type { Evidence } from "../../analysis/Evidence";
+import { EVIDENCE_GROUPS, type EvidenceGroup } from "../../analysis/verdict/findings";
 import type { Check } from "../../checks/Check";
-import {
-  EVIDENCE_GROUPS,
-  listGroupEvidence,
-  type EvidenceGroup,
-} from "../../checks/evidenceGroups";
+import { listGroupEvidence } from "../../checks/evidenceGroups";
 
 export interface ReportGroup {
   name: EvidenceGroup;
