@@ -1,4 +1,4 @@
-import { type BytesLike, encodeUtf8, joinBytes, uint16BE, uint32BE } from "./joinBytes";
+import { type BytesLike, encodeUint16BE, encodeUint32BE, encodeUtf8, joinBytes } from "./joinBytes";
 import { padBytes } from "./padBytes";
 
 const SAMPLE_RATE = 8000;
@@ -12,7 +12,11 @@ const ADTS_HEADER_SIZE = 7;
 /** Each ADTS frame lasts 128 ms. */
 export function buildAac(frameCount = 25, frameData: BytesLike = new Uint8Array(20)): Uint8Array {
   const length = ADTS_HEADER_SIZE + frameData.length;
-  const frame = joinBytes([0xff, 0xf1, 0x6c], uint32BE(0x40001ffc | (length << 13)), frameData);
+  const frame = joinBytes(
+    [0xff, 0xf1, 0x6c],
+    encodeUint32BE(0x40001ffc | (length << 13)),
+    frameData,
+  );
   return joinBytes(...new Array(frameCount).fill(frame));
 }
 
@@ -35,7 +39,11 @@ export function buildAiff({
   samples = SILENCE,
   chunks = [],
 }: AiffOptions = {}): Uint8Array {
-  const format = joinBytes(uint16BE(1), uint32BE(samples.length / 2), uint16BE(16));
+  const format = joinBytes(
+    encodeUint16BE(1),
+    encodeUint32BE(samples.length / 2),
+    encodeUint16BE(16),
+  );
   return buildAiffChunk(
     "FORM",
     compressionType ? "AIFC" : "AIFF",
@@ -47,7 +55,7 @@ export function buildAiff({
 
 export function buildAiffChunk(chunkId: string, ...parts: BytesLike[]): Uint8Array {
   const data = joinBytes(...parts);
-  return joinBytes(chunkId, uint32BE(data.length), data, data.length % 2 ? [0] : []);
+  return joinBytes(chunkId, encodeUint32BE(data.length), data, data.length % 2 ? [0] : []);
 }
 
 interface CafOptions {
@@ -68,22 +76,24 @@ export function buildCaf({
   // Flags, bytes and samples per packet, channel count, bits per sample.
   const format = isCompressed ? [0, 0, 160, 1, 0] : [0, 2, 1, 1, 16];
   const entries = Object.entries(info).map(([key, text]) => encodeUtf8(`${key}\0${text}\0`));
-  const data = joinBytes(uint32BE(0), samples);
+  const data = joinBytes(encodeUint32BE(0), samples);
   return joinBytes(
     "caff\0\x01\0\0",
     buildCafChunk(
       "desc",
       DOUBLE_SAMPLE_RATE,
       isCompressed ? "opus" : "lpcm",
-      format.flatMap(uint32BE),
+      format.flatMap(encodeUint32BE),
     ),
-    buildCafChunk("info", uint32BE(entries.length), ...entries),
+    buildCafChunk("info", encodeUint32BE(entries.length), ...entries),
     isStreamed ? joinBytes("data", "\xff".repeat(8), data) : buildCafChunk("data", data),
-    isCompressed ? buildCafChunk("pakt", [0, 100, 0, 2 * SAMPLE_RATE, 0, 0].flatMap(uint32BE)) : [],
+    isCompressed
+      ? buildCafChunk("pakt", [0, 100, 0, 2 * SAMPLE_RATE, 0, 0].flatMap(encodeUint32BE))
+      : [],
   );
 }
 
 function buildCafChunk(type: string, ...parts: BytesLike[]): Uint8Array {
   const data = joinBytes(...parts);
-  return joinBytes(type, uint32BE(0), uint32BE(data.length), data);
+  return joinBytes(type, encodeUint32BE(0), encodeUint32BE(data.length), data);
 }

@@ -1,5 +1,5 @@
 import { buildInfoList, buildRiffChunk } from "./buildRiffChunk";
-import { uint32LE } from "./joinBytes";
+import { encodeUint32LE } from "./joinBytes";
 import { padBytes } from "./padBytes";
 
 export interface AviOptions {
@@ -14,14 +14,19 @@ export function buildAvi({
   info,
   manifestStore,
 }: AviOptions = {}): Uint8Array {
-  const [scale, rate, frameCount] = [uint32LE(1), uint32LE(25), uint32LE(50)];
-  const mainHeader = buildRiffChunk("avih", new Uint8Array(32), uint32LE(640), uint32LE(360));
+  const [scale, rate, frameCount] = [encodeUint32LE(1), encodeUint32LE(25), encodeUint32LE(50)];
+  const mainHeader = buildRiffChunk(
+    "avih",
+    new Uint8Array(32),
+    encodeUint32LE(640),
+    encodeUint32LE(360),
+  );
   const streamHeader = buildRiffChunk(
     "strh",
     padBytes(streamType, 20),
     scale,
     rate,
-    uint32LE(0),
+    encodeUint32LE(0),
     frameCount,
   );
   return buildRiffChunk(

@@ -1,4 +1,4 @@
-import { joinBytes, uint16LE, uint32LE } from "./joinBytes";
+import { encodeUint16LE, encodeUint32LE, joinBytes } from "./joinBytes";
 
 const FILE_HEADER_SIZE = 14;
 const INFO_HEADER_SIZE = 40;
@@ -8,9 +8,14 @@ export function buildBmp({ width = 64, height = 48 } = {}): Uint8Array {
   const pixels = new Uint8Array(width * Math.abs(height) * 4);
   const pixelOffset = FILE_HEADER_SIZE + INFO_HEADER_SIZE;
   return joinBytes(
-    joinBytes("BM", uint32LE(pixelOffset + pixels.length), uint32LE(0), uint32LE(pixelOffset)),
-    joinBytes(uint32LE(INFO_HEADER_SIZE), uint32LE(width), uint32LE(height)),
-    joinBytes(uint16LE(1), uint16LE(32), new Uint8Array(24)),
+    joinBytes(
+      "BM",
+      encodeUint32LE(pixelOffset + pixels.length),
+      encodeUint32LE(0),
+      encodeUint32LE(pixelOffset),
+    ),
+    joinBytes(encodeUint32LE(INFO_HEADER_SIZE), encodeUint32LE(width), encodeUint32LE(height)),
+    joinBytes(encodeUint16LE(1), encodeUint16LE(32), new Uint8Array(24)),
     pixels,
   );
 }

@@ -1,13 +1,13 @@
-import { type BytesLike, joinBytes, uint32BE } from "./joinBytes";
+import { type BytesLike, encodeUint32BE, joinBytes } from "./joinBytes";
 
 export function buildBox(type: string, ...parts: BytesLike[]): Uint8Array {
   const data = joinBytes(...parts);
-  return joinBytes(uint32BE(8 + data.length), type, data);
+  return joinBytes(encodeUint32BE(8 + data.length), type, data);
 }
 
 /** A full box of version 0 without flags. */
 export function buildFullBox(type: string, ...parts: BytesLike[]): Uint8Array {
-  return buildBox(type, uint32BE(0), ...parts);
+  return buildBox(type, encodeUint32BE(0), ...parts);
 }
 
 export function encodeUuid(uuid: string): Uint8Array {
@@ -17,7 +17,7 @@ export function encodeUuid(uuid: string): Uint8Array {
 export function buildC2paBox(manifestStore: BytesLike, purpose = "manifest"): Uint8Array {
   const uuid = encodeUuid("d8fec3d6-1b0e-483c-9297-5828877ec481");
   const merkleOffset = new Uint8Array(8);
-  return buildBox("uuid", uuid, uint32BE(0), `${purpose}\0`, merkleOffset, manifestStore);
+  return buildBox("uuid", uuid, encodeUint32BE(0), `${purpose}\0`, merkleOffset, manifestStore);
 }
 
 export function buildXmpBox(packet: BytesLike): Uint8Array {

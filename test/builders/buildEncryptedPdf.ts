@@ -8,7 +8,7 @@ import {
   type PdfOptions,
 } from "./buildPdf";
 import { buildPdfFile } from "./buildPdfFile";
-import { type BytesLike, joinBytes, uint32LE } from "./joinBytes";
+import { type BytesLike, encodeUint32LE, joinBytes } from "./joinBytes";
 import { padBytes } from "./padBytes";
 
 const PASSWORD_PADDING = Buffer.from(
@@ -65,7 +65,12 @@ function createMd5Handler(revision: 2 | 3 | 4, userPassword: string, ownerPasswo
     deriveKey(padPassword(ownerPassword)),
     padPassword(userPassword),
   );
-  const fileKey = deriveKey(padPassword(userPassword), ownerHash, uint32LE(PERMISSIONS), FILE_ID);
+  const fileKey = deriveKey(
+    padPassword(userPassword),
+    ownerHash,
+    encodeUint32LE(PERMISSIONS),
+    FILE_ID,
+  );
   const userInput =
     revision === 2 ? padPassword("") : padBytes(computeHash("md5", PASSWORD_PADDING, FILE_ID), 32);
   const userHash = encryptInRounds(fileKey, userInput);
@@ -74,7 +79,7 @@ function createMd5Handler(revision: 2 | 3 | 4, userPassword: string, ownerPasswo
     const hash = computeHash(
       "md5",
       fileKey,
-      uint32LE(objectNumber),
+      encodeUint32LE(objectNumber),
       [0],
       revision === 4 ? "sAlT" : "",
     );

@@ -1,4 +1,11 @@
-import { encodeUtf8, joinBytes, uint16BE, uint16LE, uint32BE, uint32LE } from "./joinBytes";
+import {
+  encodeUint16BE,
+  encodeUint16LE,
+  encodeUint32BE,
+  encodeUint32LE,
+  encodeUtf8,
+  joinBytes,
+} from "./joinBytes";
 
 const TAG_NUMBERS = {
   ImageWidth: 0x0100,
@@ -63,8 +70,8 @@ export function buildTiff(
   byteOrder: "II" | "MM" = "MM",
   vendorHeader = "",
 ): Uint8Array {
-  const uint16 = byteOrder === "II" ? uint16LE : uint16BE;
-  const uint32 = byteOrder === "II" ? uint32LE : uint32BE;
+  const encodeUint16 = byteOrder === "II" ? encodeUint16LE : encodeUint16BE;
+  const encodeUint32 = byteOrder === "II" ? encodeUint32LE : encodeUint32BE;
 
   function buildIfd({ nextIfd = 0, ...ifdTags }: ExifTags, ifdOffset: number): Uint8Array {
     const entryCount = Object.keys(ifdTags).length;
@@ -74,36 +81,37 @@ export function buildTiff(
     function appendData(value: Uint8Array | ExifTags) {
       const offset = dataOffset + data.length;
       data = joinBytes(data, value instanceof Uint8Array ? value : buildIfd(value, offset));
-      return uint32(offset);
+      return encodeUint32(offset);
     }
 
     function encodeLong(value: number | ExifTags) {
-      return typeof value === "number" ? uint32(value) : appendData(value);
+      return typeof value === "number" ? encodeUint32(value) : appendData(value);
     }
 
     function encodeBytes(type: number, bytes: Uint8Array) {
-      const value = bytes.length > 4 ? appendData(bytes) : joinBytes(bytes, uint32(0)).slice(0, 4);
-      return joinBytes(uint16(type), uint32(bytes.length), value);
+      const value =
+        bytes.length > 4 ? appendData(bytes) : joinBytes(bytes, encodeUint32(0)).slice(0, 4);
+      return joinBytes(encodeUint16(type), encodeUint32(bytes.length), value);
     }
 
     function encodeValue(value: string | number | Uint8Array | ExifTags) {
       if (typeof value === "string") return encodeBytes(ASCII_TYPE, encodeUtf8(`${value}\0`));
       if (value instanceof Uint8Array) return encodeBytes(UNDEFINED_TYPE, value);
-      return joinBytes(uint16(LONG_TYPE), uint32(1), encodeLong(value));
+      return joinBytes(encodeUint16(LONG_TYPE), encodeUint32(1), encodeLong(value));
     }
 
     const entries = Object.entries(ifdTags).map(([name, value]) =>
-      joinBytes(uint16(TAG_NUMBERS[name as keyof typeof TAG_NUMBERS]), encodeValue(value)),
+      joinBytes(encodeUint16(TAG_NUMBERS[name as keyof typeof TAG_NUMBERS]), encodeValue(value)),
     );
     const nextIfdPointer = encodeLong(nextIfd);
-    return joinBytes(uint16(entryCount), ...entries, nextIfdPointer, data);
+    return joinBytes(encodeUint16(entryCount), ...entries, nextIfdPointer, data);
   }
 
   const ifdOffset = HEADER_SIZE + vendorHeader.length;
   return joinBytes(
     byteOrder,
-    uint16(42),
-    uint32(ifdOffset),
+    encodeUint16(42),
+    encodeUint32(ifdOffset),
     vendorHeader,
     buildIfd(tags, ifdOffset),
   );

@@ -1,6 +1,6 @@
 import { computeCrc8 } from "../../src/analysis/formats/flac/audioStream";
 import { buildVorbisComments } from "./buildVorbisComments";
-import { joinBytes, uint16BE, uint32BE } from "./joinBytes";
+import { encodeUint16BE, encodeUint32BE, joinBytes } from "./joinBytes";
 
 const SAMPLE_RATE = 48000;
 const BLOCK_SIZE = SAMPLE_RATE;
@@ -28,21 +28,21 @@ export function buildFlac({ comments = {}, vendor, picture }: FlacOptions = {}):
 export function buildFlacHeader(): Uint8Array {
   const [frameSizes, checksum] = [new Uint8Array(6), new Uint8Array(16)];
   const data = joinBytes(
-    uint16BE(BLOCK_SIZE),
-    uint16BE(BLOCK_SIZE),
+    encodeUint16BE(BLOCK_SIZE),
+    encodeUint16BE(BLOCK_SIZE),
     frameSizes,
-    uint32BE(SAMPLE_RATE << 12),
-    uint32BE(2 * SAMPLE_RATE),
+    encodeUint32BE(SAMPLE_RATE << 12),
+    encodeUint32BE(2 * SAMPLE_RATE),
     checksum,
   );
   return joinBytes("fLaC", buildBlock(BLOCK_TYPES.streamInfo, data));
 }
 
 export function buildFlacFrame(frameIndex: number): Uint8Array {
-  const header = joinBytes([0xff, 0xf8, 0x70, 0, frameIndex], uint16BE(BLOCK_SIZE - 1));
+  const header = joinBytes([0xff, 0xf8, 0x70, 0, frameIndex], encodeUint16BE(BLOCK_SIZE - 1));
   return joinBytes(header, [computeCrc8(header)], new Uint8Array(100));
 }
 
 function buildBlock(type: number, data: Uint8Array): Uint8Array {
-  return joinBytes([type], uint32BE(data.length).slice(1), data);
+  return joinBytes([type], encodeUint32BE(data.length).slice(1), data);
 }

@@ -1,5 +1,5 @@
 import { buildXmp, type XmpProperties } from "./buildXmp";
-import { encodeUtf8, joinBytes, uint16LE } from "./joinBytes";
+import { encodeUint16LE, encodeUtf8, joinBytes } from "./joinBytes";
 
 const MAX_SUB_BLOCK_SIZE = 255;
 const XMP_TRAILER = [1, ...Array.from({ length: 256 }, (_, index) => 255 - index), 0];
@@ -20,10 +20,10 @@ export function buildGif(options: GifOptions = {}): Uint8Array {
   const twoColorTable = [0, 0, 0, 255, 255, 255];
   return joinBytes(
     "GIF89a",
-    joinBytes(uint16LE(width), uint16LE(height), [0x80, 0, 0], twoColorTable),
+    joinBytes(encodeUint16LE(width), encodeUint16LE(height), [0x80, 0, 0], twoColorTable),
     manifestStore ? joinBytes("\x21\xff\x0bC2PA_GIF\x01\0\0", buildSubBlocks(manifestStore)) : [],
     xmp ? joinBytes("\x21\xff\x0bXMP DataXMP", buildXmp(xmp), XMP_TRAILER) : [],
-    joinBytes([0x2c, 0, 0, 0, 0], uint16LE(1), uint16LE(1), [0]),
+    joinBytes([0x2c, 0, 0, 0, 0], encodeUint16LE(1), encodeUint16LE(1), [0]),
     joinBytes([2], buildSubBlocks(options.frameData ?? ONE_PIXEL_FRAME_DATA)),
     comment ? joinBytes("\x21\xfe", buildSubBlocks(encodeUtf8(comment))) : [],
     [0x3b],

@@ -1,4 +1,4 @@
-import { type BytesLike, encodeUtf8, joinBytes, uint16BE, uint32BE } from "./joinBytes";
+import { type BytesLike, encodeUint16BE, encodeUint32BE, encodeUtf8, joinBytes } from "./joinBytes";
 
 export const ID3_ENCODINGS = ["latin1", "utf16", "utf16be", "utf8"] as const;
 export type Id3Encoding = (typeof ID3_ENCODINGS)[number];
@@ -44,9 +44,9 @@ export function buildId3v2Tag({
 }
 
 export function buildId3v2Frame(frameId: string, data: Uint8Array, version = 4, flags = 0) {
-  if (version === 2) return joinBytes(frameId, uint32BE(data.length).slice(1), data);
-  const size = version === 3 ? uint32BE(data.length) : encodeSyncsafe(data.length);
-  return joinBytes(frameId, size, uint16BE(flags), data);
+  if (version === 2) return joinBytes(frameId, encodeUint32BE(data.length).slice(1), data);
+  const size = version === 3 ? encodeUint32BE(data.length) : encodeSyncsafe(data.length);
+  return joinBytes(frameId, size, encodeUint16BE(flags), data);
 }
 
 function buildFrameContent(

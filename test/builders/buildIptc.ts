@@ -1,4 +1,4 @@
-import { encodeUtf8, joinBytes, uint16BE, uint32BE } from "./joinBytes";
+import { encodeUint16BE, encodeUint32BE, encodeUtf8, joinBytes } from "./joinBytes";
 
 const DATASET_NUMBERS = {
   ObjectName: 5,
@@ -22,7 +22,7 @@ export function buildIptc(datasets: IptcDatasets): Uint8Array {
 }
 
 export function buildIptcDataset(record: number, dataset: number, data: Uint8Array): Uint8Array {
-  return joinBytes([0x1c, record, dataset], uint16BE(data.length), data);
+  return joinBytes([0x1c, record, dataset], encodeUint16BE(data.length), data);
 }
 
 export function buildIptcResource(datasets: IptcDatasets): Uint8Array {
@@ -31,5 +31,12 @@ export function buildIptcResource(datasets: IptcDatasets): Uint8Array {
 
 export function buildPhotoshopResource(resourceId: number, data: Uint8Array): Uint8Array {
   const padding = new Uint8Array(data.length % 2);
-  return joinBytes("8BIM", uint16BE(resourceId), [0, 0], uint32BE(data.length), data, padding);
+  return joinBytes(
+    "8BIM",
+    encodeUint16BE(resourceId),
+    [0, 0],
+    encodeUint32BE(data.length),
+    data,
+    padding,
+  );
 }

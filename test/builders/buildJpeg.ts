@@ -1,7 +1,7 @@
 import { buildExif, type ExifTags } from "./buildExif";
 import { buildIptcResource, type IptcDatasets } from "./buildIptc";
 import { buildXmp, type XmpProperties } from "./buildXmp";
-import { type BytesLike, encodeUtf8, joinBytes, uint16BE, uint32BE } from "./joinBytes";
+import { type BytesLike, encodeUint16BE, encodeUint32BE, encodeUtf8, joinBytes } from "./joinBytes";
 
 const MARKERS = {
   SOF0: 0xc0,
@@ -48,7 +48,7 @@ export function buildJpeg(options: JpegOptions = {}): Uint8Array {
     comment ? buildJpegSegment("COM", encodeUtf8(comment)) : [],
     ...(options.segments ?? []),
     buildJpegSegment("DQT", [0], new Uint8Array(64).fill(1)),
-    buildJpegSegment("SOF0", [8], uint16BE(height), uint16BE(width), [1, 1, 0x11, 0]),
+    buildJpegSegment("SOF0", [8], encodeUint16BE(height), encodeUint16BE(width), [1, 1, 0x11, 0]),
     buildJpegSegment("DHT", [0x00], singleCodeTable, [0x10], singleCodeTable),
     buildJpegSegment("SOS", [1, 1, 0, 0, 63, 0]),
     options.scanData ?? new Uint8Array(Math.ceil(blockCount / 4)),
@@ -59,7 +59,7 @@ export function buildJpeg(options: JpegOptions = {}): Uint8Array {
 
 export function buildJpegSegment(name: keyof typeof MARKERS, ...parts: BytesLike[]): Uint8Array {
   const payload = joinBytes(...parts);
-  return joinBytes([0xff, MARKERS[name]], uint16BE(payload.length + 2), payload);
+  return joinBytes([0xff, MARKERS[name]], encodeUint16BE(payload.length + 2), payload);
 }
 
 /** Splits a JUMBF box into APP11 segments, each of which repeats the box header. */
@@ -67,7 +67,11 @@ export function buildJumbfSegments(box: Uint8Array, instanceNumber = 1): Uint8Ar
   const boxHeader = box.subarray(0, BOX_HEADER_SIZE);
   const segments: Uint8Array[] = [];
   for (let offset = BOX_HEADER_SIZE; offset < box.length; offset += JUMBF_PART_SIZE) {
-    const header = joinBytes("JP", uint16BE(instanceNumber), uint32BE(segments.length + 1));
+    const header = joinBytes(
+      "JP",
+      encodeUint16BE(instanceNumber),
+      encodeUint32BE(segments.length + 1),
+    );
     const part = box.subarray(offset, offset + JUMBF_PART_SIZE);
     segments.push(buildJpegSegment("APP11", header, boxHeader, part));
   }

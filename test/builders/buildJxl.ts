@@ -3,7 +3,7 @@ import { brotliCompressSync } from "node:zlib";
 import { buildBox } from "./buildBox";
 import { buildExif, type ExifTags } from "./buildExif";
 import { buildXmp, type XmpProperties } from "./buildXmp";
-import { type BytesLike, joinBytes, uint32BE } from "./joinBytes";
+import { type BytesLike, encodeUint32BE, joinBytes } from "./joinBytes";
 
 const SECTION_LENGTH = 64;
 const FIRST_PART_LENGTH = 4;
@@ -34,13 +34,13 @@ export function buildJxl(options: JxlOptions = {}): Uint8Array {
   const codestream = buildJxlCodestream(options);
   return joinBytes(
     buildBox("JXL ", "\r\n\x87\n"),
-    buildBox("ftyp", "jxl ", uint32BE(0), "jxl "),
-    buildBox("jxlp", uint32BE(0), codestream.subarray(0, FIRST_PART_LENGTH)),
-    exif ? buildMetadataBox("Exif", joinBytes(uint32BE(0), buildExif(exif))) : [],
+    buildBox("ftyp", "jxl ", encodeUint32BE(0), "jxl "),
+    buildBox("jxlp", encodeUint32BE(0), codestream.subarray(0, FIRST_PART_LENGTH)),
+    exif ? buildMetadataBox("Exif", joinBytes(encodeUint32BE(0), buildExif(exif))) : [],
     xmp ? buildMetadataBox("xml ", buildXmp(xmp)) : [],
     manifestStore,
     ...boxes,
-    buildBox("jxlp", uint32BE(LAST_PART_FLAG + 1), codestream.subarray(FIRST_PART_LENGTH)),
+    buildBox("jxlp", encodeUint32BE(LAST_PART_FLAG + 1), codestream.subarray(FIRST_PART_LENGTH)),
   );
 }
 

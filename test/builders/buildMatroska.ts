@@ -1,5 +1,5 @@
 import { buildVideoSample, type SeiUserData, VIDEO_CODECS } from "./buildVideoSample";
-import { type BytesLike, encodeUtf8, joinBytes, uint16BE, uint32BE } from "./joinBytes";
+import { type BytesLike, encodeUint16BE, encodeUint32BE, encodeUtf8, joinBytes } from "./joinBytes";
 
 const IDS = {
   EBML: "1a45dfa3",
@@ -65,12 +65,12 @@ export function buildMatroska(options: MatroskaOptions = {}): Uint8Array {
   const block = buildElement(
     "SimpleBlock",
     [0x81],
-    uint16BE(500),
+    encodeUint16BE(500),
     [0x80],
     buildVideoSample("H.264", options.sei),
   );
   const clusters = Array.from({ length: clusterCount }, (_, index) =>
-    buildContainer("Cluster", buildElement("Timestamp", uint32BE(index * 1000)), block),
+    buildContainer("Cluster", buildElement("Timestamp", encodeUint32BE(index * 1000)), block),
   );
   const duration = isLive ? [] : buildElement("Duration", encodeFloat(clusterCount * 1000));
   const info = buildElement("Info", buildElement("WritingApp", writingApp), duration);
@@ -85,19 +85,19 @@ export function buildMatroska(options: MatroskaOptions = {}): Uint8Array {
 
 function buildSeekHead(tagsPosition: number): Uint8Array {
   const id = buildElement("SeekID", Buffer.from(IDS.Tags, "hex"));
-  const position = buildElement("SeekPosition", uint32BE(tagsPosition));
+  const position = buildElement("SeekPosition", encodeUint32BE(tagsPosition));
   return buildElement("SeekHead", buildElement("Seek", id, position));
 }
 
 function buildTracks({ hasVideo = true, frameRate }: MatroskaOptions): Uint8Array {
   const videoElements = joinBytes(
-    frameRate ? buildElement("DefaultDuration", uint32BE(1e9 / frameRate)) : [],
+    frameRate ? buildElement("DefaultDuration", encodeUint32BE(1e9 / frameRate)) : [],
     buildElement("CodecID", "V_MPEG4/ISO/AVC"),
     buildElement("CodecPrivate", VIDEO_CODECS["H.264"].configuration),
     buildElement(
       "Video",
-      buildElement("PixelWidth", uint16BE(640)),
-      buildElement("PixelHeight", uint16BE(360)),
+      buildElement("PixelWidth", encodeUint16BE(640)),
+      buildElement("PixelHeight", encodeUint16BE(360)),
     ),
   );
   const entry = buildElement(
@@ -122,7 +122,7 @@ function buildTags({ tags = {} }: MatroskaOptions): Uint8Array {
 
 function buildElement(name: ElementName, ...parts: BytesLike[]): Uint8Array {
   const data = joinBytes(...parts);
-  return joinBytes(Buffer.from(IDS[name], "hex"), uint32BE(0x10000000 | data.length), data);
+  return joinBytes(Buffer.from(IDS[name], "hex"), encodeUint32BE(0x10000000 | data.length), data);
 }
 
 function buildUnsizedElement(name: ElementName, ...parts: BytesLike[]): Uint8Array {

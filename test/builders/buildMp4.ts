@@ -7,7 +7,7 @@ import {
   type VideoCodecName,
 } from "./buildVideoSample";
 import { buildXmp, type XmpProperties } from "./buildXmp";
-import { type BytesLike, joinBytes, uint16BE, uint32BE } from "./joinBytes";
+import { type BytesLike, encodeUint16BE, encodeUint32BE, joinBytes } from "./joinBytes";
 import { padBytes } from "./padBytes";
 
 const TIMESCALE = 24_000;
@@ -44,7 +44,7 @@ export interface Mp4Options {
 export function buildMp4(options: Mp4Options = {}): Uint8Array {
   const { brand = "isom", codecName = "H.264", fragmentCount = 0, xmp, manifestStore } = options;
   const head = joinBytes(
-    brand ? buildBox("ftyp", brand, uint32BE(0), brand) : [],
+    brand ? buildBox("ftyp", brand, encodeUint32BE(0), brand) : [],
     manifestStore ? buildC2paBox(manifestStore) : [],
     xmp ? buildXmpBox(buildXmp(xmp)) : [],
   );
@@ -67,7 +67,7 @@ export function buildMovieBox(options: Mp4Options, sample?: { offset: number; le
   const sampleSizes = sample ? [sample.length, ...new Array(frameCount - 1).fill(0)] : [];
   const sampleTable = buildBox(
     "stbl",
-    buildFullBox("stsd", uint32BE(1), buildSampleEntry(options)),
+    buildFullBox("stsd", encodeUint32BE(1), buildSampleEntry(options)),
     buildFullBox("stsz", encodeIntegers(0, sampleSizes.length, ...sampleSizes)),
     buildFullBox("stco", sample ? encodeIntegers(1, sample.offset) : encodeIntegers(0)),
   );
@@ -98,11 +98,11 @@ export function buildFragment(fragmentIndex: number, sample: Uint8Array): Uint8A
   const buildFragmentBox = (dataOffset: number) =>
     buildBox(
       "moof",
-      buildFullBox("mfhd", uint32BE(fragmentIndex + 1)),
+      buildFullBox("mfhd", encodeUint32BE(fragmentIndex + 1)),
       buildBox(
         "traf",
-        buildFullBox("tfhd", uint32BE(TRACK_ID)),
-        buildFullBox("tfdt", uint32BE(fragmentIndex * TIMESCALE)),
+        buildFullBox("tfhd", encodeUint32BE(TRACK_ID)),
+        buildFullBox("tfdt", encodeUint32BE(fragmentIndex * TIMESCALE)),
         buildBox("trun", encodeIntegers(dataOffsetAndSizeFlags, 1, dataOffset, sample.length)),
       ),
     );
@@ -124,11 +124,11 @@ function buildSampleEntry({ codecName = "H.264", width = 640, height = 360 }: Mp
     codecName === "H.264" ? ["avc1", "avcC"] : ["hvc1", "hvcC"];
   return buildBox(
     entryType,
-    padBytes(joinBytes(new Uint8Array(24), uint16BE(width), uint16BE(height)), 78),
+    padBytes(joinBytes(new Uint8Array(24), encodeUint16BE(width), encodeUint16BE(height)), 78),
     buildBox(configurationType, VIDEO_CODECS[codecName].configuration),
   );
 }
 
 function encodeIntegers(...values: number[]): number[] {
-  return values.flatMap(uint32BE);
+  return values.flatMap(encodeUint32BE);
 }

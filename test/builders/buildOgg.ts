@@ -1,6 +1,6 @@
 import { buildFlacHeader } from "./buildFlac";
 import { buildVorbisComments } from "./buildVorbisComments";
-import { joinBytes, uint32LE } from "./joinBytes";
+import { encodeUint32LE, joinBytes } from "./joinBytes";
 import { padBytes } from "./padBytes";
 
 const SAMPLE_RATE = 48000;
@@ -11,7 +11,7 @@ const MAX_PAGE_DATA_LENGTH = 255 * 255;
 export const OGG_CODECS = {
   Opus: { identification: padBytes("OpusHead", 19), commentPrefix: "OpusTags" },
   Vorbis: {
-    identification: joinBytes(padBytes("\x01vorbis", 12), uint32LE(SAMPLE_RATE)),
+    identification: joinBytes(padBytes("\x01vorbis", 12), encodeUint32LE(SAMPLE_RATE)),
     commentPrefix: "\x03vorbis",
   },
   FLAC: {
@@ -19,7 +19,7 @@ export const OGG_CODECS = {
     commentPrefix: "\x84\0\0\0",
   },
   Speex: {
-    identification: joinBytes(padBytes("Speex   ", 36), uint32LE(SAMPLE_RATE)),
+    identification: joinBytes(padBytes("Speex   ", 36), encodeUint32LE(SAMPLE_RATE)),
     commentPrefix: "",
   },
 };
@@ -48,8 +48,8 @@ export function buildOgg({
 function buildPages(serialNumber: number, packet: Uint8Array, granulePosition = 0): Uint8Array {
   const header = joinBytes(
     "OggS\0\0",
-    padBytes(uint32LE(granulePosition), 8),
-    uint32LE(serialNumber),
+    padBytes(encodeUint32LE(granulePosition), 8),
+    encodeUint32LE(serialNumber),
   );
   const pages = [];
   for (let offset = 0; offset <= packet.length; offset += MAX_PAGE_DATA_LENGTH) {

@@ -1,6 +1,6 @@
 import { deflateSync } from "node:zlib";
 
-import { type BytesLike, joinBytes, uint32BE } from "./joinBytes";
+import { type BytesLike, encodeUint32BE, joinBytes } from "./joinBytes";
 
 export interface PdfStreamSource {
   /** Dictionary entries. They follow the correct Length, so they can override it. */
@@ -95,7 +95,7 @@ function serializeXrefTable(offsets: Map<string, number>, trailer: string): stri
 function serializeXrefStream(numbers: string[], offsets: Map<string, number>, trailer: string) {
   const rows = numbers.map((number) => {
     const offset = offsets.get(number);
-    return offset ? [1, ...uint32BE(offset)] : [2, ...uint32BE(OBJECT_STREAM_NUMBER)];
+    return offset ? [1, ...encodeUint32BE(offset)] : [2, ...encodeUint32BE(OBJECT_STREAM_NUMBER)];
   });
   const predictedRows = rows.map((row, rowIndex) => [
     UP_FILTER,

@@ -2,7 +2,7 @@ import { crc32, deflateSync } from "node:zlib";
 
 import { buildExif, type ExifTags } from "./buildExif";
 import { buildXmp, type XmpProperties } from "./buildXmp";
-import { type BytesLike, encodeUtf8, joinBytes, uint32BE } from "./joinBytes";
+import { type BytesLike, encodeUint32BE, encodeUtf8, joinBytes } from "./joinBytes";
 
 const OPAQUE_GREY = Uint8Array.of(128, 128, 128, 255);
 
@@ -31,7 +31,7 @@ export function buildPng(options: PngOptions = {}): Uint8Array {
   const rgba = options.rgba ?? Buffer.alloc(width * height * 4, OPAQUE_GREY);
   return joinBytes(
     "\x89PNG\r\n\x1a\n",
-    buildPngChunk("IHDR", uint32BE(width), uint32BE(height), [8, 6, 0, 0, 0]),
+    buildPngChunk("IHDR", encodeUint32BE(width), encodeUint32BE(height), [8, 6, 0, 0, 0]),
     manifestStore ? buildPngChunk("caBX", manifestStore) : [],
     exif ? buildPngChunk("eXIf", buildExif(exif)) : [],
     xmp ? buildPngChunk("iTXt", "XML:com.adobe.xmp\0\0\0\0\0", buildXmp(xmp)) : [],
@@ -46,7 +46,11 @@ export function buildPng(options: PngOptions = {}): Uint8Array {
 
 export function buildPngChunk(type: string, ...parts: BytesLike[]): Uint8Array {
   const typeAndData = joinBytes(type, ...parts);
-  return joinBytes(uint32BE(typeAndData.length - 4), typeAndData, uint32BE(crc32(typeAndData)));
+  return joinBytes(
+    encodeUint32BE(typeAndData.length - 4),
+    typeAndData,
+    encodeUint32BE(crc32(typeAndData)),
+  );
 }
 
 function buildTextChunk([keyword, text]: [string, string]): Uint8Array {

@@ -1,8 +1,8 @@
-import { type BytesLike, encodeUtf8, joinBytes, uint32LE } from "./joinBytes";
+import { type BytesLike, encodeUint32LE, encodeUtf8, joinBytes } from "./joinBytes";
 
 export function buildRiffChunk(chunkId: string, ...parts: BytesLike[]): Uint8Array {
   const data = joinBytes(...parts);
-  return joinBytes(chunkId, uint32LE(data.length), data, data.length % 2 ? [0] : []);
+  return joinBytes(chunkId, encodeUint32LE(data.length), data, data.length % 2 ? [0] : []);
 }
 
 export function buildInfoList(info: Record<string, string>): Uint8Array {

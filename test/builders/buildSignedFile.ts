@@ -1,6 +1,6 @@
 import { buildManifestStore, type ManifestOptions } from "./buildManifestStore";
 import { hashSha256 } from "./buildTimestampToken";
-import { joinBytes, uint32BE } from "./joinBytes";
+import { encodeUint32BE, joinBytes } from "./joinBytes";
 
 /** The bytes of the segment or chunk around a store, by the start of the file. */
 const STORE_FRAMES = [
@@ -63,7 +63,7 @@ function computeBmffHash(file: Buffer) {
   for (let offset = 0; offset < file.length; offset += file.readUint32BE(offset)) {
     if (EXCLUDED_BOX_TYPES.includes(file.toString("latin1", offset + 4, offset + 8))) continue;
     const box = file.subarray(offset, offset + file.readUint32BE(offset));
-    parts.push(uint32BE(0), uint32BE(offset), box);
+    parts.push(encodeUint32BE(0), encodeUint32BE(offset), box);
   }
   const exclusions = EXCLUDED_BOX_TYPES.map((type) => ({ xpath: `/${type}` }));
   return { exclusions, hash: hashSha256(joinBytes(...parts)) };

@@ -1,5 +1,5 @@
 import { encodeUuid } from "./buildBox";
-import { encodeUtf8, joinBytes, uint32BE } from "./joinBytes";
+import { encodeUint32BE, encodeUtf8, joinBytes } from "./joinBytes";
 
 /** Each configuration record declares four-byte NAL unit lengths. */
 export const VIDEO_CODECS = {
@@ -23,7 +23,7 @@ export function buildVideoSample(codecName: VideoCodecName, sei?: SeiUserData): 
   const { sliceHeader, seiHeader } = VIDEO_CODECS[codecName];
   const units = [joinBytes(sliceHeader, "slice data")];
   if (sei) units.push(joinBytes(seiHeader, buildUserDataMessage(sei), [0x80]));
-  return joinBytes(...units.flatMap((unit) => [uint32BE(unit.length), unit]));
+  return joinBytes(...units.flatMap((unit) => [encodeUint32BE(unit.length), unit]));
 }
 
 function buildUserDataMessage({ uuid, text }: SeiUserData): string {

@@ -1,5 +1,5 @@
 import { buildInfoList, buildRiffChunk } from "./buildRiffChunk";
-import { type BytesLike, joinBytes, uint16LE, uint32LE } from "./joinBytes";
+import { type BytesLike, encodeUint16LE, encodeUint32LE, joinBytes } from "./joinBytes";
 
 export const WAV_SAMPLE_RATE = 8000;
 
@@ -32,12 +32,12 @@ export function buildWav({
 }: WavOptions = {}): Uint8Array {
   const blockSize = (channelCount * bitsPerSample) / 8;
   const format = joinBytes(
-    uint16LE(formatTag),
-    uint16LE(channelCount),
-    uint32LE(WAV_SAMPLE_RATE),
-    uint32LE(WAV_SAMPLE_RATE * blockSize),
-    uint16LE(blockSize),
-    uint16LE(bitsPerSample),
+    encodeUint16LE(formatTag),
+    encodeUint16LE(channelCount),
+    encodeUint32LE(WAV_SAMPLE_RATE),
+    encodeUint32LE(WAV_SAMPLE_RATE * blockSize),
+    encodeUint16LE(blockSize),
+    encodeUint16LE(bitsPerSample),
   );
   return buildRiffChunk(
     "RIFF",
@@ -45,7 +45,7 @@ export function buildWav({
     ...leadingChunks,
     buildRiffChunk("fmt ", format),
     info ? buildInfoList(info) : [],
-    joinBytes("data", uint32LE(dataSize), samples),
+    joinBytes("data", encodeUint32LE(dataSize), samples),
     ...chunks,
     manifestStore ? buildRiffChunk("C2PA", manifestStore) : [],
   );

@@ -1,7 +1,7 @@
 import { buildExif, type ExifTags } from "./buildExif";
 import { buildRiffChunk } from "./buildRiffChunk";
 import { buildXmp, type XmpProperties } from "./buildXmp";
-import { type BytesLike, uint32LE } from "./joinBytes";
+import { type BytesLike, encodeUint32LE } from "./joinBytes";
 
 export interface WebpOptions {
   width?: number;
@@ -21,11 +21,11 @@ export function buildWebp({
   manifestStore,
   chunks = [],
 }: WebpOptions = {}): Uint8Array {
-  const canvasSize = [width, height].flatMap((length) => uint32LE(length - 1).slice(0, 3));
+  const canvasSize = [width, height].flatMap((length) => encodeUint32LE(length - 1).slice(0, 3));
   return buildRiffChunk(
     "RIFF",
     "WEBP",
-    buildRiffChunk("VP8X", uint32LE(0), canvasSize),
+    buildRiffChunk("VP8X", encodeUint32LE(0), canvasSize),
     ...chunks,
     exif ? buildRiffChunk("EXIF", buildExif(exif)) : [],
     xmp ? buildRiffChunk("XMP ", buildXmp(xmp)) : [],

@@ -1,11 +1,11 @@
-import { encodeUtf8, joinBytes, uint16BE, type BytesLike } from "./joinBytes";
+import { type BytesLike, encodeUint16BE, encodeUtf8, joinBytes } from "./joinBytes";
 
 /** Encodes one DER element with less than 64 KiB of content. */
 export function encodeElement(tag: number, ...parts: BytesLike[]): Uint8Array {
   const content = joinBytes(...parts);
   if (content.length < 0x80) return joinBytes([tag, content.length], content);
   if (content.length < 0x100) return joinBytes([tag, 0x81, content.length], content);
-  return joinBytes([tag, 0x82], uint16BE(content.length), content);
+  return joinBytes([tag, 0x82], encodeUint16BE(content.length), content);
 }
 
 export const DER_TRUE = encodeElement(0x01, [0xff]);

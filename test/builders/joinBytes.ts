@@ -15,18 +15,19 @@ export function encodeUtf8(text: string): Uint8Array {
   return new Uint8Array(Buffer.from(text, "utf8"));
 }
 
-export function uint16BE(value: number): number[] {
+export function encodeUint16BE(value: number): number[] {
   return [(value >>> 8) & 0xff, value & 0xff];
 }
 
-export function uint32BE(value: number): number[] {
-  return [...uint16BE(value >>> 16), ...uint16BE(value)];
+export function encodeUint32BE(value: number): number[] {
+  return [...encodeUint16BE(value >>> 16), ...encodeUint16BE(value)];
 }
 
-export function uint16LE(value: number): number[] {
-  return uint16BE(value).reverse();
+export function encodeUint16LE(value: number): number[] {
+  return encodeUint16BE(value).reverse();
 }
 
-export function uint32LE(value: number): number[] {
-  return uint32BE(value).reverse();
+export function encodeUint32LE(value: number): number[] {
+  return encodeUint32BE(value).reverse();
 }
+export { encodeUint32BE as uint32BE };

@@ -1,7 +1,7 @@
 import { gzipSync } from "node:zlib";
 
 import type { RgbaImage } from "../../src/analysis/pixels/types";
-import { encodeUtf8, joinBytes, uint32BE } from "../builders/joinBytes";
+import { encodeUint32BE, encodeUtf8, joinBytes } from "../builders/joinBytes";
 import { createPixels, getPixel } from "./createPixels";
 
 export function convertToBits(bytes: Uint8Array): string {
@@ -11,7 +11,7 @@ export function convertToBits(bytes: Uint8Array): string {
 /** Writes `text` in the lowest bits, in the layout that `magic` names. */
 export function embedStealthPayload(pixels: RgbaImage, magic: string, text: string): RgbaImage {
   const payload = magic.endsWith("comp") ? gzipSync(text) : encodeUtf8(text);
-  const bits = convertToBits(joinBytes(magic, uint32BE(payload.length * 8), payload));
+  const bits = convertToBits(joinBytes(magic, encodeUint32BE(payload.length * 8), payload));
   const channels = magic.includes("rgb") ? [0, 1, 2] : [3];
 
   return createPixels(pixels, (x, y) => {

@@ -3,7 +3,7 @@ import { buildBox } from "../../../test/builders/buildBox";
 import { buildJpeg, buildJpegSegment } from "../../../test/builders/buildJpeg";
 import { buildMp4 } from "../../../test/builders/buildMp4";
 import { buildSignedFile } from "../../../test/builders/buildSignedFile";
-import { joinBytes, uint16BE, uint32BE } from "../../../test/builders/joinBytes";
+import { encodeUint16BE, encodeUint32BE, joinBytes } from "../../../test/builders/joinBytes";
 import { overwriteText } from "../../../test/builders/overwriteText";
 import { getCredentialsState } from "../c2pa/credentialsState";
 
@@ -12,14 +12,24 @@ const LONGITUDE = "longitud".repeat(3);
 const COORDINATES = LATITUDE + LONGITUDE;
 
 function encodeEntry(tag, type, count, value) {
-  return joinBytes(uint16BE(tag), uint16BE(type), uint32BE(count), uint32BE(value));
+  return joinBytes(
+    encodeUint16BE(tag),
+    encodeUint16BE(type),
+    encodeUint32BE(count),
+    encodeUint32BE(value),
+  );
 }
 
 const GPS_SEGMENT = buildJpegSegment(
   "APP1",
-  joinBytes("Exif\0\0MM\0*", uint32BE(8)),
-  joinBytes(uint16BE(1), encodeEntry(0x8825, 4, 1, 26), uint32BE(0)),
-  joinBytes(uint16BE(2), encodeEntry(2, 5, 3, 56), encodeEntry(4, 5, 3, 80), uint32BE(0)),
+  joinBytes("Exif\0\0MM\0*", encodeUint32BE(8)),
+  joinBytes(encodeUint16BE(1), encodeEntry(0x8825, 4, 1, 26), encodeUint32BE(0)),
+  joinBytes(
+    encodeUint16BE(2),
+    encodeEntry(2, 5, 3, 56),
+    encodeEntry(4, 5, 3, 80),
+    encodeUint32BE(0),
+  ),
   COORDINATES,
 );
 

@@ -33,7 +33,7 @@ export function createRangeSource(source: ByteSource, range: ByteRange): ByteSou
 /** Presents the concatenation of `segments` of `source` as a file of its own. */
 export function createSegmentedSource(source: ByteSource, segments: ByteRange[]): ByteSource {
   const size = segments.reduce((sum, segment) => sum + segment.length, 0);
-  // Successive reads are close together, so each search starts at the segment where the last one ended.
+  // Successive reads are close together, so each search starts at the previous segment.
   let segmentIndex = 0;
   let segmentStart = 0;
 

@@ -13,6 +13,8 @@ import type { SignatureStatus, ValidationContext } from "./types";
 
 /** Each costs up to three signature verifications. Further manifests stay unconfirmed. */
 const MAX_CONFIRMED_MANIFEST_COUNT = 32;
+/** Each hashes a whole manifest. With more, the store is invalid. */
+const MAX_FAILED_LINK_COUNT = 32;
 
 /** Maps the manifest of an ingredient to the manifest that hashes it, in breadth-first order. */
 export type IngredientLinks = Map<Manifest, Manifest>;
@@ -28,7 +30,7 @@ export async function verifyIngredientLinks(
   const links: IngredientLinks = new Map();
   const redactions = new Set<Assertion>();
   // A link that fails without a redaction can pass once the manifest that declares it is reached.
-  const failedManifests = new Set<Manifest>();
+  const failedManifests: Manifest[] = [];
   const passedManifests = new Set<Manifest>();
   // Iteration over a Set includes the entries that are added meanwhile.
   const manifests = new Set([store.activeManifest]);
@@ -40,13 +42,15 @@ export async function verifyIngredientLinks(
       if (manifests.has(ingredient.manifest)) continue;
       const link = { ...ingredient, manifest: ingredient.manifest, claim: manifest.claim };
       const status = await verifyLink(link, redactions, context);
-      (status === "invalid" ? failedManifests : passedManifests).add(ingredient.manifest);
+      if (status === "invalid") failedManifests.push(ingredient.manifest);
+      else passedManifests.add(ingredient.manifest);
+      if (failedManifests.length > MAX_FAILED_LINK_COUNT) return null;
       if (status !== "valid") continue;
       manifests.add(ingredient.manifest);
       links.set(ingredient.manifest, manifest);
     }
   }
-  return [...failedManifests].every((manifest) => passedManifests.has(manifest)) ? links : null;
+  return failedManifests.every((manifest) => passedManifests.has(manifest)) ? links : null;
 }
 
 /**

@@ -8,7 +8,7 @@ import {
   buildManifestStore,
   buildSuperbox,
 } from "../../../../test/builders/buildManifestStore";
-import { joinBytes, uint32BE } from "../../../../test/builders/joinBytes";
+import { encodeUint32BE, joinBytes } from "../../../../test/builders/joinBytes";
 import { overwriteText } from "../../../../test/builders/overwriteText";
 import { FormatError } from "../../errors";
 import { MAX_METADATA_BLOCK_BYTES } from "../../limits";
@@ -82,7 +82,9 @@ test("rejects a store without a manifest", async () => {
 });
 
 test("rejects a compressed manifest that exceeds the size limit", async () => {
-  const stream = brotliCompressSync(joinBytes(uint32BE(MAX_METADATA_BLOCK_BYTES + 1), "jumb"));
+  const stream = brotliCompressSync(
+    joinBytes(encodeUint32BE(MAX_METADATA_BLOCK_BYTES + 1), "jumb"),
+  );
   const manifest = buildSuperbox("c2cm", "large", buildBox("brob", stream));
 
   await expect(readManifestStore(buildSuperbox("c2pa", "c2pa", manifest))).rejects.toThrow(

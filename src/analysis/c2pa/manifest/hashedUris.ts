@@ -16,10 +16,6 @@ interface ResolvedUri {
   hashedBytes: Uint8Array | null;
 }
 
-function getUrl(hashedUri: unknown): string {
-  return toText(toRecord(hashedUri).url) ?? "";
-}
-
 /** Returns null for a relative URI. */
 export function getManifestLabel(hashedUri: unknown): string | null {
   return MANIFEST_LABEL_PATTERN.exec(getUrl(hashedUri))?.[1] ?? null;
@@ -55,4 +51,8 @@ async function matchHashedUri(
   const algorithm = requireHashAlgorithm(reference.alg ?? claim.alg);
   const expectedHash = requireBytes(reference.hash, "hash");
   return equalBytes(await hasher.hashBytes(algorithm, hashedBytes), expectedHash);
+}
+
+function getUrl(hashedUri: unknown): string {
+  return toText(toRecord(hashedUri).url) ?? "";
 }

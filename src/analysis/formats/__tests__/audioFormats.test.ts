@@ -8,7 +8,7 @@ import {
 } from "../../../../test/builders/buildAudioFiles";
 import { buildId3v2Tag } from "../../../../test/builders/buildId3v2Tag";
 import { buildXmp } from "../../../../test/builders/buildXmp";
-import { joinBytes, uint16BE } from "../../../../test/builders/joinBytes";
+import { encodeUint16BE, joinBytes } from "../../../../test/builders/joinBytes";
 import { parseMedia } from "../../../../test/parseMedia";
 
 const ID3_TAG = buildId3v2Tag({ frames: { COMM: "Take 1" } });
@@ -44,7 +44,9 @@ test.each([
   [
     "an AIFF comments chunk",
     buildAiff({
-      chunks: [buildAiffChunk("COMT", uint16BE(1), new Uint8Array(6), uint16BE(6), "Take 1")],
+      chunks: [
+        buildAiffChunk("COMT", encodeUint16BE(1), new Uint8Array(6), encodeUint16BE(6), "Take 1"),
+      ],
     }),
   ],
 ])("reads the comment in %s", async (_, bytes) => {

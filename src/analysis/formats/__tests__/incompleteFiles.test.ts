@@ -20,13 +20,13 @@ import { buildPng, buildPngChunk } from "../../../../test/builders/buildPng";
 import { buildRiffChunk } from "../../../../test/builders/buildRiffChunk";
 import { buildWav } from "../../../../test/builders/buildWav";
 import { buildWebp } from "../../../../test/builders/buildWebp";
-import { joinBytes, uint32BE, uint32LE } from "../../../../test/builders/joinBytes";
+import { encodeUint32BE, encodeUint32LE, joinBytes } from "../../../../test/builders/joinBytes";
 import { parseMedia } from "../../../../test/parseMedia";
 
 const AI_XMP = { "TC260:AIGC": '{"Label":"1"}' };
 const CREDIT = "Made with Suno";
 const TRAILER = "Downloaded from an example site. ".repeat(200);
-const FILE_TYPE_BOX = buildBox("ftyp", "isom", uint32BE(0));
+const FILE_TYPE_BOX = buildBox("ftyp", "isom", encodeUint32BE(0));
 const LABELLED_WAV = buildWav({ chunks: [buildRiffChunk("AIGC", '{"Label":"1"}')] });
 const LONG_GIF = buildGif({ xmp: AI_XMP, frameData: new Uint8Array(500) });
 const LONG_PNG = buildPng({
@@ -40,12 +40,12 @@ function truncateBefore(bytes: Uint8Array, text: string, distance = 0) {
 }
 
 function setRiffSize(bytes: Uint8Array, size: number) {
-  return joinBytes("RIFF", uint32LE(size), bytes.subarray(8));
+  return joinBytes("RIFF", encodeUint32LE(size), bytes.subarray(8));
 }
 
 function buildStreamedMp4(dataLength: number) {
   const movieBox = buildMovieBox({ handlerType: "soun" }, { offset: 2000, length: 10 });
-  return joinBytes(FILE_TYPE_BOX, movieBox, uint32BE(0), "mdat", new Uint8Array(dataLength));
+  return joinBytes(FILE_TYPE_BOX, movieBox, encodeUint32BE(0), "mdat", new Uint8Array(dataLength));
 }
 
 test.each([

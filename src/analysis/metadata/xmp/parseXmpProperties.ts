@@ -99,9 +99,13 @@ export function parseXmpProperties(xml: string, onSkip: (cause: SkipCause) => vo
   parser.on("text", (part) => (text += part));
   parser.on("cdata", (part) => (text += part));
   // Real packets have syntax errors such as control characters, after which the parser resumes.
-  parser.on("error", (error) => {
+  parser.on("error", (cause) => {
     errorCount++;
-    if (errorCount > MAX_ERROR_COUNT) throw new FormatError(`XMP is not XML: ${error.message}`);
+    if (errorCount > MAX_ERROR_COUNT) {
+      throw new FormatError(`XML error count ${errorCount} exceeds limit ${MAX_ERROR_COUNT}`, {
+        cause,
+      });
+    }
   });
   try {
     parser.write(xml).close();

@@ -4,11 +4,11 @@ import { buildMpegFrame } from "../../../../test/builders/buildMp3";
 import { buildOgg, OGG_CODECS } from "../../../../test/builders/buildOgg";
 import { buildWav } from "../../../../test/builders/buildWav";
 import {
+  encodeUint16BE,
+  encodeUint16LE,
+  encodeUint32BE,
+  encodeUint32LE,
   joinBytes,
-  uint16BE,
-  uint16LE,
-  uint32BE,
-  uint32LE,
 } from "../../../../test/builders/joinBytes";
 import { padBytes } from "../../../../test/builders/padBytes";
 import { createSparseSource } from "../../../../test/createSparseSource";
@@ -62,15 +62,15 @@ function buildBar({
 describe("for WAV", () => {
   test.each([
     ["8-bit", { bitsPerSample: 8 }, (sample) => [128 + sample * 64]],
-    ["16-bit", { bitsPerSample: 16 }, (sample) => uint16LE(sample * 2 ** 14)],
-    ["24-bit", { bitsPerSample: 24 }, (sample) => uint32LE(sample * 2 ** 22).slice(0, 3)],
-    ["32-bit", { bitsPerSample: 32 }, (sample) => uint32LE(sample * 2 ** 30)],
+    ["16-bit", { bitsPerSample: 16 }, (sample) => encodeUint16LE(sample * 2 ** 14)],
+    ["24-bit", { bitsPerSample: 24 }, (sample) => encodeUint32LE(sample * 2 ** 22).slice(0, 3)],
+    ["32-bit", { bitsPerSample: 32 }, (sample) => encodeUint32LE(sample * 2 ** 30)],
     [
       "floating-point",
       { formatTag: 3, bitsPerSample: 32 },
       (sample) => new Uint8Array(Float32Array.of(sample).buffer),
     ],
-    ["right-channel", { channelCount: 2 }, (sample) => [0, 0, ...uint16LE(sample * 2 ** 14)]],
+    ["right-channel", { channelCount: 2 }, (sample) => [0, 0, ...encodeUint16LE(sample * 2 ** 14)]],
   ])("follows the envelope of %s samples", async (_, format, encodeSample) => {
     const wav = buildWav({ ...format, samples: buildSamples(encodeSample) });
 
@@ -99,9 +99,13 @@ describe("for WAV", () => {
 });
 
 test.each([
-  ["AIFF", buildAiff, uint16BE],
-  ["little-endian AIFF", (options) => buildAiff({ ...options, compressionType: "sowt" }), uint16LE],
-  ["CAF", buildCaf, uint16BE],
+  ["AIFF", buildAiff, encodeUint16BE],
+  [
+    "little-endian AIFF",
+    (options) => buildAiff({ ...options, compressionType: "sowt" }),
+    encodeUint16LE,
+  ],
+  ["CAF", buildCaf, encodeUint16BE],
 ])("follows the envelope of %s", async (_, buildFile, encodeInteger) => {
   const file = buildFile({ samples: buildSamples((sample) => encodeInteger(sample * 2 ** 14)) });
 
@@ -129,7 +133,7 @@ describe("for MP3", () => {
       [0xff, 0xfb, 0x54, 0xc0],
       new Uint8Array(17),
       "Xing",
-      uint32BE(4),
+      encodeUint32BE(4),
       seekTable,
     );
     const mp3 = joinBytes(

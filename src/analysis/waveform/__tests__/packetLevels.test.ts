@@ -2,7 +2,7 @@ import { assertThrowsOnlyInputErrors } from "../../../../test/assertThrowsOnlyIn
 import { buildAac, buildCaf } from "../../../../test/builders/buildAudioFiles";
 import { buildBox, buildFullBox } from "../../../../test/builders/buildBox";
 import { buildHandlerBox } from "../../../../test/builders/buildMp4Tags";
-import { joinBytes, uint32BE } from "../../../../test/builders/joinBytes";
+import { encodeUint32BE, joinBytes } from "../../../../test/builders/joinBytes";
 import { padBytes } from "../../../../test/builders/padBytes";
 import { createMemorySource } from "../../bytes/ByteSource";
 import { computeWaveform } from "../computeWaveform";
@@ -67,14 +67,14 @@ function buildCafOpus(packets) {
     caf.subarray(-TABLE_HEADER_SIZE),
     packets.map(({ length }) => length),
   );
-  return joinBytes(caf.subarray(0, -TABLE_HEADER_SIZE - 4), uint32BE(table.length), table);
+  return joinBytes(caf.subarray(0, -TABLE_HEADER_SIZE - 4), encodeUint32BE(table.length), table);
 }
 
 function buildM4a(packets) {
-  const buildTable = (type, ...values) => buildFullBox(type, values.flatMap(uint32BE));
+  const buildTable = (type, ...values) => buildFullBox(type, values.flatMap(encodeUint32BE));
   const sampleTable = buildBox(
     "stbl",
-    buildFullBox("stsd", uint32BE(1), buildBox("mp4a")),
+    buildFullBox("stsd", encodeUint32BE(1), buildBox("mp4a")),
     buildTable("stsz", 0, packets.length, ...packets.map(({ length }) => length)),
     buildTable("stsc", 1, 1, packets.length, 1),
     buildTable("stco", 1, 8),

@@ -1,9 +1,9 @@
 import { buildBox, buildFullBox } from "../../../../../test/builders/buildBox";
 import {
   type BytesLike,
+  encodeUint16BE,
+  encodeUint32BE,
   joinBytes,
-  uint16BE,
-  uint32BE,
 } from "../../../../../test/builders/joinBytes";
 import { checkBinding, hashParts } from "./checkBinding";
 
@@ -11,7 +11,7 @@ const FILE_TYPE = buildBox("ftyp", "isom");
 const MEDIA = buildBox("mdat", "samples");
 
 function encodeOffset(offset: number) {
-  return joinBytes(uint32BE(0), uint32BE(offset));
+  return joinBytes(encodeUint32BE(0), encodeUint32BE(offset));
 }
 
 function checkBmff(binding: object, ...boxes: BytesLike[]) {
@@ -100,8 +100,8 @@ describe("an excluded offset table", () => {
     [MEDIA_OFFSET, "match"],
     [100, "unchecked"],
   ])("with an item at offset %i gives %s", async (offset, expectedStatus) => {
-    const header = [0x4400, 1, 1, 0, 1].flatMap(uint16BE);
-    const table = buildFullBox("iloc", header, uint32BE(offset), uint32BE(7));
+    const header = [0x4400, 1, 1, 0, 1].flatMap(encodeUint16BE);
+    const table = buildFullBox("iloc", header, encodeUint32BE(offset), encodeUint32BE(7));
 
     expect(await checkTable("meta", "iloc", table)).toBe(expectedStatus);
   });
@@ -111,7 +111,7 @@ describe("an excluded offset table", () => {
     [[MEDIA_OFFSET + 3, MEDIA_OFFSET], "unchecked"],
     [[MEDIA_OFFSET, 100], "unchecked"],
   ])("with the chunk offsets %j gives %s", async (offsets, expectedStatus) => {
-    const table = buildFullBox("stco", [offsets.length, ...offsets].flatMap(uint32BE));
+    const table = buildFullBox("stco", [offsets.length, ...offsets].flatMap(encodeUint32BE));
 
     expect(await checkTable("moov", "stco", table)).toBe(expectedStatus);
   });

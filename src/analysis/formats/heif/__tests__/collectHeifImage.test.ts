@@ -2,7 +2,7 @@ import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnl
 import { buildBox } from "../../../../../test/builders/buildBox";
 import { buildExif } from "../../../../../test/builders/buildExif";
 import { buildHeif } from "../../../../../test/builders/buildHeif";
-import { joinBytes, uint32BE } from "../../../../../test/builders/joinBytes";
+import { encodeUint32BE, joinBytes } from "../../../../../test/builders/joinBytes";
 import { parseMedia } from "../../../../../test/parseMedia";
 
 const XMP = { "xmp:CreatorTool": "Painter" };
@@ -36,7 +36,7 @@ test.each([
   ["a rotation of 180 degrees", buildBox("irot", [2]), { width: 300, height: 200 }],
   [
     "a clean aperture",
-    buildBox("clap", [299, 1, 398, 2].flatMap(uint32BE)),
+    buildBox("clap", [299, 1, 398, 2].flatMap(encodeUint32BE)),
     { width: 299, height: 199 },
   ],
 ])("applies %s to the size", async (_, property, expectedSize) => {

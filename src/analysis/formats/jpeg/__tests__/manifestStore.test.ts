@@ -1,12 +1,12 @@
 import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildJpeg, buildJumbfSegments } from "../../../../../test/builders/buildJpeg";
-import { joinBytes, uint32BE } from "../../../../../test/builders/joinBytes";
+import { encodeUint32BE, joinBytes } from "../../../../../test/builders/joinBytes";
 import { parseMedia } from "../../../../../test/parseMedia";
 
 function buildSuperbox(type: string, contentLength: number) {
-  const descriptionBox = joinBytes(uint32BE(25), "jumd", type, new Uint8Array(13));
+  const descriptionBox = joinBytes(encodeUint32BE(25), "jumd", type, new Uint8Array(13));
   const content = Uint8Array.from({ length: contentLength }, (_, index) => index % 251);
-  return joinBytes(uint32BE(33 + contentLength), "jumb", descriptionBox, content);
+  return joinBytes(encodeUint32BE(33 + contentLength), "jumb", descriptionBox, content);
 }
 
 async function listBoxes(jpeg: Uint8Array) {

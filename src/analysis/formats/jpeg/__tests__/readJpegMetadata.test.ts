@@ -3,19 +3,19 @@ import { buildExif, CAMERA_EXIF } from "../../../../../test/builders/buildExif";
 import { buildJpeg, buildJpegSegment } from "../../../../../test/builders/buildJpeg";
 import { buildSamsungTrailer } from "../../../../../test/builders/buildSamsungTrailer";
 import { buildXmp } from "../../../../../test/builders/buildXmp";
-import { joinBytes, uint32BE } from "../../../../../test/builders/joinBytes";
+import { encodeUint32BE, joinBytes } from "../../../../../test/builders/joinBytes";
 import { parseMedia } from "../../../../../test/parseMedia";
 
 function buildExtendedXmpSegment(packet: Uint8Array, startOffset: number, endOffset?: number) {
   const header = joinBytes(
     "http://ns.adobe.com/xmp/extension/\0",
     "0".repeat(32),
-    uint32BE(packet.length),
+    encodeUint32BE(packet.length),
   );
   return buildJpegSegment(
     "APP1",
     header,
-    uint32BE(startOffset),
+    encodeUint32BE(startOffset),
     packet.subarray(startOffset, endOffset),
   );
 }

@@ -7,7 +7,7 @@ import {
 } from "../../../../../test/builders/buildMp3";
 import { buildMp4 } from "../../../../../test/builders/buildMp4";
 import { buildWav } from "../../../../../test/builders/buildWav";
-import { joinBytes, uint32BE, uint32LE } from "../../../../../test/builders/joinBytes";
+import { encodeUint32BE, encodeUint32LE, joinBytes } from "../../../../../test/builders/joinBytes";
 import { padBytes } from "../../../../../test/builders/padBytes";
 import { parseMedia } from "../../../../../test/parseMedia";
 import { FileRejectedError } from "../../../errors";
@@ -17,8 +17,18 @@ const ID3V1_TAG = joinBytes("TAG", padBytes("Morning", 94), padBytes("First take
 const LYRICS3_TAG = "LYRICSBEGIN000011LYRICS200";
 
 function buildApeTag(key, value, itemFlags = 0) {
-  const item = joinBytes(uint32LE(value.length), uint32LE(itemFlags), `${key}\0`, value);
-  const footer = joinBytes("APETAGEX", uint32LE(2000), uint32LE(item.length + 32), uint32LE(1));
+  const item = joinBytes(
+    encodeUint32LE(value.length),
+    encodeUint32LE(itemFlags),
+    `${key}\0`,
+    value,
+  );
+  const footer = joinBytes(
+    "APETAGEX",
+    encodeUint32LE(2000),
+    encodeUint32LE(item.length + 32),
+    encodeUint32LE(1),
+  );
   return joinBytes(item, padBytes(footer, 32));
 }
 
@@ -43,8 +53,8 @@ test.each([
 });
 
 test.each([
-  ["Xing", joinBytes(SIDE_INFO, "Xing", uint32BE(1), uint32BE(500))],
-  ["VBRI", joinBytes(new Uint8Array(32), padBytes("VBRI", 14), uint32BE(500))],
+  ["Xing", joinBytes(SIDE_INFO, "Xing", encodeUint32BE(1), encodeUint32BE(500))],
+  ["VBRI", joinBytes(new Uint8Array(32), padBytes("VBRI", 14), encodeUint32BE(500))],
 ])("takes the duration from a %s header", async (_, header) => {
   const { description } = await parseMedia(joinBytes(buildMpegFrame(header), buildMpegFrames(3)));
 
@@ -52,7 +62,13 @@ test.each([
 });
 
 test("counts every part of a concatenated file in the duration", async () => {
-  const header = joinBytes(SIDE_INFO, "Info", uint32BE(3), uint32BE(125), uint32BE(125 * 96));
+  const header = joinBytes(
+    SIDE_INFO,
+    "Info",
+    encodeUint32BE(3),
+    encodeUint32BE(125),
+    encodeUint32BE(125 * 96),
+  );
   const part = joinBytes(buildMpegFrame(header), buildMpegFrames(124));
 
   expect((await parseMedia(joinBytes(part, part))).description.durationSec).toBe(6);
@@ -105,7 +121,9 @@ test.each([
 });
 
 test("throws only input errors for corrupt data", async () => {
-  const summary = buildMpegFrame(joinBytes(SIDE_INFO, "Xing", uint32BE(5), uint32BE(2)));
+  const summary = buildMpegFrame(
+    joinBytes(SIDE_INFO, "Xing", encodeUint32BE(5), encodeUint32BE(2)),
+  );
   const appendedTag = buildId3v2Tag({ frames: { TPE1: "Ada" }, flags: ID3_FLAGS.footer });
   const trailingTags = joinBytes(appendedTag, buildApeTag("Artist", "Ada"), LYRICS3_TAG, ID3V1_TAG);
 

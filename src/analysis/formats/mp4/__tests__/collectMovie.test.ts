@@ -1,7 +1,7 @@
 import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildBox, buildC2paBox } from "../../../../../test/builders/buildBox";
 import { buildFragment, buildMovieBox, buildMp4 } from "../../../../../test/builders/buildMp4";
-import { joinBytes, uint32BE } from "../../../../../test/builders/joinBytes";
+import { encodeUint32BE, joinBytes } from "../../../../../test/builders/joinBytes";
 import { createSparseSource } from "../../../../../test/createSparseSource";
 import { parseMedia } from "../../../../../test/parseMedia";
 import { FileRejectedError } from "../../../errors";
@@ -61,7 +61,12 @@ test("skips only a malformed track", async () => {
 });
 
 test("skips 500 MB of media data with a 64-bit size", async () => {
-  const header = joinBytes(uint32BE(1), "mdat", uint32BE(0), uint32BE(16 + LARGE_FILE_SIZE));
+  const header = joinBytes(
+    encodeUint32BE(1),
+    "mdat",
+    encodeUint32BE(0),
+    encodeUint32BE(16 + LARGE_FILE_SIZE),
+  );
   const movie = buildMovieBox({ tags: TAGS }, { offset: 16, length: 5_000_000 });
 
   const media = await parseMedia(createSparseSource([header, LARGE_FILE_SIZE, movie]));
@@ -76,7 +81,7 @@ test.each([450, 5000])(
     const dataLength = Math.floor(LARGE_FILE_SIZE / fragmentCount);
     const fragment = joinBytes(
       buildFragment(0, new Uint8Array(0)),
-      uint32BE(8 + dataLength),
+      encodeUint32BE(8 + dataLength),
       "mdat",
     );
     const fragments = Array(fragmentCount).fill([fragment, dataLength]).flat();

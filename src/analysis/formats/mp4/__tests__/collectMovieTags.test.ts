@@ -8,12 +8,12 @@ import {
   buildTextItem,
 } from "../../../../../test/builders/buildMp4Tags";
 import { buildXmp } from "../../../../../test/builders/buildXmp";
-import { uint16BE, uint32BE } from "../../../../../test/builders/joinBytes";
+import { encodeUint16BE, encodeUint32BE } from "../../../../../test/builders/joinBytes";
 import { parseMedia } from "../../../../../test/parseMedia";
 
 const KEYED_TAGS = { first: "1", AIGC: "{}" };
 const XMP = { "xmp:CreatorTool": "Editor" };
-const LANGUAGE = uint16BE(0x55c4);
+const LANGUAGE = encodeUint16BE(0x55c4);
 
 const TAG_LAYOUTS = [
   ["an iTunes item", buildItemList(buildTextItem("©cmt", "Café")), { "©cmt": "Café" }],
@@ -40,7 +40,7 @@ const TAG_LAYOUTS = [
   ],
   [
     "QuickTime text",
-    buildBox("udta", buildBox("©swr", uint16BE(6), LANGUAGE, "Editor"), uint32BE(0)),
+    buildBox("udta", buildBox("©swr", encodeUint16BE(6), LANGUAGE, "Editor"), encodeUint32BE(0)),
     { "©swr": "Editor" },
   ],
   [
@@ -93,7 +93,7 @@ test("skips cover art without reading it", async () => {
 });
 
 test("lists the items after a box of invalid size as skipped", async () => {
-  const items = [buildTextItem("©ART", "Ada"), uint32BE(3), buildTextItem("©cmt", "Take 1")];
+  const items = [buildTextItem("©ART", "Ada"), encodeUint32BE(3), buildTextItem("©cmt", "Take 1")];
 
   expect(await parseMedia(buildMp4({ movieBoxes: [buildItemList(...items)] }))).toMatchObject({
     values: { "©ART": "Ada" },

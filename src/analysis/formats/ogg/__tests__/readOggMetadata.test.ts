@@ -1,6 +1,6 @@
 import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnlyInputErrors";
 import { buildOgg, OGG_CODECS } from "../../../../../test/builders/buildOgg";
-import { joinBytes, uint32BE } from "../../../../../test/builders/joinBytes";
+import { encodeUint32BE, joinBytes } from "../../../../../test/builders/joinBytes";
 import { padBytes } from "../../../../../test/builders/padBytes";
 import { parseMedia } from "../../../../../test/parseMedia";
 import { FileRejectedError } from "../../../errors";
@@ -54,8 +54,14 @@ test("rejects a file without a supported audio stream", async () => {
 });
 
 test("describes a Theora stream as video", async () => {
-  const size = [640, 360].flatMap((length) => uint32BE(length).slice(1));
-  const header = joinBytes(padBytes("\x80theora", 14), size, [0, 0], uint32BE(25), uint32BE(1));
+  const size = [640, 360].flatMap((length) => encodeUint32BE(length).slice(1));
+  const header = joinBytes(
+    padBytes("\x80theora", 14),
+    size,
+    [0, 0],
+    encodeUint32BE(25),
+    encodeUint32BE(1),
+  );
   // With this shift, the last granule position, 96,000, is key frame 1,500.
   const granuleShift = 6;
   const identification = joinBytes(padBytes(header, 41), [granuleShift << 5]);

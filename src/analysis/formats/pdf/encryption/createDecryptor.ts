@@ -62,7 +62,7 @@ async function deriveFileKey(
   return deriveMd5FileKey(encryption, fileId instanceof Uint8Array ? fileId : new Uint8Array(0));
 }
 
-/** Returns a look-up by the name of a crypt filter. Before version 4 the cipher is always RC4, or V2. */
+/** Returns a lookup by crypt filter name. Before version 4 the cipher is always `V2` (RC4). */
 async function readCipherNames(
   file: PdfFile,
   encryption: PdfDictionary,

@@ -7,16 +7,16 @@ import { type Budget, MAX_METADATA_BLOCK_BYTES } from "../../../limits";
 const ASCII85_FIRST_DIGIT = "!".charCodeAt(0);
 const ASCII85_ZERO_GROUP = "z".charCodeAt(0);
 const ASCII85_END_MARKER = "~".charCodeAt(0);
-const RADIX = 85;
-const GROUP_DIGIT_COUNT = 5;
-const GROUP_SIZE = 4;
+const ASCII85_RADIX = 85;
+const ASCII85_GROUP_DIGIT_COUNT = 5;
+const ASCII85_GROUP_SIZE = 4;
 
 const LZW_CLEAR_CODE = 256;
 const LZW_END_CODE = 257;
-const FIRST_TABLE_CODE = 258;
-const MAX_CODE_WIDTH = 12;
-const LZW_TABLE_SIZE = 2 ** MAX_CODE_WIDTH;
-/** The budget and Cancel are checked after this much output. */
+const LZW_FIRST_TABLE_CODE = 258;
+const LZW_MAX_CODE_WIDTH = 12;
+const LZW_TABLE_SIZE = 2 ** LZW_MAX_CODE_WIDTH;
+/** `budget` and cancellation are checked after this much output. */
 const STEP_LENGTH = 64 * 1024;
 
 /** A smaller length byte precedes literal bytes; a larger one precedes a byte to repeat. */
@@ -30,12 +30,12 @@ export function decodeAscii85(bytes: Uint8Array): Uint8Array {
   let digitCount = 0;
   for (let index = 0; index < bytes.length && bytes[index] !== ASCII85_END_MARKER; index++) {
     const digit = (bytes[index] ?? 0) - ASCII85_FIRST_DIGIT;
-    if (digit >= 0 && digit < RADIX) {
-      group = group * RADIX + digit;
+    if (digit >= 0 && digit < ASCII85_RADIX) {
+      group = group * ASCII85_RADIX + digit;
       digitCount++;
     }
-    if (digitCount === GROUP_DIGIT_COUNT || bytes[index] === ASCII85_ZERO_GROUP) {
-      if (groups.length * GROUP_SIZE >= MAX_METADATA_BLOCK_BYTES) {
+    if (digitCount === ASCII85_GROUP_DIGIT_COUNT || bytes[index] === ASCII85_ZERO_GROUP) {
+      if (groups.length * ASCII85_GROUP_SIZE >= MAX_METADATA_BLOCK_BYTES) {
         throw new FormatError(`ASCII85 output exceeds ${MAX_METADATA_BLOCK_BYTES} bytes`, {
           skipCause: "too_large",
         });
@@ -47,10 +47,10 @@ export function decodeAscii85(bytes: Uint8Array): Uint8Array {
   }
 
   // A last group of n digits is padded with the highest digit and gives n - 1 bytes.
-  const outputLength = groups.length * GROUP_SIZE + Math.max(0, digitCount - 1);
-  groups.push((group + 1) * RADIX ** (GROUP_DIGIT_COUNT - digitCount) - 1);
-  const output = new DataView(new ArrayBuffer(groups.length * GROUP_SIZE));
-  groups.forEach((value, index) => output.setUint32(index * GROUP_SIZE, value));
+  const outputLength = groups.length * ASCII85_GROUP_SIZE + Math.max(0, digitCount - 1);
+  groups.push((group + 1) * ASCII85_RADIX ** (ASCII85_GROUP_DIGIT_COUNT - digitCount) - 1);
+  const output = new DataView(new ArrayBuffer(groups.length * ASCII85_GROUP_SIZE));
+  groups.forEach((value, index) => output.setUint32(index * ASCII85_GROUP_SIZE, value));
   return new Uint8Array(output.buffer, 0, outputLength);
 }
 
@@ -66,18 +66,18 @@ export async function decodeLzw(
   // An entry is the output of one code and the byte after it, so it is a range of the output.
   const entryOffsets = new Uint32Array(LZW_TABLE_SIZE);
   const entryLengths = new Uint16Array(LZW_TABLE_SIZE);
-  let nextCode = FIRST_TABLE_CODE;
+  let nextCode = LZW_FIRST_TABLE_CODE;
   let output: Uint8Array = new Uint8Array(0);
   let outputLength = 0;
   let stepEndOffset = 0;
 
   for (;;) {
-    const codeWidth = Math.min(32 - Math.clz32(nextCode - 1 + earlyChange), MAX_CODE_WIDTH);
+    const codeWidth = Math.min(32 - Math.clz32(nextCode - 1 + earlyChange), LZW_MAX_CODE_WIDTH);
     remainingBitCount -= codeWidth;
     const code = reader.readBits(codeWidth);
     if (code === LZW_END_CODE || remainingBitCount < 0) return output.subarray(0, outputLength);
     if (code === LZW_CLEAR_CODE) {
-      nextCode = FIRST_TABLE_CODE;
+      nextCode = LZW_FIRST_TABLE_CODE;
       continue;
     }
     if (code >= nextCode) throw new FormatError(`LZW code ${code} exceeds table size ${nextCode}`);

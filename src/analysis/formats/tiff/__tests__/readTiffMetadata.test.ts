@@ -2,7 +2,7 @@ import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnl
 import { buildTiff, CAMERA_EXIF } from "../../../../../test/builders/buildExif";
 import { buildIptc } from "../../../../../test/builders/buildIptc";
 import { buildXmp } from "../../../../../test/builders/buildXmp";
-import { joinBytes, uint16LE, uint32LE } from "../../../../../test/builders/joinBytes";
+import { encodeUint16LE, encodeUint32LE, joinBytes } from "../../../../../test/builders/joinBytes";
 import { parseMedia } from "../../../../../test/parseMedia";
 
 const SIZE = { ImageWidth: 30, ImageLength: 20 };
@@ -27,12 +27,17 @@ test("takes the size of a DNG from its full-resolution SubIFD", async () => {
 });
 
 test("describes a BigTIFF image", async () => {
-  const uint64LE = (value: number) => joinBytes(uint32LE(value), uint32LE(0));
+  const encodeUint64LE = (value: number) => joinBytes(encodeUint32LE(value), encodeUint32LE(0));
   const buildEntry = (tag: number, value: number) =>
-    joinBytes(uint16LE(tag), uint16LE(3), uint64LE(1), uint64LE(value));
-  const ifd = joinBytes(uint64LE(2), buildEntry(0x0100, 30), buildEntry(0x0101, 20), uint64LE(0));
+    joinBytes(encodeUint16LE(tag), encodeUint16LE(3), encodeUint64LE(1), encodeUint64LE(value));
+  const ifd = joinBytes(
+    encodeUint64LE(2),
+    buildEntry(0x0100, 30),
+    buildEntry(0x0101, 20),
+    encodeUint64LE(0),
+  );
 
-  const { description } = await parseMedia(joinBytes("II+\0\x08\0\0\0", uint64LE(16), ifd));
+  const { description } = await parseMedia(joinBytes("II+\0\x08\0\0\0", encodeUint64LE(16), ifd));
 
   expect(description).toMatchObject({ format: "tiff", width: 30, height: 20 });
 });

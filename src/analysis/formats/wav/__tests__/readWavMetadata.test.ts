@@ -3,7 +3,7 @@ import { buildId3v2Tag } from "../../../../../test/builders/buildId3v2Tag";
 import { buildInfoList, buildRiffChunk } from "../../../../../test/builders/buildRiffChunk";
 import { buildWav, WAV_SAMPLE_RATE } from "../../../../../test/builders/buildWav";
 import { buildXmp } from "../../../../../test/builders/buildXmp";
-import { joinBytes, uint32LE } from "../../../../../test/builders/joinBytes";
+import { encodeUint32LE, joinBytes } from "../../../../../test/builders/joinBytes";
 import { padBytes } from "../../../../../test/builders/padBytes";
 import { createSparseSource } from "../../../../../test/createSparseSource";
 import { parseMedia } from "../../../../../test/parseMedia";
@@ -80,7 +80,7 @@ describe.each([0, UNKNOWN_SIZE])("with a data size of %i", (dataSize) => {
 test("takes the data size of an RF64 file from ds64", async () => {
   const wav = buildWav({
     leadingChunks: [
-      buildRiffChunk("ds64", new Uint8Array(8), padBytes(uint32LE(ONE_SECOND.length), 20)),
+      buildRiffChunk("ds64", new Uint8Array(8), padBytes(encodeUint32LE(ONE_SECOND.length), 20)),
     ],
     samples: ONE_SECOND,
     dataSize: UNKNOWN_SIZE,

@@ -2,7 +2,7 @@ import { assertThrowsOnlyInputErrors } from "../../../../../test/assertThrowsOnl
 import { buildRiffChunk } from "../../../../../test/builders/buildRiffChunk";
 import { buildWebp } from "../../../../../test/builders/buildWebp";
 import { buildXmp } from "../../../../../test/builders/buildXmp";
-import { joinBytes, uint16LE, uint32LE } from "../../../../../test/builders/joinBytes";
+import { encodeUint16LE, encodeUint32LE, joinBytes } from "../../../../../test/builders/joinBytes";
 import { parseMedia } from "../../../../../test/parseMedia";
 
 test.each([
@@ -12,12 +12,16 @@ test.each([
     buildRiffChunk(
       "RIFF",
       "WEBP",
-      buildRiffChunk("VP8 ", "\0\0\0\x9d\x01\x2a", uint16LE(300), uint16LE(200)),
+      buildRiffChunk("VP8 ", "\0\0\0\x9d\x01\x2a", encodeUint16LE(300), encodeUint16LE(200)),
     ),
   ],
   [
     "a lossless",
-    buildRiffChunk("RIFF", "WEBP", buildRiffChunk("VP8L", [0x2f], uint32LE(299 | (199 << 14)))),
+    buildRiffChunk(
+      "RIFF",
+      "WEBP",
+      buildRiffChunk("VP8L", [0x2f], encodeUint32LE(299 | (199 << 14))),
+    ),
   ],
 ])("describes %s file", async (_, webp) => {
   const { description } = await parseMedia(webp);

@@ -9,7 +9,7 @@ import {
 } from "../../../../../test/builders/buildId3v2Tag";
 import { buildMp3 } from "../../../../../test/builders/buildMp3";
 import { buildXmp } from "../../../../../test/builders/buildXmp";
-import { joinBytes, uint32BE } from "../../../../../test/builders/joinBytes";
+import { encodeUint32BE, joinBytes } from "../../../../../test/builders/joinBytes";
 import { parseMedia } from "../../../../../test/parseMedia";
 
 const TITLE_CONTENT = joinBytes("\0Morning");
@@ -96,7 +96,7 @@ test.each([
   [3, 0x80],
   [4, 0x09],
 ])("inflates a compressed frame of ID3v2.%i", async (version, flags) => {
-  const data = joinBytes(uint32BE(TITLE_CONTENT.length), zlibSync(TITLE_CONTENT));
+  const data = joinBytes(encodeUint32BE(TITLE_CONTENT.length), zlibSync(TITLE_CONTENT));
   const mp3 = buildMp3({ version, rawFrames: [buildId3v2Frame("TIT2", data, version, flags)] });
 
   expect((await parseMedia(mp3)).values).toEqual({ TIT2: "Morning" });

@@ -5,7 +5,7 @@ import {
   buildIptcResource,
   buildPhotoshopResource,
 } from "../../../../../test/builders/buildIptc";
-import { joinBytes, uint32BE } from "../../../../../test/builders/joinBytes";
+import { encodeUint32BE, joinBytes } from "../../../../../test/builders/joinBytes";
 import { parseBlock } from "../../../../../test/parseMedia";
 import { collectIptc } from "../collectIptc";
 
@@ -26,7 +26,11 @@ test("reads Latin-1 if no character set is declared", () => {
 });
 
 test("skips a dataset with an extended length", () => {
-  const preview = joinBytes([0x1c, 2, 202, 0x80, 4], uint32BE(40_000), new Uint8Array(40_000));
+  const preview = joinBytes(
+    [0x1c, 2, 202, 0x80, 4],
+    encodeUint32BE(40_000),
+    new Uint8Array(40_000),
+  );
 
   const fields = readIptcFields(joinBytes(preview, buildIptc({ Credit: "Agency" })));
 
