@@ -7,16 +7,14 @@ import { parseArgs } from "node:util";
 import Papa from "papaparse";
 
 import type { Analysis } from "../src/analysis/Analysis";
-import type { EvidenceSource } from "../src/analysis/Evidence";
+import { isPixelEvidence } from "../src/analysis/Evidence";
 import { analyzeCopy, hasFinding, isLikelyAi } from "./analyzeCopy";
 import { COPY_ENCODERS, type CopyName } from "./copies/copyEncoders";
-
-const PIXEL_SOURCES: EvidenceSource[] = ["invisible_watermark", "visible_watermark", "frequency"];
 
 const COLUMNS: Record<string, (analysis: Analysis) => boolean> = {
   "Likely AI": isLikelyAi,
   "Any evidence": ({ evidence }) => evidence.length > 0,
-  "Pixel finding": ({ evidence }) => evidence.some(({ source }) => PIXEL_SOURCES.includes(source)),
+  "Pixel finding": ({ evidence }) => evidence.some(isPixelEvidence),
   Pattern: (analysis) => hasFinding(analysis, "watermark_pattern"),
   Mark: (analysis) => hasFinding(analysis, "visible_mark"),
   Classifier: (analysis) => hasFinding(analysis, "texture_statistics"),

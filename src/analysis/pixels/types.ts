@@ -1,19 +1,11 @@
 import type { RelativeRect } from "../Evidence";
-import type { EmbeddedImageData, FileDescription } from "../MediaMetadata";
+import type { EmbeddedImageData, FileDescription, PixelSize, RgbaImage } from "../MediaMetadata";
 
-export interface PixelSize {
-  width: number;
-  height: number;
-}
+export type { PixelSize, RgbaImage };
 
 export interface PixelRect extends PixelSize {
   x: number;
   y: number;
-}
-
-/** Row-major 8-bit RGBA, not premultiplied. */
-export interface RgbaImage extends PixelSize {
-  data: Uint8Array;
 }
 
 /** An image in native memory, in display orientation. */
