@@ -7,7 +7,7 @@ import { ImageManipulator } from "expo-image-manipulator";
 import { getThumbnailAsync } from "expo-video-thumbnails";
 
 import { buildPng, buildPngChunk } from "../../../../test/builders/buildPng";
-import { joinBytes, uint32BE } from "../../../../test/builders/joinBytes";
+import { joinBytes, encodeUint32BE } from "../../../../test/builders/joinBytes";
 import { listCachedFileUris, mockFileAccess, writeFile } from "../../__tests__/fakePhone";
 import { createNativePixelService } from "../createNativePixelService";
 
@@ -55,7 +55,12 @@ test("applies the EXIF orientation of a PNG", async () => {
 });
 
 test("refuses an image that is far larger than its container declares", async () => {
-  const header = buildPngChunk("IHDR", uint32BE(10_000), uint32BE(10_000), [8, 6, 0, 0, 0]);
+  const header = buildPngChunk(
+    "IHDR",
+    encodeUint32BE(10_000),
+    encodeUint32BE(10_000),
+    [8, 6, 0, 0, 0],
+  );
   writeFile(INPUT_URI, joinBytes(PNG.subarray(0, 8), header, buildPngChunk("IDAT")));
 
   const decoding = platform.decodeImage({ format: "png", width: 1, height: 1 });
