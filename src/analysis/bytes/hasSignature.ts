@@ -1,1 +1,0 @@
-export { hasSignature } from "./byteArrays";

@@ -1,1 +1,0 @@
-export { isText } from "../fields";
