@@ -10,7 +10,12 @@ const PICTURE_REGION = { x: 0, y: 0.25, width: 1, height: 0.5 };
 
 function buildMark(overrides) {
   const region = { x: 0.875, y: 0.625, width: 0.125, height: 0.125 };
-  return buildEvidence({ source: "visible_watermark", region, ...overrides });
+  return buildEvidence({
+    source: "visible_watermark",
+    finding: "visible_mark",
+    region,
+    ...overrides,
+  });
 }
 
 /** A check in which Deep Detection examined PICTURE_REGION. `coverage` may be partial. */

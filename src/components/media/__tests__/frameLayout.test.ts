@@ -17,7 +17,9 @@ describe.each([
 ])("the close-up of a mark at the %s", (_, x, y) => {
   const frame = { width: 280, height: 140 };
   const region = { x, y, width: 0.05, height: 0.05 };
-  const check = buildCheck({ evidence: [buildEvidence({ source: "visible_watermark", region })] });
+  const check = buildCheck({
+    evidence: [buildEvidence({ source: "visible_watermark", finding: "visible_mark", region })],
+  });
   const outline = getMarkOutline(check, frame);
   const closeUp = getCloseUpRect(check, outline, frame);
 

@@ -138,7 +138,9 @@ describe("after Deep Detection", () => {
   });
 
   test("reports pixel evidence instead of the status", () => {
-    const evidence = [buildEvidence({ source: "frequency", kind: "indication" })];
+    const evidence = [
+      buildEvidence({ source: "frequency", finding: "spectrum_peaks", kind: "indication" }),
+    ];
 
     const facts = listFacts({ evidence, coverage: { pixels: COMPLETED_PIXELS } });
 
