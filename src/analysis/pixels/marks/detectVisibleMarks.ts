@@ -27,7 +27,7 @@ export async function detectVisibleMarks(
     ...(await searchAllFrames(scene, context)),
   ];
   const scores = matches
-    .filter((match) => !isStaticLogo(match, matches))
+    .filter((match) => !isStaticLogo(match, matches, scene.frames.length))
     .map((match) => describeMatch(match, scene));
   return { status: "completed", scores, artifacts: {} };
 }
@@ -84,11 +84,17 @@ function getScoreMargin({ score, layout }: MarkCandidate): number {
   return score - (layout.minSearchScore ?? DEFAULT_MIN_SEARCH_SCORE);
 }
 
-/** A still picture has only a first frame, so an animated layout never applies to it. */
-function isStaticLogo({ layout, frameIndex }: MarkMatch, matches: MarkMatch[]): boolean {
+/** An animated logo appears in the second half of a clip, so a still picture never has one. */
+function isStaticLogo(
+  { layout, frameIndex }: MarkMatch,
+  matches: MarkMatch[],
+  frameCount: number,
+): boolean {
   if (!layout.isAnimated) return false;
   if (frameIndex === undefined) return true;
-  return matches.some((other) => other.layout === layout && other.frameIndex === 0);
+  return matches.some(
+    (other) => other.layout === layout && (other.frameIndex ?? Infinity) < frameCount / 2,
+  );
 }
 
 function describeMatch(

@@ -43,7 +43,7 @@ export interface MarkLayout {
   minImageAspectRatio?: number;
   /** Set where other shapes or ordinary uses of the logo have the same outline. */
   fill?: MarkFill;
-  /** The logo ends an animation. A logo that is present from the first frame does not count. */
+  /** The logo ends an animation. It does not count if the first half of the clip shows it. */
   isAnimated?: boolean;
   /** The height in pixels that resolves the mark's strokes. */
   searchHeight: number;
