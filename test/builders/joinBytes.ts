@@ -30,4 +30,3 @@ export function encodeUint16LE(value: number): number[] {
 export function encodeUint32LE(value: number): number[] {
   return encodeUint32BE(value).reverse();
 }
-export { encodeUint32BE as uint32BE };
