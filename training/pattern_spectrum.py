@@ -25,6 +25,10 @@ RADII = torch.hypot(COEFFICIENTS.unsqueeze(1), COEFFICIENTS)
 # Excludes low frequencies and both axes, where unrelated images share their layout.
 IS_OFF_AXIS = torch.minimum(COEFFICIENTS.unsqueeze(1), COEFFICIENTS) >= AXIS_WIDTH
 BAND_MASK = (IS_OFF_AXIS & (RADII > CUTOFF_COEFFICIENT)).float()
+# [block, coefficient]: linear interpolation between the blocks' centres.
+INTERPOLATION = functional.interpolate(
+    torch.eye(SPECTRUM_SIZE // ENVELOPE_BLOCK_SIZE)[None], SPECTRUM_SIZE, mode="linear"
+)[0]
 
 
 def compute_pattern_spectrum(residual: Tensor) -> Tensor:
@@ -53,4 +57,4 @@ def compute_envelope(values: Tensor) -> Tensor:
         functional.avg_pool2d(plane[None, None], ENVELOPE_BLOCK_SIZE)
         for plane in (values * BAND_MASK, BAND_MASK + 1e-6)
     )
-    return functional.interpolate(block_sums / block_weights, values.shape, mode="bilinear")[0, 0]
+    return INTERPOLATION.T @ (block_sums / block_weights)[0, 0] @ INTERPOLATION

@@ -111,13 +111,26 @@ def arrange_pair(aspect_ratios: list[float], random: Random) -> tuple[Size, list
     return (next_box.right + left, next_box.bottom + left), [box, next_box]
 
 
+def draw_illustration(picture: Image.Image, random: Random) -> Image.Image:
+    """Returns flat shapes and gradients, which have no more texture than an app's background."""
+    reduced = picture.reduce(8).filter(ImageFilter.GaussianBlur(random.uniform(1, 6)))
+    smooth = reduced.resize(picture.size, Image.Resampling.BILINEAR)
+    palette = reduced.quantize(random.randint(3, 10))
+    shapes = smooth.quantize(palette=palette, dither=Image.Dither.NONE).convert("RGB")
+    return Image.blend(shapes, draw_gradient(picture.size, random), random.choice([0, 0.3, 0.6]))
+
+
+def draw_gradient(size: Size, random: Random) -> Image.Image:
+    ramp = Image.linear_gradient("L")
+    return ImageOps.colorize(ramp, choose_color(random), choose_color(random)).resize(size)
+
+
 def draw_background(size: Size, pictures: list[Image.Image], random: Random) -> Image.Image:
     kind = random.choices(["flat", "pattern", "blur", "gradient", "photo"], [10, 3, 5, 1, 1])[0]
     if kind == "photo":
         return ImageOps.fit(pictures[2], size, Image.Resampling.BILINEAR)
     if kind == "gradient":
-        ramp = Image.linear_gradient("L")
-        return ImageOps.colorize(ramp, choose_color(random), choose_color(random)).resize(size)
+        return draw_gradient(size, random)
     if kind == "blur":
         reduced = ImageOps.fit(pictures[0].reduce(4), (size[0] // 6, size[1] // 6))
         blurred = reduced.filter(ImageFilter.GaussianBlur(random.uniform(1.5, 14)))

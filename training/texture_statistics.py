@@ -37,29 +37,31 @@ LUMA_FILTERS = [
 CHROMA_FILTERS = [(SMOOTHING, COARSE_SLOPE), (SMOOTHING, COARSE_CURVATURE)]
 
 
-def create_kernels() -> Tensor:
-    """Returns [filter, RGBA, 7, 7] for Y, B - Y and R - Y. No filter responds to a flat colour."""
-    luma = LUMA.flatten()
-    red, _, blue, _ = torch.eye(4)
-    channels = [(luma, LUMA_FILTERS), (blue - luma, CHROMA_FILTERS), (red - luma, CHROMA_FILTERS)]
+def create_kernels(filters: list[tuple[list[int], list[int]]]) -> Tensor:
+    """Returns [filter, 1, 7, 7]. No filter responds to a flat colour."""
     kernels = []
-    for color, filters in channels:
-        for vertical, horizontal in filters:
-            kernel = torch.outer(torch.tensor(vertical), torch.tensor(horizontal)).float()
-            for oriented in [kernel] if vertical == horizontal else [kernel, kernel.T]:
-                kernels.append(color[:, None, None] * oriented / oriented.norm())
-    return torch.stack(kernels)
+    for vertical, horizontal in filters:
+        kernel = torch.outer(torch.tensor(vertical), torch.tensor(horizontal)).float()
+        for oriented in [kernel] if vertical == horizontal else [kernel, kernel.T]:
+            kernels.append(oriented / oriented.norm())
+    return torch.stack(kernels).unsqueeze(1)
 
 
-KERNELS = create_kernels()
-FILTER_COUNT = len(KERNELS)
+# The RGBA weights of Y, B - Y and R - Y, and the kernels of each.
+COLOR_WEIGHTS = torch.cat([LUMA, torch.eye(4)[[2, 0]] - LUMA])
+KERNELS = [create_kernels(filters) for filters in (LUMA_FILTERS, CHROMA_FILTERS, CHROMA_FILTERS)]
+FILTER_COUNT = sum(map(len, KERNELS))
 PAIR_INDICES = torch.ones(FILTER_COUNT, FILTER_COUNT).triu(1).flatten().nonzero().flatten()
 
 
 def compute_texture_statistics(tiles: Tensor) -> Tensor:
     """Maps uint8 [tile, height, width, 4] to the means over tiles, and the moments' spread."""
-    planes = tiles.permute(0, 3, 1, 2).float()
-    responses = functional.conv2d(planes, KERNELS, stride=STRIDE).flatten(2)
+    planes = (COLOR_WEIGHTS @ tiles.float().reshape(-1, 4).T).reshape(3, *tiles.shape[:3])
+    plane_responses = [
+        functional.conv2d(plane.unsqueeze(1), kernels, stride=STRIDE)
+        for plane, kernels in zip(planes, KERNELS, strict=True)
+    ]
+    responses = torch.cat(plane_responses, dim=1).flatten(2)
     magnitudes = responses.abs() + MAGNITUDE_FLOOR
     log_magnitudes = magnitudes.log()
     mean_log_magnitudes = log_magnitudes.mean(2)

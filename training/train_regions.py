@@ -13,12 +13,13 @@ from copies import convert_to_pixels, load_recompressed_image, recompress_image,
 from export_model import export_model
 from features import load_features
 from region_features import SCANLINE_COUNT, AxisFeatures, compute_axis_features, sample_scanlines
-from region_layouts import Box, draw_layout, draw_overlay
+from region_layouts import Box, draw_illustration, draw_layout, draw_overlay
 from region_model import Ranking, RectangleRanker, RegionModel, compute_coverage, stack_features
 from sources import Source, parse_arguments, read_sources
 
 SAMPLE_COUNT = 4200
 PLAIN_PROBABILITY = 0.22
+ILLUSTRATION_PROBABILITY = 0.12
 # These hold pictures of their own, whose rectangles are not known.
 EXCLUDED_GENERATORS = {"meme", "screenshot"}
 MAX_PICTURE_COUNT = 2
@@ -53,6 +54,8 @@ def create_sample(source: Source, sources: list[Source], cache_directory: Path) 
     random = Random(source.blob_id)
     shown_sources = [source, *random.sample(sources, 2)]
     pictures = [load_recompressed_image(shown, cache_directory) for shown in shown_sources]
+    if random.random() < ILLUSTRATION_PROBABILITY:
+        pictures[0] = draw_illustration(pictures[0], random)
     if random.random() < PLAIN_PROBABILITY:
         image, boxes = pictures[0], [Box(0, 0, *pictures[0].size)]
         if random.random() < 0.25:
