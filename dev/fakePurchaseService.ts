@@ -18,14 +18,14 @@ const PLANS: Plan[] = [
 
 export const FAKE_STORE_MODES = ["success", "cancel", "pending", "failure", "offline"] as const;
 
-export interface FakeStoreState {
+interface FakeStoreState {
   mode: (typeof FAKE_STORE_MODES)[number];
   isDelayed: boolean;
   entitlement: Entitlement;
 }
 
 export interface FakePurchaseService extends PurchaseService {
-  /** The switches and the account's purchase. Both survive a reload, as a store account does. */
+  /** The switches and the account's purchase. Both persist across a reload, as a store account does. */
   state: StoreApi<FakeStoreState>;
   /** Completes a purchase outside the app, as an approval or a promo code does. */
   grantPlan(plan: PlanId): void;
@@ -48,7 +48,8 @@ export function createFakePurchaseService(): FakePurchaseService {
     if (state.getState().isDelayed) {
       await new Promise((resolve) => setTimeout(resolve, REPLY_DELAY_MS));
     }
-    if (state.getState().mode === "offline") throw new PurchaseError("offline", "mode is offline");
+    if (state.getState().mode === "offline")
+      throw new PurchaseError("offline", 'The fake store has mode "offline"');
     const { expiresAt } = state.getState().entitlement;
     if (expiresAt && Date.parse(expiresAt) <= Date.now())
       state.setState({ entitlement: NO_ENTITLEMENT });
@@ -81,7 +82,8 @@ export function createFakePurchaseService(): FakePurchaseService {
     async buy(plan) {
       const { mode, entitlement: previous } = await requestState();
       if (!canBuyPlan(previous, plan)) return { status: "redundant", entitlement: previous };
-      if (mode === "failure") throw new PurchaseError("failed", "mode is failure");
+      if (mode === "failure")
+        throw new PurchaseError("failed", 'The fake store has mode "failure"');
       if (mode === "cancel") return { status: "cancelled" };
       const isPending = mode === "pending";
       const entitlement = isPending ? { ...previous, pendingPlan: plan } : addPlan(previous, plan);

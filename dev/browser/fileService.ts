@@ -1,8 +1,7 @@
 import { sha256, sha384, sha512 } from "@noble/hashes/sha2.js";
 import type { ByteSource } from "../../src/analysis/bytes/ByteSource";
 import type { HashAlgorithm } from "../../src/analysis/bytes/Hasher";
-import { createOpenedFile } from "../../src/native/files/createOpenedFile";
-import type { FileHash } from "../../src/native/files/hashSegments";
+import { createOpenedFile, type FileHash } from "../../src/services/createOpenedFile";
 import type { FileService } from "../../src/services/FileService";
 import { readBlob } from "./readBlob";
 

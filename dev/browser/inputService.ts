@@ -1,11 +1,11 @@
+import type { InputFile, InputResult, InputService } from "../../src/services/InputService";
 import {
   createLazySelection,
   type DeliveredFile,
   pickDocuments,
   pickPhotos,
   readClipboardBitmap,
-} from "../../src/native/inputs/pickers";
-import type { InputFile, InputResult, InputService } from "../../src/services/InputService";
+} from "../../src/services/pickers";
 import { readBlob } from "./readBlob";
 
 async function copyBlob(file: DeliveredFile): Promise<InputFile> {
@@ -28,7 +28,7 @@ function describeDroppedFile(file: File): DeliveredFile {
   return { uri: URL.createObjectURL(file), name: file.name, source: "files", isReencoded: false };
 }
 
-/** Dropping files on the page stands in for sharing them from another app. */
+/** Dropping files on the page simulates sharing them from another app. */
 export function createBrowserInputService(): InputService {
   const pendingShares: InputResult[] = [];
 

@@ -1,13 +1,16 @@
+import { openDatabaseAsync } from "expo-sqlite";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
+import { DATABASE_NAME } from "../../src/checks/Database";
+import { FREE_CHECK_IDS_KEY } from "../../src/checks/freeCheckCounter";
 import { ChoiceChip } from "../../src/components/common/ChoiceChip";
 import { SectionTitle } from "../../src/components/common/SectionTitle";
 import { TextButton } from "../../src/components/common/TextButton";
 import { useApp } from "../../src/store/AppContext";
+import type { App } from "../../src/store/createApp";
 import { FAKE_STORE_MODES, type FakePurchaseService } from "../fakePurchaseService";
-import { resetFreeChecks } from "./resetFreeChecks";
 
 /** Sets the fake store's switches and resets the free-check counter. */
 export function DevPanel({ purchases }: { purchases: FakePurchaseService }): ReactNode {
@@ -47,4 +50,11 @@ export function DevPanel({ purchases }: { purchases: FakePurchaseService }): Rea
       <TextButton label="Reset free checks" onPress={() => resetFreeChecks(app)} />
     </View>
   );
+}
+
+async function resetFreeChecks(app: App): Promise<void> {
+  const connection = await openDatabaseAsync(DATABASE_NAME);
+  await connection.execAsync("DELETE FROM freeChecks");
+  await app.services.secureStore.setItem(FREE_CHECK_IDS_KEY, "[]");
+  await app.usage.getState().reconcileUsage();
 }

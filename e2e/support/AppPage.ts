@@ -89,7 +89,7 @@ export class AppPage {
     );
   }
 
-  /** The browser's stand-in for a share from another app is a drop. Each file is `{ name, bytes }`. */
+  /** In the browser, a drop simulates a share from another app. Each file is `{ name, bytes }`. */
   shareFiles(files) {
     const encodedFiles = files.map(({ name, bytes }) => [
       name,
@@ -133,7 +133,7 @@ export class AppPage {
     await this.page.mouse.up();
   }
 
-  /** The browser's stand-in for the share sheet is a download. */
+  /** In the browser, a download replaces the share sheet. */
   async readSharedFile(labelKey) {
     const pendingDownload = this.page.waitForEvent("download");
     await this.press(labelKey);

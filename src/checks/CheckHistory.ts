@@ -1,8 +1,8 @@
+import { createTaskQueue } from "../services/createTaskQueue";
 import { logFailure } from "../services/logFailure";
 import type { ThumbnailService } from "../services/ThumbnailService";
 import type { Check, CheckSummary } from "./Check";
 import type { CheckRepository } from "./CheckRepository";
-import { createTaskQueue } from "./createTaskQueue";
 import { getThumbnailPaths } from "./getThumbnailPaths";
 import { deleteVersion1Index, HISTORY_INDEX_LENGTH, writeHistoryIndex } from "./historyIndex";
 
@@ -83,7 +83,7 @@ export function createCheckHistory(
           // The check is saved. Without its file, a thumbnail shows the media type's icon.
           await thumbnails
             .saveThumbnail(previewUri, storedCheck.thumbnailPath)
-            .catch(logFailure("Saving the thumbnail"));
+            .catch(logFailure(`Saving thumbnail ${storedCheck.thumbnailPath}`));
         }
       }),
 

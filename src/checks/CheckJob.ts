@@ -75,7 +75,7 @@ export class CheckJob {
       if (error instanceof FileRejectedError) {
         return this.failRun(error.rejectionCause, error.formatName);
       }
-      logFailure(`The job with status ${this.state.status}`)(error);
+      logFailure(`Job ${this.state.id} with status ${this.state.status}`)(error);
       this.failRun(this.state.status === "importing" ? "import_failed" : "check_failed");
     }
   }
@@ -91,20 +91,20 @@ export class CheckJob {
     if (!isJobPending(this.state)) this.endRun({ status: "cancelled", error: null });
   }
 
-  /** Answers the duplicate prompt with "Check again". */
+  /** Resolves the duplicate prompt with "Check again". */
   repeatCheck(): void {
     if (this.state.status !== "duplicate") return;
     this.isRepeat = true;
     this.setState({ status: "waiting", progress: INITIAL_PROGRESS });
   }
 
-  /** Answers the duplicate prompt with "Open previous result", and keeps the file for it. */
+  /** Resolves the duplicate prompt with "Open previous result", and keeps the file for it. */
   async openPreviousResult(): Promise<void> {
     const { summary, file } = this.state;
     if (!summary || !file) return;
     const check = await this.context.repository
       .getCheck(summary.id)
-      .catch(logFailure("Loading the check"));
+      .catch(logFailure(`Loading check ${summary.id}`));
     if (this.state.status !== "duplicate") return;
     if (!check) return this.failRun("check_failed");
     const result = { check, file, previewUri: null, isFreeCheck: false, isSaved: true };
@@ -189,7 +189,9 @@ export class CheckJob {
 
   /** Resolves to whether the check was saved. */
   private async saveResult(result: OpenResult): Promise<boolean> {
-    this.pendingSave = this.context.saveResult(result).catch(logFailure("Saving the check"));
+    this.pendingSave = this.context
+      .saveResult(result)
+      .catch(logFailure(`Saving check ${result.check.id}`));
     return (await this.pendingSave) !== null;
   }
 

@@ -15,7 +15,7 @@ export interface QueueState {
   isBatchRestored: boolean;
 }
 
-export interface QueueContext extends JobContext {
+interface QueueContext extends JobContext {
   journal: BatchJournal;
   createId(): string;
 }
@@ -70,7 +70,7 @@ export class CheckQueue {
   /** Returns the number of jobs that it cancelled. */
   stopBatch(): number {
     const jobs = this.batchJobs.filter((job) => isJobCancellable(job.state));
-    // The running job is cancelled last, so that no waiting job starts in its place.
+    // The running job is cancelled last, so that no waiting job starts after it.
     for (const job of jobs.reverse()) job.cancel();
     return jobs.length;
   }
@@ -100,7 +100,7 @@ export class CheckQueue {
 
   private handleJobChange(job: JobState): void {
     if (job.kind === "batch" && (job.status === "duplicate" || job.status === "failed")) {
-      this.context.journal.updateJob(job).catch(logFailure("Recording the job's outcome"));
+      this.context.journal.updateJob(job).catch(logFailure(`Recording job ${job.id}`));
     }
     if (job.checkToReplace && job.status === "completed" && job.result?.isSaved) {
       this.updateBatchSummaries(job);

@@ -1,5 +1,5 @@
+import { createTaskQueue } from "../services/createTaskQueue";
 import type { Connection } from "./Connection";
-import { createTaskQueue } from "./createTaskQueue";
 import { MIGRATIONS } from "./migrations";
 
 export const DATABASE_NAME = "traceglass.db";

@@ -7,7 +7,7 @@ import type { CheckProgress } from "./runCheck";
 /** An example is a single check that is neither saved nor counted. */
 export type JobKind = "single" | "batch" | "example";
 
-export type JobStatus =
+type JobStatus =
   | "waiting"
   | "importing"
   | "running"

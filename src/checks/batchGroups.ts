@@ -11,7 +11,7 @@ const GROUP_NAMES = [
   "pending",
 ] as const;
 
-export type BatchGroupName = (typeof GROUP_NAMES)[number];
+type BatchGroupName = (typeof GROUP_NAMES)[number];
 
 export interface BatchGroup {
   name: BatchGroupName;

@@ -10,7 +10,7 @@ const VERSION_1_STORAGE_ID = "history-index";
 // MMKV does not erase a value that it replaces, so the index holds only random ids.
 const storage = createMMKV({ id: "history-index-2" });
 
-/** The ids of the newest checks, so that Home can reserve their rows before SQLite answers. */
+/** The ids of the newest checks, so that Home can reserve their rows before the first query resolves. */
 export function readHistoryIndex(): string[] {
   return JSON.parse(storage.getString(INDEX_KEY) ?? "[]");
 }

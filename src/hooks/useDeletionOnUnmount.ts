@@ -1,7 +1,6 @@
 import { useEffect, useRef } from "react";
 
-import type { FileService } from "../services/FileService";
-import { logFailure } from "../services/logFailure";
+import { deleteTemporaryFiles } from "../checks/JobFiles";
 import { useApp } from "../store/AppContext";
 
 /**
@@ -18,16 +17,12 @@ export function useDeletionOnUnmount(): (uri: string) => void {
     urisRef.current = uris;
     return () => {
       urisRef.current = null;
-      for (const uri of uris) deleteFile(files, uri);
+      deleteTemporaryFiles(files, uris);
     };
   }, [files]);
 
   return function deleteOnUnmount(uri) {
     if (urisRef.current) urisRef.current.push(uri);
-    else deleteFile(files, uri);
+    else deleteTemporaryFiles(files, [uri]);
   };
-}
-
-function deleteFile(files: FileService, uri: string): void {
-  files.deleteTemporaryFile(uri).catch(logFailure("Deleting a temporary file"));
 }

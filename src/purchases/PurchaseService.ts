@@ -58,7 +58,7 @@ export function withTimeout<Value>(request: Promise<Value>, timeoutMs = 15_000):
 }
 
 /**
- * The store's billing. Each method rejects with PurchaseError if the store gives no answer. Each
+ * The store's billing. Each method rejects with PurchaseError if the store does not reply. Each
  * reported entitlement is at least as recent as those reported before it.
  */
 export interface PurchaseService {

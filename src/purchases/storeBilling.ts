@@ -31,7 +31,7 @@ export interface StoreBilling {
   getProduct(productId: string, productType: StoreProductType): Promise<StoreProduct | null>;
   /** Resolves without a transaction if StoreKit defers the purchase. Rejects if it is cancelled. */
   purchaseProduct(productId: string, productType: StoreProductType): Promise<StoreTransaction[]>;
-  /** Excludes refunded purchases. Both stores answer from a local cache while offline. */
+  /** Excludes refunded purchases. Both stores reply from a local cache while offline. */
   listOwnedTransactions(): Promise<StoreTransaction[]>;
   listUnfinishedTransactions(): Promise<StoreTransaction[]>;
   /** Finishes a StoreKit transaction, or acknowledges a Google Play purchase. */

@@ -21,7 +21,8 @@ export function createStorePurchaseService(
   const cache = new TransactionCache(billing);
 
   async function assertOnline(): Promise<void> {
-    if (!(await checkIsOnline())) throw new PurchaseError("offline", "The device has no network");
+    if (!(await checkIsOnline()))
+      throw new PurchaseError("offline", "checkIsOnline returned false");
   }
 
   async function requestPlans(): Promise<Plan[]> {
@@ -31,15 +32,16 @@ export function createStorePurchaseService(
 
   async function getPlans(): Promise<Plan[]> {
     const plans = await requestPlans();
-    if (plans.length === 0) throw new PurchaseError("failed", "The store offers no known product");
-    return plans;
+    if (plans.length > 0) return plans;
+    const productIds = Object.values(STORE_PRODUCTS).map(({ productId }) => productId);
+    throw new PurchaseError("failed", `The store returned none of ${productIds.join(", ")}`);
   }
 
   async function requestPayment(planId: PlanId): Promise<PurchaseOutcome> {
     const { productId, productType } = STORE_PRODUCTS[planId];
     const transactions = await billing.purchaseProduct(productId, productType);
     const entitlement = cache.addPurchase(transactions);
-    // An approval can overtake the reply that reports the purchase as pending.
+    // An approval can arrive before the reply that reports the purchase as pending.
     if (entitlement.plan === planId) return { status: "purchased", entitlement };
     if (transactions.every(({ isPending }) => isPending)) return { status: "pending", entitlement };
     if (entitlement.isPremium) return { status: "purchased", entitlement };
@@ -70,7 +72,7 @@ export function createStorePurchaseService(
   async function getEntitlement(): Promise<Entitlement> {
     const entitlement = await cache.fetchEntitlement();
     if (entitlement.plan === "lifetime") return entitlement;
-    // An unreachable store answers from a cache that can lack a renewal or an expiry, so the answer
+    // An unreachable store replies from a cache that can lack a renewal or an expiry, so the reply
     // counts only if a product request succeeds. A subscription may outlast the sale of its product.
     await (entitlement.isPremium ? requestPlans() : getPlans());
     // A purchase can complete during that request.

@@ -1,8 +1,10 @@
 import { createContext, useContext } from "react";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
 import type { App } from "./createApp";
 import { selectIsPremium } from "./premiumStore";
+import { type CurrentEntitlement, selectEntitlement } from "./purchases/entitlementSlice";
 
 export const AppContext = createContext<App | null>(null);
 
@@ -14,4 +16,8 @@ export function useApp(): App {
 
 export function useIsPremium(): boolean {
   return useStore(useApp().premium, selectIsPremium);
+}
+
+export function useEntitlement(): CurrentEntitlement {
+  return useStore(useApp().premium, useShallow(selectEntitlement));
 }

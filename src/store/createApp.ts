@@ -6,12 +6,11 @@ import type { CheckQueue } from "../checks/CheckQueue";
 import { CheckRepository } from "../checks/CheckRepository";
 import { createDatabase, DATABASE_NAME } from "../checks/Database";
 import type { Services } from "../services/Services";
-import { applySettings } from "./applySettings";
 import { createCheckQueue } from "./createCheckQueue";
 import { createHistoryStore, type HistoryState } from "./historyStore";
 import { createInputStore, type InputState } from "./inputStore";
 import { createPremiumStore, selectIsPremium, type PremiumState } from "./premiumStore";
-import { createSettingsStore, type SettingsState } from "./settingsStore";
+import { applySettings, createSettingsStore, type SettingsState } from "./settingsStore";
 import { createUsageStore, type UsageState } from "./usageStore";
 
 /** The services of one entry point and the stores that are built on them. */
@@ -32,7 +31,7 @@ export function createApp(services: Services): App {
   const settings = createSettingsStore();
   const premium = createPremiumStore(services.purchases);
   const usage = createUsageStore(repository, services.secureStore);
-  const history = createHistoryStore(repository, services.thumbnails);
+  const history = createHistoryStore(repository, services.thumbnails, settings);
   const queue = createCheckQueue({
     services,
     repository,

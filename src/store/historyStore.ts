@@ -3,10 +3,13 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { CheckSummary } from "../checks/Check";
 import { createCheckHistory, type CheckHistory } from "../checks/CheckHistory";
 import type { CheckFilter, CheckRepository } from "../checks/CheckRepository";
+import { i18n } from "../i18n/i18n";
 import type { ThumbnailService } from "../services/ThumbnailService";
+import type { SettingsState } from "./settingsStore";
+import { showFailure } from "./showToast";
 
 export interface HistoryState extends CheckHistory {
-  /** Null until the database has answered. */
+  /** Null until the first query resolves. */
   recentChecks: CheckSummary[] | null;
   /** Increases with each change, so that screens reload what they show. */
   revision: number;
@@ -15,11 +18,13 @@ export interface HistoryState extends CheckHistory {
   setFilter(filter: CheckFilter): void;
 }
 
+/** Deletes the stored thumbnails when `keepThumbnails` changes to false in `settings`. */
 export function createHistoryStore(
   repository: CheckRepository,
   thumbnails: ThumbnailService,
+  settings: StoreApi<SettingsState>,
 ): StoreApi<HistoryState> {
-  return createStore<HistoryState>((set) => ({
+  const store = createStore<HistoryState>((set) => ({
     recentChecks: null,
     revision: 0,
     filter: {},
@@ -33,4 +38,11 @@ export function createHistoryStore(
       })),
     ),
   }));
+
+  settings.subscribe(({ keepThumbnails }, previousSettings) => {
+    if (keepThumbnails || !previousSettings.keepThumbnails) return;
+    const { deleteAllThumbnails } = store.getState();
+    deleteAllThumbnails().catch(showFailure(i18n.t("history.deleteFailed")));
+  });
+  return store;
 }

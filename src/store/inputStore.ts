@@ -15,7 +15,7 @@ export type InputErrorCode =
   JobErrorCode | "photo_access_denied" | "link_shared" | "too_many_files";
 
 /** A message or question that arises before there is a job. */
-export type InputPrompt =
+type InputPrompt =
   | { type: "error"; errorCode: InputErrorCode; checkToReplace?: Check }
   | { type: "file_needed"; checkToReplace: Check };
 
@@ -36,7 +36,7 @@ export interface InputState extends DeferredFiles {
   receivePendingInput(): Promise<void>;
   checkDeferredFiles(listName: keyof DeferredFiles): void;
   discardDeferredFiles(listName: keyof DeferredFiles): void;
-  /** Spends a free check on one of `lockedFiles`, and keeps the others. */
+  /** Uses a free check on one of `lockedFiles`, and keeps the others. */
   checkLockedFile(file: SelectedFile): void;
 }
 

@@ -1,6 +1,9 @@
+import { getLocales } from "expo-localization";
+import { colorScheme } from "nativewind";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { applyLanguage } from "../i18n/i18n";
 import type { LanguageCode } from "../i18n/languages";
 import { keyValueStorage } from "./keyValueStorage";
 
@@ -30,4 +33,10 @@ export function createSettingsStore(): StoreApi<SettingsState> {
       storage: createJSONStorage(() => keyValueStorage),
     }),
   );
+}
+
+export function applySettings({ theme, locale }: SettingsState): void {
+  const deviceTags = getLocales().map(({ languageTag }) => languageTag);
+  colorScheme.set(theme);
+  applyLanguage(locale, deviceTags);
 }

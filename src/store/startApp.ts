@@ -2,9 +2,9 @@ import { addEventListener as addLinkListener } from "expo-linking";
 import { AppState } from "react-native";
 
 import { logFailure } from "../services/logFailure";
-import { applySettings } from "./applySettings";
 import type { App } from "./createApp";
 import { startPremiumSync } from "./premiumStore";
+import { applySettings } from "./settingsStore";
 
 /** Runs the launch tasks and subscribes to the platform's events. Returns the stop function. */
 export function startApp(app: App): () => void {
@@ -17,7 +17,7 @@ export function startApp(app: App): () => void {
   const stopPremiumSync = startPremiumSync(app);
   const linkSubscription = addLinkListener("url", receivePendingInput);
   const appStateSubscription = AppState.addEventListener("change", (appState) => {
-    // VACUUM blocks other queries, so it runs while the user is away.
+    // VACUUM blocks other queries, so it runs while the app is in the background.
     if (appState !== "active") return void vacuumDatabase(app);
     // Android changes the device language without restarting the app.
     applySettings(app.settings.getState());

@@ -26,11 +26,11 @@ export function useCheck(checkId: string): CheckLookup {
 
   useEffect(() => {
     if (openResult) return;
-    // The database answers in order, so the last answer is that of the last request.
+    // Queries resolve in order, so the last result is that of the last query.
     repository.getCheck(checkId).then(
       (check) => setStoredLookup(check ? { status: "loaded", check } : { status: "missing" }),
       (error) => {
-        logFailure("Loading the check")(error);
+        logFailure(`Loading check ${checkId}`)(error);
         setStoredLookup({ status: "failed" });
       },
     );

@@ -6,7 +6,7 @@ import { useApp } from "./AppContext";
 import { getBatchPath } from "./jobPaths";
 import { useOpenResult } from "./useCheck";
 
-export interface ResultActions {
+interface ResultActions {
   /** The check is one of Home's examples, which is never saved. */
   isExample: boolean;
   /** A picker is open for the check's file, or the app is copying that file. */

@@ -2,7 +2,7 @@ import { EventEmitter } from "node:events";
 
 import { createStorePurchaseService } from "../../src/purchases/storePurchaseService";
 
-// Stand-ins for modules/store-billing, written from each store's documented behaviour. They show
+// Fakes of modules/store-billing, written from each store's documented behaviour. They show
 // how the app handles the replies, not that the native calls are correct.
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
@@ -159,7 +159,7 @@ class FakeStore {
 }
 
 /** Lists only paid purchases. An Ask to Buy request lapses after a day, without an event. */
-export class FakeStoreKit extends FakeStore {
+class FakeStoreKit extends FakeStore {
   errorCodes = {
     cancelled: "STOREKIT_USER_CANCELLED",
     failed: "STOREKIT_UNKNOWN",

@@ -1,5 +1,5 @@
-import { createContext, useContext, type ReactNode } from "react";
-import { Text, type TextProps } from "react-native";
+import { createContext, type ReactNode, useContext } from "react";
+import { Platform, Text, type TextProps, type TextStyle } from "react-native";
 
 import { textVariants, type ColorName, type TextVariant } from "../../styles/tokens";
 import { useTextStyle } from "../../styles/useTextStyle";
@@ -26,4 +26,12 @@ export function AppText(props: AppTextProps): ReactNode {
       {...textProps}
     />
   );
+}
+
+const MONOSPACE_STYLE: TextStyle = {
+  fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }),
+};
+
+export function MonospaceText(props: Omit<AppTextProps, "variant" | "style">): ReactNode {
+  return <AppText variant="caption" style={MONOSPACE_STYLE} {...props} />;
 }

@@ -4,9 +4,8 @@ import { View } from "react-native";
 
 import { useCopyText } from "../../hooks/useCopyText";
 import { formatSingleLine, revealControlCharacters } from "../../i18n/formatting/fileText";
-import { AppText } from "./AppText";
+import { AppText, MonospaceText } from "./AppText";
 import { Icon } from "./Icon";
-import { MonospaceText } from "./MonospaceText";
 import { TextButton } from "./TextButton";
 import { Touchable } from "./Touchable";
 

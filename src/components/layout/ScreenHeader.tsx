@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { AppText } from "../common/AppText";
 import { IconButton, type IconButtonProps } from "../common/IconButton";
+import { Column } from "./Column";
 import { useCloseScreen } from "./useCloseScreen";
 
 const EXIT_ICONS = { back: "chevron-back", close: "close" } as const;
@@ -35,5 +36,16 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactNode {
       {children}
       <View className="w-touchTarget">{action && <IconButton {...action} />}</View>
     </View>
+  );
+}
+
+export function TabHeader({ title, children }: { title: string; children?: ReactNode }): ReactNode {
+  return (
+    <Column className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <AppText role="heading" variant="title" className="py-4">
+        {title}
+      </AppText>
+      {children}
+    </Column>
   );
 }

@@ -26,7 +26,7 @@ test.each([
   expect(Buffer.from(bytes).toString()).toBe(expected);
 });
 
-test("rejects a file that has vanished", async () => {
+test("rejects a deleted file", async () => {
   const opening = createNativeFileService().openFile(FILE_URI, new AbortController().signal);
 
   await expect(opening).rejects.toThrow("does not exist");

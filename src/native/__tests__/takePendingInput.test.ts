@@ -125,7 +125,7 @@ test("recovers the picker's result after the activity was destroyed", async () =
   expect(file).toMatchObject({ name: "IMG_1.jpg", source: "photos" });
 });
 
-test("a recovered picker result survives the deletion of orphaned files", async () => {
+test("a recovered picker result is not deleted as an orphaned file", async () => {
   const { uri } = writeFile("file:///mock/cache/ImagePicker/1.jpeg", "abc");
   getPendingResultAsync.mockResolvedValueOnce({ assets: [{ uri }] });
   const fileService = createNativeFileService();

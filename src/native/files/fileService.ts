@@ -4,8 +4,7 @@ import { Platform } from "react-native";
 import { FileAccess } from "../../../modules/file-access";
 import type { HashAlgorithm } from "../../analysis/bytes/Hasher";
 import type { FileService } from "../../services/FileService";
-import { createOpenedFile } from "./createOpenedFile";
-import type { FileHash } from "./hashSegments";
+import { createOpenedFile, type FileHash } from "../../services/createOpenedFile";
 import { openFileSource } from "./openFileSource";
 import { deleteTemporaryFile, listTemporaryFileUris } from "./temporaryFiles";
 

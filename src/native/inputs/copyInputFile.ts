@@ -14,7 +14,7 @@ import {
   deleteTemporaryFile,
   isTemporaryFile,
 } from "../files/temporaryFiles";
-import type { DeliveredFile } from "./pickers";
+import type { DeliveredFile } from "../../services/pickers";
 
 /** HEIC and AVIF images list a HEIF brand in their file type box: mif1, or msf1 for a sequence. */
 const HEIF_BRAND_PATTERN = /^.{4}ftyp(.{4}){0,12}m[is]f1/s;
@@ -57,7 +57,10 @@ export async function copyInputFile(file: DeliveredFile): Promise<InputFile> {
   try {
     const result = await moveOrCopyFile(file.uri, copy);
     if (result.status === "too_large") {
-      throw new FileRejectedError("too_large", `The file exceeds ${MAX_FILE_BYTES} bytes`);
+      throw new FileRejectedError(
+        "too_large",
+        `The input from ${file.source} exceeds ${MAX_FILE_BYTES} bytes`,
+      );
     }
     copy.rename(`${copy.name}.${await detectExtension(copy.uri)}`);
     return { ...file, uri: copy.uri, name: file.name || result.name, sizeBytes: copy.size };

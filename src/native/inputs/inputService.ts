@@ -1,8 +1,8 @@
 import { getPendingResultAsync } from "expo-image-picker";
-import { createTaskQueue } from "../../checks/createTaskQueue";
+import { createTaskQueue } from "../../services/createTaskQueue";
 import type { InputResult, InputService } from "../../services/InputService";
 import { copyInputFile, createCopiedSelection } from "./copyInputFile";
-import { listPickedPhotos, pickDocuments, pickPhotos } from "./pickers";
+import { listPickedPhotos, pickDocuments, pickPhotos } from "../../services/pickers";
 import { readClipboard } from "./readClipboard";
 import { takeSharedInput } from "./takeSharedInput";
 

@@ -1,8 +1,12 @@
 import { FileAccess } from "../../../modules/file-access";
 import type { InputFile, InputResult } from "../../services/InputService";
+import {
+  createLazySelection,
+  type DeliveredFile,
+  readClipboardBitmap,
+} from "../../services/pickers";
 import { allocateTemporaryFile } from "../files/temporaryFiles";
 import { copyInputFile } from "./copyInputFile";
-import { createLazySelection, type DeliveredFile, readClipboardBitmap } from "./pickers";
 
 async function copyDataUri(file: DeliveredFile): Promise<InputFile> {
   const decodedFile = allocateTemporaryFile();

@@ -5,7 +5,7 @@ import { FileAccess } from "../../../modules/file-access";
 import { type InputResult, MAX_SELECTION_SIZE } from "../../services/InputService";
 import { logFailure } from "../../services/logFailure";
 import { copyInputFile, createCopiedSelection } from "./copyInputFile";
-import { createLazySelection, type DeliveredFile } from "./pickers";
+import { createLazySelection, type DeliveredFile } from "../../services/pickers";
 
 /** The name that the patched iOS share extension gives to an in-memory image that it encodes. */
 const SHARED_BITMAP_NAME = /^[0-9A-F-]{36}\.bitmap\.png$/;

@@ -175,7 +175,7 @@ describe.each(FAKE_STORES)("on %s", (_, FakeStore) => {
     expect(screen.getByText("Lifetime · never expires")).toBeOnTheScreen();
   });
 
-  describe("a store that never answers", () => {
+  describe("a store that never replies", () => {
     beforeEach(async () => {
       await launchSettings(store);
       store.delayedMethodPattern = /./;

@@ -10,7 +10,7 @@ import { logFailure } from "../../services/logFailure";
 import { useApp } from "../../store/AppContext";
 import type { CheckPages } from "./useCheckPages";
 
-/** Most queries answer sooner, so the skeleton does not flash. */
+/** Most queries resolve sooner, so the skeleton does not flash. */
 const APPEARANCE_DELAY_MS = 150;
 const TITLE_WIDTHS = [150, 110, 170, 130, 100];
 

@@ -9,7 +9,7 @@ import { SearchField } from "../../components/common/SearchField";
 import { TextButton } from "../../components/common/TextButton";
 import { Column } from "../../components/layout/Column";
 import { Screen } from "../../components/layout/Screen";
-import { TabHeader } from "../../components/layout/TabHeader";
+import { TabHeader } from "../../components/layout/ScreenHeader";
 import { useApp } from "../../store/AppContext";
 import { DeletionSheet } from "./DeletionSheet";
 import { HistoryList } from "./HistoryList";

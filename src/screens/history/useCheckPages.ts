@@ -36,7 +36,7 @@ export function useCheckPages(filter: CheckFilter): [pages: CheckPages, loadNext
     // After a change to the history, the same number of rows keeps the scroll position.
     const isSameFilter = pages.status === "loaded" && pages.filter === filter;
     const limit = Math.max(PAGE_SIZE, isSameFilter ? pages.checks.length : 0);
-    // The database answers in order, so the last answer is that of the last request.
+    // Queries resolve in order, so the last result is that of the last query.
     Promise.all([
       repository.listChecks({ ...filter, limit }),
       repository.countChecksByVerdict(filter.searchQuery),

@@ -10,8 +10,7 @@ import { Icon } from "../../components/common/Icon";
 import { Logo } from "../../components/common/Logo";
 import { Touchable } from "../../components/common/Touchable";
 import { Column } from "../../components/layout/Column";
-import { useEntitlement } from "../../hooks/useEntitlement";
-import { useApp } from "../../store/AppContext";
+import { useApp, useEntitlement } from "../../store/AppContext";
 
 export function HomeHeader(): ReactNode {
   return (

@@ -7,7 +7,7 @@ import type { SelectedFile } from "../../services/InputService";
 
 export interface Example {
   name: "balloons" | "aurora" | "mountain-lake";
-  /** Labels the card. The result comes from the engine, and a test holds the two equal. */
+  /** Labels the card. The result comes from the engine, and a test asserts their equality. */
   verdict: Verdict;
   thumbnail: number;
   /** A JPEG file. Android would compile an asset with an image extension into a drawable. */

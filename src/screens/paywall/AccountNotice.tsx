@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { Card } from "../../components/common/Card";
 import { Notice } from "../../components/common/Notice";
-import { useEntitlement } from "../../hooks/useEntitlement";
 import type { PlanId } from "../../purchases/PurchaseService";
+import { useEntitlement } from "../../store/AppContext";
 import type { CurrentEntitlement } from "../../store/purchases/entitlementSlice";
 
 const NOTICES = {

@@ -11,12 +11,11 @@ import { Screen } from "../../components/layout/Screen";
 import { ScreenContent } from "../../components/layout/ScreenContent";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { useCloseScreen } from "../../components/layout/useCloseScreen";
-import { useEntitlement } from "../../hooks/useEntitlement";
-import { useApp } from "../../store/AppContext";
+import { useApp, useEntitlement } from "../../store/AppContext";
 import { AccountNotice } from "./AccountNotice";
 import { BenefitList } from "./BenefitList";
-import { findSelectedPlan } from "./planSelection";
 import { PlanList } from "./PlanList";
+import { findSelectedPlan } from "./planSelection";
 import { PurchaseBar } from "./PurchaseBar";
 
 export function PaywallScreen(): ReactNode {

@@ -7,9 +7,8 @@ import { AppText } from "../../components/common/AppText";
 import { Card } from "../../components/common/Card";
 import { Notice } from "../../components/common/Notice";
 import { Spinner } from "../../components/common/Spinner";
-import { useEntitlement } from "../../hooks/useEntitlement";
 import type { PlanId } from "../../purchases/PurchaseService";
-import { useApp } from "../../store/AppContext";
+import { useApp, useEntitlement } from "../../store/AppContext";
 import { PlanOption } from "./PlanOption";
 import { computeYearlySavingPercent, isPlanSelectable } from "./planSelection";
 

@@ -9,9 +9,8 @@ import { Icon } from "../../components/common/Icon";
 import { TextBlock } from "../../components/common/TextBlock";
 import { BottomBar } from "../../components/layout/BottomBar";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useEntitlement } from "../../hooks/useEntitlement";
 import type { Plan } from "../../purchases/PurchaseService";
-import { useApp } from "../../store/AppContext";
+import { useApp, useEntitlement } from "../../store/AppContext";
 
 /** The action for the selected plan, with its billing terms. */
 export function PurchaseBar({ plan }: { plan: Plan }): ReactNode {

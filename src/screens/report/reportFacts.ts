@@ -40,7 +40,7 @@ export function listOriginFacts(t: TFunction, { coverage, credentials }: Check, 
   ]);
 }
 
-/** The facts that can name a place. They are for the screen only. */
+/** The facts that can reveal a location. They are for the screen only. */
 export function listPrivateFacts(t: TFunction, check: Check, location?: FileLocation): Fact[] {
   return buildFacts([
     [t("details.caption"), check.coverage.details?.caption],

@@ -12,10 +12,9 @@ import { Icon } from "../../components/common/Icon";
 import { Logo } from "../../components/common/Logo";
 import { TextBlock } from "../../components/common/TextBlock";
 import { Touchable } from "../../components/common/Touchable";
-import { useEntitlement } from "../../hooks/useEntitlement";
 import { formatDate } from "../../i18n/formatting/dates";
 import { getGracePeriodEnd } from "../../purchases/entitlementRules";
-import { useApp } from "../../store/AppContext";
+import { useApp, useEntitlement } from "../../store/AppContext";
 import type { CurrentEntitlement } from "../../store/purchases/entitlementSlice";
 
 function openPaywall(): void {

@@ -10,7 +10,7 @@ import { Icon } from "../../components/common/Icon";
 import { Spinner } from "../../components/common/Spinner";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenContent } from "../../components/layout/ScreenContent";
-import { TabHeader } from "../../components/layout/TabHeader";
+import { TabHeader } from "../../components/layout/ScreenHeader";
 import { LANGUAGES } from "../../i18n/languages";
 import { useApp } from "../../store/AppContext";
 import { AccountNotice } from "../paywall/AccountNotice";

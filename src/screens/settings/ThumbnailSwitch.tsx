@@ -5,21 +5,16 @@ import { useStore } from "zustand";
 
 import { SwitchIndicator } from "../../components/common/SwitchIndicator";
 import { useApp } from "../../store/AppContext";
-import { showFailure } from "../../store/showToast";
 import { SettingsRow } from "./SettingsRow";
 
 export function ThumbnailSwitch(): ReactNode {
   const { t } = useTranslation();
-  const { history, settings } = useApp();
+  const { settings } = useApp();
   const { keepThumbnails } = useStore(settings);
 
   function toggleThumbnails(): void {
     void selectionAsync();
     settings.setState({ keepThumbnails: !keepThumbnails });
-    if (keepThumbnails) {
-      const { deleteAllThumbnails } = history.getState();
-      deleteAllThumbnails().catch(showFailure(t("history.deleteFailed")));
-    }
   }
 
   return (

@@ -5,9 +5,8 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Coordinates } from "../../analysis/details/location";
-import { AppText } from "../../components/common/AppText";
+import { AppText, MonospaceText } from "../../components/common/AppText";
 import { Card } from "../../components/common/Card";
-import { MonospaceText } from "../../components/common/MonospaceText";
 import { RawValue } from "../../components/common/RawValue";
 import { SectionTitle } from "../../components/common/SectionTitle";
 import { Touchable } from "../../components/common/Touchable";

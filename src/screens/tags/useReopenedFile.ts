@@ -7,9 +7,9 @@ import type { FileService } from "../../services/FileService";
 import { useApp } from "../../store/AppContext";
 import { showFailure, showToast } from "../../store/showToast";
 
-export type PickerSource = "photos" | "files";
+type PickerSource = "photos" | "files";
 
-export interface ReopenedFile {
+interface ReopenedFile {
   /** A temporary copy, which is deleted when the caller unmounts. */
   uri: string | undefined;
   isPicking: boolean;

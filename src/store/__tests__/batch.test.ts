@@ -184,7 +184,7 @@ describe("after a relaunch", () => {
     }
 
     expect([...outcomes]).toEqual([
-      // The kill preceded the picker's answer.
+      // The kill preceded the picker's result.
       "",
       "cancelled cancelled cancelled cancelled",
       "completed cancelled cancelled cancelled",

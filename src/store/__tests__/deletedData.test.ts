@@ -1,10 +1,11 @@
-import { flushTasks, launchStores } from "../../../test/app/launchStores";
+import { completeCheck, flushTasks, launchStores } from "../../../test/app/launchStores";
 
 import { createHash } from "node:crypto";
 import { serialize } from "node:v8";
 
+import { CAMERA_PHOTO } from "../../../test/app/inputs";
 import { failOperations } from "../../../test/app/operations";
-import { phone } from "../../../test/app/phone";
+import { listThumbnails, phone } from "../../../test/app/phone";
 import { buildCheck, buildEvidence } from "../../../test/builders/buildCheck";
 
 /** The name, the note, the hash and the evidence each contain the marker. Sizes vary with `index`. */
@@ -82,4 +83,15 @@ test("editing a note leaves nothing readable of its earlier text", async () => {
   await app.history.getState().saveNote(check.id, "A longer text than before");
 
   expect(findStoredMarkers()).toEqual(new Set());
+});
+
+test("setting keepThumbnails to false deletes the stored thumbnails", async () => {
+  const app = await launchStores();
+  await completeCheck(app, CAMERA_PHOTO);
+  expect(listThumbnails()).toHaveLength(1);
+
+  app.settings.setState({ keepThumbnails: false });
+  await flushTasks();
+
+  expect(listThumbnails()).toEqual([]);
 });

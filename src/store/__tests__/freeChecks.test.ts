@@ -21,7 +21,7 @@ function reinstallApp() {
   return launchStores();
 }
 
-test("the count survives a reinstall", async () => {
+test("the count persists across a reinstall", async () => {
   await completeCheck(await launchStores(), CAMERA_PHOTO);
 
   const app = await reinstallApp();

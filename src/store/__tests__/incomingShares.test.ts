@@ -63,7 +63,7 @@ test("a share at the free limit closes the prompt that would cover the Paywall",
 });
 
 test.each([/pickFile/, /computeSha256/, /^COMMIT/])(
-  "a share during %s waits and leaves the first check alone",
+  "a share during %s is deferred until the first check completes",
   async (pattern) => {
     const app = await launchStores();
     const resumeCheck = pauseOperations(pattern);

@@ -80,7 +80,7 @@ describe("Cancel", () => {
   );
 
   test.each([/^BEGIN/, /^COMMIT/, /saveThumbnail/, /secureStore\.setItem/])(
-    "during %s is too late, and the counted result opens",
+    "during %s is ignored, and the counted result opens",
     async (pattern) => {
       const app = await launchStores();
 
@@ -103,7 +103,7 @@ describe("Cancel", () => {
     expect(listTemporaryFiles()).toEqual([]);
   });
 
-  test("keeps the cancelled check from disturbing the next one", async () => {
+  test("does not affect the next check", async () => {
     const app = await launchStores();
 
     await interruptCheck(app, /createImagePreview/, () => {

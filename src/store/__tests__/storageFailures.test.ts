@@ -90,7 +90,7 @@ test("a failed save of Deep Detection keeps the earlier result and its thumbnail
 });
 
 test.each([/openFile/, /computeSha256/, /readRange/])(
-  "a file that vanishes before %s is reported and uses no check",
+  "a file that is deleted before %s is reported and uses no check",
   async (pattern) => {
     const app = await launchStores();
     const resumeCheck = pauseOperations(pattern);

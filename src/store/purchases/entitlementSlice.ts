@@ -11,7 +11,7 @@ export type PurchaseEvent =
   | { type: "purchase_failed" | "restored" | "nothing_to_restore" | "offline" | "request_failed" };
 
 export interface StoredEntitlement {
-  /** The store's last answer. */
+  /** The store's last reply. */
   entitlement: Entitlement;
   lastVerifiedAt: string | null;
   /** A pending purchase on StoreKit, which neither lists it nor reports its refusal. */
@@ -27,7 +27,7 @@ export interface EntitlementSlice extends StoredEntitlement {
   setEntitlement(entitlement: Entitlement): void;
   /** Also notifies subscribers, because `selectEntitlement` depends on the time. */
   recordCurrentTime(): void;
-  /** Asks the store, if online. A store error leaves the cached entitlement in place. */
+  /** Queries the store, if online. A store error leaves the cached entitlement unchanged. */
   verifyEntitlement(): Promise<void>;
 }
 
@@ -36,7 +36,7 @@ export interface CurrentEntitlement extends Entitlement {
   isRenewalUnconfirmed: boolean;
 }
 
-/** Applies the current time and `approvalRequest` to the store's last answer. */
+/** Applies the current time and `approvalRequest` to the store's last reply. */
 export function selectEntitlement(state: StoredEntitlement): CurrentEntitlement {
   const { entitlement, approvalRequest, latestTimeMs } = state;
   const nowMs = Math.max(Date.now(), latestTimeMs);

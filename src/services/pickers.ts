@@ -9,8 +9,8 @@ import {
   VideoExportPreset,
 } from "expo-image-picker";
 import { Platform } from "react-native";
-import { MAX_SELECTION_SIZE } from "../../services/InputService";
-import type { InputFile, InputResult, PickerOptions } from "../../services/InputService";
+import { MAX_SELECTION_SIZE } from "./InputService";
+import type { InputFile, InputResult, PickerOptions } from "./InputService";
 
 /** A file at the URI where a picker, the clipboard or another app delivered it. */
 export type DeliveredFile = Omit<InputFile, "sizeBytes">;
