@@ -5,8 +5,8 @@ import { useStore } from "zustand";
 
 import { DATABASE_NAME } from "../../src/checks/Database";
 import { FREE_CHECK_IDS_KEY } from "../../src/checks/freeCheckCounter";
+import { SectionTitle } from "../../src/components/common/AppText";
 import { ChoiceChip } from "../../src/components/common/ChoiceChip";
-import { SectionTitle } from "../../src/components/common/SectionTitle";
 import { TextButton } from "../../src/components/common/TextButton";
 import { useApp } from "../../src/store/AppContext";
 import type { App } from "../../src/store/createApp";

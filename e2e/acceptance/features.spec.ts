@@ -5,7 +5,7 @@ import { buildJpeg } from "../../test/builders/buildJpeg";
 import { buildMarkedImage, buildVideo, SAMPLES } from "../support/files";
 import { test } from "../support/test";
 
-// With specification.spec.ts these use every feature, and the `app` fixture records each request.
+// With mainFlows.spec.ts these use every feature, and the `app` fixture records each request.
 
 test("a result is still there after a restart", async ({ app }) => {
   await app.checkFile(SAMPLES.aiImage);

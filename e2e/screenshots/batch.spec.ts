@@ -1,10 +1,8 @@
-import { expect } from "@playwright/test";
-
 import { buildMixedFiles, buildNumberedPicture, writeFiles } from "../support/batchFiles";
 import { writeLongRecording } from "../support/files";
 import { describeVariants, test } from "./describeVariants";
 
-/** Holds the batch at the save that follows `saveCount` others. */
+/** Pauses the batch at the save that follows `saveCount` others. */
 function pauseAfterSaves(app, saveCount) {
   return app.runInApp(({ repository }, remainingCount) => {
     const saveCheck = repository.saveCheck.bind(repository);
@@ -33,9 +31,10 @@ describeVariants(() => {
 
     await app.press("batch.stop");
     await page.evaluate(() => globalThis.resumeBatch());
-    await app.findText(app.t("batch.status.stopped", { checkedCount: 13, total: 22 })).waitFor();
+    const status = app.findText(app.t("batch.status.stopped", { checkedCount: 13, total: 22 }));
+    await status.waitFor();
     await page.getByRole("listitem").nth(3).scrollIntoViewIfNeeded();
-    await capture("batch-stopped");
+    await capture("batch-stopped", status);
 
     await app.open();
     await capture("batch-restored", "batch.restored");
@@ -47,13 +46,14 @@ describeVariants(() => {
       ...writeFiles(await buildMixedFiles(23), testInfo),
       writeLongRecording(testInfo.outputPath("concert.wav"), 501),
     ]);
-    await app.findText(app.t("batch.status.finished", { checkedCount: 21, total: 24 })).waitFor();
-    await capture("batch-finished");
+    const status = app.findText(app.t("batch.status.finished", { checkedCount: 21, total: 24 }));
+    await status.waitFor();
+    await capture("batch-finished", status);
     await capture("batch-unchecked", "batch.reason.too_large");
     await app.findCheckRow("listing-103.jpg").click();
     await app.press("batch.next");
-    await expect(app.findText(app.t("batch.position", { position: 2, total: 20 }))).toBeVisible();
-    await capture("batch-result");
+    const position = app.findText(app.t("batch.position", { position: 2, total: 20 }));
+    await capture("batch-result", position);
   });
 
   test("a batch that is importing", async ({ app, capture }) => {
@@ -65,8 +65,7 @@ describeVariants(() => {
     await app.press("source.files");
     await capture("batch-importing", "batch.status.importing");
     await app.press("common.close");
-    await app.findText(app.t("batch.closedEarly", { count: 14 })).waitFor();
-    await capture("batch-closed-early");
+    await capture("batch-closed-early", app.findText(app.t("batch.closedEarly", { count: 14 })));
   });
 
   test("a free user's selection", async ({ app, capture }) => {

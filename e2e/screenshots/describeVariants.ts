@@ -14,17 +14,17 @@ const VARIANTS = {
 export const test = appTest.extend({
   variantName: ["", { option: true }],
 
-  /** `capture(name, textKey)` scrolls to the text of `textKey`, and writes the screenshot. */
+  /**
+   * `capture(name, expected)` asserts that `expected` is visible, and writes the screenshot.
+   * `expected` is a catalogue key, whose text is scrolled into view, or a locator, which is not.
+   */
   capture: ({ app, page, variantName }, runTest) =>
-    runTest(async (name, textKey) => {
-      if (textKey) {
-        const text = app.findText(app.t(textKey)).last();
-        await expect(text).toBeVisible();
-        await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-        await text.scrollIntoViewIfNeeded();
-      } else {
-        await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-      }
+    runTest(async (name, expected) => {
+      const isTextKey = typeof expected === "string";
+      const locator = isTextKey ? app.findText(app.t(expected)).last() : expected;
+      await expect(locator).toBeVisible();
+      await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+      if (isTextKey) await locator.scrollIntoViewIfNeeded();
       await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
     }),
 });

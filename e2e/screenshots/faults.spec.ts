@@ -7,7 +7,7 @@ import { buildNumberedPicture } from "../support/batchFiles";
 import { buildMarkedImage, buildVideo, SAMPLES, writeLongRecording } from "../support/files";
 import { describeVariants, test } from "./describeVariants";
 
-/** Holds each check in its pixel stage. The decoders still work, because previews need them. */
+/** Pauses each check in its pixel stage. The decoders still work, because previews need them. */
 async function pausePixelStage(app) {
   await app.grantPremium();
   await app.runInApp(({ services: { pixels } }) => {
@@ -43,8 +43,9 @@ describeVariants(() => {
     await page.setViewportSize({ width: 320, height: 568 });
     await pausePixelStage(app);
     await app.pickFile(SAMPLES.strippedImage);
-    await expect(app.findText(app.t("analysing.stage.pixels"))).toBeInViewport({ ratio: 1 });
-    await capture("analysing-small-phone");
+    const pixelStage = app.findText(app.t("analysing.stage.pixels"));
+    await expect(pixelStage).toBeInViewport({ ratio: 1 });
+    await capture("analysing-small-phone", pixelStage);
     await app.shareFiles([await buildNumberedPicture(0)]);
     await app.shareFiles([await buildNumberedPicture(1)]);
     await app.press("common.cancel");
@@ -63,10 +64,8 @@ describeVariants(() => {
       await app.press("common.close");
     }
     await app.pickFile({ name: "poster.psd", bytes: "8BPS\0\x01".padEnd(64, "\0") });
-    await app
-      .findText(app.t("prompt.error.unsupported_format.body", { formatName: "PSD" }))
-      .waitFor();
-    await capture("sheet-unsupported-format");
+    const message = app.t("prompt.error.unsupported_format.body", { formatName: "PSD" });
+    await capture("sheet-unsupported-format", app.findText(message));
     await app.press("common.close");
     await app.stubMethod("services.inputs.pickPhotos", { status: "link_shared" });
     await app.press("source.photos");

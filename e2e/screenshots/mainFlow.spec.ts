@@ -6,8 +6,8 @@ describeVariants(() => {
   test("a free user's checks", async ({ app, capture }) => {
     await capture("home-first-run", "home.title");
     await app.fillHistory([SAMPLES.aiImage]);
-    await app.findText(app.t("home.freeChecksLeft", { count: 1, limit: 2 })).waitFor();
-    await capture("home-one-check-left");
+    const counter = app.findText(app.t("home.freeChecksLeft", { count: 1, limit: 2 }));
+    await capture("home-one-check-left", counter);
     await app.pickFile(SAMPLES.aiImage);
     await capture("sheet-duplicate", "prompt.duplicate.freeCheckNote");
     await app.press("prompt.duplicate.open");

@@ -115,7 +115,7 @@ describeVariants(() => {
     await app.press("licenses.software", "radio");
     await capture("licenses", "licenses.software");
     await page.getByRole("button", { name: "@exodus/bytes" }).click();
-    await expect(page.getByRole("dialog")).toContainText("Permission is hereby granted");
-    await capture("license-text");
+    const sheet = page.getByRole("dialog").filter({ hasText: "Permission is hereby granted" });
+    await capture("license-text", sheet);
   });
 });

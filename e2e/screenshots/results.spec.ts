@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 
 import { SAMPLES } from "../support/files";
-import { openResult, RESULT_CASE_GROUPS, RESULT_CASES } from "../support/resultCases";
+import { findCaseText, openResult, RESULT_CASE_GROUPS, RESULT_CASES } from "../support/resultCases";
 import { describeVariants, test } from "./describeVariants";
 
 /** The cases whose lower half differs from the others'. */
@@ -12,7 +12,7 @@ describeVariants(() => {
     test(`result: ${groupName}`, async ({ app, capture }) => {
       for (const [name, resultCase] of Object.entries(resultCases)) {
         await openResult(app, resultCase);
-        await capture(`result-${name}`);
+        await capture(`result-${name}`, findCaseText(app, resultCase));
         if (SCROLLED_CASE_NAMES.includes(name)) {
           await capture(`result-${name}-scrolled`, "coverage.pixels");
         }

@@ -37,7 +37,7 @@ async function buildForgedPhoto() {
 }
 
 /** A feed with the square `jpeg` between a post's header and two comments. */
-export function buildFeedScreenshot(jpeg) {
+function buildFeedScreenshot(jpeg) {
   const rows = [260, 1750, 2030].map(
     (y) => `<circle cx="90" cy="${y}" r="56"/>
       <rect x="180" y="${y - 18}" width="380" height="36" rx="18"/>
@@ -53,7 +53,7 @@ export function buildFeedScreenshot(jpeg) {
 }
 
 /** White shapes on a transparent background. */
-export function buildTransparentPng() {
+function buildTransparentPng() {
   const shapes = `<svg width="600" height="400"><circle cx="300" cy="200" r="120" fill="white"/></svg>`;
   return sharp(Buffer.from(shapes)).png().toBuffer();
 }
@@ -232,15 +232,7 @@ export const RESULT_CASES = Object.assign({}, ...Object.values(RESULT_CASE_GROUP
 
 /** Checks the case's file, with Premium unless `isFree`, and asserts its state. */
 export async function openResult(app, resultCase) {
-  const {
-    file,
-    name = "IMG_2040.png",
-    build,
-    isDeep = false,
-    credentials,
-    stored,
-    textKey,
-  } = resultCase;
+  const { file, name = "IMG_2040.png", build, isDeep = false, credentials, stored } = resultCase;
   if (!resultCase.isFree) await app.grantPremium();
   await app.runInApp(({ settings }, state) => settings.setState(state), {
     isDeepDetectionEnabled: isDeep,
@@ -252,7 +244,12 @@ export async function openResult(app, resultCase) {
     const fileName = await app.runInApp(updateLatestCheck, { credentials, stored });
     await app.page.getByRole("button", { name: fileName }).click();
   }
-  await expect(app.page.getByText(app.t(textKey)).filter({ visible: true }).first()).toBeVisible();
+  await expect(findCaseText(app, resultCase)).toBeVisible();
+}
+
+/** The text that identifies the case's state. */
+export function findCaseText(app, { textKey }) {
+  return app.page.getByText(app.t(textKey)).filter({ visible: true }).first();
 }
 
 async function updateLatestCheck({ repository }, { credentials, stored }) {

@@ -1,6 +1,7 @@
 import type { Analysis } from "../analysis/Analysis";
 import type { Evidence, RelativeRect } from "../analysis/Evidence";
 import type { FileDescription } from "../analysis/MediaMetadata";
+import { type EvidenceGroup, getEvidenceGroup } from "../analysis/verdict/findings";
 import type { InputSource } from "../services/InputService";
 
 export interface PreviewDetails {
@@ -62,4 +63,20 @@ export function summarizeCheck(check: Check): CheckSummary {
     topEvidence: check.evidence[0] ?? null,
     cameraName: check.coverage.cameraName,
   };
+}
+
+export function listGroupEvidence(check: Check, group: EvidenceGroup): Evidence[] {
+  return check.evidence.filter((evidence) => getEvidenceGroup(evidence) === group);
+}
+
+interface ThumbnailPaths {
+  /** The image, a video frame or an image of a PDF. */
+  preview: string;
+  /** The image or frame with a pixel finding. Images are cached by URI, so it has its own path. */
+  markedFrame: string;
+}
+
+/** Every path at which the check `checkId` can have a thumbnail. */
+export function getThumbnailPaths(checkId: string): ThumbnailPaths {
+  return { preview: `${checkId}.jpg`, markedFrame: `${checkId}-mark.jpg` };
 }

@@ -1,9 +1,8 @@
 import { createTaskQueue } from "../services/createTaskQueue";
 import { logFailure } from "../services/logFailure";
 import type { ThumbnailService } from "../services/ThumbnailService";
-import type { Check, CheckSummary } from "./Check";
+import { type Check, type CheckSummary, getThumbnailPaths } from "./Check";
 import type { CheckRepository } from "./CheckRepository";
-import { getThumbnailPaths } from "./getThumbnailPaths";
 import { deleteVersion1Index, HISTORY_INDEX_LENGTH, writeHistoryIndex } from "./historyIndex";
 
 interface SaveOptions {

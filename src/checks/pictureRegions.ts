@@ -1,7 +1,6 @@
 import type { Evidence, RelativeRect } from "../analysis/Evidence";
-import type { Check } from "./Check";
+import { type Check, listGroupEvidence } from "./Check";
 import { isScreenshot } from "./copyKinds";
-import { listGroupEvidence } from "./evidenceGroups";
 
 // The preview is the whole image, video frame or PDF image. The picture is the part of the preview
 // that the result is about, which is less than the whole only in a screenshot or a similar layout.

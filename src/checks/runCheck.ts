@@ -5,14 +5,12 @@ import type { OpenedFile } from "../services/FileService";
 import type { InputFile } from "../services/InputService";
 import { logFailure } from "../services/logFailure";
 import type { Services } from "../services/Services";
-import type { Check, CheckSummary } from "./Check";
+import { type Check, type CheckSummary, getThumbnailPaths, listGroupEvidence } from "./Check";
 import type { CheckRepository } from "./CheckRepository";
 import { completePreview, recordFrames, type PreviewFrames } from "./completePreview";
 import { createPreview, NO_PREVIEW, type Preview } from "./createPreview";
-import { listGroupEvidence } from "./evidenceGroups";
-import { getThumbnailPaths } from "./getThumbnailPaths";
 
-export interface CheckRequest {
+interface CheckRequest {
   /** The id of a new check. */
   checkId: string;
   file: InputFile;
@@ -31,7 +29,7 @@ export interface CheckProgress {
   preview: Preview;
 }
 
-export type CheckOutcome =
+type CheckOutcome =
   | { status: "completed"; check: Check }
   | { status: "duplicate"; previousCheck: CheckSummary }
   | { status: "different_file" };

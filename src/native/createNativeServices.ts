@@ -11,7 +11,7 @@ import type { SecureStoreService, Services } from "../services/Services";
 import { createNativeFileService } from "./files/fileService";
 import { createNativeInputService } from "./inputs/inputService";
 import { createNativeNetworkService } from "./networkService";
-import { createNativePixelService } from "./pixels/createNativePixelService";
+import { createNativePixelService } from "./pixels/pixelService";
 import { createNativePrintingService } from "./printingService";
 import { createNativeSharingService } from "./sharingService";
 import { createNativeThumbnailService } from "./thumbnailService";

@@ -1,12 +1,12 @@
+import { fakeDeviceState } from "./fakeDeviceState";
 import { runOperationSync } from "./operations";
-import { phone } from "./phone";
 
 // Replaces react-native-mmkv.
 
 /** Instances with one `id` share their values. */
 export function createMMKV({ id }) {
   function getValues() {
-    return (phone.storage.keyValuesById[id] ??= {});
+    return (fakeDeviceState.storage.keyValuesById[id] ??= {});
   }
 
   return {
@@ -17,5 +17,5 @@ export function createMMKV({ id }) {
 }
 
 export function deleteMMKV(id) {
-  return delete phone.storage.keyValuesById[id];
+  return delete fakeDeviceState.storage.keyValuesById[id];
 }

@@ -1,8 +1,8 @@
 import initSqlJs from "sql.js";
 
 import { createSqlJsConnection } from "../../dev/node/createSqlJsConnection";
-import { PhoneError, runOperation } from "./operations";
-import { phone } from "./phone";
+import { fakeDeviceState } from "./fakeDeviceState";
+import { FakeDeviceError, runOperation } from "./operations";
 
 const CONNECTION_PRAGMAS = ["foreign_keys", "secure_delete", "max_page_count"];
 
@@ -23,12 +23,12 @@ function exportFile(database) {
 }
 
 function loadDatabase() {
-  return new sqlJs.Database(Uint8Array.from(phone.storage.database));
+  return new sqlJs.Database(Uint8Array.from(fakeDeviceState.storage.database));
 }
 
-/** Replaces expo-sqlite's function with real SQLite on the phone's database file. */
+/** Replaces expo-sqlite's function with real SQLite on the fake device's database file. */
 export async function openDatabaseAsync() {
-  const { storage } = phone;
+  const { storage } = fakeDeviceState;
   const database = loadDatabase();
   const connection = createSqlJsConnection(database);
   let isInTransaction = false;
@@ -36,7 +36,7 @@ export async function openDatabaseAsync() {
   function runStatement(methodName, sql, parameters) {
     return runOperation(sql.trim(), () =>
       connection[methodName](sql, parameters).catch((error) => {
-        throw new PhoneError(error.message);
+        throw new FakeDeviceError(error.message);
       }),
     );
   }

@@ -2,7 +2,7 @@ import { screen, within } from "@testing-library/react-native";
 import { PixelRatio } from "react-native";
 
 import { Picture } from "../../src/components/common/Picture";
-import { writeTemporaryFile } from "./phone";
+import { writeTemporaryFile } from "./fakeDeviceState";
 
 /** Replaces view-shot's function. The file describes the view, with the size that iOS renders. */
 export async function captureRef(viewRef, { width, height }) {

@@ -26,4 +26,4 @@ export function buildPhotos(count) {
 }
 
 /** Has SQL, markup, i18next placeholders, a line break, an emoji and a direction override. */
-export const HOSTILE_TEXT = `'); DROP TABLE checks;--\n<b>"{{count}}" $t(common.back) $& 😀\u202egpj.exe`;
+export const INJECTION_PAYLOAD = `'); DROP TABLE checks;--\n<b>"{{count}}" $t(common.back) $& 😀\u202egpj.exe`;

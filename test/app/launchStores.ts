@@ -1,8 +1,8 @@
 import { readHistoryIndex } from "../../src/checks/historyIndex";
 import { startApp } from "../../src/store/startApp";
-import { createPhoneApp } from "./createPhoneApp";
+import { createTestApp } from "./createTestApp";
+import { fakeDeviceState } from "./fakeDeviceState";
 import { selectStoredRows } from "./fakeSqlite";
-import { phone } from "./phone";
 
 // Runs the app without its screens. Import this module first: it replaces two libraries.
 
@@ -18,17 +18,17 @@ export async function flushTasks() {
   await jest.advanceTimersByTimeAsync(0);
 }
 
-/** Starts a new process on the phone's storage. */
+/** Starts a new process on the fake device's storage. */
 export async function launchStores(options) {
-  phone.events.removeAllListeners();
-  const app = await createPhoneApp(options);
+  fakeDeviceState.events.removeAllListeners();
+  const app = await createTestApp(options);
   startApp(app);
   await flushTasks();
   return app;
 }
 
 export async function pickFile(app, input, checkToReplace) {
-  phone.pickerInput = input;
+  fakeDeviceState.pickerInput = input;
   void app.input.getState().pickInput("files", checkToReplace);
   await flushTasks();
 }
@@ -51,13 +51,13 @@ export async function completeCheck(app, input) {
 }
 
 export async function enterForeground() {
-  phone.events.emit("appState", "active");
+  fakeDeviceState.events.emit("appState", "active");
   await flushTasks();
 }
 
 export async function receiveShare(input) {
-  phone.pendingInput = input;
-  phone.events.emit("url", { url: "traceglass://expo-sharing" });
+  fakeDeviceState.pendingInput = input;
+  fakeDeviceState.events.emit("url", { url: "traceglass://expo-sharing" });
   await enterForeground();
 }
 

@@ -1,20 +1,20 @@
 import { deserialize, serialize } from "node:v8";
 
-import { phone } from "./phone";
+import { fakeDeviceState } from "./fakeDeviceState";
 
-// Each call into the phone is a named operation: `thumbnails.saveThumbnail`, `mmkv.set`, or an SQL
+// Each platform call is a named operation: `thumbnails.saveThumbnail`, `mmkv.set`, or an SQL
 // statement. A test selects operations by a pattern, to make them fail or wait.
 
 export const DISK_WRITES = /^(COMMIT|INSERT|mmkv\.set|thumbnails\.(create|save))/;
 
-/** A failure of the phone. The app logs it, and the test output leaves that entry out. */
-export class PhoneError extends Error {}
+/** A simulated platform failure. The app logs it, and the test output omits that entry. */
+export class FakeDeviceError extends Error {}
 
 export const NO_DECODER_MESSAGE = "The services have no pixel decoder";
 
 /** The engine logs only the message of a pixel error. */
 function isExpectedWarning(value) {
-  return value instanceof PhoneError || String(value).includes(NO_DECODER_MESSAGE);
+  return value instanceof FakeDeviceError || String(value).includes(NO_DECODER_MESSAGE);
 }
 
 const failingPatterns = new Set<RegExp>();
@@ -32,7 +32,7 @@ beforeEach(() => {
 
 export function runOperationSync(name, operation) {
   if ([...failingPatterns].some((pattern) => pattern.test(name))) {
-    throw new PhoneError(`${name} failed`);
+    throw new FakeDeviceError(`${name} failed`);
   }
   recordSnapshot();
   return operation();
@@ -60,7 +60,7 @@ export function pauseOperations(pattern: RegExp) {
 
 function recordSnapshot() {
   if (!snapshots) return;
-  const snapshot = serialize(phone.storage);
+  const snapshot = serialize(fakeDeviceState.storage);
   if (!snapshots.at(-1)?.equals(snapshot)) snapshots.push(snapshot);
 }
 
@@ -85,7 +85,7 @@ export function defineService(serviceName, methods) {
 }
 
 export function readTemporaryFile(uri) {
-  const content = phone.storage.temporaryFiles[uri];
-  if (!content) throw new PhoneError(`File ${uri} does not exist`);
+  const content = fakeDeviceState.storage.temporaryFiles[uri];
+  if (!content) throw new FakeDeviceError(`File ${uri} does not exist`);
   return content;
 }

@@ -2,8 +2,8 @@ import { act, fireEvent, renderRouter, screen } from "expo-router/testing-librar
 
 import { isJobPending } from "../../src/checks/JobState";
 import { AppContext } from "../../src/store/AppContext";
-import { createPhoneApp } from "./createPhoneApp";
-import { phone } from "./phone";
+import { createTestApp } from "./createTestApp";
+import { fakeDeviceState } from "./fakeDeviceState";
 
 const FRAME_DURATION_MS = 20;
 
@@ -19,10 +19,10 @@ export async function performAction(action = () => {}) {
   await act(() => jest.advanceTimersByTimeAsync(FRAME_DURATION_MS));
 }
 
-/** Starts a new process on the phone's storage. `url` is the link that opens the app. */
+/** Starts a new process on the fake device's storage. `url` is the link that opens the app. */
 export async function renderApp({ url = "/", ...options } = {}) {
   view?.unmount();
-  const app = await createPhoneApp(options);
+  const app = await createTestApp(options);
   view = renderRouter("./app", {
     initialUrl: url,
     wrapper: ({ children }) => <AppContext value={app}>{children}</AppContext>,
@@ -51,7 +51,7 @@ export async function pressControl(name, role = "button") {
 
 /** Presses the button that opens a picker, which then returns `input`. */
 export async function pickInput(input, buttonName = "Photos") {
-  phone.pickerInput = input;
+  fakeDeviceState.pickerInput = input;
   await pressControl(buttonName);
 }
 
@@ -64,6 +64,6 @@ export async function checkFiles(...inputs) {
 }
 
 export async function shareIntoApp(input) {
-  phone.pendingInput = input;
-  await performAction(() => phone.events.emit("appState", "active"));
+  fakeDeviceState.pendingInput = input;
+  await performAction(() => fakeDeviceState.events.emit("appState", "active"));
 }

@@ -1,10 +1,14 @@
-import { createPhoneServices } from "../../../test/app/createPhoneServices";
+import { createFakeServices } from "../../../test/app/createFakeServices";
+import {
+  fakeDeviceState,
+  listThumbnails,
+  writeTemporaryFile,
+} from "../../../test/app/fakeDeviceState";
 import { selectStoredRows } from "../../../test/app/fakeSqlite";
 import { failOperations } from "../../../test/app/operations";
-import { listThumbnails, phone, writeTemporaryFile } from "../../../test/app/phone";
 import { buildCheck } from "../../../test/builders/buildCheck";
+import { getThumbnailPaths } from "../Check";
 import { createCheckHistory } from "../CheckHistory";
-import { getThumbnailPaths } from "../getThumbnailPaths";
 import { openRepository } from "./openRepository";
 
 const PICTURE_DATA = {
@@ -23,7 +27,7 @@ const NO_PICTURE_DATA = {
 async function openHistory(checks, keepThumbnails = true) {
   const history = createCheckHistory(
     await openRepository(),
-    createPhoneServices().thumbnails,
+    createFakeServices().thumbnails,
     () => {},
   );
   const previewUri = writeTemporaryFile("preview");
@@ -102,10 +106,12 @@ test("saving a blank note removes the note", async () => {
 });
 
 test("repairHistory deletes the file names in the index of storage format 1", async () => {
-  phone.storage.keyValuesById["history-index"] = { recentChecks: '[{"fileName":"old.jpg"}]' };
+  fakeDeviceState.storage.keyValuesById["history-index"] = {
+    recentChecks: '[{"fileName":"old.jpg"}]',
+  };
   const history = await openHistory([]);
 
   await history.repairHistory({ keepThumbnails: true });
 
-  expect(JSON.stringify(phone.storage.keyValuesById)).not.toContain("old.jpg");
+  expect(JSON.stringify(fakeDeviceState.storage.keyValuesById)).not.toContain("old.jpg");
 });

@@ -1,5 +1,5 @@
 import { openDatabaseAsync, selectStoredRows } from "../../../test/app/fakeSqlite";
-import { HOSTILE_TEXT } from "../../../test/app/inputs";
+import { INJECTION_PAYLOAD } from "../../../test/app/inputs";
 import { buildCheck, buildEvidence } from "../../../test/builders/buildCheck";
 import { summarizeCheck } from "../Check";
 import { CheckRepository } from "../CheckRepository";
@@ -44,8 +44,8 @@ test("saving a check again replaces its evidence", async () => {
 });
 
 test("stores SQL in a file name or value as text", async () => {
-  const evidence = [buildEvidence({ field: HOSTILE_TEXT, value: HOSTILE_TEXT })];
-  const check = buildCheck({ fileName: HOSTILE_TEXT, evidence });
+  const evidence = [buildEvidence({ field: INJECTION_PAYLOAD, value: INJECTION_PAYLOAD })];
+  const check = buildCheck({ fileName: INJECTION_PAYLOAD, evidence });
 
   const repository = await openRepository([check]);
 

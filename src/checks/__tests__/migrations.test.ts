@@ -1,9 +1,9 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { fakeDeviceState } from "../../../test/app/fakeDeviceState";
 import { openDatabaseAsync } from "../../../test/app/fakeSqlite";
 import { failOperations } from "../../../test/app/operations";
-import { phone } from "../../../test/app/phone";
 import { MIGRATIONS } from "../migrations";
 import { SCHEMA_1_CHECKS, SCHEMA_1_FREE_CHECK_IDS } from "./fixtures/schema1Checks";
 import { SCHEMA_2_CHECKS, SCHEMA_2_FREE_CHECK_IDS } from "./fixtures/schema2Checks";
@@ -23,7 +23,7 @@ test.each([
   [1, SCHEMA_1_CHECKS, SCHEMA_1_FREE_CHECK_IDS],
   [2, SCHEMA_2_CHECKS, SCHEMA_2_FREE_CHECK_IDS],
 ])("a database of schema version %i opens whole", async (version, expectedChecks, expectedIds) => {
-  phone.storage.database = readFixture(version);
+  fakeDeviceState.storage.database = readFixture(version);
   const repository = await openRepository();
 
   const summaries = await repository.listChecks({ limit: 10 });
@@ -36,12 +36,12 @@ test.each([
 test("a database of a newer release is refused and left unchanged", async () => {
   const newerFile = readFixture(1);
   newerFile.writeUint32BE(MIGRATIONS.length + 1, USER_VERSION_OFFSET);
-  phone.storage.database = Buffer.from(newerFile);
+  fakeDeviceState.storage.database = Buffer.from(newerFile);
   const repository = await openRepository();
 
   await expect(repository.deleteAllChecks()).rejects.toThrow("is newer than");
 
-  expect(newerFile.equals(phone.storage.database)).toBe(true);
+  expect(newerFile.equals(fakeDeviceState.storage.database)).toBe(true);
 });
 
 test("the next query repeats a migration that failed", async () => {
@@ -62,19 +62,19 @@ describe("the migration from version 1", () => {
 
   /** Runs `sql` on the version 1 fixture, and then opens it. */
   async function openModifiedFixture(sql = "") {
-    phone.storage.database = readFixture(1);
+    fakeDeviceState.storage.database = readFixture(1);
     await (await openDatabaseAsync()).execAsync(sql);
     return openRepository();
   }
 
   test("leaves the file unchanged if it fails", async () => {
-    phone.storage.database = readFixture(1);
+    fakeDeviceState.storage.database = readFixture(1);
     const repository = await openRepository();
     failOperations(/^INSERT INTO evidence/);
 
     await expect(repository.getCheck(videoId)).rejects.toThrow();
 
-    expect(readFixture(1).equals(phone.storage.database)).toBe(true);
+    expect(readFixture(1).equals(fakeDeviceState.storage.database)).toBe(true);
   });
 
   test.each([

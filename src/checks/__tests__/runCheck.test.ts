@@ -1,6 +1,6 @@
-import { createPhoneServices } from "../../../test/app/createPhoneServices";
+import { createFakeServices } from "../../../test/app/createFakeServices";
+import { writeTemporaryFile } from "../../../test/app/fakeDeviceState";
 import { readTemporaryFile } from "../../../test/app/operations";
-import { writeTemporaryFile } from "../../../test/app/phone";
 import { buildCheck, buildEvidence } from "../../../test/builders/buildCheck";
 import { buildJpeg } from "../../../test/builders/buildJpeg";
 import { buildMp4 } from "../../../test/builders/buildMp4";
@@ -42,7 +42,7 @@ function mockPixelAnalysis(evidence, coverage) {
 
 /** Returns the check and the content of its last preview. */
 async function checkBytes(bytes, { platform = {}, ...request } = {}) {
-  const services = { ...createPhoneServices(), pixels: { createPixelPlatform: () => platform } };
+  const services = { ...createFakeServices(), pixels: { createPixelPlatform: () => platform } };
   const file = { uri: writeTemporaryFile(bytes), name: "input", source: "files" };
   const progress = {};
   const { check } = await runCheck(

@@ -10,7 +10,7 @@ import { usePictureUri } from "../../store/useCheck";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
 import { Picture } from "../common/Picture";
-import { MEDIA_ICONS } from "./mediaIcons";
+import { MEDIA_ICONS } from "./appearance";
 import { VerdictChip } from "./VerdictChip";
 
 const THUMBNAIL_CLASSES = "h-[52px] w-[52px] rounded-thumbnail bg-surfaceElevated";

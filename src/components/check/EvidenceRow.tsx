@@ -8,8 +8,8 @@ import { describeEvidence } from "../../i18n/descriptions/describeEvidence";
 import { joinDetails } from "../../i18n/formatting/fileText";
 import { IconTile } from "../common/IconTile";
 import { TextBlock } from "../common/TextBlock";
+import { getEvidenceIcon } from "./appearance";
 import { EvidenceBadges } from "./EvidenceBadges";
-import { getEvidenceIcon } from "./evidenceIcons";
 
 export function EvidenceRow({ evidence, check }: { evidence: Evidence; check: Check }): ReactNode {
   const { t } = useTranslation();

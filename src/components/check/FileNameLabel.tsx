@@ -8,7 +8,7 @@ import { formatCheckName } from "../../i18n/formatting/fileText";
 import { radii } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
-import { MEDIA_ICONS } from "./mediaIcons";
+import { MEDIA_ICONS } from "./appearance";
 
 /** Positions itself in the top left corner of a picture frame. */
 export function FileNameLabel({ check }: { check: Check }): ReactNode {

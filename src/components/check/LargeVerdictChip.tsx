@@ -7,7 +7,7 @@ import type { ColorName } from "../../styles/tokens";
 import { useTheme } from "../../styles/useTheme";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
-import { VERDICT_APPEARANCE } from "./verdictAppearance";
+import { VERDICT_APPEARANCE } from "./appearance";
 
 interface LargeVerdictChipProps {
   verdict: Verdict;

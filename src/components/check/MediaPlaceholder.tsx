@@ -4,7 +4,7 @@ import { View } from "react-native";
 import type { MediaType } from "../../analysis/MediaMetadata";
 import { Icon } from "../common/Icon";
 import { Stripes } from "../common/Stripes";
-import { MEDIA_ICONS } from "./mediaIcons";
+import { MEDIA_ICONS } from "./appearance";
 
 /** Fills a picture frame for a file that has no picture. */
 export function MediaPlaceholder({ mediaType }: { mediaType: MediaType }): ReactNode {

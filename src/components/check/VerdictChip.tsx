@@ -7,7 +7,7 @@ import { TINT_ALPHA } from "../../styles/tokens";
 import { useTheme } from "../../styles/useTheme";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
-import { VERDICT_APPEARANCE } from "./verdictAppearance";
+import { VERDICT_APPEARANCE } from "./appearance";
 
 export function VerdictChip({ verdict }: { verdict: Verdict }): ReactNode {
   const { t } = useTranslation();

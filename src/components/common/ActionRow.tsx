@@ -7,7 +7,7 @@ import { Spinner } from "./Spinner";
 import { TextBlock } from "./TextBlock";
 import { Touchable } from "./Touchable";
 
-export interface ActionRowProps {
+interface ActionRowProps {
   icon: IconName;
   title: string;
   body?: string;

@@ -2,7 +2,7 @@ import { createContext, type ReactNode, useContext } from "react";
 import { Platform, Text, type TextProps, type TextStyle } from "react-native";
 
 import { textVariants, type ColorName, type TextVariant } from "../../styles/tokens";
-import { useTextStyle } from "../../styles/useTextStyle";
+import { useTextStyle } from "../../styles/useTheme";
 
 /** The largest size that the system's text setting can give, so that long words still fit a line. */
 const MAX_SCALED_FONT_SIZE = 36;
@@ -34,4 +34,12 @@ const MONOSPACE_STYLE: TextStyle = {
 
 export function MonospaceText(props: Omit<AppTextProps, "variant" | "style">): ReactNode {
   return <AppText variant="caption" style={MONOSPACE_STYLE} {...props} />;
+}
+
+export function SectionTitle({ title }: { title: string }): ReactNode {
+  return (
+    <AppText role="heading" variant="overline" color="foregroundMuted" className="pb-2 uppercase">
+      {title}
+    </AppText>
+  );
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
-import { useTextStyle } from "../../styles/useTextStyle";
-import { useTheme } from "../../styles/useTheme";
+import { useTextStyle, useTheme } from "../../styles/useTheme";
 
 /** A text input in the app's typeface and colours. Its parent draws the field. */
 export function AppTextInput(props: TextInputProps): ReactNode {

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { SectionTitle } from "./AppText";
 import { DividedList } from "./DividedList";
-import { SectionTitle } from "./SectionTitle";
 
 /** Each child is a row that brings its own vertical padding. */
 export function Card({ title, children }: { title?: string; children: ReactNode }): ReactNode {

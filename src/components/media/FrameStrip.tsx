@@ -4,8 +4,8 @@ import { View } from "react-native";
 
 import type { Check } from "../../checks/Check";
 import { findPreviewEvidence } from "../../checks/pictureRegions";
+import { SectionTitle } from "../common/AppText";
 import { Picture } from "../common/Picture";
-import { SectionTitle } from "../common/SectionTitle";
 
 /** The video frames that Deep Detection examined. If only some have the finding, they are outlined. */
 export function FrameStrip({ check }: { check: Check }): ReactNode {

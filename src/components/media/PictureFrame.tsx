@@ -14,7 +14,7 @@ import {
 } from "../../checks/pictureRegions";
 import { usePictureUri } from "../../store/useCheck";
 import { CLOSE_UP_SHADOW } from "../../styles/tokens";
-import { MEDIA_ICONS } from "../check/mediaIcons";
+import { MEDIA_ICONS } from "../check/appearance";
 import { MediaPlaceholder } from "../check/MediaPlaceholder";
 import { Icon } from "../common/Icon";
 import { Picture, type PictureProps } from "../common/Picture";

@@ -35,14 +35,14 @@ const ACTION_KEYS = new Map<string, ActionKey>([
 /** Such as the end of `Google C2PA SDK for Android 824699194:839895461`. */
 const BUILD_NUMBER_SUFFIX = / \d{6,}:\d{6,}$/;
 
-export interface ActionDescription {
+interface ActionDescription {
   title: string;
   /** The agent and the date, as far as they are known. */
   detail: string;
   involvesAi: boolean;
 }
 
-export interface CredentialsHistory {
+interface CredentialsHistory {
   /** Null only for verified credentials. */
   caveat: string | null;
   steps: ActionDescription[];

@@ -38,13 +38,12 @@ const TOOL_STATEMENTS = [
   "payload",
 ] as const;
 
-export type Statement =
-  Exclude<(typeof STATEMENTS)[Finding], "tag"> | (typeof TOOL_STATEMENTS)[number];
+type Statement = Exclude<(typeof STATEMENTS)[Finding], "tag"> | (typeof TOOL_STATEMENTS)[number];
 
 /** A mark whose centre is within this fraction of two edges is in a corner. */
 const CORNER_EXTENT = 0.3;
 
-export interface EvidenceDescription {
+interface EvidenceDescription {
   /** Unique among the items of the check. */
   title: string;
   summary: string;

@@ -21,7 +21,7 @@ import {
 
 const CREDENTIALS_FAILURES: Finding[] = ["credentials_changed", "credentials_invalid"];
 
-export interface ResultDescription {
+interface ResultDescription {
   headline: string;
   /** The limits that must accompany the headline wherever it is shown. */
   caveat: string;

@@ -1,5 +1,5 @@
 import { File } from "expo-file-system";
-import { listCachedFileUris, mockFileAccess, writeFile } from "./fakePhone";
+import { listCachedFileUris, mockFileAccess, writeFile } from "./mockNativeModules";
 import { copyInputFile } from "../inputs/copyInputFile";
 
 jest.mock("../../analysis/limits", () => ({ MAX_FILE_BYTES: 16 }));

@@ -1,6 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 import { setItemAsync } from "expo-secure-store";
-import "./fakePhone";
+import "./mockNativeModules";
 import { createNativeServices } from "../createNativeServices";
 
 jest.mock("../../../modules/store-billing", () => ({ NativeStoreBilling: {} }));

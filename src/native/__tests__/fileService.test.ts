@@ -6,7 +6,7 @@ import {
   receiveShare,
   SYSTEM_CACHE_URI,
   writeFile,
-} from "./fakePhone";
+} from "./mockNativeModules";
 import { createNativeFileService } from "../files/fileService";
 
 const INPUT_COPY_URI = "file:///mock/cache/TemporaryFiles/1.jpeg";

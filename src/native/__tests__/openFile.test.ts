@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { writeFile } from "./fakePhone";
+import { writeFile } from "./mockNativeModules";
 import { CancelledError } from "../../analysis/errors";
 import { createNativeFileService } from "../files/fileService";
 

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
 import { Platform } from "react-native";
-import { mockFileAccess, writeFile } from "./fakePhone";
+import { mockFileAccess, writeFile } from "./mockNativeModules";
 import { createNativeInputService } from "../inputs/inputService";
 
 jest.mock("expo-document-picker");

@@ -1,6 +1,6 @@
 import { printToFileAsync } from "expo-print";
 import { Platform } from "react-native";
-import { listCachedFileUris, writeFile } from "./fakePhone";
+import { listCachedFileUris, writeFile } from "./mockNativeModules";
 import { createNativePrintingService } from "../printingService";
 
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));

@@ -1,6 +1,6 @@
 import { getImageAsync, hasImageAsync } from "expo-clipboard";
 import { File } from "expo-file-system";
-import { mockFileAccess, writeFile } from "./fakePhone";
+import { mockFileAccess, writeFile } from "./mockNativeModules";
 import { readClipboard } from "../inputs/readClipboard";
 
 jest.mock("expo-clipboard", () => ({ getImageAsync: jest.fn(), hasImageAsync: jest.fn() }));

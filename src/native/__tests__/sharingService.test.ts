@@ -1,6 +1,6 @@
 import { File } from "expo-file-system";
 import { Platform, Share } from "react-native";
-import { listCachedFileUris, mockSharing } from "./fakePhone";
+import { listCachedFileUris, mockSharing } from "./mockNativeModules";
 import { createNativeSharingService } from "../sharingService";
 
 const CSV_FILE = { fileName: "checks.csv", mimeType: "text/csv", content: "name,verdict" };

@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import { File } from "expo-file-system";
 import { getPendingResultAsync } from "expo-image-picker";
 import { Platform } from "react-native";
-import { mockFileAccess, receiveShare, writeFile } from "./fakePhone";
+import { mockFileAccess, receiveShare, writeFile } from "./mockNativeModules";
 import { buildMp3 } from "../../../test/builders/buildMp3";
 import { createNativeFileService } from "../files/fileService";
 import { createNativeInputService } from "../inputs/inputService";

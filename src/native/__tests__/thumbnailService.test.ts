@@ -5,7 +5,7 @@
 import { File } from "expo-file-system";
 
 import { nativeSkiaDecoder } from "../pixels/nativeSkiaDecoder";
-import { listCachedFileUris, writeFile } from "./fakePhone";
+import { listCachedFileUris, writeFile } from "./mockNativeModules";
 import { createNativeThumbnailService } from "../thumbnailService";
 
 const thumbnails = createNativeThumbnailService();

@@ -1,5 +1,6 @@
 import { screen } from "expo-router/testing-library";
 
+import { fakeDeviceState, listTemporaryFiles } from "../../../test/app/fakeDeviceState";
 import {
   buildPhotos,
   CAMERA_PHOTO,
@@ -8,7 +9,6 @@ import {
   UNREADABLE_FILE,
 } from "../../../test/app/inputs";
 import { pauseOperations } from "../../../test/app/operations";
-import { listTemporaryFiles, phone } from "../../../test/app/phone";
 import {
   checkFiles,
   getPathname,
@@ -120,7 +120,7 @@ test("the export has a row for each file, in the grid's order", async () => {
   await pressControl("Export as CSV");
 
   expect(
-    Buffer.from(phone.sharedItems[0].content)
+    Buffer.from(fakeDeviceState.sharedItems[0].content)
       .toString()
       .match(/\w+\.(jpg|png)/g),
   ).toEqual(["generated.png", "square.jpg", "stripped.jpg", "camera.jpg", "notes.jpg"]);

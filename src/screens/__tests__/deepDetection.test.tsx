@@ -5,9 +5,9 @@
 import { screen } from "expo-router/testing-library";
 import { runInThisContext } from "node:vm";
 
+import { fakeDeviceState, listTemporaryFiles } from "../../../test/app/fakeDeviceState";
 import { selectStoredRows } from "../../../test/app/fakeSqlite";
 import { CAMERA_PHOTO } from "../../../test/app/inputs";
-import { listTemporaryFiles, phone } from "../../../test/app/phone";
 import {
   checkFiles,
   getPathname,
@@ -30,7 +30,7 @@ const PLAIN_PHOTO = { name: "plain.png", bytes: buildPng({ width: 640, height: 4
 const pixels = {
   createPixelPlatform: (uri) =>
     createPixelPlatform(
-      { readBytes: async () => phone.storage.temporaryFiles[uri] },
+      { readBytes: async () => fakeDeviceState.storage.temporaryFiles[uri] },
       nativeSkiaDecoder,
       runModel,
     ),
@@ -38,13 +38,13 @@ const pixels = {
 
 /** Starts with Premium, offline, and with Deep Detection switched off on Home. */
 async function renderPremiumApp() {
-  phone.isOnline = false;
+  fakeDeviceState.isOnline = false;
   const app = await renderApp({ plan: "yearly", services: { pixels } });
   await pressControl("Deep Detection", "switch");
   return app;
 }
 
-test("acceptance 5: frequency artefacts are indications and give at most Likely AI", async () => {
+test("frequency artefacts are indications and give at most Likely AI", async () => {
   const bytes = await buildUpsampledJpeg();
   const app = await renderPremiumApp();
   await pickInput({ name: "forwarded.jpg", bytes });
@@ -78,7 +78,15 @@ describe("Deep Detection from History", () => {
     expect(await selectStoredRows("SELECT * FROM checks")).toMatchObject([
       { ...expectedCheck, deepRun: 1 },
     ]);
+  });
+
+  test("releases the file when Back returns to History", async () => {
+    const app = await requestDeepDetection();
+    await pickInput(PLAIN_PHOTO, "Pick from Files");
+    await waitUntilIdle(app);
+
     await pressControl("Back");
+
     expect(getPathname()).toBe("/history");
     expect(listTemporaryFiles()).toEqual([]);
   });

@@ -3,9 +3,9 @@ import { screen } from "expo-router/testing-library";
 import { Asset } from "expo-asset";
 import { readFileSync } from "node:fs";
 
+import { listThumbnails, writeTemporaryFile } from "../../../test/app/fakeDeviceState";
 import { selectStoredRows } from "../../../test/app/fakeSqlite";
 import { CAMERA_PHOTO, STRIPPED_PHOTO } from "../../../test/app/inputs";
-import { listThumbnails, writeTemporaryFile } from "../../../test/app/phone";
 import { checkFiles, pressControl, renderApp } from "../../../test/app/renderApp";
 
 async function openExample(verdictLabel) {

@@ -1,9 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
 import { fireEvent, screen } from "expo-router/testing-library";
 
+import { fakeDeviceState, listThumbnails } from "../../../test/app/fakeDeviceState";
 import { CAMERA_PHOTO, STRIPPED_PHOTO } from "../../../test/app/inputs";
 import { failOperations, pauseOperations } from "../../../test/app/operations";
-import { listThumbnails, phone } from "../../../test/app/phone";
 import {
   checkFiles,
   getPathname,
@@ -141,13 +141,23 @@ test("Try again after a load failure brings back the checks and their controls",
   expect(screen.getByRole("button", { name: "Clear all" })).toBeOnTheScreen();
 });
 
-test("turning thumbnails off deletes them and stores no new one", async () => {
+test("turning thumbnails off deletes them", async () => {
   await renderApp();
   await checkFiles(CAMERA_PHOTO);
   expect(listThumbnails()).toHaveLength(1);
 
   await pressControl("Settings", "tab");
   await pressControl("Keep thumbnails in history", "switch");
+
+  expect(listThumbnails()).toEqual([]);
+});
+
+test("with thumbnails off, a new check is saved without one", async () => {
+  await renderApp();
+  await checkFiles(CAMERA_PHOTO);
+  await pressControl("Settings", "tab");
+  await pressControl("Keep thumbnails in history", "switch");
+
   await pressControl("Home", "tab");
   await checkFiles(STRIPPED_PHOTO);
 
@@ -248,7 +258,10 @@ describe("a selection", () => {
 
     await pressControl("Export CSV");
 
-    expect(phone.sharedItems[0].content.match(/\w+\.jpg/g)).toEqual(["morning.jpg", "old.jpg"]);
+    expect(fakeDeviceState.sharedItems[0].content.match(/\w+\.jpg/g)).toEqual([
+      "morning.jpg",
+      "old.jpg",
+    ]);
   });
 
   test("opens the Paywall instead of an export without Premium", async () => {

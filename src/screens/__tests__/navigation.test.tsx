@@ -3,10 +3,10 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { router } from "expo-router";
 import { DeviceEventEmitter } from "react-native";
 
+import { listTemporaryFiles } from "../../../test/app/fakeDeviceState";
 import { selectStoredRows } from "../../../test/app/fakeSqlite";
 import { CAMERA_PHOTO, STRIPPED_PHOTO } from "../../../test/app/inputs";
 import { pauseOperations } from "../../../test/app/operations";
-import { listTemporaryFiles } from "../../../test/app/phone";
 import {
   getPathname,
   performAction,

@@ -3,7 +3,7 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { router } from "expo-router";
 import { FullWindowOverlay } from "react-native-screens";
 
-import { phone } from "../../../test/app/phone";
+import { fakeDeviceState } from "../../../test/app/fakeDeviceState";
 import { getPathname, performAction, pressControl, renderApp } from "../../../test/app/renderApp";
 import { buildCheck } from "../../../test/builders/buildCheck";
 import { KNOWN_GENERATOR_NAMES } from "../../analysis/pixels/knownGenerators";
@@ -122,11 +122,11 @@ test("an unreachable store is reported, and the Paywall stays closable", async (
 });
 
 test("the plans appear when the connection returns", async () => {
-  phone.isOnline = false;
+  fakeDeviceState.isOnline = false;
   await openPaywall();
   expect(screen.getByText("Purchases unavailable offline")).toBeOnTheScreen();
 
-  await performAction(() => phone.events.emit("connectivity", true));
+  await performAction(() => fakeDeviceState.events.emit("connectivity", true));
 
   expect(screen.getAllByRole("radio")).toHaveLength(3);
 });
@@ -170,11 +170,11 @@ test("a refund closes the open report", async () => {
 });
 
 test("a grace period that ended in the background closes the open report offline", async () => {
-  phone.isOnline = false;
+  fakeDeviceState.isOnline = false;
   await renderApp({ plan: "weekly", checks: [CHECK], url: "/report/saved" });
 
   jest.setSystemTime(new Date(2028, 0));
-  await performAction(() => phone.events.emit("appState", "active"));
+  await performAction(() => fakeDeviceState.events.emit("appState", "active"));
 
   expect(getPathname()).toBe("/paywall");
 });

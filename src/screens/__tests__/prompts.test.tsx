@@ -1,9 +1,9 @@
 import { screen } from "expo-router/testing-library";
 
+import { listTemporaryFiles } from "../../../test/app/fakeDeviceState";
 import { selectStoredRows } from "../../../test/app/fakeSqlite";
 import { STRIPPED_PHOTO } from "../../../test/app/inputs";
 import { failOperations, pauseOperations } from "../../../test/app/operations";
-import { listTemporaryFiles } from "../../../test/app/phone";
 import {
   checkFiles,
   getPathname,

@@ -1,9 +1,9 @@
 import { screen } from "expo-router/testing-library";
 import { readFileSync } from "node:fs";
 
-import { CAMERA_PHOTO, HOSTILE_TEXT, STRIPPED_PHOTO } from "../../../test/app/inputs";
+import { fakeDeviceState, listTemporaryFiles } from "../../../test/app/fakeDeviceState";
+import { CAMERA_PHOTO, INJECTION_PAYLOAD, STRIPPED_PHOTO } from "../../../test/app/inputs";
 import { failOperations, pauseOperations } from "../../../test/app/operations";
-import { listTemporaryFiles, phone } from "../../../test/app/phone";
 import {
   getPathname,
   performAction,
@@ -80,7 +80,7 @@ describe("a check from a database of schema version 1", () => {
     ["the page of its picture", documentCheck, "A picture on page 2 was made with Midjourney."],
     ["its unread pages", documentCheck, "Pages 21–31"],
   ])("shows %s", async (_, { id }, expectedText) => {
-    phone.storage.database = readFileSync("src/checks/__tests__/fixtures/schema-1.db");
+    fakeDeviceState.storage.database = readFileSync("src/checks/__tests__/fixtures/schema-1.db");
 
     await renderApp({ url: `/result/${id}` });
 
@@ -120,7 +120,9 @@ describe("what to do next", () => {
 
     await pressControl("Ask for the original");
 
-    expect(phone.sharedItems).toEqual([expect.stringContaining("attach it as a document")]);
+    expect(fakeDeviceState.sharedItems).toEqual([
+      expect.stringContaining("attach it as a document"),
+    ]);
   });
 
   test("advises calling back about a clip without tags", async () => {
@@ -208,13 +210,13 @@ describe("the viewer", () => {
 });
 
 describe("a file name with markup and controls stays one line of plain text", () => {
-  const expectedName = HOSTILE_TEXT.replace("\n", " ").replace("\u202e", "\ufffd");
+  const expectedName = INJECTION_PAYLOAD.replace("\n", " ").replace("\u202e", "\ufffd");
   const verbatim = { normalizer: (text) => text };
 
   test.each(["/", "/history", "/result/saved", "/report/saved", "/picture/saved"])(
     "on %s",
     async (url) => {
-      await openAsPremium(url, { fileName: HOSTILE_TEXT });
+      await openAsPremium(url, { fileName: INJECTION_PAYLOAD });
 
       expect(screen.getAllByText(expectedName, verbatim)[0]).toBeOnTheScreen();
       expect(screen.queryAllByText(/\u202e/)).toEqual([]);
@@ -225,7 +227,7 @@ describe("a file name with markup and controls stays one line of plain text", ()
     await renderApp();
     pauseOperations(/createImagePreview/);
 
-    await pickInput({ ...CAMERA_PHOTO, name: HOSTILE_TEXT });
+    await pickInput({ ...CAMERA_PHOTO, name: INJECTION_PAYLOAD });
 
     expect(screen.getByText(expectedName, verbatim)).toBeOnTheScreen();
   });
@@ -235,7 +237,7 @@ describe("a file name with markup and controls stays one line of plain text", ()
     const closePicker = pauseOperations(/pickPhoto/);
     await pressControl("Photos");
 
-    await shareIntoApp({ ...CAMERA_PHOTO, name: HOSTILE_TEXT });
+    await shareIntoApp({ ...CAMERA_PHOTO, name: INJECTION_PAYLOAD });
     await performAction(closePicker);
 
     expect(

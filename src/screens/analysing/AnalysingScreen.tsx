@@ -6,9 +6,7 @@ import { useStore } from "zustand";
 
 import { AppText } from "../../components/common/AppText";
 import { Button } from "../../components/common/Button";
-import { BottomBar } from "../../components/layout/BottomBar";
-import { Screen } from "../../components/layout/Screen";
-import { ScreenContent } from "../../components/layout/ScreenContent";
+import { BottomBar, Screen, ScreenContent } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { useBackHandler } from "../../hooks/useBackHandler";
 import { formatFileName } from "../../i18n/formatting/fileText";

@@ -5,8 +5,7 @@ import { View } from "react-native";
 
 import type { CheckSummary } from "../../checks/Check";
 import { isJobActive, type JobState } from "../../checks/JobState";
-import { MEDIA_ICONS } from "../../components/check/mediaIcons";
-import { VERDICT_APPEARANCE } from "../../components/check/verdictAppearance";
+import { MEDIA_ICONS, VERDICT_APPEARANCE } from "../../components/check/appearance";
 import { Icon, type IconName } from "../../components/common/Icon";
 import { Picture } from "../../components/common/Picture";
 import { Spinner } from "../../components/common/Spinner";

@@ -6,7 +6,7 @@ import { View } from "react-native";
 
 import { getGroupName } from "../../checks/batchGroups";
 import { isJobPending, type JobState } from "../../checks/JobState";
-import { VERDICT_APPEARANCE, VERDICTS } from "../../components/check/verdictAppearance";
+import { VERDICT_APPEARANCE, VERDICTS } from "../../components/check/appearance";
 import { AppText } from "../../components/common/AppText";
 import { Icon, type IconName } from "../../components/common/Icon";
 import { Touchable } from "../../components/common/Touchable";

@@ -4,11 +4,9 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { groupBatchJobs, listBatchCheckIds, type BatchGroup } from "../../checks/batchGroups";
-import { AppText } from "../../components/common/AppText";
-import { SectionTitle } from "../../components/common/SectionTitle";
+import { AppText, SectionTitle } from "../../components/common/AppText";
 import { Column } from "../../components/layout/Column";
-import { Screen } from "../../components/layout/Screen";
-import { ScreenContent } from "../../components/layout/ScreenContent";
+import { Screen, ScreenContent } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { useCsvExport } from "../../hooks/useCsvExport";
 import { useIsCompact } from "../../hooks/useIsCompact";

@@ -5,13 +5,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
+import { AppText } from "../../components/common/AppText";
 import { Button } from "../../components/common/Button";
 import { Card } from "../../components/common/Card";
-import { AppText } from "../../components/common/AppText";
 import { Notice } from "../../components/common/Notice";
-import { BottomBar } from "../../components/layout/BottomBar";
 import { Column } from "../../components/layout/Column";
-import { Screen } from "../../components/layout/Screen";
+import { BottomBar, Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { formatFileName } from "../../i18n/formatting/fileText";
 import { MAX_SELECTION_SIZE, type SelectedFile } from "../../services/InputService";

@@ -11,7 +11,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
-import { SectionTitle } from "../../components/common/SectionTitle";
+import { SectionTitle } from "../../components/common/AppText";
 import { Column } from "../../components/layout/Column";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { formatDay } from "../../i18n/formatting/dates";

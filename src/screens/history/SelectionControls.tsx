@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 
 import type { VerdictCounts } from "../../checks/CheckRepository";
-import { VERDICTS } from "../../components/check/verdictAppearance";
+import { VERDICTS } from "../../components/check/appearance";
 import { AppText } from "../../components/common/AppText";
 import { Button } from "../../components/common/Button";
 import { ButtonRow } from "../../components/common/ButtonRow";

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import type { Verdict } from "../../analysis/Analysis";
 import type { VerdictCounts } from "../../checks/CheckRepository";
-import { VERDICT_APPEARANCE, VERDICTS } from "../../components/check/verdictAppearance";
+import { VERDICT_APPEARANCE, VERDICTS } from "../../components/check/appearance";
 import { AppText } from "../../components/common/AppText";
 import { Icon } from "../../components/common/Icon";
 import { Touchable } from "../../components/common/Touchable";

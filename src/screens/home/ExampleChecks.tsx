@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { VERDICT_APPEARANCE } from "../../components/check/verdictAppearance";
+import { VERDICT_APPEARANCE } from "../../components/check/appearance";
 import { AppText } from "../../components/common/AppText";
 import { Touchable } from "../../components/common/Touchable";
 import { useInputPicker } from "../../hooks/useInputPicker";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { KNOWN_GENERATOR_NAMES } from "../../analysis/pixels/knownGenerators";
-import { VERDICTS } from "../../components/check/verdictAppearance";
+import { VERDICTS } from "../../components/check/appearance";
 import { VerdictChip } from "../../components/check/VerdictChip";
 import { AppText } from "../../components/common/AppText";
 import { Card } from "../../components/common/Card";

@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "../../components/common/AppText";
-import { Screen } from "../../components/layout/Screen";
-import { ScreenContent } from "../../components/layout/ScreenContent";
+import { Screen, ScreenContent } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 
 interface InfoPageProps {

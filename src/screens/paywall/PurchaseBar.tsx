@@ -7,7 +7,7 @@ import { AppText } from "../../components/common/AppText";
 import { Button } from "../../components/common/Button";
 import { Icon } from "../../components/common/Icon";
 import { TextBlock } from "../../components/common/TextBlock";
-import { BottomBar } from "../../components/layout/BottomBar";
+import { BottomBar } from "../../components/layout/Screen";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import type { Plan } from "../../purchases/PurchaseService";
 import { useApp, useEntitlement } from "../../store/AppContext";

@@ -11,12 +11,12 @@ import {
   listPreviewFindings,
   WHOLE_REGION,
 } from "../../checks/pictureRegions";
+import { getEvidenceIcon } from "../../components/check/appearance";
 import { CheckLoader } from "../../components/check/CheckLoader";
-import { getEvidenceIcon } from "../../components/check/evidenceIcons";
 import { AppText } from "../../components/common/AppText";
 import { Button } from "../../components/common/Button";
 import { ChoiceChip } from "../../components/common/ChoiceChip";
-import { BottomBar } from "../../components/layout/BottomBar";
+import { BottomBar } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { fitRect, projectRegion } from "../../components/media/frameLayout";
 import { useSourceSearch } from "../../hooks/useSourceSearch";

@@ -16,7 +16,7 @@ export interface ZoomTransform {
   offsetY: SharedValue<number>;
 }
 
-export interface Zoom {
+interface Zoom {
   transform: ZoomTransform;
   gesture: ComposedGesture;
   /** Centres `rect`, scaled to span `viewportFraction` of the viewport. */

@@ -3,8 +3,7 @@ import type { TFunction } from "i18next";
 import type { CredentialsReport } from "../../analysis/c2pa/types";
 import type { Evidence } from "../../analysis/Evidence";
 import { EVIDENCE_GROUPS, type EvidenceGroup } from "../../analysis/verdict/findings";
-import type { Check } from "../../checks/Check";
-import { listGroupEvidence } from "../../checks/evidenceGroups";
+import { type Check, listGroupEvidence } from "../../checks/Check";
 
 export interface ReportGroup {
   name: EvidenceGroup;

@@ -5,12 +5,12 @@ import type { Check } from "../../checks/Check";
 import { ActionRow } from "../../components/common/ActionRow";
 import { Card } from "../../components/common/Card";
 import { useBusyAction } from "../../hooks/useBusyAction";
+import { useResultActions } from "../../hooks/useResultActions";
 import { useSourceSearch } from "../../hooks/useSourceSearch";
 import { isPartlyExamined } from "../../i18n/descriptions/describeCoverage";
 import { useApp, useIsPremium } from "../../store/AppContext";
 import { showFailure } from "../../store/showToast";
 import { usePictureUri } from "../../store/useCheck";
-import { useResultActions } from "../../store/useResultActions";
 import { listNextSteps, type NextStep } from "./nextSteps";
 
 interface StepProps {

@@ -5,8 +5,8 @@ import type { Check } from "../../checks/Check";
 import { Card } from "../../components/common/Card";
 import { Notice } from "../../components/common/Notice";
 import { useBusyAction } from "../../hooks/useBusyAction";
+import { useResultActions } from "../../hooks/useResultActions";
 import { useOpenResult } from "../../store/useCheck";
-import { useResultActions } from "../../store/useResultActions";
 
 export function SaveFailureCard({ check }: { check: Check }): ReactNode {
   const { t } = useTranslation();

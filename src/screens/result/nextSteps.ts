@@ -1,6 +1,5 @@
 import { getCredentialsState } from "../../analysis/c2pa/credentialsState";
-import type { Check } from "../../checks/Check";
-import { listGroupEvidence } from "../../checks/evidenceGroups";
+import { type Check, listGroupEvidence } from "../../checks/Check";
 
 export type NextStep =
   "call_back" | "pick_file" | "ask_original" | "deep_detection" | "find_source";

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { AppText } from "../../components/common/AppText";
 import { Icon } from "../../components/common/Icon";
 import { Touchable } from "../../components/common/Touchable";
-import { BottomBar } from "../../components/layout/BottomBar";
+import { BottomBar } from "../../components/layout/Screen";
 
 const TABS = [
   { routeName: "index", labelKey: "tabs.home", icon: "scan" },

@@ -3,8 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster } from "sonner-native";
 
 import { Icon } from "../../components/common/Icon";
-import { useTextStyle } from "../../styles/useTextStyle";
-import { useTheme } from "../../styles/useTheme";
+import { useTextStyle, useTheme } from "../../styles/useTheme";
 import { usePurchaseToasts } from "../paywall/usePurchaseToasts";
 
 /** A toast sits below the header, because the height of a bottom bar varies with its text. */

@@ -5,10 +5,9 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Coordinates } from "../../analysis/details/location";
-import { AppText, MonospaceText } from "../../components/common/AppText";
+import { AppText, MonospaceText, SectionTitle } from "../../components/common/AppText";
 import { Card } from "../../components/common/Card";
 import { RawValue } from "../../components/common/RawValue";
-import { SectionTitle } from "../../components/common/SectionTitle";
 import { Touchable } from "../../components/common/Touchable";
 import { Column } from "../../components/layout/Column";
 import { useCopyText } from "../../hooks/useCopyText";

@@ -7,6 +7,7 @@ import {
   receiveShare,
 } from "../../../test/app/launchStores";
 
+import { fakeDeviceState, listTemporaryFiles } from "../../../test/app/fakeDeviceState";
 import { selectStoredRows } from "../../../test/app/fakeSqlite";
 import {
   buildPhotos,
@@ -20,7 +21,6 @@ import {
   pauseOperations,
   recordStorageStates,
 } from "../../../test/app/operations";
-import { listTemporaryFiles, phone } from "../../../test/app/phone";
 import { MAX_FILE_BYTES } from "../../analysis/limits";
 
 const PHOTOS = buildPhotos(3);
@@ -89,7 +89,7 @@ test("a selection of 101 files is refused and deleted", async () => {
 
 test("a file's copy is deleted when its own check ends", async () => {
   await interruptBatch(() => {
-    expect(Object.values(phone.storage.temporaryFiles)).not.toContain(PHOTOS[0].bytes);
+    expect(Object.values(fakeDeviceState.storage.temporaryFiles)).not.toContain(PHOTOS[0].bytes);
   });
 });
 
@@ -177,7 +177,7 @@ describe("after a relaunch", () => {
     const outcomes = new Set();
 
     for (const storage of await recordStorageStates(() => pickFile(firstApp, files))) {
-      phone.storage = storage;
+      fakeDeviceState.storage = storage;
       const app = await launchStores();
       await assertConsistentBatch(app);
       outcomes.add(listOutcomes(app).join(" "));

@@ -3,9 +3,9 @@ import { completeCheck, flushTasks, launchStores } from "../../../test/app/launc
 import { createHash } from "node:crypto";
 import { serialize } from "node:v8";
 
+import { fakeDeviceState, listThumbnails } from "../../../test/app/fakeDeviceState";
 import { CAMERA_PHOTO } from "../../../test/app/inputs";
 import { failOperations } from "../../../test/app/operations";
-import { listThumbnails, phone } from "../../../test/app/phone";
 import { buildCheck, buildEvidence } from "../../../test/builders/buildCheck";
 
 /** The name, the note, the hash and the evidence each contain the marker. Sizes vary with `index`. */
@@ -24,14 +24,14 @@ function buildMarkedCheck(index) {
 /** Searches the bytes of the database, the history index and every other stored value. */
 function findStoredMarkers() {
   return new Set(
-    serialize(phone.storage)
+    serialize(fakeDeviceState.storage)
       .toString("latin1")
       .match(/<secret-\d+>/g),
   );
 }
 
 async function enterBackground() {
-  phone.events.emit("appState", "background");
+  fakeDeviceState.events.emit("appState", "background");
   await flushTasks();
 }
 
@@ -94,4 +94,21 @@ test("setting keepThumbnails to false deletes the stored thumbnails", async () =
   await flushTasks();
 
   expect(listThumbnails()).toEqual([]);
+});
+
+test("no stale copy of a stored close-up remains after thumbnails are turned off", async () => {
+  const checks = Array.from({ length: 400 }, (_, index) => {
+    const { id, evidence } = buildMarkedCheck(index);
+    return buildCheck({
+      id,
+      previewDetails: { aspectRatio: 1, closeUpUri: evidence[0].value.repeat(4) },
+    });
+  });
+  const app = await launchStores({ checks });
+
+  app.settings.setState({ keepThumbnails: false });
+  await flushTasks();
+  await enterBackground();
+
+  expect(findStoredMarkers()).toEqual(new Set());
 });

@@ -10,14 +10,21 @@ import {
   TWO_CHECKS,
 } from "../../../test/app/launchStores";
 
+import {
+  createEmptyStorage,
+  fakeDeviceState,
+  listTemporaryFiles,
+} from "../../../test/app/fakeDeviceState";
 import { CAMERA_PHOTO, GENERATED_IMAGE, STRIPPED_PHOTO } from "../../../test/app/inputs";
 import { failOperations } from "../../../test/app/operations";
-import { createEmptyStorage, listTemporaryFiles, phone } from "../../../test/app/phone";
 import { MAX_FILE_BYTES } from "../../analysis/limits";
 
 /** iOS keeps the keychain of an uninstalled app. */
 function reinstallApp() {
-  phone.storage = { ...createEmptyStorage(), secureItems: phone.storage.secureItems };
+  fakeDeviceState.storage = {
+    ...createEmptyStorage(),
+    secureItems: fakeDeviceState.storage.secureItems,
+  };
   return launchStores();
 }
 

@@ -11,9 +11,9 @@ import {
   TWO_CHECKS,
 } from "../../../test/app/launchStores";
 
+import { listTemporaryFiles } from "../../../test/app/fakeDeviceState";
 import { CAMERA_PHOTO, GENERATED_IMAGE, STRIPPED_PHOTO } from "../../../test/app/inputs";
 import { failOperations, pauseOperations } from "../../../test/app/operations";
-import { listTemporaryFiles } from "../../../test/app/phone";
 
 test("a share that both a link and a foreground event announce is checked once", async () => {
   const app = await launchStores();

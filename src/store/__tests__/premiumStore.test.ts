@@ -1,7 +1,7 @@
 import { enterForeground, flushTasks, launchStores } from "../../../test/app/launchStores";
 
-import { PhoneError } from "../../../test/app/operations";
-import { phone } from "../../../test/app/phone";
+import { fakeDeviceState } from "../../../test/app/fakeDeviceState";
+import { FakeDeviceError } from "../../../test/app/operations";
 import { NO_ENTITLEMENT } from "../../purchases/PurchaseService";
 import { selectIsPremium } from "../premiumStore";
 
@@ -22,7 +22,7 @@ test.each([
   ["lifetime", 5000, true],
 ])("offline, %s bought %i days ago gives Premium: %s", async (plan, dayCount, isExpected) => {
   await launchStores({ plan });
-  phone.isOnline = false;
+  fakeDeviceState.isOnline = false;
   jest.setSystemTime(Date.now() + dayCount * DAY_MS);
 
   expect(isPremium(await launchStores())).toBe(isExpected);
@@ -46,11 +46,11 @@ test("a return to the foreground removes a refunded Lifetime", async () => {
 
 test("an offline launch asks the store only when the connection returns", async () => {
   removePurchase(await launchStores({ plan: "yearly" }));
-  phone.isOnline = false;
+  fakeDeviceState.isOnline = false;
   const app = await launchStores();
   expect(isPremium(app)).toBe(true);
 
-  phone.events.emit("connectivity", true);
+  fakeDeviceState.events.emit("connectivity", true);
   await flushTasks();
 
   expect(isPremium(app)).toBe(false);
@@ -58,7 +58,7 @@ test("an offline launch asks the store only when the connection returns", async 
 
 test("a store error never removes Premium", async () => {
   const app = await launchStores({ plan: "yearly" });
-  jest.spyOn(app.services.purchases, "getEntitlement").mockRejectedValue(new PhoneError());
+  jest.spyOn(app.services.purchases, "getEntitlement").mockRejectedValue(new FakeDeviceError());
 
   await enterForeground();
 

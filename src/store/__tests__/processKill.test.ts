@@ -7,17 +7,21 @@ import {
   pickFile,
 } from "../../../test/app/launchStores";
 
+import {
+  fakeDeviceState,
+  listTemporaryFiles,
+  listThumbnails,
+} from "../../../test/app/fakeDeviceState";
 import { selectStoredRows } from "../../../test/app/fakeSqlite";
 import { CAMERA_PHOTO, GENERATED_IMAGE, STRIPPED_PHOTO } from "../../../test/app/inputs";
 import { recordStorageStates } from "../../../test/app/operations";
-import { listTemporaryFiles, listThumbnails, phone } from "../../../test/app/phone";
 import { readHistoryIndex } from "../../checks/historyIndex";
 
 /** Kills the process between each two steps of `action`, and inspects the next launch. */
 async function collectAfterEachKill(action, inspectApp) {
   const results = [];
   for (const storage of await recordStorageStates(action)) {
-    phone.storage = storage;
+    fakeDeviceState.storage = storage;
     const app = await launchStores();
     await assertConsistentStorage(app);
     results.push(await inspectApp(app));

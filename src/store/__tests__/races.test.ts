@@ -11,9 +11,9 @@ import {
   TWO_CHECKS,
 } from "../../../test/app/launchStores";
 
+import { listTemporaryFiles, listThumbnails } from "../../../test/app/fakeDeviceState";
 import { CAMERA_PHOTO, GENERATED_IMAGE, STRIPPED_PHOTO } from "../../../test/app/inputs";
 import { failOperations, pauseOperations } from "../../../test/app/operations";
-import { listTemporaryFiles, listThumbnails } from "../../../test/app/phone";
 
 /** Calls `action` while a check of the camera photo waits at the operation that matches `pattern`. */
 async function interruptCheck(app, pattern, action) {

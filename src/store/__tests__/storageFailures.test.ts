@@ -10,27 +10,41 @@ import {
   pickFile,
 } from "../../../test/app/launchStores";
 
+import {
+  fakeDeviceState,
+  listTemporaryFiles,
+  listThumbnails,
+} from "../../../test/app/fakeDeviceState";
 import { CAMERA_PHOTO, STRIPPED_PHOTO } from "../../../test/app/inputs";
 import { DISK_WRITES, failOperations, pauseOperations } from "../../../test/app/operations";
-import { listTemporaryFiles, listThumbnails, phone } from "../../../test/app/phone";
 import { joinBytes } from "../../../test/builders/joinBytes";
 
-test.each([
+describe.each([
   /^INSERT INTO checks/,
   /^INSERT INTO evidence/,
   /INTO freeChecks/,
   /^COMMIT/,
   DISK_WRITES,
-])("a failure of %s shows the result as unsaved and stores nothing", async (pattern) => {
-  const app = await launchStores();
-  failOperations(pattern);
+])("a failure of %s", (pattern) => {
+  test("marks the result as unsaved", async () => {
+    const app = await launchStores();
+    failOperations(pattern);
 
-  await pickFile(app, STRIPPED_PHOTO);
+    await pickFile(app, STRIPPED_PHOTO);
 
-  expect(getSingleJob(app).result.isSaved).toBe(false);
-  await closeResult(app);
-  expect(await countChecks(app)).toEqual(NO_CHECK);
-  expect([...listTemporaryFiles(), ...listThumbnails()]).toEqual([]);
+    expect(getSingleJob(app).result.isSaved).toBe(false);
+  });
+
+  test("stores nothing", async () => {
+    const app = await launchStores();
+    failOperations(pattern);
+
+    await pickFile(app, STRIPPED_PHOTO);
+    await closeResult(app);
+
+    expect(await countChecks(app)).toEqual(NO_CHECK);
+    expect([...listTemporaryFiles(), ...listThumbnails()]).toEqual([]);
+  });
 });
 
 test.each([/createImagePreview/, /saveThumbnail/])(
@@ -96,7 +110,7 @@ test.each([/openFile/, /computeSha256/, /readRange/])(
     const resumeCheck = pauseOperations(pattern);
     await pickFile(app, CAMERA_PHOTO);
 
-    delete phone.storage.temporaryFiles[listTemporaryFiles()[0]];
+    delete fakeDeviceState.storage.temporaryFiles[listTemporaryFiles()[0]];
     resumeCheck();
     await flushTasks();
 
@@ -107,13 +121,13 @@ test.each([/openFile/, /computeSha256/, /readRange/])(
 
 test("a database that fails to open keeps its bytes through a launch and a check", async () => {
   const corruptFile = joinBytes("This is not an SQLite header.".repeat(200));
-  phone.storage.database = corruptFile.slice();
+  fakeDeviceState.storage.database = corruptFile.slice();
   const app = await launchStores();
 
   await pickFile(app, CAMERA_PHOTO);
 
   expect(getSingleJob(app).result.isSaved).toBe(false);
-  expect(phone.storage.database).toEqual(corruptFile);
+  expect(fakeDeviceState.storage.database).toEqual(corruptFile);
 });
 
 test("storage is excluded from backups even if the database fails to open", async () => {
@@ -121,5 +135,5 @@ test("storage is excluded from backups even if the database fails to open", asyn
 
   await launchStores();
 
-  expect(phone.storage.isExcludedFromBackups).toBe(true);
+  expect(fakeDeviceState.storage.isExcludedFromBackups).toBe(true);
 });

@@ -1,11 +1,11 @@
 import { launchStores } from "../../../test/app/launchStores";
 
-import { phone } from "../../../test/app/phone";
+import { fakeDeviceState } from "../../../test/app/fakeDeviceState";
 
 // These strings are what each version wrote to users' phones. Never edit them: add a migration.
 
 test("reads the settings of version 1", async () => {
-  phone.storage.keyValuesById.state = {
+  fakeDeviceState.storage.keyValuesById.state = {
     settings: `{"state":{"theme":"dark","locale":"de","keepThumbnails":false,"isDeepDetectionEnabled":false},"version":1}`,
   };
 
@@ -20,8 +20,8 @@ test("reads the settings of version 1", async () => {
 });
 
 test("reads the entitlement of version 1", async () => {
-  phone.isOnline = false;
-  phone.storage.keyValuesById.state = {
+  fakeDeviceState.isOnline = false;
+  fakeDeviceState.storage.keyValuesById.state = {
     entitlement: `{"state":{"entitlement":{"isPremium":true,"plan":"yearly","expiresAt":"2028-01-09T10:00:00.000Z"},"lastVerifiedAt":"2027-01-09T10:00:00.000Z"},"version":1}`,
   };
 
@@ -34,8 +34,8 @@ test("reads the entitlement of version 1", async () => {
 });
 
 test("takes the verification time of version 1 as the latest time seen", async () => {
-  phone.isOnline = false;
-  phone.storage.keyValuesById.state = {
+  fakeDeviceState.isOnline = false;
+  fakeDeviceState.storage.keyValuesById.state = {
     entitlement: `{"state":{"entitlement":{"isPremium":true,"plan":"weekly","expiresAt":"2030-01-08T10:00:00.000Z"},"lastVerifiedAt":"2030-01-01T10:00:00.000Z"},"version":1}`,
   };
 
@@ -45,8 +45,8 @@ test("takes the verification time of version 1 as the latest time seen", async (
 });
 
 test("reads the approval request of entitlement version 2", async () => {
-  phone.isOnline = false;
-  phone.storage.keyValuesById.state = {
+  fakeDeviceState.isOnline = false;
+  fakeDeviceState.storage.keyValuesById.state = {
     entitlement: `{"state":{"entitlement":{"isPremium":false,"plan":"none","expiresAt":null},"lastVerifiedAt":"2027-01-09T10:00:00.000Z","approvalRequest":{"plan":"weekly","expiresAtMs":1799575200000},"latestTimeMs":1799488800000},"version":2}`,
   };
 
@@ -59,7 +59,7 @@ test("reads the approval request of entitlement version 2", async () => {
 });
 
 test("reads the free-check ids of version 1 from the secure store", async () => {
-  phone.storage.secureItems.freeCheckIds = `["0b0e7c1c-58a3-4c0e-9a43-0d6f5f1f8a11"]`;
+  fakeDeviceState.storage.secureItems.freeCheckIds = `["0b0e7c1c-58a3-4c0e-9a43-0d6f5f1f8a11"]`;
 
   const app = await launchStores();
 

@@ -1,11 +1,10 @@
-import { buildCheck, buildEvidence } from "../../../../test/builders/buildCheck";
+import { buildCheck, buildCredentials, buildEvidence } from "../../../../test/builders/buildCheck";
 import { getTranslator } from "../../__tests__/getTranslator";
 import {
   listCoverageFacts,
   listUnexaminedParts,
   summarizeUnexaminedParts,
 } from "../describeCoverage";
-import { buildCredentials } from "./buildCredentials";
 import { getFactValue } from "./getFactValue";
 
 const t = getTranslator("en");

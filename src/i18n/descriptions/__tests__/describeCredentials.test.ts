@@ -1,10 +1,10 @@
+import { buildCredentials } from "../../../../test/builders/buildCheck";
 import { getTranslator } from "../../__tests__/getTranslator";
 import {
   describeCredentials,
   describeCredentialsHistory,
   listCredentialsFacts,
 } from "../describeCredentials";
-import { buildCredentials } from "./buildCredentials";
 import { getFactValue } from "./getFactValue";
 
 const t = getTranslator("en-GB");

@@ -1,8 +1,7 @@
-import { buildCheck, buildEvidence } from "../../../../test/builders/buildCheck";
+import { buildCheck, buildCredentials, buildEvidence } from "../../../../test/builders/buildCheck";
 import { summarizeCheck } from "../../../checks/Check";
 import { getTranslator } from "../../__tests__/getTranslator";
 import { describeEvidence, describeTopFinding } from "../describeEvidence";
-import { buildCredentials } from "./buildCredentials";
 
 const t = getTranslator("en");
 

@@ -1,7 +1,6 @@
-import { buildCheck, buildEvidence } from "../../../../test/builders/buildCheck";
+import { buildCheck, buildCredentials, buildEvidence } from "../../../../test/builders/buildCheck";
 import { getTranslator } from "../../__tests__/getTranslator";
 import { describeResult } from "../describeResult";
-import { buildCredentials } from "./buildCredentials";
 
 const t = getTranslator("en");
 

@@ -8,8 +8,8 @@ import { getThumbnailAsync } from "expo-video-thumbnails";
 
 import { buildPng, buildPngChunk } from "../../../../test/builders/buildPng";
 import { joinBytes, encodeUint32BE } from "../../../../test/builders/joinBytes";
-import { listCachedFileUris, mockFileAccess, writeFile } from "../../__tests__/fakePhone";
-import { createNativePixelService } from "../createNativePixelService";
+import { listCachedFileUris, mockFileAccess, writeFile } from "../../__tests__/mockNativeModules";
+import { createNativePixelService } from "../pixelService";
 
 jest.mock("expo-video-thumbnails", () => ({ getThumbnailAsync: jest.fn() }));
 jest.mock("expo-image-manipulator", () => ({
@@ -68,16 +68,20 @@ test("refuses an image that is far larger than its container declares", async ()
   await expect(decoding).rejects.toThrow("10000 × 10000 exceeds");
 });
 
-test.each(["heic", "avif", "tiff"])(
-  "converts %s losslessly and deletes the copy",
-  async (format) => {
+describe.each(["heic", "avif", "tiff"])("decoding %s", (format) => {
+  test("converts it losslessly", async () => {
     const image = await platform.decodeImage({ format, width: 1, height: 1 });
 
     expect([...image.readRegion(FIRST_PIXEL).data]).toEqual([...RGBA]);
     expect(renderedImage.saveAsync).toHaveBeenCalledWith({ format: "png" });
+  });
+
+  test("deletes the converted copy", async () => {
+    await platform.decodeImage({ format, width: 1, height: 1 });
+
     expect(listCachedFileUris()).toEqual([]);
-  },
-);
+  });
+});
 
 test("releases the system decoder's bitmaps if saving fails", async () => {
   renderedImage.saveAsync.mockRejectedValueOnce(new Error("ENOSPC"));

@@ -1,7 +1,7 @@
 import { InferenceSession } from "onnxruntime-react-native";
 
-import "../../__tests__/fakePhone";
-import { createNativePixelService } from "../createNativePixelService";
+import "../../__tests__/mockNativeModules";
+import { createNativePixelService } from "../pixelService";
 
 jest.mock("../../../../assets/models/frequency.onnx", () => "frequency", { virtual: true });
 jest.mock("../../../../assets/models/patterns.onnx", () => "patterns", { virtual: true });

@@ -1,18 +1,17 @@
 import { screen } from "expo-router/testing-library";
 
 import packageJson from "../../../../package.json";
+import { fakeDeviceState } from "../../../../test/app/fakeDeviceState";
 import { failOperations } from "../../../../test/app/operations";
-import { phone } from "../../../../test/app/phone";
 import { performAction, pickInput, pressControl, renderApp } from "../../../../test/app/renderApp";
-import { buildCheck, buildEvidence } from "../../../../test/builders/buildCheck";
+import { buildCheck, buildCredentials, buildEvidence } from "../../../../test/builders/buildCheck";
 import { buildGeotaggedPhoto } from "../../../../test/builders/buildGeotaggedPhoto";
 import { buildPng } from "../../../../test/builders/buildPng";
-import { buildCredentials } from "../../../i18n/descriptions/__tests__/buildCredentials";
 
 /** The fake printing service returns the HTML as the PDF's content. */
 async function pressExport() {
   await pressControl("Export as PDF");
-  const [{ fileName, content }] = phone.sharedItems;
+  const [{ fileName, content }] = fakeDeviceState.sharedItems;
   return { fileName, html: Buffer.from(content).toString() };
 }
 

@@ -1,6 +1,5 @@
-import { buildCheck } from "../../../../test/builders/buildCheck";
+import { buildCheck, buildCredentials } from "../../../../test/builders/buildCheck";
 import { getTranslator } from "../../../i18n/__tests__/getTranslator";
-import { buildCredentials } from "../../../i18n/descriptions/__tests__/buildCredentials";
 import { getDetailsCaveat, listOriginFacts, listPrivateFacts } from "../reportFacts";
 
 const t = getTranslator("en");

@@ -12,8 +12,8 @@ import {
 } from "../../../checks/exportRules";
 import { getMarkRegion, getPictureRegion } from "../../../checks/pictureRegions";
 import { buildWaveformPath } from "../../../components/audio/buildWaveformPath";
+import { VERDICT_APPEARANCE } from "../../../components/check/appearance";
 import { hasCredentialsBanner } from "../../../components/check/CredentialsBanner";
-import { VERDICT_APPEARANCE } from "../../../components/check/verdictAppearance";
 import { listUnexaminedParts } from "../../../i18n/descriptions/describeCoverage";
 import {
   describeCredentials,

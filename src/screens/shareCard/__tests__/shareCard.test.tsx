@@ -1,7 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
+import { fakeDeviceState, listTemporaryFiles } from "../../../../test/app/fakeDeviceState";
 import { failOperations } from "../../../../test/app/operations";
-import { listTemporaryFiles, phone } from "../../../../test/app/phone";
 import { pickInput, pressControl, renderApp } from "../../../../test/app/renderApp";
 import { buildCheck, buildEvidence } from "../../../../test/builders/buildCheck";
 import { buildPng } from "../../../../test/builders/buildPng";
@@ -13,7 +13,7 @@ function openCard(overrides) {
 
 async function shareCard() {
   await pressControl("Share");
-  return phone.sharedItems.at(-1);
+  return fakeDeviceState.sharedItems.at(-1);
 }
 
 function buildIndication(verdict, overrides) {
@@ -81,7 +81,7 @@ test("closing the screen deletes the shared images", async () => {
 
   await pressControl("Close");
 
-  expect(phone.sharedItems).toHaveLength(2);
+  expect(fakeDeviceState.sharedItems).toHaveLength(2);
   expect(listTemporaryFiles()).toEqual([]);
 });
 

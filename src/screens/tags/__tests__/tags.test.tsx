@@ -1,9 +1,9 @@
 import { setStringAsync } from "expo-clipboard";
 import { fireEvent, screen } from "expo-router/testing-library";
 
+import { listTemporaryFiles } from "../../../../test/app/fakeDeviceState";
 import { STRIPPED_PHOTO } from "../../../../test/app/inputs";
 import { failOperations } from "../../../../test/app/operations";
-import { listTemporaryFiles } from "../../../../test/app/phone";
 import {
   checkFiles,
   getPathname,

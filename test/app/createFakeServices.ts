@@ -2,10 +2,19 @@ import { createHash } from "node:crypto";
 
 import { createFakePurchaseService } from "../../dev/fakePurchaseService";
 import { createNodeHasher } from "../../dev/node/createNodeHasher";
-import { createFakeSharingService } from "./fakeSharingService";
-import { createFakeThumbnailService } from "./fakeThumbnailService";
-import { defineService, NO_DECODER_MESSAGE, PhoneError, readTemporaryFile } from "./operations";
-import { listTemporaryFiles, phone, subscribeToPhone, writeTemporaryFile } from "./phone";
+import {
+  fakeDeviceState,
+  listTemporaryFiles,
+  listThumbnails,
+  subscribeToDeviceEvent,
+  writeTemporaryFile,
+} from "./fakeDeviceState";
+import {
+  defineService,
+  FakeDeviceError,
+  NO_DECODER_MESSAGE,
+  readTemporaryFile,
+} from "./operations";
 
 function openFile(uri) {
   const { readRange, computeSha256 } = defineService("files", {
@@ -17,13 +26,13 @@ function openFile(uri) {
 }
 
 function createFileService() {
-  const { temporaryFiles } = phone.storage;
+  const { temporaryFiles } = fakeDeviceState.storage;
   const orphanedUris = listTemporaryFiles();
   return defineService("files", {
     openFile,
     deleteTemporaryFile: (uri) => delete temporaryFiles[uri],
     deleteOrphanedFiles: () => orphanedUris.forEach((uri) => delete temporaryFiles[uri]),
-    excludeStorageFromBackups: () => (phone.storage.isExcludedFromBackups = true),
+    excludeStorageFromBackups: () => (fakeDeviceState.storage.isExcludedFromBackups = true),
   });
 }
 
@@ -33,7 +42,7 @@ function createSelectedFile({ bytes, ...properties }, source) {
   const { importFile } = defineService("inputs", {
     importFile() {
       const copyUri = writeTemporaryFile(readTemporaryFile(uri));
-      delete phone.storage.temporaryFiles[uri];
+      delete fakeDeviceState.storage.temporaryFiles[uri];
       return { uri: copyUri, sizeBytes: bytes.length, isReencoded: false, source, ...properties };
     },
   });
@@ -48,28 +57,51 @@ function createInputResult(input, source) {
 
 function createInputService() {
   return defineService("inputs", {
-    pickPhotos: () => createInputResult(phone.pickerInput, "photos"),
-    pickFiles: () => createInputResult(phone.pickerInput, "files"),
-    readClipboard: () => createInputResult(phone.pickerInput, "clipboard"),
+    pickPhotos: () => createInputResult(fakeDeviceState.pickerInput, "photos"),
+    pickFiles: () => createInputResult(fakeDeviceState.pickerInput, "files"),
+    readClipboard: () => createInputResult(fakeDeviceState.pickerInput, "clipboard"),
     takePendingInput() {
-      const { pendingInput } = phone;
-      phone.pendingInput = null;
+      const { pendingInput } = fakeDeviceState;
+      fakeDeviceState.pendingInput = null;
       return createInputResult(pendingInput, "files");
     },
   });
 }
 
+function createSharingService() {
+  return defineService("sharing", {
+    shareImage: (uri) => fakeDeviceState.sharedItems.push(readTemporaryFile(uri)),
+    shareFile: (file) => fakeDeviceState.sharedItems.push(file),
+    shareText: (text) => fakeDeviceState.sharedItems.push(text),
+  });
+}
+
+function createThumbnailService() {
+  const { thumbnails } = fakeDeviceState.storage;
+  return {
+    getThumbnailUri: (path) => `file:///thumbnails/${path}`,
+    ...defineService("thumbnails", {
+      createImagePreview: (uri) => writeTemporaryFile(readTemporaryFile(uri)),
+      writePreview: (pixels) => writeTemporaryFile(pixels),
+      encodeDataUri: ({ width, height }) => `data:image/jpeg,${width}x${height}`,
+      saveThumbnail: (previewUri, path) => (thumbnails[path] = readTemporaryFile(previewUri)),
+      listThumbnailPaths: listThumbnails,
+      deleteThumbnails: (paths) => paths.forEach((path) => delete thumbnails[path]),
+    }),
+  };
+}
+
 function subscribeToConnectivity(listener) {
-  listener(phone.isOnline);
-  return subscribeToPhone("connectivity", listener).remove;
+  listener(fakeDeviceState.isOnline);
+  return subscribeToDeviceEvent("connectivity", listener).remove;
 }
 
 async function rejectDecoding() {
-  throw new PhoneError(NO_DECODER_MESSAGE);
+  throw new FakeDeviceError(NO_DECODER_MESSAGE);
 }
 
 /** The services of one process. Deep Detection ends as `failed` unless `pixels` is replaced. */
-export function createPhoneServices() {
+export function createFakeServices() {
   return {
     files: createFileService(),
     inputs: createInputService(),
@@ -78,10 +110,10 @@ export function createPhoneServices() {
     printing: defineService("printing", { renderPdf: (html) => new TextEncoder().encode(html) }),
     purchases: createFakePurchaseService(),
     secureStore: defineService("secureStore", {
-      getItem: (key) => phone.storage.secureItems[key] ?? null,
-      setItem: (key, value) => (phone.storage.secureItems[key] = value),
+      getItem: (key) => fakeDeviceState.storage.secureItems[key] ?? null,
+      setItem: (key, value) => (fakeDeviceState.storage.secureItems[key] = value),
     }),
-    sharing: createFakeSharingService(),
-    thumbnails: createFakeThumbnailService(),
+    sharing: createSharingService(),
+    thumbnails: createThumbnailService(),
   };
 }

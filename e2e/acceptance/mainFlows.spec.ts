@@ -20,7 +20,7 @@ async function expectNoCheckSaved(app) {
   await expect(app.findText(app.t("history.empty"))).toBeVisible();
 }
 
-test("1: a camera photo gives No traces and uses one check", async ({ app }) => {
+test("a camera photo gives No traces and uses one check", async ({ app }) => {
   await app.checkFile(SAMPLES.cameraPhoto, "source.photos");
 
   await expect(app.findControl("verdict.no_traces", "heading")).toBeVisible();
@@ -29,7 +29,7 @@ test("1: a camera photo gives No traces and uses one check", async ({ app }) => 
   await expect(app.findText("1 of 2 free checks left")).toBeVisible();
 });
 
-test("2: Content Credentials that declare AI give strong proof", async ({ app, page }) => {
+test("Content Credentials that declare AI give strong proof", async ({ app, page }) => {
   await app.fillHistory([SAMPLES.cameraPhoto]);
 
   await app.checkFile(SAMPLES.aiImage);
@@ -38,7 +38,7 @@ test("2: Content Credentials that declare AI give strong proof", async ({ app, p
   await expect(page.getByRole("listitem").first()).toContainText(/Signed.*Strong.*Proof/);
 });
 
-test("3: Photos opens the Paywall when no checks are left", async ({ app }) => {
+test("Photos opens the Paywall when no checks are left", async ({ app }) => {
   await app.fillHistory([SAMPLES.cameraPhoto, SAMPLES.aiImage]);
 
   await app.press("source.photos");
@@ -46,7 +46,7 @@ test("3: Photos opens the Paywall when no checks are left", async ({ app }) => {
   await expect(app.findControl("common.premiumName", "heading")).toBeVisible();
 });
 
-test("4: Cancel uses no check and saves nothing", async ({ app }, testInfo) => {
+test("Cancel uses no check and saves nothing", async ({ app }, testInfo) => {
   await app.pickFile(writeLongRecording(testInfo.outputPath("interview.wav"), 500));
 
   await app.press("common.cancel");
@@ -54,7 +54,7 @@ test("4: Cancel uses no check and saves nothing", async ({ app }, testInfo) => {
   await expectNoCheckSaved(app);
 });
 
-test("5: Deep Detection works offline and gives only indications", async ({ app, page }) => {
+test("Deep Detection works offline and gives only indications", async ({ app, page }) => {
   await app.checkFile({ name: "stripped.jpg", bytes: await buildUpsampledJpeg() });
   await app.grantPremium();
   await page.waitForLoadState("networkidle");
@@ -67,7 +67,7 @@ test("5: Deep Detection works offline and gives only indications", async ({ app,
   await expect(page.getByRole("heading", { name: /^(Suspicious|Likely AI)$/ })).toBeVisible();
 });
 
-test("6: an MP3 that credits an AI tool is AI-generated", async ({ app, page }) => {
+test("an MP3 that credits an AI tool is AI-generated", async ({ app, page }) => {
   const bytes = buildMp3({ frames: { COMM: "Made with Suno" } });
 
   await app.checkFile({ name: "song.mp3", bytes });
@@ -80,7 +80,7 @@ for (const [description, bytes] of [
   ["an empty file", new Uint8Array()],
   ["a renamed text file", "Shopping list"],
 ]) {
-  test(`7: ${description} uses no check and saves nothing`, async ({ app }) => {
+  test(`${description} uses no check and saves nothing`, async ({ app }) => {
     await app.pickFile({ name: "photo.jpg", bytes });
 
     await expect(app.findText("This file can't be read")).toBeVisible();
@@ -89,7 +89,7 @@ for (const [description, bytes] of [
   });
 }
 
-test("8: the same file again offers its previous result", async ({ app }) => {
+test("the same file again offers its previous result", async ({ app }) => {
   await app.fillHistory([SAMPLES.aiImage]);
 
   await app.pickFile(SAMPLES.aiImage);
@@ -98,7 +98,7 @@ test("8: the same file again offers its previous result", async ({ app }) => {
   await expect(app.findControl("verdict.ai_generated", "heading")).toBeVisible();
 });
 
-test("9: only a free user's card has the watermark band", async ({ app }) => {
+test("only a free user's card has the watermark band", async ({ app }) => {
   await app.checkFile(SAMPLES.aiImage);
   await app.press("result.shareCard");
 
@@ -112,7 +112,7 @@ test("9: only a free user's card has the watermark band", async ({ app }) => {
   expect(await readBottomLeftColor(premiumCard)).not.toEqual(WATERMARK_COLOR);
 });
 
-test("10: a swipe deletes one check and its thumbnail", async ({ app, page }) => {
+test("a swipe deletes one check and its thumbnail", async ({ app, page }) => {
   await app.grantPremium();
   await app.press("deep.name", "switch");
   await app.fillHistory([SAMPLES.cameraPhoto, SAMPLES.aiImage, SAMPLES.strippedImage]);
@@ -128,7 +128,7 @@ test("10: a swipe deletes one check and its thumbnail", async ({ app, page }) =>
   expect(paths).toHaveLength(2);
 });
 
-test("11: Dark and Spanish apply to every screen and to old checks", async ({ app, page }) => {
+test("Dark and Spanish apply to every screen and to old checks", async ({ app, page }) => {
   await app.fillHistory([SAMPLES.aiImage]);
   await app.openTab("settings");
 
@@ -142,7 +142,7 @@ test("11: Dark and Spanish apply to every screen and to old checks", async ({ ap
   await expect(app.findText("Resultado")).toHaveCSS("color", "rgb(245, 245, 245)");
 });
 
-test("12: Lifetime survives a relaunch without the store", async ({ app, page }) => {
+test("Lifetime is active after a relaunch without the store", async ({ app, page }) => {
   await app.findText("2 of 2 free checks left").click();
   await page.getByRole("radio", { name: "Lifetime" }).click();
   await app.findText("Buy Lifetime for $39.99").click();

@@ -1,6 +1,6 @@
 import { EventEmitter } from "node:events";
 
-/** Everything that outlives the app's process. */
+/** The state that persists across app launches. */
 export function createEmptyStorage() {
   return {
     /** The SQLite file as of the last commit. */
@@ -13,7 +13,7 @@ export function createEmptyStorage() {
   };
 }
 
-function createPhoneState() {
+function createDeviceState() {
   return {
     storage: createEmptyStorage(),
     /** Emits `appState`, `connectivity` and `url`. */
@@ -27,31 +27,31 @@ function createPhoneState() {
   };
 }
 
-/** The in-memory phone. Each test starts with a fresh installation. */
-export const phone = createPhoneState();
+/** The platform state behind the fake services. Each test starts with a fresh installation. */
+export const fakeDeviceState = createDeviceState();
 
 beforeEach(() => {
-  Object.assign(phone, createPhoneState());
+  Object.assign(fakeDeviceState, createDeviceState());
 });
 
 let temporaryFileCount = 0;
 
 export function writeTemporaryFile(content) {
   const uri = `file:///cache/${temporaryFileCount++}`;
-  phone.storage.temporaryFiles[uri] = content;
+  fakeDeviceState.storage.temporaryFiles[uri] = content;
   return uri;
 }
 
 export function listTemporaryFiles() {
-  return Object.keys(phone.storage.temporaryFiles);
+  return Object.keys(fakeDeviceState.storage.temporaryFiles);
 }
 
 export function listThumbnails() {
-  return Object.keys(phone.storage.thumbnails);
+  return Object.keys(fakeDeviceState.storage.thumbnails);
 }
 
-export function subscribeToPhone(eventName, listener) {
-  const { events } = phone;
+export function subscribeToDeviceEvent(eventName, listener) {
+  const { events } = fakeDeviceState;
   events.on(eventName, listener);
   return { remove: () => void events.off(eventName, listener) };
 }

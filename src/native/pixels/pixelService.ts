@@ -1,16 +1,28 @@
 import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { getThumbnailAsync } from "expo-video-thumbnails";
 
 import { FileAccess } from "../../../modules/file-access";
 import type { DecodedImage, PixelSize } from "../../analysis/pixels/types";
-import type { MediaFile } from "../../imaging/createPixelPlatform";
+import { createModelRunner } from "../../imaging/createModelRunner";
+import { createPixelPlatform, type MediaFile } from "../../imaging/createPixelPlatform";
 import { MAX_VIDEO_FRAME_SIDE } from "../../imaging/decodedSize";
+import { getModelUri } from "../../imaging/getModelUri";
+import type { PixelService } from "../../services/Services";
 import { allocateTemporaryFile, deleteTemporaryFile } from "../files/temporaryFiles";
-import { writeVideoFrame } from "../files/writeVideoFrame";
 import { nativeSkiaDecoder } from "./nativeSkiaDecoder";
 
+export function createNativePixelService(): PixelService {
+  // Importing ONNX Runtime loads its native library, so the import waits for the first model run.
+  const runModel = createModelRunner(() => import("onnxruntime-react-native"), getModelUri);
+  return {
+    createPixelPlatform: (uri) =>
+      createPixelPlatform(createNativeMediaFile(uri), nativeSkiaDecoder, runModel),
+  };
+}
+
 /** The system decoders expose no pixels, so each writes a temporary file that Skia can decode. */
-export function createNativeMediaFile(uri: string): MediaFile {
+function createNativeMediaFile(uri: string): MediaFile {
   return {
     // Skia.Data.fromURI has no error path for a file that cannot be opened.
     readBytes: () => new File(uri).bytes(),
@@ -40,6 +52,13 @@ async function decodeVideoFrame(uri: string, timeSec: number): Promise<DecodedIm
   } finally {
     frame.dispose();
   }
+}
+
+/** Writes the exact frame to a temporary PNG, and returns its URI. See patches/README.md. */
+async function writeVideoFrame(videoUri: string, timeSec: number): Promise<string> {
+  // Both platforms declare `time` as an integer number of milliseconds.
+  const frame = await getThumbnailAsync(videoUri, { time: Math.round(timeSec * 1000), quality: 1 });
+  return frame.uri;
 }
 
 async function writePng(uri: string): Promise<string> {

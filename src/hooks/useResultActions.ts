@@ -2,9 +2,9 @@ import { router } from "expo-router";
 import { useStore } from "zustand";
 
 import type { Check } from "../checks/Check";
-import { useApp } from "./AppContext";
-import { getBatchPath } from "./jobPaths";
-import { useOpenResult } from "./useCheck";
+import { useApp } from "../store/AppContext";
+import { getBatchPath } from "../store/jobPaths";
+import { useOpenResult } from "../store/useCheck";
 
 interface ResultActions {
   /** The check is one of Home's examples, which is never saved. */
