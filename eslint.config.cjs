@@ -15,6 +15,7 @@ const IMPORT_ZONES = [
   { target: "./src/analysis", from: "./src", except: ["./analysis"] },
   { target: "./src/components", from: "./src/screens" },
   { target: "./src/store", from: UI_LAYERS },
+  { target: ["./src/services", "./src/native"], from: "./src/checks" },
   {
     target: [...DOMAIN_LAYERS, "./src/services", "./src/native"],
     from: [...UI_LAYERS, "./src/store"],
@@ -84,6 +85,25 @@ module.exports = defineConfig([
       "no-restricted-properties": [
         "error",
         ...MISSING_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
+      ],
+    },
+  },
+  {
+    files: ["dev/browser/**/*.{ts,tsx}"],
+    rules: {
+      "import/no-restricted-paths": [
+        "error",
+        { zones: [{ target: "./dev/browser", from: ["./src/native", "./modules"] }] },
+      ],
+    },
+  },
+  {
+    files: ["src/{store,checks,purchases}/**/*.ts"],
+    ignores: TEST_FILES,
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { name: "expo-router", message: "Only the UI layers navigate." },
       ],
     },
   },

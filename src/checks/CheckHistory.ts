@@ -12,8 +12,8 @@ interface SaveOptions {
 }
 
 /**
- * Keeps SQLite, the thumbnail files and the history index consistent. Changes run one at a time. A
- * thumbnail is written and deleted after its row, so a failed statement changes no file.
+ * Keeps SQLite, the thumbnail files and the history index consistent. Changes run one at a time. Saving
+ * or deleting a check changes its row first, so a failed statement changes no file.
  */
 export interface CheckHistory {
   saveCheck(check: Check, options: SaveOptions): Promise<void>;

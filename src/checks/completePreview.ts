@@ -25,7 +25,7 @@ const SCREENSHOT_MAX_SIDE = 2560;
 const CLOSE_UP_MAX_SIDE = 400;
 const FRAME_MAX_SIDE = 176;
 /** Height over width. A chat removes a screenshot's label and name, but not its shape. */
-const MIN_PHONE_SCREEN_RATIO = 1.75;
+const MIN_SCREENSHOT_CANDIDATE_RATIO = 1.75;
 /** Without evidence, a PDF shows neither an icon nor an image that takes seconds to inflate. */
 const MIN_COVER_IMAGE_SIDE = 128;
 const MAX_COVER_IMAGE_PIXEL_COUNT = 4_200_000;
@@ -105,7 +105,7 @@ async function findUnexaminedPicture(
   { check, firstPreview: { imageUri } }: CompletionRequest,
   services: PreviewServices,
 ): Promise<RelativeRect | null> {
-  const hasScreenShape = 1 / getPreviewAspectRatio(check) >= MIN_PHONE_SCREEN_RATIO;
+  const hasScreenShape = 1 / getPreviewAspectRatio(check) >= MIN_SCREENSHOT_CANDIDATE_RATIO;
   const mayBeScreenshot = isScreenshot(check) || (hasScreenShape && getCopyKind(check) !== null);
   if (!imageUri || !mayBeScreenshot || check.deepRun) return null;
 

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sizes } from "../../styles/tokens";
 import { Column } from "./Column";
 
+const MIN_BOTTOM_PADDING = 16;
+
 export function Screen({ children }: PropsWithChildren): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
   return (
@@ -27,8 +29,6 @@ export function ScreenContent({ children }: PropsWithChildren): ReactNode {
     </ScrollView>
   );
 }
-
-const MIN_BOTTOM_PADDING = 16;
 
 export function BottomBar({ children }: PropsWithChildren): ReactNode {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_PADDING);
