@@ -1,7 +1,7 @@
 import { screen } from "expo-router/testing-library";
 import { toast } from "sonner-native";
 
-import { phone } from "../app/phone";
+import { fakeDeviceState } from "../app/fakeDeviceState";
 import { performAction, pressControl, renderApp } from "../app/renderApp";
 
 const TOAST_TIMEOUT_MS = 5000;
@@ -15,7 +15,7 @@ beforeEach(() => {
 
 /** Starts a new process on Settings, with the production PurchaseService over `store`. */
 export function launchSettings(store) {
-  const purchases = store.createService(async () => phone.isOnline);
+  const purchases = store.createService(async () => fakeDeviceState.isOnline);
   return renderApp({ url: "/settings", services: { purchases } });
 }
 
@@ -39,12 +39,12 @@ export function getPlanOption(planName) {
 }
 
 export function setOnline(isOnline) {
-  phone.isOnline = isOnline;
-  return performAction(() => phone.events.emit("connectivity", isOnline));
+  fakeDeviceState.isOnline = isOnline;
+  return performAction(() => fakeDeviceState.events.emit("connectivity", isOnline));
 }
 
 export function enterForeground() {
-  return performAction(() => phone.events.emit("appState", "active"));
+  return performAction(() => fakeDeviceState.events.emit("appState", "active"));
 }
 
 /** Changes the clock without running timers, as when the app is in the background. */
