@@ -1,4 +1,4 @@
-import sharp, { type Sharp } from "sharp";
+import sharp, { type OverlayOptions, type Sharp } from "sharp";
 
 import type { PixelRect, PixelSize } from "../../src/analysis/pixels/types";
 import type { Random } from "./Random";
@@ -80,7 +80,11 @@ async function renderCanvas(
   return sharp(blurred).resize(width, height, { fit: "fill" });
 }
 
-async function renderPicture(picture: Sharp, rect: PixelRect, cornerRadius = 0) {
+async function renderPicture(
+  picture: Sharp,
+  rect: PixelRect,
+  cornerRadius = 0,
+): Promise<OverlayOptions> {
   const { x, y, width, height } = rect;
   const mask = createSvg(rect, [drawRect({ ...rect, x: 0, y: 0 }, "white", cornerRadius)]);
   const input = await picture
@@ -89,5 +93,5 @@ async function renderPicture(picture: Sharp, rect: PixelRect, cornerRadius = 0) 
     .composite(cornerRadius > 0 ? [{ input: mask, blend: "dest-in" }] : [])
     .raw()
     .toBuffer();
-  return { input, raw: { width, height, channels: 4 as const }, left: x, top: y };
+  return { input, raw: { width, height, channels: 4 }, left: x, top: y };
 }

@@ -18,7 +18,7 @@ export function guardPlatform(
   ): Promise<Result> {
     await checkCancellation();
     return new Promise((resolve, reject) => {
-      const cancelCall = () =>
+      const cancelCall = (): void =>
         reject(new CancelledError("`signal` was aborted during a pixel call"));
       signal?.addEventListener("abort", cancelCall);
       startCall()

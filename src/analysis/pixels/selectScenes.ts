@@ -82,7 +82,8 @@ function selectDocumentImages(
       const { pageNumber, readImageData } = image;
       if (!readImageData || getPixelCount(image) > MAX_PIXEL_COUNT) return [];
       const documentLocation = { pageNumber, imageIndex: embeddedImages.indexOf(image) };
-      const decodeFrame = async () => platform.decodeEmbeddedImage(await readImageData());
+      const decodeFrame = async (): Promise<DecodedImage> =>
+        platform.decodeEmbeddedImage(await readImageData());
       return [{ origin: "document", documentLocation, frames: [{ decodeFrame }] }];
     })
     .slice(0, MAX_DOCUMENT_IMAGE_COUNT);
