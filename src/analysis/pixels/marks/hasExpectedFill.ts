@@ -21,10 +21,10 @@ const MAX_CHANNEL_ERROR = 48;
 const GLOW_DISTANCE = 0.12;
 /** The limit for core, glow and rays together, as a fraction of the luma step across the edge. */
 const MAX_EXCESS_LIGHT = 0.42;
-/** Rounding noise in luma levels. It matters on a nearly white background, where the step is small. */
+/** Rounding noise in luma levels. On a nearly white background it is as large as the step. */
 const LUMA_NOISE = 3;
 
-/** Tests the colours of a candidate whose box is in `pixels`. The rows of `outline` are EdgePoint values. */
+/** Tests the colours of a candidate in `pixels`. Each row of `outline` is an EdgePoint. */
 export function hasExpectedFill(
   pixels: RgbaImage,
   { layout: { fill }, box, isMirrored }: MarkCandidate,
