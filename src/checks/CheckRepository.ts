@@ -141,11 +141,16 @@ export class CheckRepository {
     });
   }
 
-  clearThumbnailColumns(): Promise<void> {
-    return this.runStatement(
-      `UPDATE checks
-       SET thumbnailPath = NULL, previewDetails = NULL, waveform = NULL, spectrum = NULL
-       WHERE coalesce(thumbnailPath, previewDetails, waveform, spectrum) IS NOT NULL`,
+  /** Requests a VACUUM if it clears any row, because a stale copy of that row holds the columns. */
+  async clearThumbnailColumns(): Promise<void> {
+    const condition = "coalesce(thumbnailPath, previewDetails, waveform, spectrum) IS NOT NULL";
+    await this.database.runExclusive((connection) =>
+      connection.execAsync(
+        `INSERT OR IGNORE INTO pendingVacuum SELECT 1 FROM checks WHERE ${condition} LIMIT 1;
+         UPDATE checks
+         SET thumbnailPath = NULL, previewDetails = NULL, waveform = NULL, spectrum = NULL
+         WHERE ${condition};`,
+      ),
     );
   }
 

@@ -96,18 +96,24 @@ test("setting keepThumbnails to false deletes the stored thumbnails", async () =
   expect(listThumbnails()).toEqual([]);
 });
 
-test("no stale copy of a stored close-up remains after thumbnails are turned off", async () => {
-  const checks = Array.from({ length: 400 }, (_, index) => {
-    const { id, evidence } = buildMarkedCheck(index);
-    return buildCheck({
-      id,
-      previewDetails: { aspectRatio: 1, closeUpUri: evidence[0].value.repeat(4) },
-    });
+test("stale copies of close-ups are removed after thumbnails are turned off", async () => {
+  const checks = Array.from({ length: 100 }, (_, index) => {
+    const { id } = buildMarkedCheck(index);
+    const closeUpUri = `<secret-${index}>`.repeat(index % 60);
+    return buildCheck({ id, previewDetails: { aspectRatio: 1, closeUpUri } });
   });
   const app = await launchStores({ checks });
-
+  // A first note enlarges its row, so SQLite moves rows between pages. These sizes leave a copy.
+  for (const [index, id] of checks
+    .map((check) => check.id)
+    .sort()
+    .entries()) {
+    await app.repository.saveNote(id, "x".repeat(index));
+  }
   app.settings.setState({ keepThumbnails: false });
   await flushTasks();
+  expect(findStoredMarkers().size).toBeGreaterThan(0);
+
   await enterBackground();
 
   expect(findStoredMarkers()).toEqual(new Set());

@@ -17,9 +17,12 @@ function openReport(overrides) {
 }
 
 test("lists the groups in the order of their strongest item", async () => {
-  const evidence = ["media_tag", "frequency", "xmp", "media_tag"].map((source, index) =>
-    buildEvidence({ source, value: `value ${index}` }),
-  );
+  const evidence = [
+    { source: "media_tag" },
+    { source: "frequency", finding: "spectrum_peaks" },
+    { source: "xmp" },
+    { source: "media_tag" },
+  ].map((item, index) => buildEvidence({ ...item, value: `value ${index}` }));
   await openReport({ evidence });
 
   const elements = screen.getAllByText(/^(Metadata|Media tags|Pixels|File|value \d)$/);
