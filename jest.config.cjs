@@ -12,7 +12,7 @@ function listTestPatterns(directories) {
   return directories.map((directory) => `<rootDir>/${directory}/**/__tests__/**/*.test.{ts,tsx}`);
 }
 
-function createPhoneProject({
+function createNativeProject({
   displayName,
   platform,
   directories,
@@ -53,19 +53,19 @@ module.exports = {
       transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES})/)`],
       moduleNameMapper,
     },
-    createPhoneProject({
+    createNativeProject({
       displayName: "app",
       platform: "ios",
       directories: APP_DIRECTORIES,
-      setupFiles: ["<rootDir>/test/app/mockPhoneLibraries.ts"],
+      setupFiles: ["<rootDir>/test/app/mockDeviceLibraries.ts"],
     }),
-    createPhoneProject({
+    createNativeProject({
       displayName: "ios",
       platform: "ios",
       directories: ["src", "dev", "modules"],
       ignoredDirectories: [...ENGINE_DIRECTORIES, ...APP_DIRECTORIES],
     }),
-    createPhoneProject({
+    createNativeProject({
       displayName: "android",
       platform: "android",
       directories: ["src/native", "modules"],
