@@ -31,6 +31,8 @@ const BACKDROP_BLUR_RADIUS = 24;
 const BACKDROP_SCALE = 1.25;
 /** The radius of a corner that holds the mark. */
 const MARK_CORNER_RADIUS = 8;
+/** Hides the line of surrounding colour that resampling leaves at the edge of a region. */
+const CROP_INSET = 1.5;
 
 interface PictureFrameProps extends PixelSize {
   check: Check;
@@ -145,9 +147,10 @@ interface PictureCropProps extends PictureProps {
 
 /** Draws `region` of the image into `rect` of the parent. */
 function PictureCrop({ region, rect, ...pictureProps }: PictureCropProps): ReactNode {
-  const width = rect.width / region.width;
-  const height = rect.height / region.height;
-  const imageRect = { x: -region.x * width, y: -region.y * height, width, height };
+  const inset = region.width < 1 || region.height < 1 ? CROP_INSET : 0;
+  const width = (rect.width + 2 * inset) / region.width;
+  const height = (rect.height + 2 * inset) / region.height;
+  const imageRect = { x: -region.x * width - inset, y: -region.y * height - inset, width, height };
   return (
     <View className="overflow-hidden" style={getPositionStyle(rect)}>
       <View style={getPositionStyle(imageRect)}>
