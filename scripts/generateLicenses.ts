@@ -105,6 +105,8 @@ function listNotices(): LicenseNotice[] {
 function listDataSources(): DataSource[] {
   const rows = readdirSync(TRAINING_DIRECTORY, { recursive: true, encoding: "utf8" })
     .filter((fileName) => fileName.endsWith(".tsv"))
+    // No shipped model uses the candidate lists.
+    .filter((fileName) => !fileName.startsWith("candidate-"))
     .map((fileName) => readFileSync(path.join(TRAINING_DIRECTORY, fileName), "utf8"))
     .flatMap(
       (text) =>
