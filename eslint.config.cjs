@@ -124,4 +124,9 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // A catalogue loads on first use, and the first render cannot await an import.
+    files: ["src/i18n/languages.ts"],
+    rules: { "@typescript-eslint/no-require-imports": ["error", { allow: ["^\\./locales/"] }] },
+  },
 ]);
