@@ -73,10 +73,10 @@ interface ThumbnailPaths {
   /** The image, a video frame or an image of a PDF. */
   preview: string;
   /** The image or frame with a pixel finding. Images are cached by URI, so it has its own path. */
-  markedFrame: string;
+  pixelFinding: string;
 }
 
 /** Every path at which the check `checkId` can have a thumbnail. */
 export function getThumbnailPaths(checkId: string): ThumbnailPaths {
-  return { preview: `${checkId}.jpg`, markedFrame: `${checkId}-mark.jpg` };
+  return { preview: `${checkId}.jpg`, pixelFinding: `${checkId}-mark.jpg` };
 }

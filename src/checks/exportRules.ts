@@ -1,23 +1,12 @@
 import { redactCoordinates } from "../analysis/details/redactCoordinates";
-import type { Evidence, Finding } from "../analysis/Evidence";
+import type { Evidence } from "../analysis/Evidence";
+import { FINDINGS } from "../analysis/verdict/findings";
 import type { Check } from "./Check";
 import { getCopyKind, isScreenshot } from "./copyKinds";
 import { getPictureRegion } from "./pictureRegions";
 
 // What a card or a PDF may hold of a file.
 
-/** The findings whose value is our own measurement. Any other value is text from the file. */
-const MEASURED_FINDINGS: Finding[] = [
-  "credentials_changed",
-  "credentials_invalid",
-  "generator_length",
-  "generator_size",
-  "missing_camera",
-  "spectrum_peaks",
-  "texture_statistics",
-  "visible_mark",
-  "watermark_pattern",
-];
 /** One identifier or a digital source type's URI, neither of which has room for personal data. */
 const IDENTIFIER_PATTERN = /^(?:https?:\/\/[\w./]+\/digitalsourcetype\/)?\w{1,40}$/;
 /** Height over width. Cameras and generators stop at 16:9, and phone screens start at 18:9. */
@@ -25,7 +14,7 @@ const MIN_PHONE_SCREEN_RATIO = 1.9;
 
 /** Returns the part of the value that matched, or null if the stored check did not record it. */
 export function getExportedValue({ finding, matchedText, value }: Evidence): string | null {
-  if (MEASURED_FINDINGS.includes(finding)) return value;
+  if (FINDINGS[finding].isMeasured) return value;
   if (matchedText) return redactCoordinates(matchedText);
   return IDENTIFIER_PATTERN.test(value) ? value : null;
 }

@@ -124,6 +124,6 @@ async function createCheck(
   if (imageUri !== firstPreview.imageUri) onProgress({ preview: { ...firstPreview, imageUri } });
 
   const hasPixelFinding = listGroupEvidence(check, "pixels").length > 0;
-  const thumbnailPath = getThumbnailPaths(check.id)[hasPixelFinding ? "markedFrame" : "preview"];
+  const thumbnailPath = getThumbnailPaths(check.id)[hasPixelFinding ? "pixelFinding" : "preview"];
   return { ...check, thumbnailPath: imageUri && thumbnailPath, previewDetails: details };
 }

@@ -19,24 +19,101 @@ interface FindingDefinition {
   group: EvidenceGroup;
   /** The reason for an indication. That for a proof depends on its source and its involvement. */
   reasonKey: ReasonKey;
+  /** True if the value is our own measurement, false if it is text from the file. */
+  isMeasured: boolean;
 }
 
 export const FINDINGS: Record<Finding, FindingDefinition> = {
-  credentials_invalid: { rank: 0, group: "credentials", reasonKey: "credentials_invalid" },
-  credentials_changed: { rank: 1, group: "credentials", reasonKey: "credentials_changed" },
-  ai_declaration: { rank: 2, group: "metadata", reasonKey: "metadata_suggests" },
-  aigc_label: { rank: 3, group: "metadata", reasonKey: "label_suggests" },
-  generator_tag: { rank: 4, group: "metadata", reasonKey: "metadata_suggests" },
-  generation_parameters: { rank: 5, group: "metadata", reasonKey: "metadata_suggests" },
-  watermark_payload: { rank: 6, group: "pixels", reasonKey: "invisible_watermark" },
-  visible_mark: { rank: 7, group: "pixels", reasonKey: "visible_watermark" },
-  watermark_pattern: { rank: 8, group: "pixels", reasonKey: "invisible_watermark" },
-  generator_credit: { rank: 9, group: "metadata", reasonKey: "metadata_suggests" },
-  spectrum_peaks: { rank: 10, group: "pixels", reasonKey: "pixel_statistics" },
-  texture_statistics: { rank: 11, group: "pixels", reasonKey: "pixel_statistics" },
-  generator_size: { rank: 12, group: "dimensions", reasonKey: "generator_size" },
-  generator_length: { rank: 13, group: "dimensions", reasonKey: "generator_length" },
-  missing_camera: { rank: 14, group: "metadata", reasonKey: "missing_camera" },
+  credentials_invalid: {
+    rank: 0,
+    group: "credentials",
+    reasonKey: "credentials_invalid",
+    isMeasured: true,
+  },
+  credentials_changed: {
+    rank: 1,
+    group: "credentials",
+    reasonKey: "credentials_changed",
+    isMeasured: true,
+  },
+  ai_declaration: {
+    rank: 2,
+    group: "metadata",
+    reasonKey: "metadata_suggests",
+    isMeasured: false,
+  },
+  aigc_label: {
+    rank: 3,
+    group: "metadata",
+    reasonKey: "label_suggests",
+    isMeasured: false,
+  },
+  generator_tag: {
+    rank: 4,
+    group: "metadata",
+    reasonKey: "metadata_suggests",
+    isMeasured: false,
+  },
+  generation_parameters: {
+    rank: 5,
+    group: "metadata",
+    reasonKey: "metadata_suggests",
+    isMeasured: false,
+  },
+  watermark_payload: {
+    rank: 6,
+    group: "pixels",
+    reasonKey: "invisible_watermark",
+    isMeasured: false,
+  },
+  visible_mark: {
+    rank: 7,
+    group: "pixels",
+    reasonKey: "visible_watermark",
+    isMeasured: true,
+  },
+  watermark_pattern: {
+    rank: 8,
+    group: "pixels",
+    reasonKey: "invisible_watermark",
+    isMeasured: true,
+  },
+  generator_credit: {
+    rank: 9,
+    group: "metadata",
+    reasonKey: "metadata_suggests",
+    isMeasured: false,
+  },
+  spectrum_peaks: {
+    rank: 10,
+    group: "pixels",
+    reasonKey: "pixel_statistics",
+    isMeasured: true,
+  },
+  texture_statistics: {
+    rank: 11,
+    group: "pixels",
+    reasonKey: "pixel_statistics",
+    isMeasured: true,
+  },
+  generator_size: {
+    rank: 12,
+    group: "dimensions",
+    reasonKey: "generator_size",
+    isMeasured: true,
+  },
+  generator_length: {
+    rank: 13,
+    group: "dimensions",
+    reasonKey: "generator_length",
+    isMeasured: true,
+  },
+  missing_camera: {
+    rank: 14,
+    group: "metadata",
+    reasonKey: "missing_camera",
+    isMeasured: true,
+  },
 };
 
 export function getEvidenceGroup({ source, finding }: Evidence): EvidenceGroup {

@@ -38,10 +38,10 @@ async function openHistory(checks, keepThumbnails = true) {
 }
 
 test("deleting a check also deletes the thumbnail that Deep Detection replaced", async () => {
-  const { preview, markedFrame } = getThumbnailPaths("video");
+  const { preview, pixelFinding } = getThumbnailPaths("video");
   const history = await openHistory([
     buildCheck({ id: "video", thumbnailPath: preview }),
-    buildCheck({ id: "video", thumbnailPath: markedFrame }),
+    buildCheck({ id: "video", thumbnailPath: pixelFinding }),
   ]);
 
   await history.deleteChecks(["video"]);
