@@ -1,8 +1,7 @@
 import { decompressBox } from "../bytes/brotli";
-import { FormatError, type SkipCause } from "../errors";
+import { FormatError, type SkipCause, tryParse } from "../errors";
 import { findBox, parseBoxes, requireBox } from "../formats/isobmff/boxes";
 import { assertEntryCount, Budget, MAX_METADATA_BLOCK_BYTES } from "../limits";
-import { tryParse } from "../tryParse";
 import { decodeCbor, decodeCborPrefix, decodeJson } from "./encoding/decodeValues";
 import { parseSuperboxes, type Superbox } from "./encoding/parseSuperboxes";
 import { toRecord, toRecords, type UnknownRecord } from "./encoding/values";

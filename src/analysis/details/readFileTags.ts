@@ -1,9 +1,9 @@
 import type { ByteSource } from "../bytes/ByteSource";
 import { createBufferedSource } from "../bytes/createBufferedSource";
 import { createCancellationCheck } from "../cancellation";
+import { ignoreFormatError } from "../errors";
 import { readMediaMetadata } from "../formats/readMediaMetadata";
 import type { MediaMetadata } from "../MediaMetadata";
-import { ignoreFormatError } from "../tryParse";
 import { findLocation, type FileLocation } from "./location";
 import { readExifTags } from "./readExifTags";
 

@@ -1,4 +1,5 @@
 import type { ByteSource } from "../bytes/ByteSource";
+import { ignoreFormatError } from "../errors";
 import { listAiffChunks, readAiffStream } from "../formats/aiff/readAiffMetadata";
 import { listCafChunks, readCafStream } from "../formats/caf/readCafMetadata";
 import { collectLeadingTags } from "../formats/mp3/streamTags";
@@ -6,7 +7,6 @@ import { listWavChunks } from "../formats/wav/listWavChunks";
 import { readWavStream } from "../formats/wav/readWavMetadata";
 import type { FileDescription, FileFormat } from "../MediaMetadata";
 import { MetadataCollector } from "../metadata/MetadataCollector";
-import { ignoreFormatError } from "../tryParse";
 import { measureMp3Levels } from "./measureMp3Levels";
 import { measurePacketLevels } from "./measurePacketLevels";
 import {

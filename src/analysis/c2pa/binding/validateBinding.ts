@@ -1,6 +1,5 @@
-import { FormatError } from "../../errors";
+import { FormatError, ignoreFormatError } from "../../errors";
 import { type BoxHeader, listBoxHeaders } from "../../formats/isobmff/boxes";
-import { ignoreFormatError } from "../../tryParse";
 import { requireUint, toRecord, toRecords, type UnknownRecord } from "../encoding/values";
 import { getAssertionLabel } from "../manifest/hashedUris";
 import type { Assertion, Manifest } from "../ManifestStore";

@@ -1,9 +1,8 @@
 import { ByteReader } from "../../bytes/ByteReader";
 import { decodeUtf8 } from "../../bytes/text";
-import { FormatError } from "../../errors";
+import { FormatError, tryParse } from "../../errors";
 import { type Box, parseBoxes } from "../../formats/isobmff/boxes";
 import type { Budget } from "../../limits";
-import { tryParse } from "../../tryParse";
 
 const TYPE_LENGTH = 4;
 const UUID_LENGTH = 16;

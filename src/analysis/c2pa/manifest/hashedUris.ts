@@ -1,7 +1,7 @@
 import { equalBytes } from "@noble/curves/utils.js";
 
 import type { Hasher } from "../../bytes/Hasher";
-import { ignoreFormatError } from "../../tryParse";
+import { ignoreFormatError } from "../../errors";
 import { requireBytes, toRecord, toText, type UnknownRecord } from "../encoding/values";
 import { requireHashAlgorithm } from "../signature/algorithms";
 import type { SignatureStatus, ValidationContext } from "../types";

@@ -1,7 +1,7 @@
 import { encode as encodeCbor } from "cborg";
 
+import { ignoreFormatError, tryParse } from "../../errors";
 import { Budget } from "../../limits";
-import { ignoreFormatError, tryParse } from "../../tryParse";
 import { decodeCbor } from "../encoding/decodeValues";
 import { requireBytes, toArray, toRecord, type UnknownRecord } from "../encoding/values";
 import type { Manifest } from "../ManifestStore";

@@ -1,5 +1,5 @@
 import { DerElement, DerTag } from "../encoding/DerElement";
-import { tryParse } from "../../tryParse";
+import { tryParse } from "../../errors";
 import type { Certificate } from "./readCertificate";
 
 export type CertificatePurpose = "claimSigning" | "timestamping";

@@ -2,7 +2,7 @@ import { fromBase64 } from "@exodus/bytes/base64.js";
 import { bytesToHex } from "@noble/curves/utils.js";
 
 import { concatBytes } from "../../bytes/byteArrays";
-import { ignoreFormatError } from "../../tryParse";
+import { ignoreFormatError } from "../../errors";
 import { verifySignature } from "../signature/verifySignature";
 import type { ValidationContext } from "../types";
 import { canIssue, canSign, type CertificatePurpose } from "./certificateConstraints";

@@ -1,4 +1,4 @@
-import { tryParse } from "../../tryParse";
+import { tryParse } from "../../errors";
 import { DerElement, DerTag } from "../encoding/DerElement";
 import { toText } from "../encoding/values";
 import { findDerSignatureAlgorithm, type SignedMessage } from "../signature/algorithms";

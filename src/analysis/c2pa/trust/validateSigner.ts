@@ -1,4 +1,4 @@
-import { ignoreFormatError } from "../../tryParse";
+import { ignoreFormatError } from "../../errors";
 import type { ClaimSignature } from "../signature/claimSignature";
 import type { CredentialsReport, ValidationContext } from "../types";
 import { isChainValidAt } from "./certificateConstraints";

@@ -5,11 +5,11 @@ import { hasSignature } from "../../bytes/byteArrays";
 import { type ByteRange, type ByteSource, createSegmentedSource } from "../../bytes/ByteSource";
 import { readMetadataBlock, readPrefix } from "../../bytes/rangeReads";
 import { decodeLatin1 } from "../../bytes/text";
+import { ignoreFormatError } from "../../errors";
 import type { MediaMetadata } from "../../MediaMetadata";
 import { collectExif } from "../../metadata/exif/collectExif";
 import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { collectXmp } from "../../metadata/xmp/collectXmp";
-import { ignoreFormatError } from "../../tryParse";
 import { type BoxHeader, getDataRange, listTopLevelBoxes } from "../isobmff/boxes";
 import { CODESTREAM_SIGNATURE, parseImageSize, readDeclaredLength } from "./codestreamHeaders";
 

@@ -1,8 +1,7 @@
 import { decodeLatin1 } from "../../../bytes/text";
-import { FormatError } from "../../../errors";
+import { FormatError, ignoreFormatError } from "../../../errors";
 import { Budget, MAX_NESTING_DEPTH } from "../../../limits";
 import type { MetadataCollector } from "../../../metadata/MetadataCollector";
-import { ignoreFormatError } from "../../../tryParse";
 import { type Drawing, PAGES_BLOCK_NAME } from "../readPageTree";
 import { locateStreamData, readStream } from "../streams/readStream";
 import {
