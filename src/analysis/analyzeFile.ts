@@ -66,7 +66,7 @@ export async function analyzeFile(request: AnalysisRequest): Promise<Analysis> {
   };
 }
 
-/** The missing part of a file can hold a label, so only a finding of AI stands without it. */
+/** The missing part of a file can hold a label, so only an AI verdict is valid without it. */
 function assertConclusive(evidence: Evidence[], size: number): void {
   const verdict = computeVerdict(rankEvidence(evidence));
   if (verdict === "likely_ai" || verdict === "ai_generated") return;

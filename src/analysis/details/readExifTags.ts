@@ -3,7 +3,13 @@ import type { ByteSource } from "../bytes/ByteSource";
 import { decodeUtf8 } from "../bytes/text";
 import { TiffReader } from "../formats/tiff/TiffReader";
 import { findTextTag } from "../metadata/exif/findTextTag";
-import { findEntry, type IfdEntry } from "../metadata/exif/TiffDecoder";
+import {
+  EXIF_IFD_TAG,
+  findEntry,
+  formatTagNumber,
+  GPS_IFD_TAG,
+  type IfdEntry,
+} from "../metadata/exif/TiffDecoder";
 import { isText } from "../metadata/fields";
 import exifTagNames from "./exifTagNames.json";
 
@@ -44,8 +50,6 @@ const NUMBER_TYPES: Record<number, NumberType> = {
 const STRING_TYPES = [2, 129];
 
 const TAG_NAMES: Record<ExifBlock, Record<string, string>> = exifTagNames;
-const EXIF_IFD_TAG = 0x8769;
-const GPS_IFD_TAG = 0x8825;
 /** Pointers, padding, and the XMP, IPTC and C2PA blocks, which have parsers of their own. */
 const STRUCTURAL_TAGS = [0x014a, 0x02bc, 0x83bb, EXIF_IFD_TAG, GPS_IFD_TAG, 0xa005, 0xcd41, 0xea1c];
 const UNITS: Record<string, string> = {
@@ -84,7 +88,7 @@ export async function readExifTags(source: ByteSource): Promise<ExifTag[]> {
     const ifd = await reader.readIfd(offset);
     for (const entry of ifd.entries.slice(0, MAX_IFD_ENTRY_COUNT)) {
       if (block === "EXIF" && (STRUCTURAL_TAGS.includes(entry.tag) || findTextTag(entry))) continue;
-      const tagNumber = `0x${entry.tag.toString(16).padStart(4, "0")}`;
+      const tagNumber = formatTagNumber(entry.tag);
       const key = TAG_NAMES[block][tagNumber] ?? tagNumber;
       const bytes = await source.readRange(entry.offset, Math.min(entry.length, MAX_VALUE_BYTES));
       const value = formatValue(key, entry, bytes, isLittleEndian);

@@ -5,11 +5,10 @@ import { decodeLatin1, decodeUtf8 } from "../bytes/text";
 import type { FieldRole, MetadataField } from "../MediaMetadata";
 import { getTagRole } from "./tagRoles";
 
-const PADDING_PATTERN = /\0+/g;
+const NUL_RUN_PATTERN = /\0+/g;
 
 /** A text with more values stays one field. */
 const MAX_VALUE_COUNT = 1000;
-const SEPARATOR_PATTERN = /\0+/g;
 
 const TEXT_SAMPLE_LENGTH = 32;
 const TAB = 0x09;
@@ -22,7 +21,7 @@ export function createTextFields(
   { source, block, key, role }: Omit<MetadataField, "value">,
   text: string,
 ): MetadataField[] {
-  const value = (text.includes("\0") ? text.replace(PADDING_PATTERN, " ") : text).trim();
+  const value = (text.includes("\0") ? text.replace(NUL_RUN_PATTERN, " ") : text).trim();
   return value ? [{ source, block, key, role, value }] : [];
 }
 
@@ -43,7 +42,7 @@ export function createTagFields(
 
 function splitValues(text: string): string[] {
   const values = text.split("\0", MAX_VALUE_COUNT + 1);
-  return values.length > MAX_VALUE_COUNT ? [text.replace(SEPARATOR_PATTERN, "\n")] : values;
+  return values.length > MAX_VALUE_COUNT ? [text.replace(NUL_RUN_PATTERN, "\n")] : values;
 }
 
 /** Reads the text at each range of `layout`, up to its first NUL. */

@@ -76,15 +76,15 @@ function findMatches<Field>(
       const { field, text, isExact, creditExtent = "whole" } = target;
       const match = getPattern(condition).exec(text);
       if (!match || (isExact && match[0] !== text)) continue;
-      const matchedText =
-        [...new Set(match.slice(1))]
-          .filter(Boolean)
-          .map((text) => text.trim())
-          .join(" … ") || match[0];
-      matches.push({ field, matchedText, creditExtent });
+      matches.push({ field, matchedText: formatMatchedText(match), creditExtent });
     }
   }
   return matches;
+}
+
+function formatMatchedText([wholeMatch, ...groups]: RegExpExecArray): string {
+  const distinctGroups = [...new Set(groups)].filter(Boolean);
+  return distinctGroups.map((group) => group.trim()).join(" … ") || wholeMatch;
 }
 
 function getPattern(condition: FieldCondition): RegExp {

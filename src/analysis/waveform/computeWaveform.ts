@@ -51,7 +51,7 @@ const MAX_UNINDEXED_DURATION_SEC = 20 * 60;
 
 /**
  * Returns the level of `barCount` equal parts of the audio, from 0 to 1 relative to the loudest,
- * or null if only a decoder could tell.
+ * or null if the levels are available only by decoding.
  */
 export async function computeWaveform(
   source: ByteSource,

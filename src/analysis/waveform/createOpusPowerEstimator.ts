@@ -104,7 +104,11 @@ function splitFrames(packet: Uint8Array): Uint8Array[] {
     const length = readByte();
     return length < MIN_TWO_BYTE_LENGTH ? length : length + 4 * readByte();
   });
-  const frames = lengths.map((length) => packet.subarray(offset, (offset += length)));
+  const frames: Uint8Array[] = [];
+  for (const length of lengths) {
+    frames.push(packet.subarray(offset, offset + length));
+    offset += length;
+  }
   return [...frames, packet.subarray(offset, Math.max(offset, endOffset))];
 }
 

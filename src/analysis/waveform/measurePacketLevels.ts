@@ -6,7 +6,7 @@ import type { PacketTrack } from "./packetTracks";
 /** About one second. */
 const MAX_PACKETS_PER_BAR = 48;
 const MAX_PACKET_LENGTH = 8 * 1024;
-/** With more unreadable packets, the stream is of a profile that the estimators do not know. */
+/** With more unreadable packets, the stream is of a profile that the estimators do not support. */
 const MAX_UNREADABLE_FRACTION = 0.2;
 
 /** Estimates the level in the middle of each bar from the headers of the packets there. */

@@ -3,12 +3,11 @@ import { hasSignature } from "../bytes/byteArrays";
 import { ByteReader } from "../bytes/ByteReader";
 import type { ByteRange, ByteSource } from "../bytes/ByteSource";
 import { readMetadataBlock, readPrefix } from "../bytes/rangeReads";
-import { parseAdtsFrame } from "../formats/aac/readAacMetadata";
+import { ADTS_HEADER_SIZE, parseAdtsFrame } from "../formats/aac/readAacMetadata";
 import type { CafStream } from "../formats/caf/readCafMetadata";
 import { findFrameStream } from "../formats/frameStreams";
 import {
   type BoxHeader,
-  findBox,
   getDataRange,
   listBoxHeaders,
   requireBox,
@@ -16,7 +15,7 @@ import {
 } from "../formats/isobmff/boxes";
 import { ELEMENT_IDS, getEndOffset, readElementHeader } from "../formats/matroska/elements";
 import { readMovie } from "../formats/mp4/readMovie";
-import { listSampleTableBoxes } from "../formats/mp4/sampleTable";
+import { listSampleTableBoxes, requireChunkOffsetBox } from "../formats/mp4/sampleTable";
 import { readPage } from "../formats/ogg/pages";
 import { assertEntryCount } from "../limits";
 import { MetadataCollector } from "../metadata/MetadataCollector";
@@ -38,7 +37,6 @@ const CODECS_BY_ID = new Map<string, PacketTrack["codec"]>([
 ]);
 /** The identification and the comment header. */
 const OPUS_HEADER_PACKET_COUNT = 2;
-const ADTS_HEADER_SIZE = 7;
 const MATROSKA_PARENT_IDS = [
   ELEMENT_IDS.segment,
   ELEMENT_IDS.tracks,
@@ -120,7 +118,8 @@ export async function readCafTrack(
   for (const byte of table.subarray(CAF_TABLE_HEADER_SIZE)) {
     number = number * 128 + (byte & 0x7f);
     if (byte >= 0x80) continue;
-    assertEntryCount(numbers.push(number), "CAF packet table entry");
+    numbers.push(number);
+    assertEntryCount(numbers.length, "CAF packet table entry");
     number = 0;
   }
   // Packets of varying duration have that as a second number.
@@ -158,7 +157,7 @@ async function listMp4Samples(source: ByteSource, tableBoxes: BoxHeader[]): Prom
     runs.skipBytes(4); // sample description index
   }
 
-  const offsetBox = findBox(tableBoxes, "co64") ?? requireBox(tableBoxes, "stco");
+  const offsetBox = requireChunkOffsetBox(tableBoxes);
   const offsets = await readTable(source, offsetBox);
   const chunkCount = offsets.readUint32BE();
   const packets: ByteRange[] = [];
@@ -180,6 +179,7 @@ async function readTable(source: ByteSource, box: BoxHeader): Promise<ByteReader
 
 /** Returns the offset after the packet. */
 function addPacket(packets: ByteRange[], offset: number, length: number): number {
-  assertEntryCount(packets.push({ offset, length }), "Audio packet");
+  packets.push({ offset, length });
+  assertEntryCount(packets.length, "Audio packet");
   return offset + length;
 }

@@ -2,9 +2,8 @@ import type { ByteRange, ByteSource } from "../../bytes/ByteSource";
 import { findBox, getDataRange, listBoxHeaders, listChildren } from "../../formats/isobmff/boxes";
 import { TiffReader } from "../../formats/tiff/TiffReader";
 import type { MediaMetadata } from "../../MediaMetadata";
-import { findEntry } from "../../metadata/exif/TiffDecoder";
+import { findEntry, GPS_IFD_TAG } from "../../metadata/exif/TiffDecoder";
 
-const GPS_IFD_TAG = 0x8825;
 const LATITUDE_TAG = 2;
 const LONGITUDE_TAG = 4;
 /** Degrees, minutes and seconds as three rationals. */

@@ -5,7 +5,7 @@ import type { MetadataCollector } from "../../metadata/MetadataCollector";
 import { type AudioFrame, findFrameStream, measureFrameStream } from "../frameStreams";
 import { collectTrailingTags } from "../mp3/streamTags";
 
-const HEADER_SIZE = 7;
+export const ADTS_HEADER_SIZE = 7;
 const CRC_SIZE = 2;
 const SAMPLES_PER_BLOCK = 1024;
 const SAMPLE_RATES = [
@@ -46,7 +46,7 @@ export function parseAdtsFrame(bytes: Uint8Array, offset: number): AdtsFrame | n
   const length = reader.readBits(13);
   reader.skipBits(11); // buffer fullness
   const sampleCount = (reader.readBits(2) + 1) * SAMPLES_PER_BLOCK;
-  const headerSize = formatByte & 1 ? HEADER_SIZE : HEADER_SIZE + CRC_SIZE;
+  const headerSize = formatByte & 1 ? ADTS_HEADER_SIZE : ADTS_HEADER_SIZE + CRC_SIZE;
   return sampleRate && length >= headerSize
     ? { length, sampleCount, sampleRate, headerSize }
     : null;

@@ -69,7 +69,7 @@ export async function locateFirstSample(
   const sampleCount = sizes.readUint32BE();
   if (sampleCount === 0) return null;
   return {
-    offset: await readChunkOffset(source, getOffsetBox(tableBoxes), 0),
+    offset: await readChunkOffset(source, requireChunkOffsetBox(tableBoxes), 0),
     length: constantSize || sizes.readUint32BE(),
   };
 }
@@ -90,12 +90,12 @@ export async function readLastChunkOffset(
   source: ByteSource,
   tableBoxes: BoxHeader[],
 ): Promise<number> {
-  const offsetBox = getOffsetBox(tableBoxes);
+  const offsetBox = requireChunkOffsetBox(tableBoxes);
   const chunkCount = (await readFullBox(source, offsetBox)).reader.readUint32BE();
   return chunkCount === 0 ? 0 : await readChunkOffset(source, offsetBox, chunkCount - 1);
 }
 
-function getOffsetBox(tableBoxes: BoxHeader[]): BoxHeader {
+export function requireChunkOffsetBox(tableBoxes: BoxHeader[]): BoxHeader {
   return findBox(tableBoxes, "co64") ?? requireBox(tableBoxes, "stco");
 }
 

@@ -4,6 +4,8 @@ import { FormatError } from "../../errors";
 import { assertEntryCount } from "../../limits";
 
 export const TIFF_SIGNATURES = ["II*\0", "MM\0*", "II+\0", "MM\0+"];
+export const EXIF_IFD_TAG = 0x8769;
+export const GPS_IFD_TAG = 0x8825;
 const BIG_TIFF_VERSION = 43;
 /** The size in bytes of one value, indexed by field type. */
 const TYPE_SIZES = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8, 4, 0, 0, 8, 8, 8];
@@ -29,6 +31,11 @@ export interface Ifd {
 
 export function findEntry(ifd: Ifd, tag: number): IfdEntry | undefined {
   return ifd.entries.find((entry) => entry.tag === tag);
+}
+
+/** Such as `0x010f`. */
+export function formatTagNumber(tag: number): string {
+  return `0x${tag.toString(16).padStart(4, "0")}`;
 }
 
 /** Decodes the directory structure that TIFF files and EXIF blocks share. */

@@ -8,7 +8,7 @@ import type { MetadataCollector } from "../MetadataCollector";
 import { collectXmp } from "../xmp/collectXmp";
 import { findTextTag } from "./findTextTag";
 import { listOrientationFields, ORIENTATION_TAG } from "./orientation";
-import { findEntry, type Ifd, type IfdEntry, TiffDecoder } from "./TiffDecoder";
+import { EXIF_IFD_TAG, findEntry, type Ifd, type IfdEntry, TiffDecoder } from "./TiffDecoder";
 
 export const EXIF_SIGNATURE = "Exif\0";
 /** The signature and one padding byte. */
@@ -17,7 +17,6 @@ const TIFF_OFFSET_SIZE = 4;
 const SHORT_TYPE = 3;
 const RATIONAL_TYPE = 5;
 const SIGNED_RATIONAL_TYPE = 10;
-const EXIF_IFD_TAG = 0x8769;
 /** TIFF files store XMP and IPTC as tags. Android apps do the same in a JPEG's EXIF. */
 const EMBEDDED_BLOCK_COLLECTORS = new Map([
   [0x02bc, collectXmp],

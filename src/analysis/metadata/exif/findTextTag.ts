@@ -1,6 +1,6 @@
 import { decodeLatin1, decodeUtf16, decodeUtf8 } from "../../bytes/text";
 import type { FieldRole } from "../../MediaMetadata";
-import type { IfdEntry } from "./TiffDecoder";
+import { formatTagNumber, type IfdEntry } from "./TiffDecoder";
 
 const ASCII_TYPE = 2;
 const UTF8_TYPE = 129;
@@ -48,8 +48,7 @@ export function findTextTag({ tag, type, length }: IfdEntry): TextTag | undefine
   if ((type !== ASCII_TYPE && type !== UTF8_TYPE) || length < MIN_UNNAMED_TEXT_LENGTH) {
     return undefined;
   }
-  const key = `0x${tag.toString(16).padStart(4, "0")}`;
-  return { key, role: "other", decodeValue: decodeString };
+  return { key: formatTagNumber(tag), role: "other", decodeValue: decodeString };
 }
 
 /** Cameras leave uninitialised bytes after the terminator. */

@@ -31,7 +31,7 @@ export class ImageFinder {
   private readonly visitedNumbers = new Set<number>();
   /** Separate from the file's budget, so that page content cannot displace metadata. */
   private readonly contentBudget = new Budget();
-  private remainingContentLength = MAX_CONTENT_BYTES;
+  private readonly storedContentBudget = new Budget(MAX_CONTENT_BYTES);
 
   constructor(file: PdfFile, collector: MetadataCollector) {
     this.file = file;
@@ -97,10 +97,11 @@ export class ImageFinder {
       const stream = await this.file.resolve(item);
       if (!(stream instanceof PdfStream)) continue;
       const { length } = await locateStreamData(this.file, stream);
-      if (length > this.remainingContentLength) {
-        throw new FormatError(`Content length ${length} exceeds ${this.remainingContentLength}`);
+      if (!this.storedContentBudget.tryConsume(length)) {
+        throw new FormatError(
+          `Content of ${length} bytes exceeds the total limit ${MAX_CONTENT_BYTES}`,
+        );
       }
-      this.remainingContentLength -= length;
       parts.push(decodeLatin1(await readStream(this.file, stream, { budget: this.contentBudget })));
     }
     return parts.join("\n");

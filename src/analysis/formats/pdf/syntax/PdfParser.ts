@@ -116,7 +116,7 @@ export class PdfParser {
     return decodeHex(this.text.slice(startOffset, endOffset));
   }
 
-  /** Leaves the cursor at the end, which tells the caller that more text could help. */
+  /** Moves `offset` to the end, so that `parseAtOffset` retries with a larger window. */
   private throwUnterminatedString(startOffset: number): never {
     this.offset = this.text.length;
     throw new FormatError(`PDF string at index ${startOffset} is unterminated`);
