@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { existsSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import configPlugins, { type AndroidManifest } from "expo/config-plugins";
-import { listLinkedLibraries } from "./listLinkedLibraries";
+import { listLinkedLibraries } from "./autolinking";
 
 const { Manifest } = configPlugins.AndroidConfig;
 

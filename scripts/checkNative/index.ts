@@ -2,8 +2,8 @@ import { cpSync, symlinkSync } from "node:fs";
 import { join } from "node:path";
 import { PROJECT_DIRECTORY, runExpoCommand } from "../runExpoCommand";
 import { withTemporaryDirectory } from "../withTemporaryDirectory";
+import { checkAutolinking } from "./autolinking";
 import { checkAndroidProject } from "./checkAndroidProject";
-import { checkAutolinking } from "./checkAutolinking";
 import { checkIosProject } from "./checkIosProject";
 import { checkModuleSyntax } from "./checkModuleSyntax";
 
@@ -24,7 +24,7 @@ function prebuildCopy(copyDirectory: string): void {
   runExpoCommand(["expo", "prebuild", "--no-install"], copyDirectory);
 }
 
-checkModuleSyntax();
+checkModuleSyntax(join(PROJECT_DIRECTORY, "modules"));
 checkAutolinking();
 
 await withTemporaryDirectory(async (copyDirectory) => {

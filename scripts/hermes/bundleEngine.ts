@@ -27,6 +27,7 @@ export async function bundleEngine(): Promise<string> {
       ["babel-preset-expo", { unstable_transformProfile: "default", enableBabelRuntime: false }],
     ],
   });
-  if (!result?.code) throw new Error("Babel returned no code for the engine bundle");
+  if (!result?.code)
+    throw new Error(`Babel returned code ${JSON.stringify(result?.code)} for engine.js`);
   return result.code;
 }

@@ -75,6 +75,6 @@ function createRandomGenerator(seed: number): GetRandomInteger {
 
 function selectItem<Item>(items: Item[], getRandomInteger: GetRandomInteger): Item {
   const item = items[getRandomInteger(items.length)];
-  if (item === undefined) throw new RangeError("items is empty");
+  if (item === undefined) throw new RangeError(`Cannot select from ${items.length} items`);
   return item;
 }

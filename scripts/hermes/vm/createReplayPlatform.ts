@@ -17,18 +17,18 @@ export function createReplayPlatform(recording: PixelRecording): PixelPlatform {
     Object.fromEntries(tensors.map((tensor) => [tensor.name, decodeTensor(tensor)])),
   );
   return {
-    decodeImage: () => replayNextResult(images),
-    decodeVideoFrame: () => replayNextResult(images),
-    decodeEmbeddedImage: () => replayNextResult(images),
-    runModel: () => replayNextResult(modelOutputs),
+    decodeImage: () => replayNextResult("decodeImage", images),
+    decodeVideoFrame: () => replayNextResult("decodeVideoFrame", images),
+    decodeEmbeddedImage: () => replayNextResult("decodeEmbeddedImage", images),
+    runModel: () => replayNextResult("runModel", modelOutputs),
   };
 }
 
 /** On a phone these calls wait for another thread, and the event loop runs meanwhile. */
-async function replayNextResult<Result>(results: Result[]): Promise<Result> {
+async function replayNextResult<Result>(methodName: string, results: Result[]): Promise<Result> {
   await new Promise((resolve) => setTimeout(resolve, 0));
   const result = results.shift();
-  if (!result) throw new Error("Hermes made more decoder or model calls than Node");
+  if (!result) throw new Error(`The recording has no result left for ${methodName}`);
   return result;
 }
 

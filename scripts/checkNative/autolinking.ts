@@ -1,4 +1,8 @@
+import assert from "node:assert/strict";
+
 import { runExpoCommand } from "../runExpoCommand";
+
+const EXPECTED_LIBRARY_NAMES = ["file-access", "store-billing", "onnxruntime-react-native"];
 
 type Platform = "android" | "ios";
 
@@ -21,7 +25,7 @@ function runAutolinking<Output>(subcommand: string, platform: Platform): Output 
   return JSON.parse(runExpoCommand(command));
 }
 
-export function listSourceBuiltLibraries(platform: Platform): string[] {
+function listSourceBuiltLibraries(platform: Platform): string[] {
   return runAutolinking<ExpoResolution>("resolve", platform).configuration?.buildFromSource ?? [];
 }
 
@@ -38,4 +42,18 @@ export function listLinkedLibraries(platform: Platform): LinkedLibrary[] {
       androidDirectory: platforms.android?.sourceDir,
     })),
   ];
+}
+
+export function checkAutolinking(): void {
+  for (const platform of ["android", "ios"] as const) {
+    const linkedNames = listLinkedLibraries(platform).map((library) => library.name);
+    for (const name of EXPECTED_LIBRARY_NAMES) {
+      assert(linkedNames.includes(name), `${name} is not linked on ${platform}`);
+    }
+    // Expo would otherwise link a prebuilt copy, which lacks the patch.
+    assert(
+      listSourceBuiltLibraries(platform).includes("expo-video-thumbnails"),
+      `expo-video-thumbnails is not built from source on ${platform}`,
+    );
+  }
 }

@@ -1,4 +1,4 @@
-import { findSyntaxErrorLines } from "../findSyntaxErrorLines";
+import { findSyntaxErrorLines } from "../checkModuleSyntax";
 
 describe.each([
   ["swift", "func"],
