@@ -66,14 +66,20 @@ test("Stop lists the remaining files as not checked", async () => {
   expect(listSectionTitles()).toEqual(["Not checked · 5"]);
 });
 
-test("closing a running batch says how many files were not checked, and deletes them", async () => {
-  pauseOperations(/computeSha256/);
-  await openBatch();
+describe("closing a running batch", () => {
+  beforeEach(async () => {
+    pauseOperations(/computeSha256/);
+    await openBatch();
+    await pressControl("Close");
+  });
 
-  await pressControl("Close");
+  test("says how many files were not checked", () => {
+    expect(screen.getByText("Stopped. 5 files weren’t checked.")).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText("Stopped. 5 files weren’t checked.")).toBeOnTheScreen();
-  expect(listTemporaryFiles()).toEqual([]);
+  test("deletes their temporary files", () => {
+    expect(listTemporaryFiles()).toEqual([]);
+  });
 });
 
 test("a relaunch reopens a batch that did not end", async () => {
@@ -85,14 +91,21 @@ test("a relaunch reopens a batch that did not end", async () => {
   expect(screen.getByText(/^The app closed while these files were open/)).toBeOnTheScreen();
 });
 
-test("a share of several files replaces a finished batch", async () => {
-  await openBatch();
+describe("a share of several files after a finished batch", () => {
+  beforeEach(async () => {
+    await openBatch();
+    await shareIntoApp(buildPhotos(2));
+  });
 
-  await shareIntoApp(buildPhotos(2));
+  test("starts a new batch", () => {
+    expect(screen.getByText("Done: 2 of 2 checked")).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText("Done: 2 of 2 checked")).toBeOnTheScreen();
-  await pressControl("Close");
-  expect(getPathname()).toBe("/");
+  test("leaves no screen of the finished batch", async () => {
+    await pressControl("Close");
+
+    expect(getPathname()).toBe("/");
+  });
 });
 
 test("the result of a file shared during a batch leads back to the grid", async () => {
@@ -165,13 +178,20 @@ describe("a free user who shares several files", () => {
     expect(screen.getByText("Premium checks up to 100 files at once")).toBeOnTheScreen();
   });
 
-  test("checks the chosen file, and finds the others on Home", async () => {
+  test("checks the chosen file", async () => {
     await shareFiles();
 
     await pressControl("generated.png");
 
     expect(screen.getByRole("heading", { name: "AI-generated" })).toBeOnTheScreen();
+  });
+
+  test("finds the other files on Home", async () => {
+    await shareFiles();
+    await pressControl("generated.png");
+
     await pressControl("Back");
+
     expect(screen.getByText("2 shared files are waiting")).toBeOnTheScreen();
   });
 

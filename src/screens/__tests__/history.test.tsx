@@ -2,7 +2,8 @@ import { FlashList } from "@shopify/flash-list";
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { fakeDeviceState, listThumbnails } from "../../../test/app/fakeDeviceState";
-import { CAMERA_PHOTO, STRIPPED_PHOTO } from "../../../test/app/inputs";
+import { selectStoredRows } from "../../../test/app/fakeSqlite";
+import { CAMERA_PHOTO, GENERATED_IMAGE, STRIPPED_PHOTO } from "../../../test/app/inputs";
 import { failOperations, pauseOperations } from "../../../test/app/operations";
 import {
   checkFiles,
@@ -88,14 +89,21 @@ test("filters by verdict", async () => {
   expect(listTexts()).toEqual(["midnight.jpg", "old.jpg"]);
 });
 
-test("a filter without a match offers all checks", async () => {
-  await openHistory();
-  await pressControl("Likely AI, 0", "checkbox");
-  expect(screen.getByText("No “Likely AI” results yet")).toBeOnTheScreen();
+describe("a filter without a match", () => {
+  beforeEach(async () => {
+    await openHistory();
+    await pressControl("Likely AI, 0", "checkbox");
+  });
 
-  await pressControl("Show all");
+  test("names its verdict", () => {
+    expect(screen.getByText("No “Likely AI” results yet")).toBeOnTheScreen();
+  });
 
-  expect(listTexts()).toHaveLength(CHECKS.length);
+  test("is removed by Show all", async () => {
+    await pressControl("Show all");
+
+    expect(listTexts()).toHaveLength(CHECKS.length);
+  });
 });
 
 test.each([
@@ -129,16 +137,23 @@ test("a failed deletion is reported and keeps the row", async () => {
   expect(listTexts()).toContain("morning.jpg");
 });
 
-test("Try again after a load failure brings back the checks and their controls", async () => {
-  const endFailure = failOperations(/^SELECT checks\.id/);
-  await openHistory();
-  expect(screen.getByText("History couldn’t be opened")).toBeOnTheScreen();
+describe("a load failure", () => {
+  beforeEach(async () => {
+    const endFailure = failOperations(/^SELECT checks\.id/);
+    await openHistory();
+    endFailure();
+  });
 
-  endFailure();
-  await pressControl("Try again");
+  test("is reported", () => {
+    expect(screen.getByText("History couldn’t be opened")).toBeOnTheScreen();
+  });
 
-  expect(listTexts()).toHaveLength(CHECKS.length);
-  expect(screen.getByRole("button", { name: "Clear all" })).toBeOnTheScreen();
+  test("ends with Try again, which shows the checks and their controls", async () => {
+    await pressControl("Try again");
+
+    expect(listTexts()).toHaveLength(CHECKS.length);
+    expect(screen.getByRole("button", { name: "Clear all" })).toBeOnTheScreen();
+  });
 });
 
 test("turning thumbnails off deletes them", async () => {
@@ -281,5 +296,38 @@ describe("a selection", () => {
     await pressControl("Export CSV");
 
     expect(screen.getByText("Couldn’t export. Try again.")).toBeOnTheScreen();
+  });
+});
+
+describe("deleting a swiped row", () => {
+  async function deleteSecondCheck() {
+    await renderApp({ plan: "yearly" });
+    await checkFiles(CAMERA_PHOTO, GENERATED_IMAGE, STRIPPED_PHOTO);
+    await pressControl("History", "tab");
+    fireEvent(screen.getByText(GENERATED_IMAGE.name), "swipeableOpenStartDrag");
+    await pressControl("Delete");
+  }
+
+  test("removes only that check from History", async () => {
+    await deleteSecondCheck();
+
+    expect(screen.getAllByText(/\.(jpg|png)$/)).toHaveLength(2);
+    expect(screen.queryByText(GENERATED_IMAGE.name)).toBeNull();
+  });
+
+  test("deletes only that check's thumbnail", async () => {
+    await deleteSecondCheck();
+
+    const checks = await selectStoredRows("SELECT id, thumbnailPath FROM checks");
+    expect(listThumbnails()).toEqual(checks.map((check) => check.thumbnailPath));
+  });
+
+  test("deletes only that check's evidence", async () => {
+    await deleteSecondCheck();
+
+    const checks = await selectStoredRows("SELECT id FROM checks ORDER BY rowid");
+    expect(await selectStoredRows("SELECT checkId FROM evidence")).toEqual([
+      { checkId: checks[1].id },
+    ]);
   });
 });

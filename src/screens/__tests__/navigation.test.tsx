@@ -67,34 +67,47 @@ test("Android's back button closes a sheet before it acts on the screen beneath"
   expect(getPathname()).toBe("/analysing");
 });
 
-test.each(["/privacy", "/history"])(
-  "a link to %s during a check leaves no Analysing screen behind",
-  async (path) => {
+describe.each(["/privacy", "/history"])("a link to %s during a check", (path) => {
+  beforeEach(async () => {
     const resumeCheck = await openAnalysing();
-
     await performAction(() => router.navigate(path));
     await resumeCheck();
+  });
 
+  test("is followed by the result", () => {
     expect(screen.getByRole("heading", { name: "No traces" })).toBeOnTheScreen();
+  });
+
+  test("leaves no Analysing screen in the stack", async () => {
     await pressControl("Back");
+
     expect(getPathname()).toBe("/");
-  },
-);
+  });
+});
 
-test("Deep Detection reopens a result that the user left while the file was being hashed", async () => {
-  await renderApp({ plan: "yearly" });
-  await pressControl("Deep Detection", "switch");
-  await pickInput(STRIPPED_PHOTO);
-  const resultPath = getPathname();
-  const resumeHashing = pauseOperations(/computeSha256/);
-  await pressControl("Run Deep Detection");
+describe("Deep Detection of a result that the user left during hashing", () => {
+  let resultPath;
 
-  await pressControl("Back");
-  await performAction(resumeHashing);
+  beforeEach(async () => {
+    await renderApp({ plan: "yearly" });
+    await pressControl("Deep Detection", "switch");
+    await pickInput(STRIPPED_PHOTO);
+    resultPath = getPathname();
+    const resumeHashing = pauseOperations(/computeSha256/);
+    await pressControl("Run Deep Detection");
+    await pressControl("Back");
+    await performAction(resumeHashing);
+  });
 
-  expect(getPathname()).toBe(resultPath);
-  await pressControl("Back");
-  expect(listTemporaryFiles()).toEqual([]);
+  test("reopens the result", () => {
+    expect(getPathname()).toBe(resultPath);
+  });
+
+  test("deletes the file when the user leaves again", async () => {
+    await pressControl("Back");
+
+    expect(listTemporaryFiles()).toEqual([]);
+  });
 });
 
 test("a link to Analysing opens Home", async () => {
@@ -103,42 +116,63 @@ test("a link to Analysing opens Home", async () => {
   expect(getPathname()).toBe("/");
 });
 
-test("an unknown link offers the way to Home", async () => {
-  await renderApp({ url: "/no-such-page" });
-  expect(screen.getByText("This page doesn’t exist")).toBeOnTheScreen();
-
-  await pressControl("Go to Home");
-
-  expect(getPathname()).toBe("/");
-});
-
-test("the error boundary catches a render error, and Try again recovers", async () => {
-  // React logs each error that a boundary catches.
-  const logError = jest.spyOn(console, "error").mockImplementation();
-  const app = await renderApp({ checks: [buildCheck({ thumbnailPath: "saved.jpg" })] });
-  const getThumbnailUri = jest.spyOn(app.services.thumbnails, "getThumbnailUri");
-  getThumbnailUri.mockImplementation(() => {
-    throw new Error("Render failure");
+describe("an unknown link", () => {
+  beforeEach(async () => {
+    await renderApp({ url: "/no-such-page" });
   });
-  await pressControl("History", "tab");
-  expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
-  getThumbnailUri.mockRestore();
-  logError.mockRestore();
 
-  await pressControl("Try again");
+  test("is reported", () => {
+    expect(screen.getByText("This page doesn’t exist")).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText("picture.jpg")).toBeOnTheScreen();
+  test("has a button that opens Home", async () => {
+    await pressControl("Go to Home");
+
+    expect(getPathname()).toBe("/");
+  });
 });
 
-test.each(["About verdicts", "Privacy", "Terms", "Open-source licences"])(
-  "Settings opens the page %s, which leads back",
-  async (title) => {
-    await renderApp({ url: "/settings" });
+describe("a render error", () => {
+  beforeEach(async () => {
+    // React logs each error that a boundary catches.
+    const logError = jest.spyOn(console, "error").mockImplementation();
+    const app = await renderApp({ checks: [buildCheck({ thumbnailPath: "saved.jpg" })] });
+    const getThumbnailUri = jest.spyOn(app.services.thumbnails, "getThumbnailUri");
+    getThumbnailUri.mockImplementation(() => {
+      throw new Error("Render failure");
+    });
+    await pressControl("History", "tab");
+    getThumbnailUri.mockRestore();
+    logError.mockRestore();
+  });
 
-    await pressControl(title);
+  test("is caught by the error boundary", () => {
+    expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
+  });
 
-    expect(screen.getByRole("heading", { name: title })).toBeOnTheScreen();
-    await pressControl("Back");
-    expect(getPathname()).toBe("/settings");
+  test("ends with Try again", async () => {
+    await pressControl("Try again");
+
+    expect(screen.getByText("picture.jpg")).toBeOnTheScreen();
+  });
+});
+
+describe.each(["About verdicts", "Privacy", "Terms", "Open-source licences"])(
+  "the page %s of Settings",
+  (title) => {
+    beforeEach(async () => {
+      await renderApp({ url: "/settings" });
+      await pressControl(title);
+    });
+
+    test("opens", () => {
+      expect(screen.getByRole("heading", { name: title })).toBeOnTheScreen();
+    });
+
+    test("leads back to Settings", async () => {
+      await pressControl("Back");
+
+      expect(getPathname()).toBe("/settings");
+    });
   },
 );

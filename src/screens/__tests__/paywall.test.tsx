@@ -19,14 +19,21 @@ async function openPaywall(storeState = {}) {
   return services.purchases;
 }
 
-test("a purchase returns to the screen that opened the Paywall, with Premium", async () => {
-  await openPaywall();
+describe("a purchase", () => {
+  beforeEach(async () => {
+    await openPaywall();
+    await pressControl("Buy Yearly for $19.99");
+  });
 
-  await pressControl("Buy Yearly for $19.99");
+  test("returns to the screen that opened the Paywall", () => {
+    expect(getPathname()).toBe(RESULT_PATH);
+  });
 
-  expect(getPathname()).toBe(RESULT_PATH);
-  await pressControl("See full report");
-  expect(getPathname()).toBe("/report/saved");
+  test("unlocks the report", async () => {
+    await pressControl("See full report");
+
+    expect(getPathname()).toBe("/report/saved");
+  });
 });
 
 test("every price is the store's own text, whatever the app's language", async () => {
@@ -102,23 +109,38 @@ test("a failed purchase is reported", async () => {
   expect(screen.getByText("The purchase didn’t go through")).toBeOnTheScreen();
 });
 
-test("a pending purchase gives Premium only after its approval", async () => {
+test("a pending purchase keeps the Paywall open", async () => {
+  await openPaywall({ mode: "pending" });
+
+  await pressControl(/^Buy/);
+
+  expect(screen.getByText("Waiting for approval")).toBeOnTheScreen();
+  expect(getPathname()).toBe("/paywall");
+});
+
+test("the approval of a pending purchase closes the Paywall", async () => {
   const purchases = await openPaywall({ mode: "pending" });
   await pressControl(/^Buy/);
-  expect(screen.getByText("Waiting for approval")).toBeOnTheScreen();
 
   await performAction(() => purchases.grantPlan("yearly"));
 
   expect(getPathname()).toBe(RESULT_PATH);
 });
 
-test("an unreachable store is reported, and the Paywall stays closable", async () => {
-  await openPaywall({ mode: "offline" });
-  expect(screen.getByText("Purchases unavailable offline")).toBeOnTheScreen();
+describe("an unreachable store", () => {
+  beforeEach(async () => {
+    await openPaywall({ mode: "offline" });
+  });
 
-  await pressControl("Close");
+  test("is reported", () => {
+    expect(screen.getByText("Purchases unavailable offline")).toBeOnTheScreen();
+  });
 
-  expect(getPathname()).toBe(RESULT_PATH);
+  test("does not block Close", async () => {
+    await pressControl("Close");
+
+    expect(getPathname()).toBe(RESULT_PATH);
+  });
 });
 
 test("the plans appear when the connection returns", async () => {
@@ -147,12 +169,20 @@ test("Restore says so if the account has no purchase", async () => {
   expect(screen.getByText("No purchases to restore")).toBeOnTheScreen();
 });
 
-test("a free user's link to the report opens the Paywall", async () => {
-  await renderApp({ checks: [CHECK], url: "/report/saved" });
+describe("a free user's link to the report", () => {
+  beforeEach(async () => {
+    await renderApp({ checks: [CHECK], url: "/report/saved" });
+  });
 
-  expect(getPathname()).toBe("/paywall");
-  await pressControl("Close");
-  expect(getPathname()).toBe("/");
+  test("opens the Paywall", () => {
+    expect(getPathname()).toBe("/paywall");
+  });
+
+  test("has Home beneath the Paywall", async () => {
+    await pressControl("Close");
+
+    expect(getPathname()).toBe("/");
+  });
 });
 
 test("a free user's link to the card shows the watermark", async () => {
@@ -177,4 +207,18 @@ test("a grace period that ended in the background closes the open report offline
   await performAction(() => fakeDeviceState.events.emit("appState", "active"));
 
   expect(getPathname()).toBe("/paywall");
+});
+
+test("Lifetime is active after an offline relaunch", async () => {
+  const app = await renderApp();
+  await pressControl("2 of 2 free checks left");
+  await pressControl(/^Lifetime/, "radio");
+  await pressControl(/^Buy Lifetime/);
+
+  fakeDeviceState.isOnline = false;
+  app.services.purchases.state.setState({ mode: "offline" });
+  await renderApp();
+
+  expect(screen.getByRole("button", { name: "Premium" })).toBeOnTheScreen();
+  expect(screen.getByRole("switch", { name: "Deep Detection" })).toBeChecked();
 });

@@ -2,7 +2,7 @@ import { screen } from "expo-router/testing-library";
 
 import { listTemporaryFiles } from "../../../test/app/fakeDeviceState";
 import { selectStoredRows } from "../../../test/app/fakeSqlite";
-import { STRIPPED_PHOTO } from "../../../test/app/inputs";
+import { CAMERA_PHOTO, STRIPPED_PHOTO } from "../../../test/app/inputs";
 import { failOperations, pauseOperations } from "../../../test/app/operations";
 import {
   checkFiles,
@@ -102,5 +102,62 @@ describe("Deep Detection on an old check", () => {
 
     const offers = screen.getAllByText(/^(Pick from|Paste it|Share this picture)/);
     expect(offers.map((text) => text.props.children)).toEqual(expectedTexts);
+  });
+});
+
+describe.each([
+  ["a 0-byte file", ""],
+  ["a renamed text file", "Shopping list: bread, milk and six eggs."],
+])("%s", (_, content) => {
+  const file = { name: "photo.jpg", bytes: joinBytes(content) };
+
+  test("is reported as unreadable", async () => {
+    await renderApp();
+
+    await pickInput(file, "Files");
+
+    expect(screen.getByText("This file can't be read")).toBeOnTheScreen();
+  });
+
+  test("uses no free check", async () => {
+    await renderApp();
+
+    await pickInput(file, "Files");
+    await pressControl("Close");
+
+    expect(screen.getByText("2 of 2 free checks left")).toBeOnTheScreen();
+  });
+
+  test("stores nothing", async () => {
+    await renderApp();
+
+    await pickInput(file, "Files");
+    await pressControl("Close");
+
+    expect(await selectStoredRows("SELECT id FROM checks")).toEqual([]);
+    expect(listTemporaryFiles()).toEqual([]);
+  });
+});
+
+describe("Open previous result on a duplicate", () => {
+  async function openPreviousResult() {
+    await renderApp();
+    await checkFiles(CAMERA_PHOTO);
+    await pickInput({ ...CAMERA_PHOTO, name: "copy.jpg" });
+    await pressControl("Open previous result");
+  }
+
+  test("shows the saved verdict", async () => {
+    await openPreviousResult();
+
+    expect(screen.getByRole("heading", { name: "No traces" })).toBeOnTheScreen();
+  });
+
+  test("uses no free check", async () => {
+    await openPreviousResult();
+
+    await pressControl("Back");
+
+    expect(screen.getByText("1 of 2 free checks left")).toBeOnTheScreen();
   });
 });

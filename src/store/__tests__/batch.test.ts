@@ -159,13 +159,18 @@ describe("in the middle of a batch", () => {
     await assertConsistentBatch(app);
   });
 
-  test("a share of one file gets its own result, and the batch continues", async () => {
+  test("a share of one file gets its own result", async () => {
     const app = await interruptBatch(() => receiveShare(GENERATED_IMAGE));
 
     expect(getSingleJob(app).result).toMatchObject({
       check: { verdict: "ai_generated" },
       isSaved: true,
     });
+  });
+
+  test("the batch continues after a share of one file", async () => {
+    await interruptBatch(() => receiveShare(GENERATED_IMAGE));
+
     expect(await listSavedNames()).toHaveLength(4);
   });
 });

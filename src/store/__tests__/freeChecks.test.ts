@@ -93,7 +93,7 @@ test("a failed read of the secure store does not erase an earlier installation's
   expect((await launchStores()).usage.getState().remainingFreeChecks).toBe(0);
 });
 
-test("Check again obeys the limit if Premium ended while the prompt was open", async () => {
+test("Check again applies the free-check limit if Premium ended while the prompt was open", async () => {
   const app = await launchStores();
   await completeCheck(app, CAMERA_PHOTO);
   await completeCheck(app, STRIPPED_PHOTO);

@@ -39,16 +39,25 @@ test("a share on a cold start waits for the free-check count", async () => {
   expect(await countChecks(app)).toEqual(TWO_CHECKS);
 });
 
-test("a share replaces the duplicate prompt, whose file is deleted", async () => {
-  const app = await launchStores();
-  await completeCheck(app, CAMERA_PHOTO);
-  await pickFile(app, CAMERA_PHOTO);
+describe("a share during the duplicate prompt", () => {
+  let app;
 
-  await receiveShare(GENERATED_IMAGE);
+  beforeEach(async () => {
+    app = await launchStores();
+    await completeCheck(app, CAMERA_PHOTO);
+    await pickFile(app, CAMERA_PHOTO);
+    await receiveShare(GENERATED_IMAGE);
+  });
 
-  expect(getSingleJob(app).result.check.fileName).toBe(GENERATED_IMAGE.name);
-  await closeResult(app);
-  expect(listTemporaryFiles()).toEqual([]);
+  test("replaces the prompt", () => {
+    expect(getSingleJob(app).result.check.fileName).toBe(GENERATED_IMAGE.name);
+  });
+
+  test("deletes the duplicate's file", async () => {
+    await closeResult(app);
+
+    expect(listTemporaryFiles()).toEqual([]);
+  });
 });
 
 test("a share at the free limit closes the prompt that would cover the Paywall", async () => {

@@ -1,6 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
 import { fakeDeviceState, listTemporaryFiles } from "../../../../test/app/fakeDeviceState";
+import { GENERATED_IMAGE } from "../../../../test/app/inputs";
 import { failOperations } from "../../../../test/app/operations";
 import { pickInput, pressControl, renderApp } from "../../../../test/app/renderApp";
 import { buildCheck, buildEvidence } from "../../../../test/builders/buildCheck";
@@ -92,4 +93,19 @@ test("a failure to share is reported", async () => {
   await pressControl("Share");
 
   expect(screen.getByText("Couldn’t share. Try again.")).toBeOnTheScreen();
+});
+
+test.each([
+  ["a free user's card has the watermark", undefined, true],
+  ["a Premium user's card has no watermark", "yearly", false],
+])("%s", async (_, plan, hasWatermark) => {
+  await renderApp({ plan });
+  await pickInput(GENERATED_IMAGE);
+
+  await pressControl("Share card");
+  await pressControl("Share");
+
+  const [card] = fakeDeviceState.sharedItems;
+  expect(card.text).toContain("AI-generated");
+  expect(card.text.includes("Checked with Traceglass")).toBe(hasWatermark);
 });
