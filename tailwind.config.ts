@@ -14,7 +14,7 @@ export default {
   darkMode: "class",
   presets: [nativewindPreset],
   theme: {
-    // RootLayout sets these variables from the active palette.
+    // ThemeScope sets these variables from the active palette.
     colors: {
       transparent: "transparent",
       ...Object.fromEntries(Object.keys(palettes.dark).map((name) => [name, `var(--${name})`])),

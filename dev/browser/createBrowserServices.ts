@@ -1,6 +1,11 @@
 import type { PurchaseService } from "../../src/purchases/PurchaseService";
-import { PDF_PAGE, type PrintingService } from "../../src/services/PrintingService";
-import type { NetworkService, SecureStoreService, Services } from "../../src/services/Services";
+import {
+  type NetworkService,
+  PDF_PAGE,
+  type PrintingService,
+  type SecureStoreService,
+  type Services,
+} from "../../src/services/Services";
 import { createBrowserFileService } from "./fileService";
 import { createBrowserInputService } from "./inputService";
 import { createBrowserPixelService } from "./pixelService";

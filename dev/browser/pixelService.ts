@@ -1,8 +1,8 @@
 import type { PixelSize, RgbaImage } from "../../src/analysis/pixels/types";
 import { createPixelPlatform, type MediaFile } from "../../src/imaging/createPixelPlatform";
+import { MAX_VIDEO_FRAME_SIDE } from "../../src/imaging/decodedSize";
 import type { PixelService } from "../../src/services/Services";
 import { createCanvasKitDecoder } from "../createCanvasKitDecoder";
-import { captureVideoFrame } from "./captureVideoFrame";
 import { createBrowserModelRunner } from "./createBrowserModelRunner";
 import { readBlob } from "./readBlob";
 
@@ -32,6 +32,25 @@ async function decodeBitmap(uri: string, reducedSize: PixelSize | null): Promise
     colorSpaceConversion: "none",
     resizeWidth: reducedSize?.width,
     resizeHeight: reducedSize?.height,
+    resizeQuality: "high",
+  });
+}
+
+/** Rejects if the browser has no decoder for the video. */
+async function captureVideoFrame(uri: string, timeSec: number): Promise<ImageBitmap> {
+  const video = document.createElement("video");
+  await new Promise((resolve, reject) => {
+    video.onerror = () => reject(new Error(`Video decoding failed: ${video.error?.message}`));
+    video.onloadeddata = () => {
+      video.currentTime = timeSec;
+    };
+    video.onseeked = resolve;
+    video.preload = "auto";
+    video.src = uri;
+  });
+  const scale = Math.min(1, MAX_VIDEO_FRAME_SIDE / Math.max(video.videoWidth, video.videoHeight));
+  return createImageBitmap(video, {
+    resizeWidth: Math.round(video.videoWidth * scale),
     resizeQuality: "high",
   });
 }

@@ -1,4 +1,4 @@
-import type { ImageMimeType, SharedFile, SharingService } from "../../src/services/SharingService";
+import type { ImageMimeType, SharedFile, SharingService } from "../../src/services/Services";
 
 const IMAGE_FILE_NAMES: Record<ImageMimeType, string> = {
   "image/png": "traceglass-card.png",

@@ -20,7 +20,7 @@ interface QueueContext extends JobContext {
   createId(): string;
 }
 
-/** Runs one job at a time. A single check goes ahead of the waiting jobs of a batch. */
+/** Runs one job at a time. A single check has priority over the waiting jobs of a batch. */
 export class CheckQueue {
   readonly store = createStore<QueueState>(() => ({
     singleJob: null,

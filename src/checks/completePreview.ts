@@ -46,7 +46,7 @@ interface CompletedPreview {
   details: PreviewDetails | null;
 }
 
-/** Returns `platform`, which now appends a small copy of each frame that it decodes to `frames`. */
+/** Wraps `platform`, and appends a small copy of each decoded video frame to `frames`. */
 export function recordFrames(
   platform: PixelPlatform,
   thumbnails: ThumbnailService,

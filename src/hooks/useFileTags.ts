@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { readFileTags, type FileTags } from "../analysis/details/readFileTags";
-import type { FileService } from "../services/FileService";
+import { type FileService, withOpenedFile } from "../services/FileService";
 import { logFailure } from "../services/logFailure";
 import { useApp } from "../store/AppContext";
 
@@ -32,8 +32,12 @@ async function loadFileTags(
   signal: AbortSignal,
 ): Promise<FileTagsLookup> {
   try {
-    const file = await files.openFile(uri, signal);
-    const fileTags = await readFileTags(file.source, signal).finally(() => file.close());
+    const fileTags = await withOpenedFile(
+      files,
+      uri,
+      ({ source }) => readFileTags(source, signal),
+      signal,
+    );
     return { status: "loaded", ...fileTags };
   } catch (error) {
     if (!signal.aborted) logFailure("Reading the tags")(error);

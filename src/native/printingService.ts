@@ -1,7 +1,7 @@
 import { File } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { Platform } from "react-native";
-import { PDF_PAGE, type PrintingService } from "../services/PrintingService";
+import { PDF_PAGE, type PrintingService } from "../services/Services";
 import { deleteTemporaryFile } from "./files/temporaryFiles";
 
 async function renderPdf(html: string): Promise<Uint8Array> {

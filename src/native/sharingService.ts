@@ -2,7 +2,7 @@ import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform, Share } from "react-native";
 import { logFailure } from "../services/logFailure";
-import type { SharedFile, SharingService } from "../services/SharingService";
+import type { SharedFile, SharingService } from "../services/Services";
 import { allocateTemporaryFile, deleteTemporaryFile } from "./files/temporaryFiles";
 
 /** On Android the recipient may still read a file after the share sheet has closed. */

@@ -19,3 +19,18 @@ export interface FileService {
   /** Keeps the database, the settings and the thumbnails out of cloud backups. */
   excludeStorageFromBackups(): Promise<void>;
 }
+
+/** Keeps the file at `uri` open until `readFile` settles. */
+export async function withOpenedFile<Result>(
+  files: FileService,
+  uri: string,
+  readFile: (file: OpenedFile) => Result | Promise<Result>,
+  signal = new AbortController().signal,
+): Promise<Result> {
+  const file = await files.openFile(uri, signal);
+  try {
+    return await readFile(file);
+  } finally {
+    file.close();
+  }
+}

@@ -3,7 +3,7 @@ import { createJSONStorage, persist } from "zustand/middleware";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { PurchaseService } from "../purchases/PurchaseService";
-import type { App } from "./createApp";
+import type { Services } from "../services/Services";
 import { keyValueStorage } from "./keyValueStorage";
 import { type CheckoutSlice, createCheckoutSlice } from "./purchases/checkoutSlice";
 import { createEntitlementSlice, selectEntitlement } from "./purchases/entitlementSlice";
@@ -48,10 +48,10 @@ export function createPremiumStore(purchases: PurchaseService): StoreApi<Premium
 }
 
 /** Keeps the entitlement in step with the store and the clock. Returns the stop function. */
-export function startPremiumSync({
-  premium,
-  services,
-}: Pick<App, "premium" | "services">): () => void {
+export function startPremiumSync(
+  premium: StoreApi<PremiumState>,
+  services: Pick<Services, "network" | "purchases">,
+): () => void {
   const { recordCurrentTime, setEntitlement, verifyEntitlement } = premium.getState();
 
   const unsubscribeFromEntitlement = services.purchases.subscribeToEntitlement(setEntitlement);

@@ -14,7 +14,7 @@ export function startApp(app: App): () => void {
     void launch.then(app.input.getState().receivePendingInput);
   }
 
-  const stopPremiumSync = startPremiumSync(app);
+  const stopPremiumSync = startPremiumSync(app.premium, app.services);
   const linkSubscription = addLinkListener("url", receivePendingInput);
   const appStateSubscription = AppState.addEventListener("change", (appState) => {
     // VACUUM blocks other queries, so it runs while the app is in the background.

@@ -53,7 +53,7 @@ export const CLOSE_UP_SHADOW = "0 4px 14px rgba(0, 0, 0, 0.35)";
 
 export const radii = { media: 28, card: 20, button: 14, thumbnail: 12, badge: 8 };
 
-export const sizes = { screenMargin: 20, touchTarget: 44, button: 52, row: 68, column: 560 };
+export const sizes = { screenMargin: 20, touchTarget: 44, row: 68, column: 560 };
 
 export const fonts = {
   regular: { family: "Pretendard-Regular", systemWeight: "400" },

@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { Children, type PropsWithChildren, type ReactNode } from "react";
+import { View } from "react-native";
 
 import type { ColorName } from "../../styles/tokens";
 import { AppText } from "./AppText";
@@ -39,5 +40,16 @@ export function Button(props: ButtonProps): ReactNode {
         {label}
       </AppText>
     </Touchable>
+  );
+}
+
+/** Lays out up to two buttons side by side, and stacks them if a label does not fit. */
+export function ButtonRow({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {Children.map(children, (button) => (
+        <View className="min-w-[48%] max-w-full grow">{button}</View>
+      ))}
+    </View>
   );
 }

@@ -1,14 +1,17 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
-import { useEffect, useRef, type ReactNode } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { create } from "zustand";
 
 import { useBackHandler } from "../../hooks/useBackHandler";
 import { sizes } from "../../styles/tokens";
 import { Column } from "./Column";
-import { useSheetRegistration } from "./openSheets";
+import { blockSecondTap } from "./DoubleTapGuard";
+
+const useOpenSheetCount = create(() => 0);
 
 interface SheetProps {
   onClose: () => void;
@@ -76,4 +79,20 @@ function Background({ style }: BottomSheetBackgroundProps): ReactNode {
 
 function Handle(): ReactNode {
   return <View className="my-2.5 h-1 w-10 self-center rounded-full bg-surfaceElevated" />;
+}
+
+/** Counts a sheet as open while the calling component is mounted. */
+function useSheetRegistration(): void {
+  useEffect(() => {
+    useOpenSheetCount.setState((count) => count + 1);
+    return () => {
+      useOpenSheetCount.setState((count) => count - 1);
+      blockSecondTap();
+    };
+  }, []);
+}
+
+/** A sheet is not a native modal, so the screens behind it must hide from screen readers. */
+export function useHasOpenSheet(): boolean {
+  return useOpenSheetCount((count) => count > 0);
 }

@@ -10,9 +10,9 @@ import {
   getPreviewAspectRatio,
 } from "../../checks/pictureRegions";
 
-/** Keeps the verdict chip off a panorama, and leaves room for a close-up. */
+/** Keeps the verdict chip from covering a panorama, and fits a close-up. */
 const MIN_FRAME_HEIGHT = 140;
-/** A frame passes its limits by this much rather than leave a thin margin beside the picture. */
+/** A frame exceeds its limits by this much rather than leave a thin margin beside the picture. */
 const HEIGHT_TOLERANCE = 16;
 const OUTLINE_MARGIN = 5;
 const CLOSE_UP_MAX_HEIGHT = 92;
@@ -69,7 +69,7 @@ function getCloseUpSize(check: Check, maxSize: PixelSize): PixelSize {
   return fitRect(closeUpAspectRatio, maxSize, "contain");
 }
 
-/** Positions the close-up above or below `outline`, on the side that has more room. */
+/** Positions the close-up above or below `outline`, on the side with the greater available height. */
 export function getCloseUpRect(check: Check, outline: PixelRect, frame: PixelSize): PixelRect {
   const outlineBottom = outline.y + outline.height;
   const isAbove = outline.y > frame.height - outlineBottom;

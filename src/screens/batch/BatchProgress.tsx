@@ -36,13 +36,16 @@ export function BatchProgress({ jobs }: { jobs: JobState[] }): ReactNode {
       {uncheckedCount + duplicateCount > 0 && (
         <View className="flex-row flex-wrap gap-x-4 gap-y-1 pt-3">
           {uncheckedCount > 0 && (
-            <Remark
+            <IconLabel
               icon="remove-circle-outline"
               text={`${t("batch.group.unchecked")} · ${uncheckedCount}`}
             />
           )}
           {duplicateCount > 0 && (
-            <Remark icon="time-outline" text={`${t("batch.checkedBefore")} · ${duplicateCount}`} />
+            <IconLabel
+              icon="time-outline"
+              text={`${t("batch.checkedBefore")} · ${duplicateCount}`}
+            />
           )}
         </View>
       )}
@@ -113,7 +116,7 @@ function ProgressBar({
   );
 }
 
-function Remark({ icon, text }: { icon: IconName; text: string }): ReactNode {
+function IconLabel({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <View className="shrink flex-row items-center gap-1">
       <Icon name={icon} size={14} color="foregroundMuted" />

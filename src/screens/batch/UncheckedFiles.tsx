@@ -8,7 +8,7 @@ import { AppText } from "../../components/common/AppText";
 import { Card } from "../../components/common/Card";
 import { IconTile } from "../../components/common/IconTile";
 import { formatFileName } from "../../i18n/formatting/fileText";
-import { ERROR_ICONS } from "../prompts/errorIcons";
+import { ERROR_ICONS } from "../prompts/ErrorSheet";
 
 /** Says why a job has no check. */
 export function describeUncheckedJob(t: TFunction, job: JobState): string {

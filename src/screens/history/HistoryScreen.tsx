@@ -28,6 +28,7 @@ export function HistoryScreen(): ReactNode {
   const verdictCounts = pages.status === "loaded" ? pages.verdictCounts : undefined;
 
   const endSelection = useCallback(() => setSelectedIds(null), []);
+  // The cleanup function runs when the tab loses focus.
   useFocusEffect(useCallback(() => endSelection, [endSelection]));
 
   function changeFilter(change: CheckFilter): void {

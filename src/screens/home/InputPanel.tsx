@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText } from "../../components/common/AppText";
-import { Button, type ButtonProps } from "../../components/common/Button";
-import { ButtonRow } from "../../components/common/ButtonRow";
+import { Button, type ButtonProps, ButtonRow } from "../../components/common/Button";
 import { Icon } from "../../components/common/Icon";
 import { Stripes } from "../../components/common/Stripes";
 import { useInputPicker } from "../../hooks/useInputPicker";

@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
-import { Button } from "../../components/common/Button";
-import { ButtonRow } from "../../components/common/ButtonRow";
+import { Button, ButtonRow } from "../../components/common/Button";
 import { Notice } from "../../components/common/Notice";
 import { useApp } from "../../store/AppContext";
 

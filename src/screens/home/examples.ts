@@ -2,7 +2,7 @@
 import { Asset } from "expo-asset";
 
 import type { Verdict } from "../../analysis/Analysis";
-import type { FileService } from "../../services/FileService";
+import { type FileService, withOpenedFile } from "../../services/FileService";
 import type { SelectedFile } from "../../services/InputService";
 
 export interface Example {
@@ -47,9 +47,8 @@ export function createExampleFile(example: Example, files: FileService): Selecte
       // A release build uses no network here: the asset is a file of the app's own package.
       const { localUri } = await asset.downloadAsync();
       if (!localUri) throw new Error(`The asset of example "${example.name}" has no localUri`);
-      const { source, close } = await files.openFile(localUri, new AbortController().signal);
-      close();
-      return { uri: localUri, name, sizeBytes: source.size, source: "files", isReencoded: false };
+      const sizeBytes = await withOpenedFile(files, localUri, ({ source }) => source.size);
+      return { uri: localUri, name, sizeBytes, source: "files", isReencoded: false };
     },
   };
 }

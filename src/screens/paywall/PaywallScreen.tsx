@@ -29,7 +29,9 @@ export function PaywallScreen(): ReactNode {
 
   useCloseAfterPurchase();
   useEffect(() => void loadPlans(), [isOffline, loadPlans]);
-  useEffect(() => dismissFailure, [dismissFailure]);
+  useEffect(() => {
+    return () => dismissFailure();
+  }, [dismissFailure]);
 
   return (
     <Screen>

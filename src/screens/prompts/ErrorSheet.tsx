@@ -5,12 +5,26 @@ import { useTranslation } from "react-i18next";
 
 import type { Check } from "../../checks/Check";
 import type { ButtonProps } from "../../components/common/Button";
+import type { IconName } from "../../components/common/Icon";
 import { MessageSheet } from "../../components/layout/MessageSheet";
 import { useInputPicker } from "../../hooks/useInputPicker";
 import { MAX_SELECTION_SIZE } from "../../services/InputService";
 import { logFailure } from "../../services/logFailure";
 import type { InputErrorCode } from "../../store/inputStore";
-import { ERROR_ICONS } from "./errorIcons";
+
+export const ERROR_ICONS: Record<InputErrorCode, IconName> = {
+  unreadable: "document-outline",
+  incomplete: "cut-outline",
+  unsupported_format: "document-outline",
+  too_large: "resize-outline",
+  too_many_files: "albums-outline",
+  password_protected: "lock-closed-outline",
+  photo_access_denied: "images-outline",
+  link_shared: "link-outline",
+  premium_required: "diamond-outline",
+  import_failed: "warning-outline",
+  check_failed: "warning-outline",
+};
 
 interface ErrorSheetProps {
   errorCode: InputErrorCode;

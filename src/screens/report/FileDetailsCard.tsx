@@ -23,7 +23,7 @@ interface FileDetailsCardProps {
 /** "What the file says". The location and the tag count come from the open file. */
 export function FileDetailsCard({ check, originFacts }: FileDetailsCardProps): ReactNode {
   const { t } = useTranslation();
-  const lookup = useFileTags(useOpenResult(check.id)?.file?.uri);
+  const lookup = useFileTags(useOpenResult(check.id)?.file.uri);
   const location = lookup.status === "loaded" ? lookup.location : undefined;
   const hasLocation = !!location && (!!location.coordinates || location.placeNames.length > 0);
   const caveat = getDetailsCaveat(t, check);

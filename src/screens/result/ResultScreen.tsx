@@ -9,8 +9,7 @@ import { CheckLoader } from "../../components/check/CheckLoader";
 import { CredentialsBanner, hasCredentialsBanner } from "../../components/check/CredentialsBanner";
 import { NoteRow } from "../../components/check/NoteRow";
 import { AppText } from "../../components/common/AppText";
-import { Button } from "../../components/common/Button";
-import { ButtonRow } from "../../components/common/ButtonRow";
+import { Button, ButtonRow } from "../../components/common/Button";
 import { Card } from "../../components/common/Card";
 import { FactList } from "../../components/common/FactList";
 import { BottomBar, ScreenContent } from "../../components/layout/Screen";
@@ -86,7 +85,7 @@ function Result({ check }: { check: Check }): ReactNode {
   );
 }
 
-/** The less a check settles, the earlier it says what to do next. */
+/** The weaker the evidence, the higher the next steps appear. */
 function getStepsPosition({ evidence, credentials }: Check): "first" | "after_evidence" | "last" {
   if (evidence.some(({ strength }) => strength !== "weak")) return "after_evidence";
   return credentials && isSignedByCamera(credentials) ? "last" : "first";

@@ -90,7 +90,7 @@ function MediaWithVerdict({ check }: { check: Check }): ReactNode {
   );
 }
 
-/** Leaves room for the first evidence row or next step without scrolling. */
+/** The greatest height at which the first evidence row or next step is still in the viewport. */
 function useMaxFrameHeight(check: Check): number {
   const { top, bottom } = useSafeAreaInsets();
   const hasOptionalSection = hasCredentialsBanner(check) || check.previewDetails?.frames;

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { blockSecondTap } from "../../components/layout/DoubleTapGuard";
-import { useHasOpenSheet } from "../../components/layout/openSheets";
+import { useHasOpenSheet } from "../../components/layout/Sheet";
 import { useTheme } from "../../styles/useTheme";
 
 export function RootStack(): ReactNode {

@@ -20,10 +20,10 @@ const IDLE_PATH_PATTERN = /^\/(\(tabs\)|choose-file|batch\/)/;
 export function useJobNavigation(): void {
   const app = useApp();
   const navigation = useNavigationContainerRef();
-  useEffect(() => followSingleJob(app, navigation), [app, navigation]);
-  useEffect(() => followBatch(app, navigation), [app, navigation]);
-  useEffect(() => followLockedFiles(app, navigation), [app, navigation]);
-  useEffect(() => removeJobsOfClosedRoutes(app, navigation), [app, navigation]);
+  useEffect(() => subscribeToSingleJob(app, navigation), [app, navigation]);
+  useEffect(() => subscribeToBatch(app, navigation), [app, navigation]);
+  useEffect(() => subscribeToLockedFiles(app, navigation), [app, navigation]);
+  useEffect(() => subscribeToClosedRoutes(app, navigation), [app, navigation]);
 }
 
 /** Lists the paths of the root stack, from the bottom up. */
@@ -50,7 +50,7 @@ function hasVisibleProgress({ status, progress }: JobState): boolean {
   return status === "waiting" || isHashingInSteps || progress.description !== null;
 }
 
-function followSingleJob({ queue }: App, navigation: Navigation): Unsubscribe {
+function subscribeToSingleJob({ queue }: App, navigation: Navigation): Unsubscribe {
   // The router applies its actions after the next render, so its state can lag behind this.
   let isAnalysingRequested = false;
 
@@ -80,7 +80,7 @@ function followSingleJob({ queue }: App, navigation: Navigation): Unsubscribe {
   });
 }
 
-function followBatch({ queue }: App, navigation: Navigation): Unsubscribe {
+function subscribeToBatch({ queue }: App, navigation: Navigation): Unsubscribe {
   // The error boundary resets the navigator, while a batch keeps running.
   if (getBatchPath(queue.store.getState())) openBaseScreen(queue.store.getState(), navigation);
   return queue.store.subscribe((state, previousState) => {
@@ -88,7 +88,7 @@ function followBatch({ queue }: App, navigation: Navigation): Unsubscribe {
   });
 }
 
-function followLockedFiles(app: App, navigation: Navigation): Unsubscribe {
+function subscribeToLockedFiles(app: App, navigation: Navigation): Unsubscribe {
   const { input, premium, queue, usage } = app;
 
   /** After a purchase, this waits until the Paywall has closed itself. */
@@ -111,7 +111,7 @@ function followLockedFiles(app: App, navigation: Navigation): Unsubscribe {
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
 
-function removeJobsOfClosedRoutes({ queue }: App, navigation: Navigation): Unsubscribe {
+function subscribeToClosedRoutes({ queue }: App, navigation: Navigation): Unsubscribe {
   let previousPaths: (string | null)[] = listOpenPaths(navigation);
 
   return navigation.addListener("state", () => {

@@ -17,7 +17,7 @@ import { formatDate } from "../../i18n/formatting/dates";
 import { CARD_SIZES, type CardFormat } from "./cardFormats";
 import { CardMedia } from "./CardMedia";
 
-/** Above this many characters of headline and caveat, a post's text would crowd out its picture. */
+/** Above this many characters of headline and caveat, a post uses smaller text. */
 const MAX_LARGE_TEXT_LENGTH = 130;
 
 interface ShareCardProps {

@@ -7,8 +7,7 @@ import { isLocationField } from "../../analysis/details/location";
 import type { FileTags } from "../../analysis/details/readFileTags";
 import type { Check } from "../../checks/Check";
 import { CheckLoader } from "../../components/check/CheckLoader";
-import { Button } from "../../components/common/Button";
-import { ButtonRow } from "../../components/common/ButtonRow";
+import { Button, ButtonRow } from "../../components/common/Button";
 import { EmptyState } from "../../components/common/EmptyState";
 import { SearchField } from "../../components/common/SearchField";
 import { Spinner } from "../../components/common/Spinner";
@@ -38,7 +37,7 @@ function TagsLoader({ check }: { check: Check }): ReactNode {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const { uri: reopenedUri, isPicking, pickFile } = useReopenedFile(check.sha256);
-  const openUri = useOpenResult(check.id)?.file?.uri;
+  const openUri = useOpenResult(check.id)?.file.uri;
   const lookup = useFileTags(reopenedUri ?? openUri);
 
   if (lookup.status === "loaded" && lookup.tags.length > 0) return <TagBrowser {...lookup} />;

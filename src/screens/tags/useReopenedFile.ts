@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useBusyAction } from "../../hooks/useBusyAction";
 import { useDeletionOnUnmount } from "../../hooks/useDeletionOnUnmount";
-import type { FileService } from "../../services/FileService";
+import { type FileService, withOpenedFile } from "../../services/FileService";
 import { useApp } from "../../store/AppContext";
 import { showFailure, showToast } from "../../store/showToast";
 
@@ -44,7 +44,6 @@ export function useReopenedFile(sha256: string): ReopenedFile {
   return { uri, isPicking, pickFile };
 }
 
-async function hashFile(files: FileService, uri: string): Promise<string> {
-  const file = await files.openFile(uri, new AbortController().signal);
-  return file.computeSha256(() => {}).finally(() => file.close());
+function hashFile(files: FileService, uri: string): Promise<string> {
+  return withOpenedFile(files, uri, (file) => file.computeSha256(() => {}));
 }

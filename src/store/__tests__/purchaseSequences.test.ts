@@ -36,7 +36,7 @@ class Simulation {
     };
     this.premium = createPremiumStore(purchases);
     const services = { purchases, network: { subscribeToConnectivity } };
-    this.stopSync = startPremiumSync({ premium: this.premium, services });
+    this.stopSync = startPremiumSync(this.premium, services);
   }
 
   setOnline(isOnline) {

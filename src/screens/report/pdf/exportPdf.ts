@@ -11,6 +11,7 @@ import {
   getPreviewAspectRatio,
 } from "../../../checks/pictureRegions";
 import { formatCheckName } from "../../../i18n/formatting/fileText";
+import { withOpenedFile } from "../../../services/FileService";
 import { logFailure } from "../../../services/logFailure";
 import type { Services } from "../../../services/Services";
 import { buildReportHtml, type ReportImages } from "./buildReportHtml";
@@ -85,8 +86,7 @@ async function readCrop(services: Services, uri: string, region: RelativeRect): 
 
 /** Returns a data: URI, because the print engine on iOS loads no local file. */
 async function readJpeg({ files }: Services, uri: string): Promise<string> {
-  const file = await files.openFile(uri, new AbortController().signal);
-  const bytes = await file.source.readRange(0, file.source.size).finally(() => file.close());
+  const bytes = await withOpenedFile(files, uri, ({ source }) => source.readRange(0, source.size));
   if (bytes.length === 0) throw new Error(`The image at ${uri} is empty`);
   return `data:image/jpeg;base64,${toBase64(bytes)}`;
 }
