@@ -16,9 +16,16 @@ async function tapTwice(control) {
   }, DOUBLE_TAP_INTERVAL_MS);
 }
 
-test.beforeEach(async ({ app }) => {
-  await app.openTab("settings");
-  await app.press("settings.freeTitle");
+test.beforeEach(({ app }) => app.openPaywall());
+
+test("Lifetime is active after a relaunch without the store", async ({ app }) => {
+  await app.buyPlan("lifetime");
+  await app.findMessage("settings.lifetimeActive").waitFor();
+
+  await app.setFakeStore({ mode: "offline" });
+  await app.open();
+
+  await expect(app.findControl("common.premium")).toBeVisible();
 });
 
 test("a double tap on Back leaves the screen beneath open", async ({ app, page }) => {
@@ -35,7 +42,7 @@ test("a toast does not cover the Buy button at 320 × 568", async ({ app, page }
 
   await app.press("paywall.restore");
 
-  const toast = await app.findText(app.t("paywall.nothingToRestore")).boundingBox();
+  const toast = await app.findMessage("paywall.nothingToRestore").boundingBox();
   const buyButton = await page.getByRole("button", { name: /^Buy/ }).boundingBox();
   expect(toast.y + toast.height).toBeLessThan(buyButton.y - buyButton.height);
 });

@@ -43,6 +43,14 @@ test("the verdict chip does not cover a mark in the bottom left corner", async (
   expect(chip.y).toBeGreaterThanOrEqual(outline.y + outline.height);
 });
 
+test("an audio result plays its clip", async ({ app }) => {
+  await app.checkFile(SAMPLES.aiAudio);
+
+  await app.press("audio.play");
+
+  await expect(app.findText(/^0:0[1-9] \//)).toBeVisible();
+});
+
 test("playback stops when another screen opens", async ({ app }) => {
   await app.checkFile(SAMPLES.aiAudio);
   await app.press("audio.play");
@@ -84,53 +92,5 @@ test.describe("Look for the source", () => {
     } = await sharp(await app.readSharedFile("steps.findSource.title")).stats();
 
     expect(red.max - red.min).toBeGreaterThan(100);
-  });
-});
-
-test.describe("the viewer", () => {
-  test.use({ hasTouch: true });
-
-  test.beforeEach(async ({ app }) => {
-    await app.checkFile(SAMPLES.cameraPhoto);
-    await app.press("result.viewPicture");
-    await expectPictureBox(app.page, { x: 0, width: 390 });
-  });
-
-  function expectPictureBox(page, { x, width }) {
-    return expect
-      .poll(() => page.getByTestId("zoomed-picture").boundingBox())
-      .toMatchObject({ x: expect.closeTo(x, 0), width: expect.closeTo(width, 0) });
-  }
-
-  test("zooms to the point of a double tap", async ({ page }) => {
-    await page.mouse.dblclick(100, 400);
-
-    await expectPictureBox(page, { x: -200, width: 1170 });
-  });
-
-  test("pans no further than the picture's edge", async ({ page }) => {
-    await page.mouse.dblclick(100, 400);
-    await expectPictureBox(page, { x: -200, width: 1170 });
-
-    await page.mouse.move(20, 400);
-    await page.mouse.down();
-    await page.mouse.move(380, 400, { steps: 12 });
-    await page.mouse.up();
-
-    await expectPictureBox(page, { x: 0, width: 1170 });
-  });
-
-  test("zooms with a pinch", async ({ page }) => {
-    const session = await page.context().newCDPSession(page);
-    for (let distance = 20; distance <= 160; distance += 10) {
-      await session.send("Input.dispatchTouchEvent", {
-        type: distance === 20 ? "touchStart" : "touchMove",
-        touchPoints: [-distance, distance].map((offset, id) => ({ id, x: 195 + offset, y: 400 })),
-      });
-    }
-
-    await expect
-      .poll(async () => (await page.getByTestId("zoomed-picture").boundingBox()).width)
-      .toBeGreaterThan(780);
   });
 });

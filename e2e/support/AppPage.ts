@@ -34,8 +34,17 @@ export class AppPage {
     return app.evaluate(task, argument);
   }
 
-  grantPremium() {
-    return this.runInApp((app) => app.services.purchases.grantPlan("yearly"));
+  grantPremium(planId = "yearly") {
+    return this.runInApp((app, plan) => app.services.purchases.grantPlan(plan), planId);
+  }
+
+  setSettings(settings) {
+    return this.runInApp((app, state) => app.settings.setState(state), settings);
+  }
+
+  async grantPremiumWithoutDeepDetection() {
+    await this.grantPremium();
+    await this.setSettings({ isDeepDetectionEnabled: false });
   }
 
   setFakeStore(switches) {
@@ -63,6 +72,10 @@ export class AppPage {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
+  findMessage(key, values) {
+    return this.findText(this.t(key, values));
+  }
+
   findControl(labelKey, role = "button") {
     return this.page.getByRole(role, { name: this.t(labelKey), exact: true });
   }
@@ -77,6 +90,23 @@ export class AppPage {
 
   openTab(name) {
     return this.press(`tabs.${name}`, "tab");
+  }
+
+  async openPaywall() {
+    await this.openTab("settings");
+    await this.press("settings.freeTitle");
+  }
+
+  /** Selects the plan on the open Paywall, and presses the button that shows its price. */
+  async buyPlan(planId) {
+    const name = new RegExp(`^${this.t(`paywall.plan.${planId}`)}`);
+    await this.page.getByRole("radio", { name }).click();
+    await this.page.getByRole("button", { name: "$" }).click();
+  }
+
+  openExample(verdict) {
+    const name = this.t("home.examples.label", { verdict: this.t(`verdict.${verdict}`) });
+    return this.page.getByRole("button", { name }).click();
   }
 
   /** `file` is a path, an array of paths, or `{ name, bytes }`. */

@@ -2,6 +2,8 @@ import { expect } from "@playwright/test";
 
 import { buildCheck } from "../../test/builders/buildCheck";
 
+export const NOTE_TEXT = "Posted as “this morning” in the town group";
+
 const LONG_PRESS_DURATION_MS = 700;
 
 /** Saves the checks `file-0.jpg`, `file-1.jpg` and so on, the newest first. */

@@ -6,17 +6,21 @@ import { AppPage } from "./AppPage";
 export const test = baseTest.extend({
   allowsConsoleErrors: [false, { option: true }],
 
-  app: async ({ allowsConsoleErrors, baseURL, context, locale, page }, runTest) => {
+  requestedUrls: ({ context, page }, runTest) => {
+    const urls = [];
+    page.on("websocket", (socket) => urls.push(socket.url()));
+    context.on("request", (request) => urls.push(request.url()));
+    return runTest(urls);
+  },
+
+  app: async ({ allowsConsoleErrors, baseURL, locale, page, requestedUrls }, runTest) => {
     const errors = [];
-    const requestedUrls = [];
     page.on("pageerror", (error) => errors.push(error.message));
     page.on("console", (message) => {
       // Chromium requests the tab's icon on each navigation, even while offline.
       const isAboutTabIcon = message.location().url.endsWith("/favicon.ico");
       if (message.type() === "error" && !isAboutTabIcon) errors.push(message.text());
     });
-    page.on("websocket", (socket) => requestedUrls.push(socket.url()));
-    context.on("request", (request) => requestedUrls.push(request.url()));
 
     // Fast Refresh would reload the page if a source file were saved during the test.
     await page.routeWebSocket("**/hot", () => {});
