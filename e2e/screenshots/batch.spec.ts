@@ -14,69 +14,120 @@ function pauseAfterSaves(app, saveCount) {
   }, saveCount);
 }
 
-async function grantPremiumWithoutDeepDetection(app) {
-  await app.grantPremium();
-  await app.press("deep.name", "switch");
+async function stopBatch(app) {
+  await app.press("batch.stop");
+  await app.page.evaluate(() => globalThis.resumeBatch());
+  const status = app.findMessage("batch.status.stopped", { checkedCount: 13, total: 22 });
+  await status.waitFor();
+  return status;
 }
 
 describeVariants(() => {
-  test("a running, stopped and restored batch", async ({ app, capture, page }, testInfo) => {
-    await grantPremiumWithoutDeepDetection(app);
-    await pauseAfterSaves(app, 12);
-    await app.pickFile(writeFiles(await buildMixedFiles(22), testInfo));
-    await app.findText(app.t("batch.status.checking", { position: 13, total: 22 })).waitFor();
-    await capture("batch-running", "batch.stop");
-    await page.getByRole("group", { name: app.t("batch.group.pending") }).scrollIntoViewIfNeeded();
-    await capture("batch-waiting", "batch.stop");
+  test.describe("a batch at its 13th of 22 files", () => {
+    function findStatus(app) {
+      return app.findMessage("batch.status.checking", { position: 13, total: 22 });
+    }
 
-    await app.press("batch.stop");
-    await page.evaluate(() => globalThis.resumeBatch());
-    const status = app.findText(app.t("batch.status.stopped", { checkedCount: 13, total: 22 }));
-    await status.waitFor();
-    await page.getByRole("listitem").nth(3).scrollIntoViewIfNeeded();
-    await capture("batch-stopped", status);
-
-    await app.open();
-    await capture("batch-restored", "batch.restored");
-  });
-
-  test("a finished batch", async ({ app, capture, page }, testInfo) => {
-    await grantPremiumWithoutDeepDetection(app);
-    await app.pickFile([
-      ...writeFiles(await buildMixedFiles(23), testInfo),
-      writeLongRecording(testInfo.outputPath("concert.wav"), 501),
-    ]);
-    const status = app.findText(app.t("batch.status.finished", { checkedCount: 21, total: 24 }));
-    await status.waitFor();
-    await capture("batch-finished", status);
-    await capture("batch-unchecked", "batch.reason.too_large");
-    await app.findCheckRow("listing-103.jpg").click();
-    await app.press("batch.next");
-    const position = app.findText(app.t("batch.position", { position: 2, total: 20 }));
-    await capture("batch-result", position);
-  });
-
-  test("a batch that is importing", async ({ app, capture }) => {
-    await app.grantPremium();
-    await app.runInApp(({ services }) => {
-      const file = { uri: null, name: "", importFile: () => new Promise(() => {}) };
-      services.inputs.pickFiles = async () => ({ status: "selected", files: Array(14).fill(file) });
+    test.beforeEach(async ({ app }, testInfo) => {
+      await app.grantPremiumWithoutDeepDetection();
+      await pauseAfterSaves(app, 12);
+      await app.pickFile(writeFiles(await buildMixedFiles(22), testInfo));
+      await app.page.waitForFunction(() => globalThis.resumeBatch);
     });
-    await app.press("source.files");
-    await capture("batch-importing", "batch.status.importing");
-    await app.press("common.close");
-    await capture("batch-closed-early", app.findText(app.t("batch.closedEarly", { count: 14 })));
+
+    test("running", async ({ app, capture, page }) => {
+      await capture("batch-running", findStatus(app));
+
+      const pendingGroup = page.getByRole("group", { name: app.t("batch.group.pending") });
+      await pendingGroup.scrollIntoViewIfNeeded();
+      await capture("batch-waiting", pendingGroup);
+    });
+
+    test("stopped", async ({ app, capture, page }) => {
+      const status = await stopBatch(app);
+      await page.getByRole("listitem").nth(3).scrollIntoViewIfNeeded();
+
+      await capture("batch-stopped", status);
+    });
+
+    test("restored after a restart", async ({ app, capture }) => {
+      await stopBatch(app);
+
+      await app.open();
+
+      await capture("batch-restored", "batch.restored");
+    });
   });
 
-  test("a free user's selection", async ({ app, capture }) => {
-    await app.shareFiles((await buildMixedFiles(13)).slice(0, 8));
-    await capture("batch-free-choice", "batch.choose.title");
-    await app.press("common.close");
-    await capture("home-files-waiting", "home.lockedChoiceBody");
+  test.describe("a finished batch", () => {
+    function findStatus(app) {
+      return app.findMessage("batch.status.finished", { checkedCount: 21, total: 24 });
+    }
+
+    test.beforeEach(async ({ app }, testInfo) => {
+      await app.grantPremiumWithoutDeepDetection();
+      await app.pickFile([
+        ...writeFiles(await buildMixedFiles(23), testInfo),
+        writeLongRecording(testInfo.outputPath("concert.wav"), 501),
+      ]);
+      await findStatus(app).waitFor();
+    });
+
+    test("grid", async ({ app, capture }) => {
+      await capture("batch-finished", findStatus(app));
+      await capture("batch-unchecked", "batch.reason.too_large");
+    });
+
+    test("result with the pager", async ({ app, capture }) => {
+      await app.findCheckRow("listing-103.jpg").click();
+
+      await app.press("batch.next");
+
+      await capture("batch-result", app.findMessage("batch.position", { position: 2, total: 20 }));
+    });
+  });
+
+  test.describe("a batch whose first import never ends", () => {
+    test.beforeEach(async ({ app }) => {
+      await app.grantPremium();
+      await app.runInApp(({ services }) => {
+        const file = { uri: null, name: "", importFile: () => new Promise(() => {}) };
+        services.inputs.pickFiles = async () => ({
+          status: "selected",
+          files: Array(14).fill(file),
+        });
+      });
+      await app.press("source.files");
+    });
+
+    test("importing", async ({ capture }) => {
+      await capture("batch-importing", "batch.status.importing");
+    });
+
+    test("closed early", async ({ app, capture }) => {
+      await app.press("common.close");
+
+      await capture("batch-closed-early", app.findMessage("batch.closedEarly", { count: 14 }));
+    });
+  });
+
+  test.describe("a free user's selection", () => {
+    test.beforeEach(async ({ app }) => app.shareFiles((await buildMixedFiles(13)).slice(0, 8)));
+
+    test("choice of one file", async ({ capture }) => {
+      await capture("batch-free-choice", "batch.choose.title");
+    });
+
+    test("files waiting on Home", async ({ app, capture }) => {
+      await app.press("common.close");
+
+      await capture("home-files-waiting", "home.lockedChoiceBody");
+    });
   });
 
   test("too many files", async ({ app, capture }) => {
     await app.shareFiles(Array(101).fill(await buildNumberedPicture(0)));
+
     await capture("sheet-too-many-files", "prompt.pickFewer");
   });
 });

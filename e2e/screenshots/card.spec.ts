@@ -23,18 +23,26 @@ const STORY_CASE_NAMES = ["chat-copy", "audio", "mark-in-screenshot"];
 async function openCard(app, resultCase) {
   await openResult(app, resultCase);
   await app.press("result.shareCard");
+  await expect(app.findControl("result.shareCard", "heading")).toBeVisible();
 }
 
 describeVariants(() => {
   for (const [name, textKey] of Object.entries(CARD_TEXT_KEYS)) {
-    test(`card: ${name}`, async ({ app, capture, variantName }) => {
+    test(`card: ${name}`, async ({ app, capture }) => {
       await openCard(app, RESULT_CASES[name]);
+
       await capture(`card-${name}`, textKey);
-      if (!STORY_CASE_NAMES.includes(name)) return;
+    });
+  }
+
+  for (const name of STORY_CASE_NAMES) {
+    test(`story card: ${name}`, async ({ app, capture, variantName }) => {
+      await openCard(app, RESULT_CASES[name]);
 
       await app.press("share.format.story", "radio");
+
       await expect(app.findControl("share.format.story", "radio")).toBeChecked();
-      await capture(`card-${name}-story`, textKey);
+      await capture(`card-${name}-story`, CARD_TEXT_KEYS[name]);
       const image = await app.readSharedFile("share.share");
       writeFileSync(`screenshots/${variantName}/card-${name}-story-shared.png`, image);
     });

@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 
 import { test as appTest } from "../support/test";
 
-const ANIMATION_TIMEOUT_MS = 800;
+const ANIMATION_DURATION_MS = 800;
 
 const VARIANTS = {
   dark: { colorScheme: "dark" },
@@ -15,17 +15,18 @@ export const test = appTest.extend({
   variantName: ["", { option: true }],
 
   /**
-   * `capture(name, expected)` asserts that `expected` is visible, and writes the screenshot.
+   * `capture(name, expected)` writes the screenshot, and asserts `expected` before and after it.
    * `expected` is a catalogue key, whose text is scrolled into view, or a locator, which is not.
    */
   capture: ({ app, page, variantName }, runTest) =>
     runTest(async (name, expected) => {
       const isTextKey = typeof expected === "string";
-      const locator = isTextKey ? app.findText(app.t(expected)).last() : expected;
+      const locator = isTextKey ? app.findMessage(expected).last() : expected;
       await expect(locator).toBeVisible();
-      await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
       if (isTextKey) await locator.scrollIntoViewIfNeeded();
       await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
+      expect(await locator.isVisible(), `${locator} is visible after ${name}.png`).toBe(true);
     }),
 });
 

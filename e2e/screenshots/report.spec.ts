@@ -7,6 +7,7 @@ import { buildTaggedPhoto, findTagsLink } from "../support/reportFiles";
 import { openResult, RESULT_CASES } from "../support/resultCases";
 import { describeVariants, test } from "./describeVariants";
 
+const PHOTO_NAME = "DSCN0027.jpg";
 const LONG_PARAMETERS = `${"a misty mountain ridge at sunset, layered hills, soft light, ".repeat(80)}
 Steps: 30, Sampler: Euler a, CFG scale: 7, Seed: 1234, Size: 1024x1024`;
 
@@ -37,12 +38,11 @@ const REPORT_TEXT_KEYS = {
 async function openReport(app) {
   await app.grantPremium();
   await app.press("result.seeFullReport");
+  await expect(app.findControl("report.title", "heading")).toBeVisible();
 }
 
 async function checkTaggedPhoto(app) {
-  const photo = { name: "DSCN0027.jpg", bytes: await buildTaggedPhoto(SAMPLES.cameraPhoto) };
-  await app.checkFile(photo);
-  return photo;
+  await app.checkFile({ name: PHOTO_NAME, bytes: await buildTaggedPhoto(SAMPLES.cameraPhoto) });
 }
 
 describeVariants(() => {
@@ -51,37 +51,70 @@ describeVariants(() => {
       await openResult(app, CASES[name]);
       await openReport(app);
 
-      await capture(`report-${name}`, "report.title");
+      await capture(`report-${name}`, app.findMessage(textKey).last());
       await capture(`report-${name}-scrolled`, textKey);
     });
   }
 
-  test("report: file details and all tags", async ({ app, capture, page }) => {
-    await checkTaggedPhoto(app);
-    await openReport(app);
-    await capture("report-details", "details.location");
+  test.describe("report of an open file", () => {
+    test.beforeEach(async ({ app }) => {
+      await checkTaggedPhoto(app);
+      await openReport(app);
+    });
 
-    await findTagsLink(app).click();
-    await expect(app.findText("DateTimeOriginal")).toBeVisible();
-    await capture("tags", "tags.title");
-    await page.getByRole("searchbox").fill("gps");
-    await expect(app.findText("GPSLatitude")).toBeInViewport();
-    await capture("tags-search", "tags.title");
-    await page.getByRole("searchbox").fill("prompt");
-    await capture("tags-no-match", "tags.noMatchTitle");
+    test("file details", async ({ capture }) => {
+      await capture("report-details", "details.location");
+    });
+
+    test("all tags", async ({ app, capture }) => {
+      await findTagsLink(app).click();
+
+      await capture("tags", app.findText("DateTimeOriginal"));
+    });
+
+    test("tag search", async ({ app, capture, page }) => {
+      await findTagsLink(app).click();
+
+      await page.getByRole("searchbox").fill("gps");
+
+      await expect(app.findText("DateTimeOriginal")).toBeHidden();
+      await capture("tags-search", app.findText("GPSLatitude"));
+    });
+
+    test("tag search without a match", async ({ app, capture, page }) => {
+      await findTagsLink(app).click();
+
+      await page.getByRole("searchbox").fill("prompt");
+
+      await capture("tags-no-match", "tags.noMatchTitle");
+    });
   });
 
-  test("report: file no longer open", async ({ app, capture, page }) => {
-    const photo = await checkTaggedPhoto(app);
-    await app.press("result.checkAnother");
-    await page.getByRole("button", { name: photo.name }).click();
-    await openReport(app);
-    await capture("report-details-closed", "details.closedBody");
+  test.describe("report of a file that is no longer open", () => {
+    test.beforeEach(async ({ app }) => {
+      await checkTaggedPhoto(app);
+      await app.press("result.checkAnother");
+      await app.findCheckRow(PHOTO_NAME).click();
+      await openReport(app);
+    });
 
-    await app.press("details.closedTitle");
-    await capture("tags-closed", "tags.closedTitle");
-    await app.pickFile(SAMPLES.aiImage);
-    await capture("tags-different-file", "tags.differentFile");
+    test("file details", async ({ capture }) => {
+      await capture("report-details-closed", "details.closedBody");
+    });
+
+    test("all tags", async ({ app, capture }) => {
+      await app.press("details.closedTitle");
+
+      await capture("tags-closed", "tags.closedTitle");
+    });
+
+    test("all tags with a different file", async ({ app, capture }) => {
+      await app.press("details.closedTitle");
+
+      await app.pickFile(SAMPLES.aiImage);
+
+      await capture("tags-different-file", "tags.differentFile");
+    });
   });
 
   test("report: export failed", async ({ app, capture }) => {

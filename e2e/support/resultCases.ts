@@ -222,21 +222,18 @@ const PIXEL_CASES = {
   },
 };
 
-export const RESULT_CASE_GROUPS = {
-  metadata: METADATA_CASES,
-  credentials: CREDENTIALS_CASES,
-  media: MEDIA_CASES,
-  pixels: PIXEL_CASES,
+export const RESULT_CASES = {
+  ...METADATA_CASES,
+  ...CREDENTIALS_CASES,
+  ...MEDIA_CASES,
+  ...PIXEL_CASES,
 };
-export const RESULT_CASES = Object.assign({}, ...Object.values(RESULT_CASE_GROUPS));
 
 /** Checks the case's file, with Premium unless `isFree`, and asserts its state. */
 export async function openResult(app, resultCase) {
   const { file, name = "IMG_2040.png", build, isDeep = false, credentials, stored } = resultCase;
   if (!resultCase.isFree) await app.grantPremium();
-  await app.runInApp(({ settings }, state) => settings.setState(state), {
-    isDeepDetectionEnabled: isDeep,
-  });
+  await app.setSettings({ isDeepDetectionEnabled: isDeep });
   await app.checkFile(file ?? { name, bytes: await build() });
 
   if (credentials || stored) {
