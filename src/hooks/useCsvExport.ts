@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { buildCheckRow, buildUncheckedFileRow, encodeCsv } from "../i18n/checkCsv";
 import type { CsvRow, UncheckedFile } from "../i18n/checkCsv";
+import { formatFileDate } from "../i18n/formatting/dates";
 import { useApp, useIsPremium } from "../store/AppContext";
 import { showFailure } from "../store/showToast";
 import { useBusyAction } from "./useBusyAction";
@@ -30,7 +31,7 @@ export function useCsvExport(): CsvExport {
       rows.push(...uncheckedFiles.map((file) => buildUncheckedFileRow(t, file)));
 
       await services.sharing.shareFile({
-        fileName: `Traceglass ${new Date().toISOString().slice(0, "YYYY-MM-DD".length)}.csv`,
+        fileName: `Traceglass ${formatFileDate(new Date())}.csv`,
         mimeType: "text/csv",
         content: encodeCsv(t, rows, getLocales()[0].decimalSeparator),
       });

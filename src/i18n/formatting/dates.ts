@@ -32,3 +32,10 @@ export function formatRecentTime(t: TFunction, isoTime: string, now = new Date()
 function isSameDay(first: Date, second: Date): boolean {
   return first.toDateString() === second.toDateString();
 }
+
+/** The local date as `2027-01-09`, which sorts in a list of files. */
+export function formatFileDate(time: Date): string {
+  return [time.getFullYear(), time.getMonth() + 1, time.getDate()]
+    .map((part) => String(part).padStart(2, "0"))
+    .join("-");
+}

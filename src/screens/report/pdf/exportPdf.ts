@@ -10,6 +10,7 @@ import {
   getPictureRegion,
   getPreviewAspectRatio,
 } from "../../../checks/pictureRegions";
+import { formatFileDate } from "../../../i18n/formatting/dates";
 import { formatCheckName } from "../../../i18n/formatting/fileText";
 import { withOpenedFile } from "../../../services/FileService";
 import { logFailure } from "../../../services/logFailure";
@@ -54,10 +55,7 @@ function getPdfFileName(t: TFunction, check: Check): string {
     .replace(/(?!^)\.\w{1,5}$/, "")
     .replace(UNSAFE_NAME_CHARACTERS, "_")
     .replace(/^\./, "_");
-  const time = new Date(check.createdAt);
-  const date = [time.getFullYear(), time.getMonth() + 1, time.getDate()]
-    .map((part) => String(part).padStart(2, "0"))
-    .join("-");
+  const date = formatFileDate(new Date(check.createdAt));
   return `${[...baseName].slice(0, MAX_NAME_LENGTH).join("")} - Traceglass ${date}.pdf`;
 }
 
