@@ -2,6 +2,7 @@
 import { readFileSync } from "node:fs";
 
 import type { Analysis } from "../src/analysis/Analysis";
+import { isPixelEvidence } from "../src/analysis/Evidence";
 import { analyzeCopy, hasFinding, isLikelyAi } from "./analyzeCopy";
 import { COPY_ENCODERS, type CopyName } from "./copies/copyEncoders";
 import { readCorpus, type CorpusFile } from "./readCorpus";
@@ -41,17 +42,25 @@ const EXPECTATIONS: Expectation[] = [
     minShare: 0.25,
   },
   {
-    title: "Other generators' chat copies have a generator's texture",
-    isSelected: (file) => file.origin === "ai" && !hasPatternVendor(file),
+    title: "Other generators' chat copies match a decoder",
+    isSelected: hasOtherGenerator,
     copyNames: ["chat"],
-    isCounted: (analysis) => hasFinding(analysis, "texture_statistics"),
+    isCounted: (analysis) =>
+      hasFinding(analysis, "decoder_fingerprint") || hasFinding(analysis, "texture_statistics"),
     minShare: 0.13,
   },
   {
-    title: "Camera photos' chat copies have no generator's texture",
+    title: "Other generators' chat copies look generated",
+    isSelected: hasOtherGenerator,
+    copyNames: ["chat"],
+    isCounted: (analysis) => hasFinding(analysis, "learned_appearance"),
+    minShare: 0.13,
+  },
+  {
+    title: "Camera photos' chat copies have no pixel finding",
     isSelected: isCameraPhoto,
     copyNames: ["chat"],
-    isCounted: (analysis) => !hasFinding(analysis, "texture_statistics"),
+    isCounted: ({ evidence }) => !evidence.some(isPixelEvidence),
     minShare: 0.94,
   },
   {
@@ -66,6 +75,10 @@ const EXPECTATIONS: Expectation[] = [
 
 function hasPatternVendor({ origin, generator }: CorpusFile): boolean {
   return origin === "ai" && (generator === "Google" || generator === "OpenAI");
+}
+
+function hasOtherGenerator(file: CorpusFile): boolean {
+  return file.origin === "ai" && !hasPatternVendor(file);
 }
 
 function isCameraPhoto({ origin }: CorpusFile): boolean {

@@ -1,4 +1,4 @@
-// Measures Deep Detection on copies of the sources that are not in the training split.
+// Measures Deep Detection on copies of the sources of one split.
 import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
@@ -17,7 +17,9 @@ const COLUMNS: Record<string, (analysis: Analysis) => boolean> = {
   "Pixel finding": ({ evidence }) => evidence.some(isPixelEvidence),
   Pattern: (analysis) => hasFinding(analysis, "watermark_pattern"),
   Mark: (analysis) => hasFinding(analysis, "visible_mark"),
-  Classifier: (analysis) => hasFinding(analysis, "texture_statistics"),
+  Fingerprint: (analysis) => hasFinding(analysis, "decoder_fingerprint"),
+  Texture: (analysis) => hasFinding(analysis, "texture_statistics"),
+  Appearance: (analysis) => hasFinding(analysis, "learned_appearance"),
   Peaks: (analysis) => hasFinding(analysis, "spectrum_peaks"),
   Length: (analysis) => hasFinding(analysis, "generator_length"),
   Size: (analysis) => hasFinding(analysis, "generator_size"),
@@ -28,7 +30,7 @@ interface Source {
   blob: string;
   label: "ai" | "non_ai";
   generator: string;
-  split?: "train" | "test";
+  split?: string;
 }
 
 function isCopyName(name: string): name is CopyName {
@@ -48,6 +50,7 @@ const { values: options, positionals } = parseArgs({
     copy: { type: "string", default: "chat" },
     every: { type: "string", default: "1" },
     label: { type: "string" },
+    split: { type: "string", default: "test" },
     // Keeps the sources whose chat copy is Likely AI.
     found: { type: "boolean", default: false },
   },
@@ -58,13 +61,15 @@ const copyNames = options.copy.split(",");
 if (!sourcesPath || !clonesDirectory || !copyNames.every(isCopyName)) {
   console.error(
     "Usage: npm run evaluate:pixels -- SOURCES CLONES_DIRECTORY [--copy NAME,...] [--every N] " +
-      `[--label ai|non_ai] [--found]\nCopies: ${Object.keys(COPY_ENCODERS).join(", ")}`,
+      `[--label ai|non_ai] [--split NAME] [--found]\nCopies: ${Object.keys(COPY_ENCODERS).join(", ")}`,
   );
   process.exit(2);
 }
 
 const sources = Papa.parse<Source>(readFileSync(sourcesPath, "utf8").trim(), { header: true })
-  .data.filter(({ split, label }) => split !== "train" && label === (options.label ?? label))
+  .data.filter(
+    ({ split = "test", label }) => split === options.split && label === (options.label ?? label),
+  )
   .filter((_, index) => index % Number(options.every) === 0);
 const analysesByGroup: Record<string, Analysis[]> = {};
 for (const { repo, blob, label, generator } of sources) {

@@ -89,6 +89,8 @@ function listNotices(): LicenseNotice[] {
   collectNotices(".", packageNotices);
   return [
     ...packageNotices.values(),
+    // The appearance classifier is fine-tuned from its ImageNet weights.
+    buildStandardNotice("EfficientNet-Lite0", "Apache-2.0", "The TensorFlow Authors"),
     buildStandardNotice("Ionicons", "MIT", "Ionic"),
     // The templates of text marks are rendered with this font.
     buildStandardNotice("Noto Sans CJK", "OFL-1.1", "Adobe"),
@@ -105,8 +107,6 @@ function listNotices(): LicenseNotice[] {
 function listDataSources(): DataSource[] {
   const rows = readdirSync(TRAINING_DIRECTORY, { recursive: true, encoding: "utf8" })
     .filter((fileName) => fileName.endsWith(".tsv"))
-    // No shipped model uses the candidate lists.
-    .filter((fileName) => !fileName.startsWith("candidate-"))
     .map((fileName) => readFileSync(path.join(TRAINING_DIRECTORY, fileName), "utf8"))
     .flatMap(
       (text) =>

@@ -30,6 +30,11 @@ def create_webp_copy(image: Image.Image, generator: random.Random) -> Image.Imag
     return recompress_image(image, "JPEG", CHAT_JPEG_QUALITY) if generator.random() < 0.5 else image
 
 
+def create_reduced_copy(image: Image.Image, generator: random.Random) -> Image.Image:
+    image = reduce_image(image, max(image.size) * generator.uniform(0.65, 0.95))
+    return recompress_image(image, "JPEG", 85)
+
+
 def convert_to_pixels(image: Image.Image) -> torch.Tensor:
     return torch.from_numpy(np.array(image.convert("RGBA")))
 

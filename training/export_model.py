@@ -10,6 +10,7 @@ from torch import Tensor, nn
 
 PROJECT_DIRECTORY = Path(__file__).parent.parent
 MODEL_DIRECTORY = PROJECT_DIRECTORY / "assets" / "models"
+TEST_PATTERN_DIRECTORY = PROJECT_DIRECTORY / "test" / "pixels" / "patterns"
 
 
 def export_model(

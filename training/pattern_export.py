@@ -20,7 +20,7 @@ class Vendor(NamedTuple):
     generators: set[str]
 
 
-VENDORS = [
+WATERMARK_VENDORS = [
     Vendor(
         "google",
         "Google AI",
@@ -34,6 +34,13 @@ VENDORS = [
         {"gpt-image-1", "gpt-image-2", "openai_unspecified", "unknown_modern"},
     ),
 ]
+# These add no fixed watermark, but draw noise from a fixed seed: Firefly for each output size, and
+# Sana where the Pollinations service is given no seed.
+SEEDED_VENDORS = [
+    Vendor("firefly", "Adobe Firefly", "Firefly", {"firefly"}),
+    Vendor("sana", "Sana", "Sana", {"sana"}),
+]
+VENDORS = WATERMARK_VENDORS + SEEDED_VENDORS
 # A video codec removes most of a pattern above this coefficient.
 VIDEO_BANDWIDTH = 160
 
@@ -50,7 +57,7 @@ def export_pattern_models(
         ["residual"],
     )
     export_templates(templates_by_vendor)
-    export_crop_searches([watermark for watermark, *_ in templates_by_vendor])
+    export_crop_searches([first for first, *_ in templates_by_vendor[: len(WATERMARK_VENDORS)]])
 
 
 def export_templates(templates_by_vendor: list[list[Tensor]]) -> None:

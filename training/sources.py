@@ -27,18 +27,17 @@ def parse_arguments(description: str | None) -> argparse.Namespace:
     return parser.parse_args()
 
 
-def read_sources(path: Path, clones_directory: Path) -> list[Source]:
-    """Leaves out the test split."""
-    with path.open() as file:
+def read_sources(arguments: argparse.Namespace, splits: set[str]) -> list[Source]:
+    with arguments.sources.open() as file:
         return [
             Source(
-                repository_directory=clones_directory / row["repo"],
+                repository_directory=arguments.clones_directory / row["repo"],
                 blob_id=row["blob"],
                 is_ai=row["label"] == "ai",
                 generator=row["generator"],
             )
             for row in csv.DictReader(file, delimiter="\t")
-            if row.get("split") != "test"
+            if row["split"] in splits
         ]
 
 

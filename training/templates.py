@@ -11,6 +11,7 @@ from typing import NamedTuple
 import torch
 from torch import Tensor
 
+from calibration import compute_repository_weights
 from pattern_spectrum import BAND_MASK, compute_envelope
 from sources import Source
 
@@ -40,12 +41,22 @@ def find_template_weights(images: list[PatternImage]) -> list[Tensor]:
     has_same_aspect = (log_aspects.unsqueeze(1) - log_aspects).abs() < MAX_ASPECT_RATIO_DIFFERENCE
     pair_scores = compute_pair_scores(torch.stack([image.spectrum for image in images]))
     watermark_weights = find_watermark_weights(pair_scores, has_same_aspect)
-    cluster_weights = [
-        weights
-        for weights in find_cluster_weights(pair_scores, has_same_aspect, watermark_weights)
-        if has_several_repositories([images[index] for index in weights.nonzero()])
-    ]
-    return [watermark_weights, *cluster_weights]
+    watermark_scores = torch.outer(watermark_weights, watermark_weights).fill_diagonal_(0)
+    fitted = watermark_scores[~has_same_aspect]
+    watermark_scores *= pair_scores[~has_same_aspect] @ fitted / (fitted @ fitted)
+    remaining_scores = (pair_scores - watermark_scores) * has_same_aspect
+    return [watermark_weights, *find_cluster_weights(images, remaining_scores)]
+
+
+def find_seeded_weights(images: list[PatternImage]) -> list[Tensor]:
+    """Returns the images' weights in each pattern of a generator without a watermark.
+
+    Similar prompts with one seed give one composition, so each repository counts once.
+    """
+    pair_scores = compute_pair_scores(torch.stack([image.spectrum for image in images]))
+    sources = [image.source for image in images]
+    repository_weights = torch.tensor(compute_repository_weights(sources)).square()
+    return [weights * repository_weights for weights in find_cluster_weights(images, pair_scores)]
 
 
 def has_several_repositories(images: list[PatternImage]) -> bool:
@@ -78,15 +89,9 @@ def find_watermark_weights(pair_scores: Tensor, has_same_aspect: Tensor) -> Tens
     return refine_weights(pair_scores * ~has_same_aspect, initial_weights, MIN_WATERMARK_SCORE)
 
 
-def find_cluster_weights(
-    pair_scores: Tensor, has_same_aspect: Tensor, watermark_weights: Tensor
-) -> list[Tensor]:
-    """Returns image weights for each pattern that is specific to one aspect ratio."""
-    watermark_scores = torch.outer(watermark_weights, watermark_weights).fill_diagonal_(0)
-    fitted = watermark_scores[~has_same_aspect]
-    watermark_scores *= pair_scores[~has_same_aspect] @ fitted / (fitted @ fitted)
-    remaining_scores = (pair_scores - watermark_scores) * has_same_aspect
-
+def find_cluster_weights(images: list[PatternImage], pair_scores: Tensor) -> list[Tensor]:
+    """Returns the images' weights in each pattern that several repositories share."""
+    remaining_scores = pair_scores.clone()
     clusters: list[Tensor] = []
     while True:
         is_neighbor = remaining_scores >= MIN_SEED_PAIR_SCORE
@@ -95,7 +100,8 @@ def find_cluster_weights(
             return clusters
         initial_weights = is_neighbor[seed_index].float()
         weights = refine_weights(remaining_scores, initial_weights, MIN_CLUSTER_SCORE)
-        if weights.count_nonzero() >= MIN_CLUSTER_SIZE:
+        members = [images[index] for index in weights.nonzero()]
+        if len(members) >= MIN_CLUSTER_SIZE and has_several_repositories(members):
             clusters.append(weights)
         is_remaining = weights == 0
         is_remaining[seed_index] = False

@@ -1,89 +1,103 @@
-"""Builds assets/models/frequency.onnx from the train split."""
+"""Builds assets/models/frequency.onnx from the train and calibration splits."""
 
-import random
+import zlib
 
 import torch
+from PIL import Image
 from torch import Tensor, nn
 
-from block_statistics import MACROBLOCK_SIZE, compute_sign_biases
-from classifier import Classifier
-from export_model import export_model
+from calibration import RateCurve
+from export_model import TEST_PATTERN_DIRECTORY, export_model
+from fingerprints import NAMED_FAMILIES, FingerprintBank, Group
 from frequency_samples import MAX_REGION_SIDE, MIN_IMAGE_SIDE, Sample, load_samples
+from native_sizes import MAX_SCALE, MIN_SCALE, NATIVE_SIZES
+from periodic_lines import PERIOD, compute_line_scores, convert_to_tile
 from sources import parse_arguments, read_sources
-from texture_statistics import compute_texture_statistics
 from tiles import TILE_SIZE, compute_log_power, extract_tiles
 
 FOLD_COUNT = 10
-# The rate of any other score is interpolated between these two on a logarithmic scale.
-HIGH_RATE, LOW_RATE = 0.02, 0.002
+CALIBRATION_RATES = [0.3, 0.1, 0.03, 0.01, 0.003, 0.001, 0.0001]
 
 
 class FrequencyModel(nn.Module):
-    def __init__(self, classifier: Classifier, thresholds: Tensor) -> None:
-        """`thresholds` holds the scores at HIGH_RATE and LOW_RATE."""
+    def __init__(self, samples: list[Sample]) -> None:
         super().__init__()
-        self.classifier = classifier
-        self.thresholds = thresholds
+        self.bank = FingerprintBank(samples)
+        non_ai_samples = [sample for sample in samples if not sample.source.is_ai]
+        sources = [sample.source for sample in non_ai_samples]
+        scores, family_scores = score_out_of_fold(samples, non_ai_samples)
+        self.rate_curve = RateCurve(scores, sources, CALIBRATION_RATES)
+        self.family_rate_curve = RateCurve(family_scores.amax(1), sources, CALIBRATION_RATES)
 
-    def forward(self, pixels: Tensor) -> tuple[Tensor, Tensor]:
-        tiles = extract_tiles(pixels)
-        score = self.classifier.score_images(
-            compute_sign_biases(pixels).unsqueeze(0), compute_texture_statistics(tiles).unsqueeze(0)
+    def forward(self, pixels: Tensor, origin: Tensor, sizes: Tensor) -> tuple[Tensor, ...]:
+        line_scores = compute_line_scores(pixels, origin, sizes)
+        score, family_scores = self.bank.score_picture(line_scores, sizes)
+        return (
+            compute_log_power(extract_tiles(pixels)),
+            self.rate_curve.compute_rates(score.unsqueeze(0)),
+            self.family_rate_curve.compute_rates(family_scores),
         )
-        exponent = (score - self.thresholds[0]) / (self.thresholds[1] - self.thresholds[0])
-        false_positive_rate = HIGH_RATE * (LOW_RATE / HIGH_RATE) ** exponent
-        return compute_log_power(tiles), false_positive_rate.clamp(max=1)
 
 
 def main() -> None:
     arguments = parse_arguments(__doc__)
-    sources = read_sources(arguments.sources, arguments.clones_directory)
+    sources = read_sources(arguments, {"train", "calibration"})
     samples = load_samples(sources, arguments.cache_directory, arguments.seed)
-
-    scores = score_out_of_fold(samples, arguments.seed)
-    is_ai = torch.tensor([sample.source.is_ai for sample in samples])
-    # Crops of large originals score higher, which the app corrects for.
-    is_whole = torch.tensor([not sample.is_crop for sample in samples])
-    thresholds = scores[is_whole & ~is_ai].quantile(1 - torch.tensor([HIGH_RATE, LOW_RATE]))
-    recall = (scores[is_whole & is_ai] > thresholds[0]).float().mean()
-    print(f"Out-of-fold recall: {recall:.1%} at a false-positive rate of {HIGH_RATE:.0%}")
-
-    export_frequency_model(FrequencyModel(Classifier(samples), thresholds))
+    model = FrequencyModel(samples)
+    export_frequency_model(model)
+    write_test_tile(model.bank)
 
 
 def export_frequency_model(model: FrequencyModel) -> None:
     export_model(
         model,
         "frequency",
-        {"pixels": torch.zeros(600, 800, 4, dtype=torch.uint8)},
-        [{0: "height", 1: "width"}],
-        ["logPower", "falsePositiveRate"],
+        {
+            "pixels": torch.zeros(608, 800, 4, dtype=torch.uint8),
+            "origin": torch.zeros(2),
+            "sizes": torch.ones(3, 2),
+        },
+        [{0: "height", 1: "width"}, {}, {0: "size"}],
+        ["logPower", "falsePositiveRate", "familyRates"],
         {
             "minImageSide": MIN_IMAGE_SIDE,
             "maxRegionSide": MAX_REGION_SIDE,
-            "macroblockSize": MACROBLOCK_SIZE,
+            "period": PERIOD,
             "tileSize": TILE_SIZE,
+            "familyNames": list(NAMED_FAMILIES),
+            "minScale": MIN_SCALE,
+            "maxScale": MAX_SCALE,
+            "nativeSizes": [{"width": width, "height": height} for width, height in NATIVE_SIZES],
         },
     )
 
 
-def score_out_of_fold(samples: list[Sample], seed: int) -> Tensor:
-    """Scores each sample with a classifier that has seen no image of its repository."""
-    repositories = sorted({sample.source.repository_directory for sample in samples})
-    random.Random(seed).shuffle(repositories)
-    folds = {repository: index % FOLD_COUNT for index, repository in enumerate(repositories)}
-    sample_folds = torch.tensor([folds[sample.source.repository_directory] for sample in samples])
-    sign_biases = torch.stack([sample.sign_biases for sample in samples])
-    texture_statistics = torch.stack([sample.texture_statistics for sample in samples])
+def write_test_tile(bank: FingerprintBank) -> None:
+    """Writes one period of Midjourney's fingerprint, as offsets from the grey level 128."""
+    template_set = bank.resized_set
+    template = template_set.templates[:, template_set.groups.index(Group("midjourney", None))]
+    tile = convert_to_tile(template)
+    levels = (128 + 127 * tile / tile.abs().max()).round().to(torch.uint8)
+    Image.fromarray(levels.numpy()).save(TEST_PATTERN_DIRECTORY / "midjourney.png")
 
-    scores = torch.zeros(len(samples))
-    for fold in range(FOLD_COUNT):
-        is_held_out = sample_folds == fold
-        classifier = Classifier([samples[index] for index in (~is_held_out).nonzero()])
-        scores[is_held_out] = classifier.score_images(
-            sign_biases[is_held_out], texture_statistics[is_held_out]
-        )
-    return scores
+
+def score_out_of_fold(samples: list[Sample], scored_samples: list[Sample]) -> tuple[Tensor, Tensor]:
+    """Scores each of `scored_samples` with a bank that has seen no picture of its repository."""
+    banks = [
+        FingerprintBank([sample for sample in samples if get_fold(sample) != fold])
+        for fold in range(FOLD_COUNT)
+    ]
+    results = [
+        banks[get_fold(sample)].score_picture(sample.line_scores, torch.tensor(sample.sizes))
+        for sample in scored_samples
+    ]
+    scores, family_scores = map(torch.stack, zip(*results, strict=True))
+    return scores, family_scores
+
+
+def get_fold(sample: Sample) -> int:
+    """The repositories of one owner share a fold, because they share tools and styles."""
+    return zlib.crc32(sample.source.repository_directory.parent.name.encode()) % FOLD_COUNT
 
 
 if __name__ == "__main__":

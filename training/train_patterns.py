@@ -9,16 +9,15 @@ from PIL import Image
 from torch import Tensor
 
 from copies import convert_to_pixels, load_recompressed_image
-from export_model import PROJECT_DIRECTORY
+from export_model import TEST_PATTERN_DIRECTORY
 from features import load_features
 from filter_training import FilterSample, train_filter
-from pattern_export import VENDORS, export_pattern_models
+from pattern_export import VENDORS, WATERMARK_VENDORS, export_pattern_models
 from pattern_filter import PatternFilter, resize_luma
 from pattern_spectrum import compute_pattern_spectrum, convert_to_plane
 from sources import Source, parse_arguments, read_sources
-from templates import PatternImage, estimate_template, find_template_weights
+from templates import PatternImage, estimate_template, find_seeded_weights, find_template_weights
 
-TEST_PATTERN_DIRECTORY = PROJECT_DIRECTORY / "test" / "pixels" / "patterns"
 SPECTRUM_STEPS_PER_DEVIATION = 20
 NON_AI_SAMPLING_INTERVAL = 3
 MAX_UNRELATED_SCORE = 5
@@ -30,7 +29,7 @@ FILTER_SAMPLE_COUNTS = {"google": 1000, "openai": 260}
 def main() -> None:
     arguments = parse_arguments(__doc__)
     torch.manual_seed(arguments.seed)
-    sources = read_sources(arguments.sources, arguments.clones_directory)
+    sources = read_sources(arguments, {"train"})
     pattern_filter = fit_filter(sources, arguments.cache_directory, Random(arguments.seed))
     templates_by_vendor = fit_templates(sources, pattern_filter, arguments.cache_directory)
     export_pattern_models(pattern_filter, templates_by_vendor)
@@ -40,7 +39,7 @@ def main() -> None:
 def fit_filter(sources: list[Source], cache_directory: Path, random: Random) -> PatternFilter:
     """The untrained filter is good enough to find the watermarks that it is then trained on."""
     samples: list[FilterSample] = []
-    for vendor in VENDORS:
+    for vendor in WATERMARK_VENDORS:
         candidates = [source for source in sources if source.generator in vendor.generators]
         images = load_images(candidates, PatternFilter(), cache_directory)
         weights = find_template_weights(images)[0]
@@ -61,7 +60,7 @@ def fit_filter(sources: list[Source], cache_directory: Path, random: Random) -> 
 def fit_templates(
     sources: list[Source], pattern_filter: PatternFilter, cache_directory: Path
 ) -> list[list[Tensor]]:
-    """Returns the templates of each of VENDORS. The first of each is its watermark."""
+    """Returns the templates of each of VENDORS. A watermark precedes the other templates."""
     non_ai_sources = [source for source in sources if not source.is_ai][::NON_AI_SAMPLING_INTERVAL]
     non_ai_images = load_images(non_ai_sources, pattern_filter, cache_directory)
     templates_by_vendor: list[list[Tensor]] = []
@@ -71,11 +70,12 @@ def fit_templates(
         images = [
             image
             for image in load_images(candidates, pattern_filter, cache_directory)
-            if not any(is_match(watermark, image) for watermark, *_ in templates_by_vendor)
+            if not any(is_match(template, image) for template, *_ in templates_by_vendor)
         ]
+        find_weights = find_template_weights if vendor in WATERMARK_VENDORS else find_seeded_weights
         templates = [
             template
-            for template in map(partial(estimate_template, images), find_template_weights(images))
+            for template in map(partial(estimate_template, images), find_weights(images))
             if not any(is_match(template, image) for image in non_ai_images)
         ]
         print(f"{vendor.name}: {len(templates)} templates from {len(images)} images", flush=True)
@@ -108,8 +108,8 @@ def compute_resized_luma(source: Source, cache_directory: Path) -> Tensor:
 
 
 def write_test_patterns(templates_by_vendor: list[list[Tensor]]) -> None:
-    for vendor, (watermark, *_) in zip(VENDORS, templates_by_vendor, strict=True):
-        signs = (convert_to_plane(watermark) > 0).numpy()
+    for vendor, (template, *_) in zip(VENDORS, templates_by_vendor, strict=True):
+        signs = (convert_to_plane(template) > 0).numpy()
         Image.fromarray(signs).save(TEST_PATTERN_DIRECTORY / f"{vendor.key}.png")
 
 

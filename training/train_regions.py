@@ -39,7 +39,7 @@ class Sample(NamedTuple):
 def main() -> None:
     arguments = parse_arguments(__doc__)
     torch.manual_seed(arguments.seed)
-    sources = read_sources(arguments.sources, arguments.clones_directory)
+    sources = read_sources(arguments, {"train"})
     sources = [source for source in sources if source.generator not in EXCLUDED_GENERATORS]
     sources = Random(arguments.seed).sample(sources, min(SAMPLE_COUNT, len(sources)))
     samples = load_features(

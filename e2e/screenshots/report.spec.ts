@@ -32,6 +32,7 @@ const REPORT_TEXT_KEYS = {
   "pdf-partly-read": "coverage.cause.over_limit",
   mark: "report.markField",
   "mark-in-video": "report.pixelCaveat",
+  fingerprint: "report.pixelCaveat",
   spectrum: "report.spectrumExplanation",
 };
 

@@ -10,6 +10,8 @@ import { buildPdf, buildPdfImage } from "../../test/builders/buildPdf";
 import { buildPng, buildPngChunk } from "../../test/builders/buildPng";
 import { buildSignedFile } from "../../test/builders/buildSignedFile";
 import { joinBytes } from "../../test/builders/joinBytes";
+import { createEncoder } from "../../test/pixels/createEncoder";
+import { embedFingerprint } from "../../test/pixels/embedPattern";
 import { buildMarkedImage, buildVideo, SAMPLES } from "./files";
 
 const PNG_HEADER_LENGTH = 33;
@@ -83,6 +85,18 @@ async function buildMarkedVideo() {
     "-vf loop=7:1,hue=h=12*n -c:v vp9 -crf 20 -pix_fmt yuv420p -movflags empty_moov -f mp4",
     bytes,
   );
+}
+
+async function buildFingerprintedImage() {
+  const size = { width: 1456, height: 816 };
+  const data = await sharp(SAMPLES.strippedImage).resize(size).ensureAlpha().raw().toBuffer();
+  const pixels = await embedFingerprint({ ...size, data });
+  return createEncoder(pixels).resize(1280).jpeg({ quality: 90 }).toBuffer();
+}
+
+function buildPixelEvidence(finding, field, strength) {
+  const item = { source: "frequency", kind: "indication", value: "1280 × 960 px" };
+  return { ...item, finding, field, strength, detectorName: null };
 }
 
 function buildLongDocument() {
@@ -202,6 +216,30 @@ const PIXEL_CASES = {
     build: buildMarkedVideo,
     isDeep: true,
     textKey: "evidence.corner.bottomRight",
+  },
+  fingerprint: {
+    name: "IMG-WA0011.jpg",
+    build: buildFingerprintedImage,
+    isDeep: true,
+    textKey: "evidence.summary.decoder_fingerprint",
+  },
+  impression: {
+    file: SAMPLES.strippedImage,
+    isDeep: true,
+    stored: { evidence: [buildPixelEvidence("learned_appearance", "Pixels › Classifier", "weak")] },
+    textKey: "caveat.impression",
+  },
+  "impression-and-texture": {
+    file: SAMPLES.strippedImage,
+    isDeep: true,
+    stored: {
+      verdict: "likely_ai",
+      evidence: [
+        buildPixelEvidence("texture_statistics", "Pixels › Texture statistics", "moderate"),
+        buildPixelEvidence("learned_appearance", "Pixels › Classifier", "moderate"),
+      ],
+    },
+    textKey: "caveat.severalSigns",
   },
   "deep-found-nothing": {
     file: SAMPLES.strippedImage,

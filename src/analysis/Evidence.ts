@@ -38,8 +38,12 @@ export type Finding =
   /** A decoded watermark payload. */
   | "watermark_payload"
   | "visible_mark"
+  /** A match with the periodic pattern of a named generator's image decoder. */
+  | "decoder_fingerprint"
   | "spectrum_peaks"
-  | "texture_statistics";
+  | "texture_statistics"
+  /** A high score from the classifier of how a picture looks. */
+  | "learned_appearance";
 
 /** The part that AI had in the file. */
 export type AiInvolvement = "made" | "edited" | "contains";

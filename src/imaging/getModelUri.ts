@@ -13,6 +13,7 @@ const MODEL_ASSETS: Record<ModelName, () => number> = {
   axisCrops: () => require("../../assets/models/axisCrops.onnx"),
   freeCrops: () => require("../../assets/models/freeCrops.onnx"),
   frequency: () => require("../../assets/models/frequency.onnx"),
+  appearance: () => require("../../assets/models/appearance.onnx"),
 };
 
 export const MODEL_NAMES = Object.keys(MODEL_ASSETS) as ModelName[];

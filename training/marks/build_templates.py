@@ -1,4 +1,4 @@
-"""Rebuilds the templates of the visible marks. See docs/visible-marks.md."""
+"""Rebuilds the templates of the visible marks. See docs/training.md."""
 
 import argparse
 import json

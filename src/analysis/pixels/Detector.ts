@@ -1,6 +1,6 @@
 import type { CheckCancellation } from "../cancellation";
 import type { Evidence, Finding } from "../Evidence";
-import type { DecodedImage, PixelRect, RunModel, Spectrum } from "./types";
+import type { DecodedImage, PixelRect, RgbaImage, RunModel, Spectrum, Tensor } from "./types";
 
 /** A finding is strong only if at most this share of non-AI files is expected to reach its score. */
 export const MAX_STRONG_RATE = 1e-4;
@@ -31,6 +31,8 @@ export type PixelFinding = Extract<
   | "visible_mark"
   | "spectrum_peaks"
   | "texture_statistics"
+  | "decoder_fingerprint"
+  | "learned_appearance"
 >;
 
 /** How well one view (the whole frame or a region, upright or mirrored) matches one finding. */
@@ -49,6 +51,8 @@ export interface DetectorScore extends Pick<
   isMirrored?: boolean;
   /** Absent if the score comes from all frames together. */
   frameIndex?: number;
+  /** The detector scored no other view or frame of the scene. */
+  isOnlyView?: boolean;
   /** A visible mark's rectangle in the whole frame. */
   markRegion?: PixelRect;
 }
@@ -61,3 +65,13 @@ export interface DetectorResult {
 }
 
 export type PixelDetector = (scene: Scene, context: DetectorContext) => Promise<DetectorResult>;
+
+/** A clip may open or close with a title or a fade. */
+export function getMiddleFrame(frames: Scene["frames"]): DecodedImage {
+  return frames[frames.length >> 1]!;
+}
+
+/** Returns the `pixels` input of a graph, which does all further preprocessing. */
+export function convertToTensor({ width, height, data }: RgbaImage): Tensor {
+  return { data, dimensions: [height, width, 4] };
+}

@@ -1,4 +1,10 @@
-import type { DetectorContext, DetectorResult, PictureRegions, Scene } from "./Detector";
+import {
+  getMiddleFrame,
+  type DetectorContext,
+  type DetectorResult,
+  type PictureRegions,
+  type Scene,
+} from "./Detector";
 import { FrameSet } from "./FrameSet";
 import { PIXEL_DETECTORS } from "./pixelDetectors";
 import { tryPixelStep } from "./PixelError";
@@ -52,8 +58,7 @@ async function examineFrames(
     if (!firstFrame) return { scene: null, skippedFrameCount };
 
     const frames: Scene["frames"] = [firstFrame, ...laterFrames];
-    // A clip may open or close with a title or a fade.
-    const middleFrame = frames[frames.length >> 1]!;
+    const middleFrame = getMiddleFrame(frames);
     const pictures = await tryPixelStep(() => findPictureRegions(middleFrame, context.runModel));
     const { regions = [], isFramed = false } = pictures ?? {};
     const scene: ExaminedScene = {

@@ -1,13 +1,15 @@
-/** The products whose pattern, watermark payload or visible mark is detected, best known first. */
+/** The products whose pattern, fingerprint, payload or visible mark is detected, best known first. */
 export const KNOWN_GENERATOR_NAMES: readonly string[] = [
   "ChatGPT",
   "Gemini",
   "Sora",
+  "Midjourney",
   "Veo",
   "Grok",
   "Meta AI",
   "Microsoft Copilot",
   "Galaxy AI",
+  "Adobe Firefly",
   "Stable Diffusion",
   "Kling",
   "Runway",
@@ -21,9 +23,10 @@ export const KNOWN_GENERATOR_NAMES: readonly string[] = [
   "Qwen",
   "Wan",
   "Bing Image Creator",
-  "DALL·E 2",
+  "DALL·E",
   "FLUX",
   "NovelAI",
+  "Sana",
   "Vidu",
   "Yuanbao",
   "Baidu",

@@ -1,3 +1,4 @@
+import { classifyAppearance } from "./appearance/classifyAppearance";
 import type { PixelDetector } from "./Detector";
 import { detectFrequencyArtifacts } from "./frequency/detectFrequencyArtifacts";
 import { detectVisibleMarks } from "./marks/detectVisibleMarks";
@@ -10,4 +11,5 @@ export const PIXEL_DETECTORS: { name: PixelDetectorName; runDetector: PixelDetec
   { name: "payloads", runDetector: detectPayloads },
   { name: "patterns", runDetector: detectWatermarkPatterns },
   { name: "frequency", runDetector: detectFrequencyArtifacts },
+  { name: "appearance", runDetector: classifyAppearance },
 ];

@@ -31,7 +31,8 @@ export type ModelName =
   | "patterns"
   | "axisCrops"
   | "freeCrops"
-  | "frequency";
+  | "frequency"
+  | "appearance";
 
 export type RunModel = (
   modelName: ModelName,
@@ -53,7 +54,7 @@ export interface Spectrum {
   magnitudes: Uint8Array;
 }
 
-export type PixelDetectorName = "marks" | "payloads" | "patterns" | "frequency";
+export type PixelDetectorName = "marks" | "payloads" | "patterns" | "frequency" | "appearance";
 
 export interface SkippedDetector {
   detector: PixelDetectorName;

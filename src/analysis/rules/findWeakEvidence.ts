@@ -66,11 +66,7 @@ export function findWeakEvidence(
   return evidence;
 }
 
-export function hasGeneratorSize({
-  mediaType,
-  width = 0,
-  height = 0,
-}: Pick<FileDescription, "mediaType" | "width" | "height">): boolean {
+function hasGeneratorSize({ mediaType, width = 0, height = 0 }: FileDescription): boolean {
   const longSide = Math.max(width, height);
   const shortSide = Math.min(width, height);
   const rules = DIMENSION_RULES[mediaType] ?? [];

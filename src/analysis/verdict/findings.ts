@@ -78,38 +78,50 @@ export const FINDINGS: Record<Finding, FindingDefinition> = {
     reasonKey: "invisible_watermark",
     isMeasured: true,
   },
-  generator_credit: {
+  decoder_fingerprint: {
     rank: 9,
+    group: "pixels",
+    reasonKey: "pixel_statistics",
+    isMeasured: true,
+  },
+  generator_credit: {
+    rank: 10,
     group: "metadata",
     reasonKey: "metadata_suggests",
     isMeasured: false,
   },
   spectrum_peaks: {
-    rank: 10,
-    group: "pixels",
-    reasonKey: "pixel_statistics",
-    isMeasured: true,
-  },
-  texture_statistics: {
     rank: 11,
     group: "pixels",
     reasonKey: "pixel_statistics",
     isMeasured: true,
   },
-  generator_size: {
+  texture_statistics: {
     rank: 12,
+    group: "pixels",
+    reasonKey: "pixel_statistics",
+    isMeasured: true,
+  },
+  learned_appearance: {
+    rank: 13,
+    group: "pixels",
+    reasonKey: "pixel_statistics",
+    isMeasured: true,
+  },
+  generator_size: {
+    rank: 14,
     group: "dimensions",
     reasonKey: "generator_size",
     isMeasured: true,
   },
   generator_length: {
-    rank: 13,
+    rank: 15,
     group: "dimensions",
     reasonKey: "generator_length",
     isMeasured: true,
   },
   missing_camera: {
-    rank: 14,
+    rank: 16,
     group: "metadata",
     reasonKey: "missing_camera",
     isMeasured: true,

@@ -26,6 +26,8 @@ const STATEMENTS = {
   watermark_payload: "payload",
   spectrum_peaks: "texture",
   texture_statistics: "texture",
+  decoder_fingerprint: "fingerprint",
+  learned_appearance: "appearance",
 } as const satisfies Record<Finding, string>;
 
 const TOOL_STATEMENTS = [
@@ -35,6 +37,7 @@ const TOOL_STATEMENTS = [
   "suggested",
   "mark",
   "pattern",
+  "fingerprint",
   "payload",
 ] as const;
 

@@ -78,9 +78,12 @@ function getIndicationCaveat(t: TFunction, evidence: Evidence, check: Check, too
   const statement = getStatement(evidence);
   if (statement === "changed" || statement === "invalid") return t(`caveat.${statement}`);
 
-  const weakerKey = check.verdict === "likely_ai" ? "caveat.severalSigns" : "caveat.hint";
+  const hintKey = statement === "appearance" ? "caveat.impression" : "caveat.hint";
+  const weakerKey = check.verdict === "likely_ai" ? "caveat.severalSigns" : hintKey;
   const strength = t(evidence.strength === "strong" ? "caveat.strongSign" : weakerKey);
-  if (statement === "pattern") return joinSentences(t, strength, t("caveat.ownComparison"));
+  if (statement === "pattern" || statement === "fingerprint") {
+    return joinSentences(t, strength, t("caveat.ownComparison"));
+  }
 
   const isWatermark = statement === "mark" || statement === "payload";
   return isWatermark && check.mediaType !== "video"

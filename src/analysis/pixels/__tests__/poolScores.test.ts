@@ -4,6 +4,8 @@ import { poolScores } from "../poolScores";
 const MARK = { finding: "visible_mark", detectorName: "Sora", falsePositiveRate: 1e-9 };
 const PATTERN = { finding: "watermark_pattern", detectorName: "OpenAI", falsePositiveRate: 1e-9 };
 const TEXTURE = { finding: "texture_statistics", detectorName: null, falsePositiveRate: 0.0001 };
+const FINGERPRINT = { finding: "decoder_fingerprint", detectorName: "Grok" };
+const APPEARANCE = { finding: "learned_appearance", detectorName: null };
 const BORDERLINE_MARK = { ...MARK, falsePositiveRate: MAX_STRONG_RATE };
 const REGION = { x: 10, y: 50, width: 80, height: 100 };
 const VIDEO = { frameCount: 3, frameTimesSec: [1, 2, 3] };
@@ -19,26 +21,73 @@ function createScene(scores, overrides = {}) {
   };
 }
 
+function listStrengths(scores) {
+  return poolScores([createScene(scores)]).map((item) => item.strength);
+}
+
+test("two faint patterns give only one moderate item", () => {
+  const scores = [PATTERN, FINGERPRINT].map((score) => ({ ...score, falsePositiveRate: 0.001 }));
+
+  expect(listStrengths(scores)).toEqual(["moderate", "weak"]);
+});
+
 test.each([
+  [1e-5, ["strong"]],
   [0.001, ["moderate"]],
-  [0.01, ["weak"]],
-  [0.1, []],
-])("a classifier rate of %d gives the strengths %j", (falsePositiveRate, expectedStrengths) => {
-  const evidence = poolScores([createScene([{ ...TEXTURE, falsePositiveRate }])]);
-
-  expect(evidence.map((item) => item.strength)).toEqual(expectedStrengths);
+])("a fingerprint with the rate %d gives the strengths %j", (falsePositiveRate, expected) => {
+  expect(listStrengths([{ ...FINGERPRINT, falsePositiveRate }])).toEqual(expected);
 });
 
-test("the classifier is never strong", () => {
-  const evidence = poolScores([createScene([{ ...TEXTURE, falsePositiveRate: 0 }])]);
-
-  expect(evidence).toMatchObject([{ kind: "indication", strength: "moderate" }]);
+test.each([TEXTURE, APPEARANCE])("$finding alone is at most weak", (score) => {
+  expect(listStrengths([{ ...score, falsePositiveRate: 0 }])).toEqual(["weak"]);
 });
 
-test("a faint pattern and the classifier give only one moderate item", () => {
-  const evidence = poolScores([createScene([TEXTURE, { ...PATTERN, falsePositiveRate: 0.001 }])]);
+test.each([TEXTURE, APPEARANCE])("$finding alone gives no item at a common rate", (score) => {
+  expect(listStrengths([{ ...score, falsePositiveRate: 0.03 }])).toEqual([]);
+});
 
-  expect(evidence.map((item) => item.strength)).toEqual(["moderate", "weak"]);
+describe("the classifier and a partner", () => {
+  function listPairStrengths(appearanceRate, partnerRate, partner = TEXTURE) {
+    return listStrengths([
+      { ...APPEARANCE, falsePositiveRate: appearanceRate },
+      { ...partner, falsePositiveRate: partnerRate },
+    ]);
+  }
+
+  test.each([TEXTURE, PATTERN])("are both moderate with a rare $finding", (partner) => {
+    expect(listPairStrengths(0.05, 0.001, partner)).toEqual(["moderate", "moderate"]);
+  });
+
+  test("are both weak at rates that give no item alone", () => {
+    expect(listPairStrengths(0.03, 0.03)).toEqual(["weak", "weak"]);
+  });
+
+  test("are no pair if the classifier disagrees", () => {
+    expect(listPairStrengths(0.6, 0)).toEqual(["weak"]);
+  });
+
+  test("are no pair if the partner's score is common", () => {
+    expect(listPairStrengths(0, 0.5)).toEqual(["weak"]);
+  });
+
+  test("are no pair if the partner is too faint to name its generator", () => {
+    expect(listPairStrengths(0.005, 0.01, PATTERN)).toEqual(["weak"]);
+  });
+
+  test("are no pair if the partner is a grid", () => {
+    expect(listPairStrengths(0.005, 0.001, { finding: "spectrum_peaks" })).toEqual([
+      "weak",
+      "weak",
+    ]);
+  });
+
+  test("are no pair in two pictures of a document", () => {
+    const scenes = [APPEARANCE, TEXTURE].map((score) =>
+      createScene([{ ...score, falsePositiveRate: 0.001 }]),
+    );
+
+    expect(poolScores(scenes).map((item) => item.strength)).toEqual(["weak", "weak"]);
+  });
 });
 
 test("stores the region and orientation of the best match", () => {
@@ -53,13 +102,13 @@ test("stores the region and orientation of the best match", () => {
 
 test("reports a repeated finding on the page where it is strongest", () => {
   const evidence = poolScores([
-    createScene([{ ...TEXTURE, falsePositiveRate: 0.005 }], {
+    createScene([{ ...TEXTURE, falsePositiveRate: 0.001 }], {
       documentLocation: { pageNumber: 1 },
     }),
     createScene([TEXTURE], { documentLocation: { pageNumber: 4 } }),
   ]);
 
-  expect(evidence).toMatchObject([{ strength: "moderate", pageNumber: 4 }]);
+  expect(evidence).toMatchObject([{ pageNumber: 4 }]);
 });
 
 describe("a borderline score", () => {
@@ -76,6 +125,14 @@ describe("a borderline score", () => {
     ["one of several pictures", [createScene([BORDERLINE_MARK]), createScene([])]],
   ])("does not count in %s", (_, scenes) => {
     expect(poolScores(scenes)).toEqual([]);
+  });
+
+  test("counts in one region of one frame if its detector scored no other", () => {
+    const score = { ...BORDERLINE_MARK, pictureRegion: REGION, frameIndex: 1, isOnlyView: true };
+
+    const evidence = poolScores([createScene([score], { ...VIDEO, regions: [REGION] })]);
+
+    expect(evidence).toMatchObject([{ frameTimesSec: [2] }]);
   });
 
   test("counts for every frame if it comes from all frames together", () => {

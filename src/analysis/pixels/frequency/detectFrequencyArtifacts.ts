@@ -1,7 +1,5 @@
 import manifest from "../../../../assets/models/frequency.json";
-import { hasGeneratorSize } from "../../rules/findWeakEvidence";
 import type { DetectorContext, DetectorResult, DetectorScore, Scene } from "../Detector";
-import { getPixelCount } from "../geometry";
 import type { PixelSize, Spectrum } from "../types";
 import { findGrid } from "./findGrid";
 import {
@@ -11,10 +9,8 @@ import {
   type FrequencyAnalysis,
 } from "./runFrequencyModel";
 
-/** How much more often the classifier errs on an image that the model sees only a crop of. */
-const CROP_RATE_FACTOR = 4;
-/** Above this, its errors grow with about the cube of the pixel count. */
-const LARGE_PIXEL_COUNT = 2_000_000;
+/** Above this false-positive rate, the best family is too often the wrong one to be named. */
+const MAX_NAMED_RATE = 0.001;
 /** The share of non-AI images whose most prominent grid reaches REFERENCE_PROMINENCE. */
 const REFERENCE_PEAK_RATE = 0.002;
 const REFERENCE_PROMINENCE = 2;
@@ -22,7 +18,7 @@ const REFERENCE_PROMINENCE = 2;
 const MIN_LOG_POWER = -2.5;
 const MAX_LOG_POWER = 10;
 
-/** Scores the traces of an image decoder. Resampling erases them, so no region is searched. */
+/** Scores the traces of an image decoder. A screenshot erases them, so no region is searched. */
 export async function detectFrequencyArtifacts(
   { origin, frames: [image] }: Scene,
   { runModel }: DetectorContext,
@@ -34,25 +30,31 @@ export async function detectFrequencyArtifacts(
   if (Math.min(image.width, image.height) < manifest.minImageSide) {
     return { status: "too_small", scores: [], artifacts };
   }
-  const scores = [scoreTexture(analysis, image), scorePeaks(analysis)];
+  const scores = [scoreFingerprints(analysis, image), scorePeaks(analysis)];
   return { status: "completed", scores, artifacts };
 }
 
-function scoreTexture({ falsePositiveRate }: FrequencyAnalysis, size: PixelSize): DetectorScore {
+/** A named family and the general texture are one fact, so only one of them is scored. */
+function scoreFingerprints(
+  { falsePositiveRate, bestFamily }: FrequencyAnalysis,
+  { width, height }: PixelSize,
+): DetectorScore {
+  if (bestFamily.falsePositiveRate <= MAX_NAMED_RATE) {
+    return {
+      finding: "decoder_fingerprint",
+      field: "Pixels › Decoder fingerprint",
+      value: bestFamily.name,
+      detectorName: bestFamily.name,
+      falsePositiveRate: bestFamily.falsePositiveRate,
+    };
+  }
   return {
     finding: "texture_statistics",
     field: "Pixels › Texture statistics",
-    value: `${size.width} × ${size.height} px`,
+    value: `${width} × ${height} px`,
     detectorName: null,
-    falsePositiveRate: falsePositiveRate * getRateFactor(size),
+    falsePositiveRate,
   };
-}
-
-/** Most large images are camera originals, whose own patterns the classifier often matches. */
-function getRateFactor({ width, height }: PixelSize): number {
-  const isSeenWhole = Math.max(width, height) <= manifest.maxRegionSide;
-  if (isSeenWhole || hasGeneratorSize({ mediaType: "image", width, height })) return 1;
-  return CROP_RATE_FACTOR * Math.max(1, getPixelCount({ width, height }) / LARGE_PIXEL_COUNT) ** 3;
 }
 
 function scorePeaks({ getLogPower }: FrequencyAnalysis): DetectorScore {

@@ -1,6 +1,6 @@
 import manifest from "../../../../assets/models/patterns.json";
-import { convertToTensor } from "../convertToTensor";
 import {
+  convertToTensor,
   MAX_STRONG_RATE,
   type DetectorContext,
   type DetectorResult,
@@ -24,7 +24,7 @@ interface View {
   spectrum: Tensor;
 }
 
-/** Correlates a scene with the fixed patterns that Google's and OpenAI's generators leave. */
+/** Correlates a scene with the fixed patterns that some generators leave in every picture. */
 export async function detectWatermarkPatterns(
   scene: Scene,
   context: DetectorContext,

@@ -2,7 +2,7 @@ import { ByteReader } from "../../bytes/ByteReader";
 import { inflateGzip } from "../../bytes/inflate";
 import { decodeUtf8 } from "../../bytes/text";
 import { MAX_STORED_VALUE_LENGTH } from "../../limits";
-import { tryParse } from "../../tryParse";
+import { tryParse } from "../../errors";
 import type { DecodedImage } from "../types";
 import type { DecodedPayload } from "./Payload";
 

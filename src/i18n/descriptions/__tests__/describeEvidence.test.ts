@@ -26,6 +26,7 @@ describe("the title", () => {
     [{ kind: "indication" }, "Points to Midjourney"],
     [MARK, "Gemini’s mark"],
     [{ finding: "watermark_pattern", detectorName: "Google AI" }, "Google’s hidden pattern"],
+    [{ finding: "decoder_fingerprint", detectorName: "Grok" }, "Grok’s fingerprint"],
     [{ finding: "generator_size" }, "A size AI generators use"],
     [{ ...DECLARATION, detectorName: null }, "Declared as AI"],
     [{ ...DECLARATION, detectorName: null, kind: "indication" }, "A tag that hints at AI"],

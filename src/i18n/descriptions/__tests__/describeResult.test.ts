@@ -62,6 +62,21 @@ test.each([
   expect(caveat).toContain("Our own comparison, not the maker’s check.");
 });
 
+test("a fingerprint names its generator and is called our own comparison", () => {
+  const fingerprint = { ...INDICATION, finding: "decoder_fingerprint", detectorName: "Grok" };
+
+  expect(describeCheck("likely_ai", [{ ...fingerprint, strength: "strong" }])).toEqual({
+    headline: "This picture matches Grok’s fingerprint.",
+    caveat: "A strong sign, but not proof. Our own comparison, not the maker’s check.",
+  });
+});
+
+test("the classifier's finding is called an impression", () => {
+  const { caveat } = describeCheck("suspicious", [{ ...WEAK, finding: "learned_appearance" }]);
+
+  expect(caveat).toBe("Only our impression, not proof. Real files can have it too.");
+});
+
 test("changed credentials lead a Suspicious result that has a stronger item", () => {
   const { headline } = describeCheck("suspicious", [{ ...PATTERN, strength: "moderate" }, CHANGED]);
 

@@ -45,10 +45,14 @@ test("Google's pattern is a strong indication", async () => {
   ]);
 });
 
-test("OpenAI's pattern names OpenAI", async () => {
-  const evidence = await detectPatterns(await embedPattern(SCENE, "openai"));
+test.each([
+  ["openai", "OpenAI"],
+  ["firefly", "Adobe Firefly"],
+  ["sana", "Sana"],
+])("the pattern of %s names %s", async (vendor, detectorName) => {
+  const evidence = await detectPatterns(await embedPattern(SCENE, vendor));
 
-  expect(evidence).toMatchObject([{ detectorName: "OpenAI" }]);
+  expect(evidence).toMatchObject([{ detectorName }]);
 });
 
 test.each([

@@ -1,1 +1,0 @@
-export { tryParse } from "./errors";
