@@ -30,7 +30,7 @@ if (!variant) {
 const isDevelopment = variantName === "development";
 
 /** Both stores need a higher value with each upload. */
-const BUILD_NUMBER = 2;
+const BUILD_NUMBER = 3;
 
 /** Libraries and Expo's template declare these permissions, and the app uses none of them. */
 const UNUSED_ANDROID_PERMISSIONS = [
