@@ -47,14 +47,14 @@ const EXPECTATIONS: Expectation[] = [
     copyNames: ["chat"],
     isCounted: (analysis) =>
       hasFinding(analysis, "decoder_fingerprint") || hasFinding(analysis, "texture_statistics"),
-    minShare: 0.13,
+    minShare: 0.2,
   },
   {
     title: "Other generators' chat copies look generated",
     isSelected: hasOtherGenerator,
     copyNames: ["chat"],
     isCounted: (analysis) => hasFinding(analysis, "learned_appearance"),
-    minShare: 0.13,
+    minShare: 0.28,
   },
   {
     title: "Camera photos' chat copies have no pixel finding",

@@ -1,17 +1,17 @@
-import { join } from "node:path";
-
 import sharp from "sharp";
 
 import type { RgbaImage } from "../../src/analysis/pixels/types";
 import { createPixels, getPixel } from "./createPixels";
 
+/** Relative to the project, because Jest and Playwright use different module systems. */
+const PATTERN_DIRECTORY = "test/pixels/patterns";
 const FINGERPRINT_PERIOD = 16;
 
 type Vendor = "google" | "openai" | "firefly" | "sana";
 
 /** Adds the signs of a vendor's first template, which training writes, as one grey level. */
 export async function embedPattern(pixels: RgbaImage, vendor: Vendor) {
-  const pattern = await sharp(join(__dirname, `patterns/${vendor}.png`))
+  const pattern = await sharp(`${PATTERN_DIRECTORY}/${vendor}.png`)
     .resize(pixels.width, pixels.height, { fit: "fill", kernel: "nearest" })
     .extractChannel(0)
     .raw()
@@ -21,7 +21,7 @@ export async function embedPattern(pixels: RgbaImage, vendor: Vendor) {
 
 /** Repeats the tile of Midjourney's fingerprint, which training writes, at up to 6 grey levels. */
 export async function embedFingerprint(pixels: RgbaImage) {
-  const tile = await sharp(join(__dirname, "patterns/midjourney.png"))
+  const tile = await sharp(`${PATTERN_DIRECTORY}/midjourney.png`)
     .extractChannel(0)
     .raw()
     .toBuffer();

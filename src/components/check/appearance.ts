@@ -37,6 +37,8 @@ const SOURCE_ICONS: Record<EvidenceSource, IconName> = {
 /** These findings differ from the others of their source. */
 const FINDING_ICONS: Partial<Record<Finding, IconName>> = {
   generator_length: "timer-outline",
+  decoder_fingerprint: "finger-print-outline",
+  learned_appearance: "color-palette-outline",
   credentials_changed: "warning-outline",
   credentials_invalid: "warning-outline",
 };
