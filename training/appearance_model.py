@@ -6,7 +6,7 @@ from efficientnet_lite_pytorch import EfficientNet
 from torch import Tensor, nn
 from torch.nn import functional
 
-# The last two of the backbone's 16 blocks hold two fifths of its weights.
+# Leaves out the last two of the 16 blocks, which hold over a third of their weights.
 BLOCK_COUNT = 14
 # The stem and the first two blocks have the largest planes, so their gradients cost the most.
 FROZEN_LAYER_COUNT = 3
