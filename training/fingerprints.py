@@ -13,7 +13,7 @@ from torch import Tensor
 from calibration import compute_repository_weights
 from frequency_samples import MAX_REGION_SIDE, Sample
 from matched_filters import LineWhitener, estimate_template, scale_templates
-from native_sizes import NATIVE_SIZES, SIZES_BY_GENERATOR
+from native_sizes import NATIVE_SIZES, SIZES_BY_GENERATOR, Size
 from periodic_lines import PERIOD
 
 # The families that a match may name. Each has pictures from many repositories, and few of its
@@ -28,12 +28,13 @@ MIN_GROUP_SIZE = 10
 MAXIMUM_SHARPNESS = 2
 MIN_ENCODER_SCORE = 3
 ENCODER_SCORE_WEIGHT = 0.7
-# These lower the scores of less likely hypotheses. No score is near EXCLUDED_PENALTY.
+# These lower the scores of less likely hypotheses.
 RESIZED_PENALTY = 0.3
-ODD_SIZE_PENALTY = 1.5
-EXCLUDED_PENALTY = 100
+UNALIGNED_SIZE_PENALTY = 1.5
 # Cameras and encoders leave their strongest patterns in large originals.
 LARGE_SIZE_PENALTY = 5
+# Exceeds every score, so it removes a hypothesis.
+EXCLUDED_PENALTY = 100
 
 
 class Group(NamedTuple):
@@ -68,7 +69,7 @@ class TemplateSet:
             torch.stack([templates[group] for group in self.groups], 1), self.non_ai_vectors
         )
 
-    def fit_template(self, samples: list[Sample], sizes: list[tuple[int, int]]) -> Tensor | None:
+    def fit_template(self, samples: list[Sample], sizes: list[Size]) -> Tensor | None:
         """Uses the lines of each sample at its entry in `sizes`."""
         if len(samples) < MIN_GROUP_SIZE:
             return None
@@ -122,7 +123,7 @@ class FingerprintBank:
         encoder_penalty = ENCODER_SCORE_WEIGHT * (encoder_score - MIN_ENCODER_SCORE).relu()
         is_unlisted = 1 - (size == self.native_sizes).float().amin(1).amax(0)
         size_penalty = torch.maximum(
-            ODD_SIZE_PENALTY * (size % PERIOD > 0).float().amax(0),
+            UNALIGNED_SIZE_PENALTY * (size % PERIOD > 0).float().amax(0),
             LARGE_SIZE_PENALTY * (size > MAX_REGION_SIDE).float().amax(0) * is_unlisted,
         )
         return vector @ self.native_set.templates - encoder_penalty - size_penalty
